@@ -1,0 +1,35 @@
+// The one palette. In a pixel grid each letter is a colour and "." is clear.
+export const PALETTE = {
+  k: "#2b2233", // outline
+  K: "#463a52", // charcoal
+  s: "#6b6580", // slate
+  S: "#9a97ab", // stone
+  l: "#cfcdd6", // pale stone
+  w: "#fffaf0", // white
+  c: "#f6e3bd", // cream
+  C: "#dfbd8c", // sand
+  t: "#bd8b5a", // tan
+  b: "#8f5e3c", // brown
+  B: "#5f3c2e", // bark
+  r: "#a8402f", // rust
+  R: "#d9503f", // red
+  o: "#e8792f", // orange
+  O: "#f7a748", // amber
+  y: "#ffd866", // yellow
+  Y: "#fff3b0", // glow
+  p: "#f4a6a3", // pink
+  P: "#c76b83", // rose
+  v: "#7d6bb0", // violet
+  n: "#1d4142", // deep pine
+  N: "#29614c", // pine
+  g: "#3f8450", // shaded grass
+  G: "#62a653", // grass
+  h: "#8cc45e", // lit grass
+  H: "#c3de7c", // young leaf
+  d: "#2c4a7c", // deep water
+  D: "#3f7fb5", // water
+  a: "#6db8d9", // sky
+  A: "#b4e2ea", // haze
+  m: "#5f83a3", // mountain
+  M: "#8fb0c4", // far mountain
+};
