@@ -1,0 +1,43 @@
+import { basename } from "node:path";
+
+import helmet from "@fastify/helmet";
+import fastifyStatic from "@fastify/static";
+
+const HASHED_NAME = /[.-][0-9a-f]{20,}(@\dx)?\./;
+
+function setCacheHeader(response, path) {
+  response.setHeader(
+    "Cache-Control",
+    HASHED_NAME.test(basename(path))
+      ? "public, max-age=31536000, immutable"
+      : "no-cache",
+  );
+}
+
+/** Serves the built web app, and puts security headers on every reply. */
+export async function serveWebApp(app, { webDir }) {
+  await app.register(helmet, {
+    // HTTPS is the proxy's business; the app must also work over plain HTTP.
+    strictTransportSecurity: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", "data:", "blob:"],
+        fontSrc: ["'self'", "data:"],
+        connectSrc: ["'self'", "data:", "blob:"],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  await app.register(fastifyStatic, {
+    root: webDir,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: setCacheHeader,
+  });
+}
