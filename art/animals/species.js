@@ -1,0 +1,28 @@
+import { BEAR } from "./species/bear.js";
+import { CAT } from "./species/cat.js";
+import { DEER } from "./species/deer.js";
+import { DOG } from "./species/dog.js";
+import { FOX } from "./species/fox.js";
+import { FROG } from "./species/frog.js";
+import { HEDGEHOG } from "./species/hedgehog.js";
+import { OWL } from "./species/owl.js";
+import { PENGUIN } from "./species/penguin.js";
+import { RABBIT } from "./species/rabbit.js";
+import { RACCOON } from "./species/raccoon.js";
+import { SQUIRREL } from "./species/squirrel.js";
+
+/** Each animal's colours and body parts, placed as it stands in a frame. */
+export const SPECIES = {
+  fox: FOX,
+  rabbit: RABBIT,
+  bear: BEAR,
+  cat: CAT,
+  dog: DOG,
+  deer: DEER,
+  raccoon: RACCOON,
+  owl: OWL,
+  hedgehog: HEDGEHOG,
+  frog: FROG,
+  squirrel: SQUIRREL,
+  penguin: PENGUIN,
+};

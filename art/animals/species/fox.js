@@ -1,0 +1,55 @@
+import { layer } from "../layers.js";
+
+// prettier-ignore
+export const FOX = {
+  fur: { light: "O", mid: "o", dark: "r" },
+  paw: "B",
+  head: layer(5, 2, [
+    "..K........K....",
+    "..KK......KK....",
+    "..OcK....Kor....",
+    "..Occo..ooBr....",
+    "..OcOOOOooor....",
+    ".OOOOOOooooor...",
+    ".OOOooooooooo...",
+    ".OOoookooookor..",
+    "OOooookooookoooK",
+    "wwwooooooooowwww",
+    ".wwwwpwwwwwwwwc.",
+    "..cwwwwwwwwccc..",
+    "....cccccccC....",
+  ]),
+  eyelids: layer(10, 9, [
+    ".o....o.",
+    "kk....kk",
+  ]),
+  body: layer(8, 15, [
+    ".aaDDDd.",
+    "oaDwwwcr",
+    "oDowwwcr",
+    "ooowwwcr",
+    ".oorccr.",
+  ]),
+  tail: layer(1, 12, [
+    ".w.....",
+    "www....",
+    "wwc....",
+    "wOco...",
+    "OOoo...",
+    "Ooooo..",
+    "Ooooooo",
+    ".ooorrr",
+    "..rrr..",
+  ]),
+  curl: layer(1, 13, [
+    "....OOOOo...",
+    "..OOOOooooo.",
+    ".OOOoooooooo",
+    ".OOooooooooo",
+    "OOoooooooooo",
+    "Oorrrrrooooo",
+    "oOOOOOwwrooo",
+    "ooooooowwwoo",
+    ".rrrrrcccwwr",
+  ]),
+};
