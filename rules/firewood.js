@@ -1,0 +1,53 @@
+import * as v from "valibot";
+
+import { dateAt } from "./calendar.js";
+import { focusOnDate } from "./days.js";
+import { DateSchema, IdSchema, TimeZoneSchema } from "./fields.js";
+import { Refusal } from "./refusals.js";
+import { textSchema } from "./text.js";
+import { wholeMinutes } from "./time.js";
+
+export const COMMENT_LIMITS = { min: 1, max: 40 };
+/** How many of the caller's own dates the footprints route lists. */
+export const MOST_OWN_DATES = 60;
+
+export const CommentSchema = textSchema("Comment", COMMENT_LIMITS);
+
+export const FirewoodSchema = v.object({
+  comment: CommentSchema,
+  timeZone: v.nullish(TimeZoneSchema),
+  id: v.nullish(IdSchema),
+});
+
+export const FootprintsQuerySchema = v.object({
+  date: v.optional(v.union([v.literal(""), DateSchema], "Must be a date")),
+});
+
+/** Whether the log of this date is spent. Travelling west doesn't give a date twice. */
+export function hasAddedLog(lastLogDate, today) {
+  return Boolean(lastLogDate) && lastLogDate >= today;
+}
+
+/**
+ * What a member's log records, { date, minutesThatDay, goalMinutes }, or a
+ * thrown refusal. Sessions without a zone are dated in `timeZone`.
+ */
+export function decideLog({
+  sessions,
+  goalMinutes,
+  lastLogDate,
+  timeZone,
+  now,
+}) {
+  const date = dateAt(now, timeZone);
+  if (hasAddedLog(lastLogDate, date)) throw new Refusal("already_added");
+  const zoned = sessions.map((session) => ({
+    ...session,
+    timeZone: session.timeZone ?? timeZone,
+  }));
+  const minutesThatDay = wholeMinutes(focusOnDate(zoned, date, now));
+  if (minutesThatDay < goalMinutes) {
+    throw new Refusal("daytime", { minutesLeft: goalMinutes - minutesThatDay });
+  }
+  return { date, minutesThatDay, goalMinutes };
+}
