@@ -1,5 +1,6 @@
-import { flatten, moved, outlined, recoloured } from "./layers.js";
-import { LEGS, PAW } from "./limbs.js";
+import { asleep, holdingArm, seated, upright } from "./figure.js";
+import { flatten, moved } from "./layers.js";
+import { LEGS } from "./limbs.js";
 import {
   BOOK,
   LAPTOP,
@@ -9,10 +10,13 @@ import {
   PENCIL,
   SNORE,
   STEAM,
+  TURNING_PAGE,
 } from "./props.js";
 import { SPECIES } from "./species.js";
 
 export const FRAME_SIZE = 24;
+
+/** How many frames each pose has. */
 export const POSES = {
   idle: 2,
   walk: 4,
@@ -24,55 +28,56 @@ export const POSES = {
   nap: 2,
 };
 
-function inFur({ fur, paw }, pixels) {
-  return recoloured(pixels, { 1: fur.light, 2: fur.mid, 3: fur.dark, 4: paw });
+const WALK_DIPS = [1, 0, 1, 0];
+const WALK_SWINGS = ["back", "hanging", "forward", "hanging"];
+
+function step(species, frame, swing) {
+  return upright(species, {
+    legs: LEGS.walking[frame],
+    dip: WALK_DIPS[frame],
+    swing,
+  });
 }
-function figure(species, { legs, drop = 0, eyesShut = false, wag = 0 }) {
-  const { head, eyelids, body, tail = [] } = species;
-  return [
-    ...outlined(moved(tail, 0, Math.min(drop, 1) - wag)),
-    ...outlined(
-      inFur(species, legs),
-      moved(
-        [...body, ...head, ...(eyesShut ? eyelids : [])],
-        0,
-        Math.min(drop, 1),
-      ),
-    ),
-  ];
-}
-const paw = (s, x, y) => inFur(s, moved(PAW, x, y));
-const sit = (s, o) => figure(s, { legs: LEGS.sitting, drop: 1, ...o });
-const walk = (s, f) => figure(s, { legs: LEGS.walking[f], drop: 1 - (f % 2) });
-const DRAW_POSE = {
-  idle: (s, f) => [figure(s, { legs: LEGS.standing, eyesShut: f === 1 })],
-  walk: (s, f) => [walk(s, f)],
-  carry: (s, f) => [
-    walk(s, f),
-    moved([...outlined(LOG), ...paw(s, 11, 18)], 0, -(f % 2)),
+
+// Each gives one frame's layers, back to front.
+const POSE_LAYERS = {
+  idle: (species, frame) => [
+    upright(species, {
+      legs: LEGS.standing,
+      swing: "hanging",
+      eyesShut: frame === 1,
+      wag: frame,
+    }),
   ],
-  read: (s, f) => [sit(s), outlined(BOOK[f]), paw(s, 11, 19)],
-  write: (s, f) => [
-    sit(s),
-    outlined(NOTEBOOK),
-    outlined(moved(PENCIL, f, 0)),
-    paw(s, 15 + f, 17),
+  walk: (species, frame) => [step(species, frame, WALK_SWINGS[frame])],
+  carry: (species, frame) => [
+    step(species, frame),
+    moved([...LOG, ...holdingArm(species, 12, 17)], 0, WALK_DIPS[frame]),
   ],
-  type: (s, f) => [sit(s), outlined(LAPTOP), paw(s, 12, 18 + f)],
-  tea: (s, f) => [
-    sit(s, { eyesShut: f === 1 }),
-    outlined(moved(MUG, 0, -f)),
-    paw(s, 15, 19 - f),
-    STEAM[f],
+  read: (species, frame) => [
+    seated(species, { wag: frame }),
+    BOOK,
+    frame === 1 ? TURNING_PAGE : [],
+    holdingArm(species, 12, 18),
   ],
-  nap: (s, f) => [
-    s.curl
-      ? [
-          ...outlined(s.curl),
-          ...outlined(moved([...s.head, ...s.eyelids], 2, 7)),
-        ]
-      : sit(s, { eyesShut: true }),
-    moved(SNORE, f, -f),
+  write: (species, frame) => [
+    seated(species),
+    NOTEBOOK,
+    moved([...PENCIL, ...holdingArm(species, 15, 16)], frame, 0),
+  ],
+  type: (species, frame) => [
+    seated(species, { wag: frame }),
+    LAPTOP,
+    holdingArm(species, 12, 18 - frame),
+  ],
+  tea: (species, frame) => [
+    seated(species, { eyesShut: frame === 1 }),
+    moved([...MUG, ...holdingArm(species, 14, 18)], 0, -frame),
+    STEAM[frame],
+  ],
+  nap: (species, frame) => [
+    asleep(species, frame),
+    moved(SNORE, frame, -frame),
   ],
 };
 
@@ -82,7 +87,7 @@ export function animalFrames(animal) {
     Object.entries(POSES).map(([pose, length]) => [
       pose,
       Array.from({ length }, (_, frame) =>
-        flatten(FRAME_SIZE, DRAW_POSE[pose](SPECIES[animal], frame)),
+        flatten(FRAME_SIZE, POSE_LAYERS[pose](SPECIES[animal], frame)),
       ),
     ]),
   );

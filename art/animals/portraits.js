@@ -1,9 +1,10 @@
-import { FRAME_SIZE } from "./frames.js";
-import { flatten, moved, outlined } from "./layers.js";
+import { flatten, outlined } from "./layers.js";
 import { SPECIES } from "./species.js";
 
-/** An animal's head and shoulders, for sheets and lists. */
+const PORTRAIT_SIZE = 24;
+
+/** An animal's head and shoulders from the front, for sheets and lists. */
 export function animalPortrait(animal) {
-  const { body, head } = SPECIES[animal];
-  return flatten(FRAME_SIZE, [moved(outlined(body, head), 0, 3)]);
+  const { portrait, portraitTail = [] } = SPECIES[animal];
+  return flatten(PORTRAIT_SIZE, [outlined(portraitTail), outlined(portrait)]);
 }

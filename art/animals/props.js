@@ -1,73 +1,83 @@
-import { layer } from "./layers.js";
+import { layer, outlined } from "./layers.js";
 
 // prettier-ignore
-export const LOG = layer(9, 17, [
-  "ttttttbttCc.",
-  "bbBbbbbbCctc",
-  "BBBBbBBBBCC.",
+export const LOG = outlined(layer(13, 16, [
+  ".ttttttcc.",
+  "tbbBbbcttc",
+  "bbbbbBcttC",
+  ".BBBBBBCC.",
+]));
+
+// prettier-ignore
+export const BOOK = outlined(layer(13, 16, [
+  "www...www",
+  "Dwwwcwwwd",
+  "DDDwcwddd",
+  "DDDDadyyd",
+  "DDDDadddd",
+  "..DDadd..",
+]));
+
+// prettier-ignore
+export const TURNING_PAGE = layer(17, 13, [
+  "....kk.",
+  "...kwwk",
+  "..kwwck",
+  ".kwwlk.",
+  ".wwl...",
 ]);
 
 // prettier-ignore
-export const BOOK = [
-  layer(12, 17, [
-    "wwwc.cwww",
-    "DDwwcwwdd",
-    "DDDDadddd",
-    "DDDDadyyd",
-    ".DDDaddd.",
-  ]),
-  layer(12, 16, [
-    ".....ww..",
-    "wwwcwwcww",
-    "DDwwcwwdd",
-    "DDDDadddd",
-    "DDDDadyyd",
-    ".DDDaddd.",
-  ]),
-];
+export const NOTEBOOK = outlined(layer(12, 18, [
+  "..wwwwwwwww",
+  ".wwSSSwwwww",
+  ".wwwwwwwww.",
+  "RRRRRRRRRr.",
+]));
 
 // prettier-ignore
-export const NOTEBOOK = layer(13, 19, [
-  ".wwwwwwwww",
-  "wwSSwSSSww",
-  "RRRRRRRRR.",
+export const PENCIL = layer(17, 13, [
+  "....k.",
+  "...kpk",
+  "..kyPk",
+  ".kyok.",
+  "kyok..",
+  "yo....",
+  "k.....",
 ]);
 
 // prettier-ignore
-export const PENCIL = layer(17, 15, [
-  "...p",
-  "..yO",
-  ".yO.",
-  "cO..",
-]);
+export const LAPTOP = outlined(layer(12, 16, [
+  "....Allllll",
+  "....AlllllS",
+  "...AllDDllS",
+  "...AllDDlS.",
+  "...AlllllS.",
+  "lSlSssssss.",
+]));
 
 // prettier-ignore
-export const LAPTOP = layer(12, 16, [
-  "....lllllll",
-  "....llllllS",
-  "...lllwwllS",
-  "...lllwwlS.",
-  "...llllllS.",
-  "SsSSSSSSSs.",
-]);
-
-// prettier-ignore
-export const MUG = layer(17, 18, [
-  "wBBw.",
-  "RRRrR",
-  "RwRrR",
-  "RRrr.",
+export const MUG = layer(15, 16, [
+  ".kkkkk...",
+  "kwtbbwkk.",
+  "kwwwwwRRk",
+  "kRRRRrkRk",
+  "kRRRRrrrk",
+  "kRRRrrkk.",
+  ".kkkkk...",
 ]);
 
 // prettier-ignore
 export const STEAM = [
-  layer(20, 12, [
-    ".w",
-    "w.",
-    "w.",
-    ".w",
+  layer(20, 11, [
+    "..A",
+    "..w",
+    ".w.",
+    ".w.",
+    "w..",
   ]),
-  layer(20, 10, [
+  layer(21, 9, [
+    "A.",
     "w.",
     ".w",
     ".w",
@@ -76,9 +86,10 @@ export const STEAM = [
 ];
 
 // prettier-ignore
-export const SNORE = layer(18, 2, [
-  "wwww",
-  "..w.",
-  ".w..",
-  "wwww",
+export const SNORE = layer(10, 1, [
+  "wwwww",
+  "...w.",
+  "..w..",
+  ".w...",
+  "wwwww",
 ]);
