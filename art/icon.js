@@ -12,6 +12,8 @@ import {
 import { flatten, layer, moved, outlined } from "./animals/layers.js";
 
 const ICON_SIZE = 48;
+// Android crops an adaptive icon to a circle, which needs a wider margin.
+const FOREGROUND_SIZE = 64;
 const NOTIFICATION_SIZE = 24;
 const HORIZON_ROW = 31;
 const PINE_SPOTS = [
@@ -66,7 +68,10 @@ export function appIcon() {
 
 /** The fox and its fire alone, for the splash and Android's adaptive icon. */
 export function iconForeground() {
-  return flatten(ICON_SIZE, FOX_BY_THE_FIRE);
+  const margin = (FOREGROUND_SIZE - ICON_SIZE) / 2;
+  return flatten(FOREGROUND_SIZE, [
+    moved(FOX_BY_THE_FIRE.flat(), margin, margin),
+  ]);
 }
 
 /** A white flame, since Android draws only a notification icon's shape. */

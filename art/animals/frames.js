@@ -30,6 +30,7 @@ export const POSES = {
 
 const WALK_DIPS = [1, 0, 1, 0];
 const WALK_SWINGS = ["back", "hanging", "forward", "hanging"];
+const SNORE_LIFT = 6;
 
 function step(species, frame, swing) {
   return upright(species, {
@@ -37,6 +38,12 @@ function step(species, frame, swing) {
     dip: WALK_DIPS[frame],
     swing,
   });
+}
+
+function nap(species, frame) {
+  const crownRow = Math.min(...asleep(species, 0).map(({ y }) => y));
+  const snoreTop = Math.max(1, crownRow - SNORE_LIFT) - frame;
+  return [asleep(species, frame), moved(SNORE, frame, snoreTop)];
 }
 
 // Each gives one frame's layers, back to front.
@@ -72,13 +79,10 @@ const POSE_LAYERS = {
   ],
   tea: (species, frame) => [
     seated(species, { eyesShut: frame === 1 }),
-    moved([...MUG, ...holdingArm(species, 14, 18)], 0, -frame),
+    moved([...MUG, ...holdingArm(species, 13, 18)], 0, -frame),
     STEAM[frame],
   ],
-  nap: (species, frame) => [
-    asleep(species, frame),
-    moved(SNORE, frame, -frame),
-  ],
+  nap,
 };
 
 /** Every pose of an animal, facing right, as `{ [pose]: grid[] }`. */

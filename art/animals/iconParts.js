@@ -1,7 +1,7 @@
 import { layer } from "./layers.js";
 
 // prettier-ignore
-export const FOX = layer(12, 9, [
+export const FOX = layer(11, 9, [
   "..KK...........KK..",
   "..KKK.........KKK..",
   "..oKKK.......KKKO..",
@@ -20,19 +20,19 @@ export const FOX = layer(12, 9, [
   "....ccccwwwwwwY....",
   "....dDDDDDDDaaa....",
   "....rdDDDDDaaO.....",
-  "...rroowwwDDaO.....",
-  "...rooowwwwDaOO....",
-  "..rrooowwwwwaOO....",
-  "..rooorowwwwoOO....",
-  "..roooroowwwoOO....",
-  "..roooroowwrooO....",
-  "..rroorooccrooO....",
-  "..rrrrrBBrrrBBb....",
-  "...rrrBBBBrrBBbb...",
+  "....roowwwDDaO.....",
+  "....rooowwwDaOO....",
+  "....rooowwwwaOO....",
+  "...rrooowwwwoOO....",
+  "...rooorowwwoOO....",
+  "...rooorowwrooO....",
+  "...rrooroocrooO....",
+  "...rrrrrBBrrBBb....",
+  "....rrBBBBrrBBb....",
 ]);
 
 // prettier-ignore
-export const TAIL = layer(9, 25, [
+export const TAIL = layer(9, 26, [
   "w......",
   "ww.....",
   "wwww...",
@@ -43,42 +43,39 @@ export const TAIL = layer(9, 25, [
   "rrooooo",
   ".rroooo",
   "..rrrrr",
-  "....rrr",
 ]);
 
 // prettier-ignore
-export const FLAME = layer(29, 19, [
-  ".....o.....",
-  ".....oo....",
-  "....ooo....",
-  "....oOo....",
-  "...oOOo..o.",
-  ".o.oOOoo.o.",
-  ".oooOyOooo.",
-  ".ooOOyOOoo.",
-  "ooOOyyyOOoo",
-  "oOOyyYyyOOo",
-  "oOyyYYYyyOo",
-  "oOyyYwYYyOo",
-  "oOOyYwwYyOo",
-  ".oOyYwwYOo.",
-  "..oOyYYyo..",
+export const FLAME = layer(30, 22, [
+  ".....o...",
+  "....oo...",
+  "....ooo..",
+  "...oOOo..",
+  "o..oOOo.o",
+  "o.oOOOooo",
+  "ooOOyOOoo",
+  "oOOyyyOOo",
+  "oOyyYyyOo",
+  "oOyYYYyOo",
+  "oOyYwYyOo",
+  ".oOYwYOo.",
 ]);
 
 // prettier-ignore
-export const FIREWOOD = layer(28, 34, [
-  ".CttbOOttbC",
-  "CtCbbBBbbCt",
-  ".CBBBBBBBBC",
+export const FIREWOOD = layer(29, 34, [
+  ".ttbOyObt.",
+  "CCbbBbbbCC",
+  "CtBBBBBBtC",
 ]);
 
 // prettier-ignore
-export const SPARKS = layer(32, 13, [
-  "....y.",
-  "......",
-  "......",
-  "O.....",
-  ".....y",
+export const SPARKS = layer(33, 14, [
+  "...y.",
+  ".....",
+  ".....",
+  ".O...",
+  ".....",
+  "....y",
 ]);
 
 // prettier-ignore

@@ -9,8 +9,7 @@ export const LEGS = {
     "22..33.",
     "444.444",
   ]),
-  sitting: layer(8, 19, [
-    "..........",
+  sitting: layer(8, 20, [
     "2222k44.44",
     ".333k44344",
   ]),
@@ -105,5 +104,6 @@ export const WINGS = {
 // prettier-ignore
 export const HOLDING_ARM = layer(-2, 0, [
   "1144",
-  "3344",
+  "2244",
+  "3kk.",
 ]);

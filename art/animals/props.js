@@ -86,7 +86,7 @@ export const STEAM = [
 ];
 
 // prettier-ignore
-export const SNORE = layer(10, 1, [
+export const SNORE = layer(10, 0, [
   "wwwww",
   "...w.",
   "..w..",

@@ -11,7 +11,14 @@ import { RABBIT } from "./species/rabbit.js";
 import { RACCOON } from "./species/raccoon.js";
 import { SQUIRREL } from "./species/squirrel.js";
 
-/** Each animal's colours and body parts, placed as it stands in a frame. */
+/**
+ * Each animal's parts, drawn without their outline where they stand in a frame:
+ * the chin on row 14, the body from row 15, the feet on row 21.
+ *
+ * `fur` and `paw` colour the shared limbs, and `armColours` overrides them for
+ * the arms. `eyelids` cover the eyes. `curl` is the body asleep, behind the
+ * head (unless `curlHasFace`), with `wrappedTail` in front.
+ */
 export const SPECIES = {
   fox: FOX,
   rabbit: RABBIT,

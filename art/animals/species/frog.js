@@ -18,8 +18,8 @@ export const FROG = {
   ]),
   eyelids: layer(7, 7, [
     "HHH.....HHH",
-    "kHk.....kHk",
-    "HkH.....HkH",
+    "HHH.....HHH",
+    "kkk.....kkk",
   ]),
   body: layer(6, 15, [
     "...RRRRRRRr...",
@@ -40,7 +40,7 @@ export const FROG = {
   portrait: layer(1, 3, [
     "...HHHH........HHhh...",
     "..HwwwwH......Hwwwwh..",
-    ".HHwwkkwH....Hwwkkwhh.",
+    ".HHwskkwH....Hwskkwhh.",
     ".HHwkkkwH....Hwkkkwhh.",
     ".HHwkkkwHHHHHHwkkkwhh.",
     ".HHHwwwHHHHHHHHwwwHhh.",

@@ -1,0 +1,94 @@
+import { ANIMALS } from "../../rules/profile.js";
+import { appIcon, iconForeground, notificationIcon } from "../icon.js";
+import { PALETTE } from "../palette.js";
+import { animalFrames, FRAME_SIZE, POSES } from "./frames.js";
+import { layer } from "./layers.js";
+import { pawPrints } from "./pawPrints.js";
+import { animalPortrait } from "./portraits.js";
+
+const GROUND_OUTLINE_ROW = 22;
+
+const pixelsOf = (grid) => layer(0, 0, grid);
+const coloursOf = (grid) => [
+  ...new Set(pixelsOf(grid).map(({ colour }) => colour)),
+];
+const countDistinct = (grids) => new Set(grids.map(String)).size;
+
+function expectPaletteGrid(grid, width, height = width) {
+  expect(grid.map((row) => row.length)).toEqual(Array(height).fill(width));
+  expect(coloursOf(grid).filter((colour) => !PALETTE[colour])).toEqual([]);
+}
+
+function silhouetteDifference(first, second) {
+  const other = second.join("");
+  return [...first.join("")].filter(
+    (colour, index) => (colour === ".") !== (other[index] === "."),
+  ).length;
+}
+
+describe.each(ANIMALS)("the %s", (animal) => {
+  const frames = animalFrames(animal);
+  const grids = Object.values(frames).flat();
+
+  test("has every pose, and no frame twice", () => {
+    for (const [pose, count] of Object.entries(POSES)) {
+      expect(frames[pose]).toHaveLength(count);
+    }
+    expect(countDistinct(grids)).toBe(grids.length);
+  });
+
+  test("is drawn at its size in the palette's colours", () => {
+    for (const grid of grids) expectPaletteGrid(grid, FRAME_SIZE);
+    expectPaletteGrid(animalPortrait(animal), 24);
+    expectPaletteGrid(pawPrints(animal), 12, 10);
+    expect(coloursOf(pawPrints(animal))).toEqual(["B"]);
+  });
+
+  test("touches the ground in every frame, and never sinks", () => {
+    for (const grid of grids) {
+      expect(pixelsOf(grid).at(-1).y).toBe(GROUND_OUTLINE_ROW);
+    }
+  });
+
+  test("keeps its outline at the frame's edges as it stands and walks", () => {
+    for (const grid of [...frames.idle, ...frames.walk, ...frames.carry]) {
+      const edges = [grid[0], ...grid.map((row) => row[0] + row.at(-1))];
+      expect(edges.join("")).toMatch(/^[.k]+$/);
+    }
+  });
+
+  test("has a silhouette well apart from every other animal's", () => {
+    const lookalikes = ANIMALS.filter(
+      (other) =>
+        silhouetteDifference(frames.idle[0], animalFrames(other).idle[0]) < 30,
+    );
+    expect(lookalikes).toEqual([animal]);
+  });
+});
+
+test("each animal has its own portrait and tracks", () => {
+  expect(countDistinct(ANIMALS.map(animalPortrait))).toBe(ANIMALS.length);
+  expect(countDistinct(ANIMALS.map(pawPrints))).toBe(ANIMALS.length);
+});
+
+describe("the icons", () => {
+  test("the app icon is opaque", () => {
+    expectPaletteGrid(appIcon(), 48);
+    expect(appIcon().join("")).not.toContain(".");
+  });
+
+  test("the foreground stays inside Android's safe circle of 66 in 108", () => {
+    const grid = iconForeground();
+    const centre = (grid.length - 1) / 2;
+    const reach = Math.max(
+      ...pixelsOf(grid).map(({ x, y }) => Math.hypot(x - centre, y - centre)),
+    );
+    expectPaletteGrid(grid, 64);
+    expect((2 * reach) / grid.length).toBeLessThanOrEqual(66 / 108);
+  });
+
+  test("the notification icon is white alone", () => {
+    expectPaletteGrid(notificationIcon(), 24);
+    expect(coloursOf(notificationIcon())).toEqual(["w"]);
+  });
+});
