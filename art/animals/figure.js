@@ -62,17 +62,9 @@ function restingHead({ head, eyelids }) {
   );
 }
 
-/** An animal curled up, its back raised by `breath` pixels. One with no curl roosts. */
+/** An animal curled up, its back raised by `breath` pixels. */
 export function asleep(species, breath) {
   const { curl, curlHasFace, wrappedTail = [] } = species;
-  if (!curl) {
-    return upright(species, {
-      legs: LEGS.standing,
-      swing: "hanging",
-      dip: 1 - breath,
-      eyesShut: true,
-    });
-  }
   return [
     ...outlined(curl, moved(curl, 0, -breath)),
     ...(curlHasFace ? [] : outlined(restingHead(species))),

@@ -42,7 +42,7 @@ function step(species, frame, swing) {
 
 function nap(species, frame) {
   const crownRow = Math.min(...asleep(species, 0).map(({ y }) => y));
-  const snoreTop = Math.max(1, crownRow - SNORE_LIFT) - frame;
+  const snoreTop = crownRow - SNORE_LIFT - frame;
   return [asleep(species, frame), moved(SNORE, frame, snoreTop)];
 }
 

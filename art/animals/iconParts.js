@@ -46,7 +46,7 @@ export const TAIL = layer(9, 26, [
 ]);
 
 // prettier-ignore
-export const FLAME = layer(30, 22, [
+export const FLAME = layer(30, 21, [
   ".....o...",
   "....oo...",
   "....ooo..",
@@ -62,7 +62,7 @@ export const FLAME = layer(30, 22, [
 ]);
 
 // prettier-ignore
-export const FIREWOOD = layer(29, 34, [
+export const FIREWOOD = layer(29, 33, [
   ".ttbOyObt.",
   "CCbbBbbbCC",
   "CtBBBBBBtC",

@@ -35,6 +35,16 @@ export const OWL = {
     "..svvvCCCCCCs..",
     "....sssssss....",
   ]),
+  curl: layer(1, 14, [
+    "......SSvv",
+    "....SSvvvv",
+    "...Svvvvvv",
+    "..Svvvsvvv",
+    "S.Svvsvvsv",
+    "vvvvsvvsvv",
+    ".ssvvssvvv",
+    "...sssssss",
+  ]),
   portrait: layer(1, 2, [
     ".v..................s.",
     ".vv................ss.",
