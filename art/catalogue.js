@@ -1,0 +1,88 @@
+import { TILE_PLANS } from "../constants/meadow.js";
+import { LIGHTS } from "../constants/sky.js";
+import { ANIMALS } from "../rules/profile.js";
+import { pawPrints } from "./animals/pawPrints.js";
+import { animalPortrait } from "./animals/portraits.js";
+import { animalSheet } from "./animalSheets.js";
+import { recolored } from "./canvas.js";
+import { fireBadges, fireHalos, fireSheet, sparkBurst } from "./fire.js";
+import { appIcon, iconForeground, notificationIcon } from "./icon.js";
+import { backdrop } from "./landscape/backdrop.js";
+import { fringe, meadowTile } from "./landscape/tiles.js";
+import { litBy, litByFire } from "./lighting.js";
+import { createPicture, develop, enlarged, paste, sheetOf } from "./picture.js";
+import { clouds, orbs, skyGlow, stars } from "./sky.js";
+import { arrow, butterflies, firefly, glints, invitation, pictureOf, star } from "./smallThings.js";
+
+const FIGURE_LIGHTS = ["noon", "sunset", "moonlit"];
+
+function each(names, sheetsOf) {
+  return Object.assign({}, ...names.map(sheetsOf));
+}
+
+function underEachLight(name, pictureUnder) {
+  return each(Object.keys(LIGHTS), (light) => ({ [`${name}-${light}`]: pictureUnder(light) }));
+}
+
+function landUnderEachLight(name, canvas) {
+  return underEachLight(name, (light) => develop(canvas, litBy(light)));
+}
+
+/** The scene's sheets by name, at one pixel to an art pixel. */
+export function sceneSheets() {
+  const firelitCamp = meadowTile("camp", { isFirelit: true });
+  return {
+    ...each(Object.keys(TILE_PLANS), (kind) => landUnderEachLight(kind, meadowTile(kind))),
+    ...each([1, 2, 3], (level) => ({ [`camp-fire${level}`]: develop(firelitCamp, litByFire(level)) })),
+    ...landUnderEachLight("fringe", fringe()),
+    ...underEachLight("backdrop", backdrop),
+    ...underEachLight("glow", skyGlow),
+    ...underEachLight("clouds", clouds),
+    ...each(FIGURE_LIGHTS, (light) => ({ [`fire-${light}`]: fireSheet(light) })),
+    ...each(ANIMALS, (animal) => each([...FIGURE_LIGHTS, "firelit"], (light) => ({ [`${animal}-${light}`]: animalSheet(animal, light) }))),
+    tracks: sheetOf(ANIMALS.map((animal) => pictureOf(pawPrints(animal)))),
+    arrow: arrow(),
+    butterflies: butterflies(),
+    firefly: firefly(),
+    glints: glints(),
+    halos: fireHalos(),
+    invitation: invitation(),
+    orbs: orbs(),
+    sparks: sparkBurst(),
+    star: star(),
+    stars: stars(),
+  };
+}
+
+/** The sheets that other screens show. Animals are in the order of ANIMALS. */
+export function pictureSheets() {
+  return {
+    portraits: sheetOf(ANIMALS.map((animal) => pictureOf(animalPortrait(animal))), 4),
+    pawPrints: sheetOf(ANIMALS.map((animal) => pictureOf(recolored(pawPrints(animal), "Bb", "Ct"))), 4),
+    fire: fireSheet("noon"),
+    fireBadges: fireBadges(),
+  };
+}
+
+// The art as large as whole pixels allow, its edge drawn out to fill the square.
+function square(rows, size, artSize = size) {
+  const art = enlarged(pictureOf(rows), Math.floor(artSize / rows.length));
+  const margin = (size - art.width) >> 1;
+  if (artSize < size) return paste(createPicture(size, size), art, margin, margin);
+  const within = (position) => Math.max(0, Math.min(art.width - 1, position - margin));
+  return createPicture(size, size, (x, y) => {
+    const start = (within(y) * art.width + within(x)) * 4;
+    return art.data.subarray(start, start + 4);
+  });
+}
+
+/** The app's icons, at their full size. */
+export function icons() {
+  return {
+    icon: square(appIcon(), 1024),
+    "adaptive-icon": square(iconForeground(), 1024, 816),
+    splash: square(iconForeground(), 1024),
+    favicon: square(appIcon(), 96),
+    "notification-icon": square(notificationIcon(), 96),
+  };
+}

@@ -1,0 +1,65 @@
+import { canvasOf, createCanvas, grid, recolored } from "./canvas.js";
+import { inkColor, litBy } from "./lighting.js";
+import { hash } from "./noise.js";
+import { createPicture, develop, sheetOf } from "./picture.js";
+
+export function pictureOf(rows, light = "noon") {
+  return develop(canvasOf(rows), litBy(light));
+}
+
+const LOG_BUBBLE = grid(`
+  ..kkkkkkkkkkkkk..
+  .kwwwwwwwwwwwwwk.
+  kwwwBBBBBBBBBwwwk
+  kwwBttttttBCCBwwk
+  kwwBtbbttBCttCBwk
+  kwwBbbbbbBCttCBwk
+  kwwBbBBbbbBCCBwwk
+  kcwwBBBBBBBBBwwck
+  .kcccccwwwccccck.
+  ..kkkkkcwckkkkk..
+  .......kck.......
+  ........k........
+`);
+
+/** A bobbing bubble that asks for a log. */
+export function invitation() {
+  const gap = ".".repeat(LOG_BUBBLE[0].length);
+  return sheetOf([pictureOf([...LOG_BUBBLE, gap]), pictureOf([gap, ...LOG_BUBBLE])]);
+}
+
+export function arrow() {
+  return pictureOf(grid(`ww... www.. .www. ..www .www. www.. ww...`));
+}
+
+export function star() {
+  return pictureOf(grid(`..k.. .kkk. kkkkk .kkk. .k.k.`));
+}
+
+const WINGS = [grid(`xx.xx xxBxx .xBx.`), grid(`.x.x. .xBx. ..B..`)];
+
+/** A row of wingbeats for each colour. */
+export function butterflies() {
+  return sheetOf([..."wy"].flatMap((ink) => WINGS.map((wings) => pictureOf(recolored(wings, "x", ink)))), WINGS.length);
+}
+
+export function firefly() {
+  return createPicture(5, 5, (x, y) => {
+    const alpha = [255, 130, 42][Math.abs(x - 2) + Math.abs(y - 2)];
+    return alpha && [...inkColor(alpha === 255 ? "Y" : "H"), alpha];
+  });
+}
+
+/** Streaks of light that open and close on water. */
+export function glints() {
+  const LENGTHS = [1, 3, 5, 3, 0, 0];
+  const frames = LENGTHS.map((_, frame) => {
+    const canvas = createCanvas({ width: 48, height: 11 });
+    for (let row = 0; row < 11; row += 2) {
+      const length = LENGTHS[(frame + Math.floor(hash(row, 1) * 6)) % LENGTHS.length];
+      canvas.stamp(["w".repeat(length)], 3 + ((row * 17) % 42) - (length >> 1), row);
+    }
+    return develop(canvas, ({ ink }) => [...inkColor(ink), 170]);
+  });
+  return sheetOf(frames);
+}

@@ -1,0 +1,218 @@
+// Written by `npm run art`. Sizes are in art pixels.
+import campMorning from "./camp-morning.png";
+import campNoon from "./camp-noon.png";
+import campAfternoon from "./camp-afternoon.png";
+import campDusk from "./camp-dusk.png";
+import campNight from "./camp-night.png";
+import pondMorning from "./pond-morning.png";
+import pondNoon from "./pond-noon.png";
+import pondAfternoon from "./pond-afternoon.png";
+import pondDusk from "./pond-dusk.png";
+import pondNight from "./pond-night.png";
+import groveMorning from "./grove-morning.png";
+import groveNoon from "./grove-noon.png";
+import groveAfternoon from "./grove-afternoon.png";
+import groveDusk from "./grove-dusk.png";
+import groveNight from "./grove-night.png";
+import orchardMorning from "./orchard-morning.png";
+import orchardNoon from "./orchard-noon.png";
+import orchardAfternoon from "./orchard-afternoon.png";
+import orchardDusk from "./orchard-dusk.png";
+import orchardNight from "./orchard-night.png";
+import campFire1 from "./camp-fire1.png";
+import campFire2 from "./camp-fire2.png";
+import campFire3 from "./camp-fire3.png";
+import fringeMorning from "./fringe-morning.png";
+import fringeNoon from "./fringe-noon.png";
+import fringeAfternoon from "./fringe-afternoon.png";
+import fringeDusk from "./fringe-dusk.png";
+import fringeNight from "./fringe-night.png";
+import backdropMorning from "./backdrop-morning.png";
+import backdropNoon from "./backdrop-noon.png";
+import backdropAfternoon from "./backdrop-afternoon.png";
+import backdropDusk from "./backdrop-dusk.png";
+import backdropNight from "./backdrop-night.png";
+import glowMorning from "./glow-morning.png";
+import glowNoon from "./glow-noon.png";
+import glowAfternoon from "./glow-afternoon.png";
+import glowDusk from "./glow-dusk.png";
+import glowNight from "./glow-night.png";
+import cloudsMorning from "./clouds-morning.png";
+import cloudsNoon from "./clouds-noon.png";
+import cloudsAfternoon from "./clouds-afternoon.png";
+import cloudsDusk from "./clouds-dusk.png";
+import cloudsNight from "./clouds-night.png";
+import fireNoon from "./fire-noon.png";
+import fireSunset from "./fire-sunset.png";
+import fireMoonlit from "./fire-moonlit.png";
+import foxNoon from "./fox-noon.png";
+import foxSunset from "./fox-sunset.png";
+import foxMoonlit from "./fox-moonlit.png";
+import foxFirelit from "./fox-firelit.png";
+import rabbitNoon from "./rabbit-noon.png";
+import rabbitSunset from "./rabbit-sunset.png";
+import rabbitMoonlit from "./rabbit-moonlit.png";
+import rabbitFirelit from "./rabbit-firelit.png";
+import bearNoon from "./bear-noon.png";
+import bearSunset from "./bear-sunset.png";
+import bearMoonlit from "./bear-moonlit.png";
+import bearFirelit from "./bear-firelit.png";
+import catNoon from "./cat-noon.png";
+import catSunset from "./cat-sunset.png";
+import catMoonlit from "./cat-moonlit.png";
+import catFirelit from "./cat-firelit.png";
+import dogNoon from "./dog-noon.png";
+import dogSunset from "./dog-sunset.png";
+import dogMoonlit from "./dog-moonlit.png";
+import dogFirelit from "./dog-firelit.png";
+import deerNoon from "./deer-noon.png";
+import deerSunset from "./deer-sunset.png";
+import deerMoonlit from "./deer-moonlit.png";
+import deerFirelit from "./deer-firelit.png";
+import raccoonNoon from "./raccoon-noon.png";
+import raccoonSunset from "./raccoon-sunset.png";
+import raccoonMoonlit from "./raccoon-moonlit.png";
+import raccoonFirelit from "./raccoon-firelit.png";
+import owlNoon from "./owl-noon.png";
+import owlSunset from "./owl-sunset.png";
+import owlMoonlit from "./owl-moonlit.png";
+import owlFirelit from "./owl-firelit.png";
+import hedgehogNoon from "./hedgehog-noon.png";
+import hedgehogSunset from "./hedgehog-sunset.png";
+import hedgehogMoonlit from "./hedgehog-moonlit.png";
+import hedgehogFirelit from "./hedgehog-firelit.png";
+import frogNoon from "./frog-noon.png";
+import frogSunset from "./frog-sunset.png";
+import frogMoonlit from "./frog-moonlit.png";
+import frogFirelit from "./frog-firelit.png";
+import squirrelNoon from "./squirrel-noon.png";
+import squirrelSunset from "./squirrel-sunset.png";
+import squirrelMoonlit from "./squirrel-moonlit.png";
+import squirrelFirelit from "./squirrel-firelit.png";
+import penguinNoon from "./penguin-noon.png";
+import penguinSunset from "./penguin-sunset.png";
+import penguinMoonlit from "./penguin-moonlit.png";
+import penguinFirelit from "./penguin-firelit.png";
+import tracks from "./tracks.png";
+import arrow from "./arrow.png";
+import butterflies from "./butterflies.png";
+import firefly from "./firefly.png";
+import glints from "./glints.png";
+import halos from "./halos.png";
+import invitation from "./invitation.png";
+import orbs from "./orbs.png";
+import sparks from "./sparks.png";
+import star from "./star.png";
+import stars from "./stars.png";
+
+// prettier-ignore
+export const SHEETS = {
+  "camp-morning": { source: campMorning, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "camp-noon": { source: campNoon, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "camp-afternoon": { source: campAfternoon, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "camp-dusk": { source: campDusk, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "camp-night": { source: campNight, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "pond-morning": { source: pondMorning, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "pond-noon": { source: pondNoon, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "pond-afternoon": { source: pondAfternoon, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "pond-dusk": { source: pondDusk, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "pond-night": { source: pondNight, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "grove-morning": { source: groveMorning, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "grove-noon": { source: groveNoon, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "grove-afternoon": { source: groveAfternoon, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "grove-dusk": { source: groveDusk, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "grove-night": { source: groveNight, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "orchard-morning": { source: orchardMorning, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "orchard-noon": { source: orchardNoon, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "orchard-afternoon": { source: orchardAfternoon, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "orchard-dusk": { source: orchardDusk, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "orchard-night": { source: orchardNight, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "camp-fire1": { source: campFire1, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "camp-fire2": { source: campFire2, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "camp-fire3": { source: campFire3, width: 192, height: 240, frameWidth: 192, frameHeight: 240 },
+  "fringe-morning": { source: fringeMorning, width: 192, height: 26, frameWidth: 192, frameHeight: 26 },
+  "fringe-noon": { source: fringeNoon, width: 192, height: 26, frameWidth: 192, frameHeight: 26 },
+  "fringe-afternoon": { source: fringeAfternoon, width: 192, height: 26, frameWidth: 192, frameHeight: 26 },
+  "fringe-dusk": { source: fringeDusk, width: 192, height: 26, frameWidth: 192, frameHeight: 26 },
+  "fringe-night": { source: fringeNight, width: 192, height: 26, frameWidth: 192, frameHeight: 26 },
+  "backdrop-morning": { source: backdropMorning, width: 384, height: 82, frameWidth: 384, frameHeight: 82 },
+  "backdrop-noon": { source: backdropNoon, width: 384, height: 82, frameWidth: 384, frameHeight: 82 },
+  "backdrop-afternoon": { source: backdropAfternoon, width: 384, height: 82, frameWidth: 384, frameHeight: 82 },
+  "backdrop-dusk": { source: backdropDusk, width: 384, height: 82, frameWidth: 384, frameHeight: 82 },
+  "backdrop-night": { source: backdropNight, width: 384, height: 82, frameWidth: 384, frameHeight: 82 },
+  "glow-morning": { source: glowMorning, width: 192, height: 92, frameWidth: 192, frameHeight: 92 },
+  "glow-noon": { source: glowNoon, width: 192, height: 92, frameWidth: 192, frameHeight: 92 },
+  "glow-afternoon": { source: glowAfternoon, width: 192, height: 92, frameWidth: 192, frameHeight: 92 },
+  "glow-dusk": { source: glowDusk, width: 192, height: 92, frameWidth: 192, frameHeight: 92 },
+  "glow-night": { source: glowNight, width: 192, height: 92, frameWidth: 192, frameHeight: 92 },
+  "clouds-morning": { source: cloudsMorning, width: 50, height: 60, frameWidth: 50, frameHeight: 20 },
+  "clouds-noon": { source: cloudsNoon, width: 50, height: 60, frameWidth: 50, frameHeight: 20 },
+  "clouds-afternoon": { source: cloudsAfternoon, width: 50, height: 60, frameWidth: 50, frameHeight: 20 },
+  "clouds-dusk": { source: cloudsDusk, width: 50, height: 60, frameWidth: 50, frameHeight: 20 },
+  "clouds-night": { source: cloudsNight, width: 50, height: 60, frameWidth: 50, frameHeight: 20 },
+  "fire-noon": { source: fireNoon, width: 320, height: 240, frameWidth: 40, frameHeight: 60 },
+  "fire-sunset": { source: fireSunset, width: 320, height: 240, frameWidth: 40, frameHeight: 60 },
+  "fire-moonlit": { source: fireMoonlit, width: 320, height: 240, frameWidth: 40, frameHeight: 60 },
+  "fox-noon": { source: foxNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "fox-sunset": { source: foxSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "fox-moonlit": { source: foxMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "fox-firelit": { source: foxFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "rabbit-noon": { source: rabbitNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "rabbit-sunset": { source: rabbitSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "rabbit-moonlit": { source: rabbitMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "rabbit-firelit": { source: rabbitFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "bear-noon": { source: bearNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "bear-sunset": { source: bearSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "bear-moonlit": { source: bearMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "bear-firelit": { source: bearFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "cat-noon": { source: catNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "cat-sunset": { source: catSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "cat-moonlit": { source: catMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "cat-firelit": { source: catFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "dog-noon": { source: dogNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "dog-sunset": { source: dogSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "dog-moonlit": { source: dogMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "dog-firelit": { source: dogFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "deer-noon": { source: deerNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "deer-sunset": { source: deerSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "deer-moonlit": { source: deerMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "deer-firelit": { source: deerFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "raccoon-noon": { source: raccoonNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "raccoon-sunset": { source: raccoonSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "raccoon-moonlit": { source: raccoonMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "raccoon-firelit": { source: raccoonFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "owl-noon": { source: owlNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "owl-sunset": { source: owlSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "owl-moonlit": { source: owlMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "owl-firelit": { source: owlFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "hedgehog-noon": { source: hedgehogNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "hedgehog-sunset": { source: hedgehogSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "hedgehog-moonlit": { source: hedgehogMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "hedgehog-firelit": { source: hedgehogFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "frog-noon": { source: frogNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "frog-sunset": { source: frogSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "frog-moonlit": { source: frogMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "frog-firelit": { source: frogFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "squirrel-noon": { source: squirrelNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "squirrel-sunset": { source: squirrelSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "squirrel-moonlit": { source: squirrelMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "squirrel-firelit": { source: squirrelFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "penguin-noon": { source: penguinNoon, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "penguin-sunset": { source: penguinSunset, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "penguin-moonlit": { source: penguinMoonlit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "penguin-firelit": { source: penguinFirelit, width: 96, height: 130, frameWidth: 24, frameHeight: 26 },
+  "tracks": { source: tracks, width: 144, height: 10, frameWidth: 12, frameHeight: 10 },
+  "arrow": { source: arrow, width: 5, height: 7, frameWidth: 5, frameHeight: 7 },
+  "butterflies": { source: butterflies, width: 10, height: 6, frameWidth: 5, frameHeight: 3 },
+  "firefly": { source: firefly, width: 5, height: 5, frameWidth: 5, frameHeight: 5 },
+  "glints": { source: glints, width: 288, height: 11, frameWidth: 48, frameHeight: 11 },
+  "halos": { source: halos, width: 264, height: 88, frameWidth: 88, frameHeight: 88 },
+  "invitation": { source: invitation, width: 34, height: 13, frameWidth: 17, frameHeight: 13 },
+  "orbs": { source: orbs, width: 120, height: 40, frameWidth: 40, frameHeight: 40 },
+  "sparks": { source: sparks, width: 624, height: 60, frameWidth: 52, frameHeight: 60 },
+  "star": { source: star, width: 5, height: 5, frameWidth: 5, frameHeight: 5 },
+  "stars": { source: stars, width: 384, height: 128, frameWidth: 192, frameHeight: 128 },
+};
+
+// prettier-ignore
+export const POSE_STRIPS = {"walk":{"first":0,"frames":4},"carry":{"first":4,"frames":4},"idle":{"first":8,"frames":2},"read":{"first":10,"frames":2},"write":{"first":12,"frames":2},"type":{"first":14,"frames":2},"tea":{"first":16,"frames":2},"nap":{"first":18,"frames":2}};

@@ -1,0 +1,69 @@
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { steps } from "react-native-reanimated";
+
+import { POSE_STRIPS, SHEETS } from "../../../assets/scene/sheets";
+import { depthAt, placedAt } from "../../../utils/world/layout";
+import { ANIMAL_BOX } from "../../../utils/world/view";
+import Sprite from "../../shared/Sprite";
+import { fadeMs, shifted } from "./motion";
+import NameTag from "./NameTag";
+import Target from "./Target";
+
+const FRAME_MS = { idle: 900, walk: 150, carry: 120, read: 1500, write: 420, type: 260, tea: 1400, nap: 1300 };
+const STATE_WORDS = { focus: "working", break: "on a break", idle: "relaxing" };
+
+function placement({ x, y, leg }, pixel) {
+  if (!leg) return { ...shifted(x, y, pixel), zIndex: depthAt(y) };
+  const from = shifted(leg.from.x, leg.from.y, pixel);
+  return {
+    ...from,
+    zIndex: depthAt((y + leg.from.y) / 2),
+    animationName: { from, to: shifted(x, y, pixel) },
+    animationDuration: leg.ms,
+    animationTimingFunction: steps(leg.pixels),
+    animationFillMode: "both",
+  };
+}
+
+function Animal({ walker, light, pixel, isStill, onPress, onFocus }) {
+  const { member, pose, facing, temper, isLeaving, isSettled } = walker;
+  const sprite = (
+    <Sprite
+      {...POSE_STRIPS[pose]}
+      sheet={SHEETS[`${member.animal}-${light}`]}
+      pixel={pixel}
+      frameMs={FRAME_MS[pose]}
+      lead={temper}
+      isStill={isStill}
+      fadeMs={fadeMs(isStill) / 4}
+      style={facing < 0 && styles.mirrored}
+    />
+  );
+  return (
+    <Animated.View style={[styles.feet, placement(walker, pixel)]}>
+      {isLeaving ? (
+        <Animated.View style={placedAt(ANIMAL_BOX.x, ANIMAL_BOX.y, pixel)}>{sprite}</Animated.View>
+      ) : (
+        <Target
+          testID={`animal-${member.userId}`}
+          label={`${member.displayName}${member.isMe ? " (you)" : ""}, ${STATE_WORDS[member.state]}`}
+          box={ANIMAL_BOX}
+          pixel={pixel}
+          onPress={() => onPress(member.userId)}
+          onFocus={() => onFocus(walker.x)}
+        >
+          {sprite}
+        </Target>
+      )}
+      {isSettled && <NameTag name={member.displayName} isMine={member.isMe} pixel={pixel} />}
+    </Animated.View>
+  );
+}
+
+export default memo(Animal);
+
+const styles = StyleSheet.create({
+  feet: { position: "absolute" },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

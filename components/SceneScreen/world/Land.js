@@ -1,0 +1,35 @@
+import { memo } from "react";
+
+import { SHEETS } from "../../../assets/scene/sheets";
+import { FRINGE_HEIGHT, TILE, tileKind } from "../../../constants/meadow";
+import { placedAt } from "../../../utils/world/layout";
+import { PONDS } from "../../../utils/world/spots";
+import Sprite from "../../shared/Sprite";
+import { fadeMs } from "./motion";
+import Strips from "./Strips";
+
+// Tiles are mounted this far ahead, so that they have loaded before a pan shows them.
+const LOOKAHEAD = 80;
+
+/** The stretch of meadow around the view. */
+function Land({ layout: { pixel, bottom }, view, light, fireLevel, isStill }) {
+  const [left, right] = [view.left - LOOKAHEAD, view.right + LOOKAHEAD];
+  const strips = { left, right, pixel, fadeMs: fadeMs(isStill) };
+
+  function tileAt(index) {
+    const isFirelit = index === 0 && light === "night" && fireLevel > 0;
+    return SHEETS[isFirelit ? `camp-fire${fireLevel}` : `${tileKind(index)}-${light}`];
+  }
+
+  return (
+    <>
+      <Strips {...strips} sheetAt={tileAt} y={TILE.top} />
+      <Strips {...strips} sheet={SHEETS[`fringe-${light}`]} y={Math.min(bottom, TILE.top + TILE.height) - FRINGE_HEIGHT} />
+      {PONDS.filter(({ x }) => x > left && x < right).map(({ x, y }) => (
+        <Sprite key={x} sheet={SHEETS.glints} pixel={pixel} frameMs={420} isStill={isStill} style={placedAt(x - SHEETS.glints.frameWidth / 2, y - 5, pixel)} />
+      ))}
+    </>
+  );
+}
+
+export default memo(Land);

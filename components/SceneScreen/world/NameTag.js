@@ -1,0 +1,31 @@
+import { StyleSheet, Text, View } from "react-native";
+
+import { SHEETS } from "../../../assets/scene/sheets";
+import { COLORS } from "../../../constants/colors";
+import { SPACING } from "../../../constants/spacing";
+import { PIXEL_FONT } from "../../../constants/typography";
+import { TAG_HEIGHT, TAG_WIDTH } from "../../../utils/world/view";
+import SheetFrames from "../../shared/SheetFrames";
+
+/** A name under an animal's feet. Yours is bright, with a star. */
+export default function NameTag({ name, isMine, pixel }) {
+  const fontSize = Math.max(11, Math.round(pixel * 3.4));
+  return (
+    <View aria-hidden style={[styles.row, { left: (-TAG_WIDTH / 2) * pixel, top: pixel, width: TAG_WIDTH * pixel }]}>
+      <View style={[styles.tag, isMine && styles.myTag]}>
+        {isMine && <SheetFrames sheet={SHEETS.star} pixel={Math.ceil(pixel) / 2} />}
+        <Text allowFontScaling={false} numberOfLines={1} selectable={false} style={[styles.name, isMine && styles.myName, { fontSize, lineHeight: Math.min(fontSize + 4, TAG_HEIGHT * pixel) }]}>
+          {name}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { position: "absolute", alignItems: "center", pointerEvents: "none" },
+  tag: { flexDirection: "row", alignItems: "center", gap: SPACING.hair, maxWidth: "100%", paddingHorizontal: 3, borderRadius: SPACING.hair, backgroundColor: COLORS.glass },
+  myTag: { backgroundColor: COLORS.fire },
+  name: { flexShrink: 1, fontFamily: PIXEL_FONT, color: COLORS.text },
+  myName: { color: COLORS.textOnBright },
+});

@@ -1,0 +1,49 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { SHEETS } from "../../../assets/scene/sheets";
+import { FAR_SHORE, SKY_GLOW } from "../../../constants/meadow";
+import { LIGHTS } from "../../../constants/sky";
+import { placedAt, stripsBetween } from "../../../utils/world/layout";
+import Sprite from "../../shared/Sprite";
+import { appearing, easing, fadeMs, LIGHT_CHANGE_MS } from "./motion";
+import Strips from "./Strips";
+
+function Stars({ layout: { pixel, halfWidth, top }, isStill }) {
+  const { frameWidth } = SHEETS.stars;
+  return (
+    <Animated.View style={appearing(LIGHT_CHANGE_MS * 2, isStill)}>
+      {stripsBetween(-halfWidth, halfWidth, frameWidth).map((index) => (
+        <Sprite key={index} sheet={SHEETS.stars} pixel={pixel} frameMs={1300} lead={Math.abs(index) * 0.3} isStill={isStill} style={placedAt((index - 0.5) * frameWidth, top, pixel)} />
+      ))}
+    </Animated.View>
+  );
+}
+
+/** The sky's colours, its stars and the glow on the horizon. */
+function Sky({ layout, light, isStill }) {
+  const { pixel, halfWidth, top } = layout;
+  return (
+    <>
+      <Animated.View
+        style={[
+          placedAt(-halfWidth - 1, top, pixel),
+          { width: (halfWidth + 1) * 2 * pixel, height: (FAR_SHORE - top) * pixel, backgroundColor: LIGHTS[light].sky },
+          easing("backgroundColor", isStill),
+        ]}
+      >
+        {Object.entries(LIGHTS).map(([name, { zenith, sky }]) => (
+          <Animated.View key={name} style={[StyleSheet.absoluteFill, { opacity: Number(name === light) }, easing("opacity", isStill)]}>
+            <LinearGradient colors={[zenith, sky]} locations={[0, 0.6]} style={StyleSheet.absoluteFill} />
+          </Animated.View>
+        ))}
+      </Animated.View>
+      {light === "night" && <Stars layout={layout} isStill={isStill} />}
+      <Strips sheet={SHEETS[`glow-${light}`]} left={-halfWidth} right={halfWidth} y={SKY_GLOW.top} pixel={pixel} fadeMs={fadeMs(isStill)} />
+    </>
+  );
+}
+
+export default memo(Sky);

@@ -1,0 +1,63 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+
+import { LIGHTS, lightAt } from "../../../constants/sky";
+import useWantsStillness from "../../../hooks/SceneScreen/world/useWantsStillness";
+import { fitWorld } from "../../../utils/world/layout";
+import { describeSky } from "../../../utils/world/lights";
+import { CLIPPED } from "../../shared/pixelStyles";
+import Distance from "./Distance";
+import Insects from "./Insects";
+import Meadow from "./Meadow";
+import { appearing, easing } from "./motion";
+import Sky from "./Sky";
+import SunAndMoon from "./SunAndMoon";
+
+/**
+ * The pixel scene, filling its parent. `stage` gives the points that are covered
+ * at the top and bottom; the fire and the animals stay between them.
+ */
+export default function World({ stage: { top, bottom }, dayProgress, isNight, isInCamp, fireLevel, isPaused, ...camp }) {
+  const [size, setSize] = useState(null);
+  const { scale: deviceScale } = useWindowDimensions();
+  const wantsStillness = useWantsStillness();
+  const layout = useMemo(() => size && fitWorld({ ...size, stage: { top, bottom }, deviceScale }), [size, top, bottom, deviceScale]);
+  const light = lightAt({ dayProgress, isNight });
+  const isStill = isPaused || wantsStillness;
+  const scene = { layout, light, isStill };
+  const atOrigin = layout && [styles.origin, { left: layout.origin.x, top: layout.origin.y }];
+
+  function measure({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
+    // A screen that is behind another may be measured as empty.
+    if (width > 0 && height > 0) setSize({ width, height });
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.world}>
+      <View style={StyleSheet.absoluteFill} onLayout={measure} />
+      {layout && (
+        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: LIGHTS[light].grass }, easing("backgroundColor", isStill), appearing(300, wantsStillness)]}>
+          <View accessible testID="sky" role="img" aria-label={describeSky(light, dayProgress)} style={{ height: top }}>
+            <View style={atOrigin}>
+              <Sky {...scene} />
+              <SunAndMoon {...scene} dayProgress={dayProgress} />
+              <Distance {...scene} />
+            </View>
+          </View>
+          <Meadow {...scene} {...camp} fireLevel={isInCamp ? fireLevel : Number(isNight)} isPaused={isPaused} />
+          <View style={atOrigin}>
+            <Insects {...scene} />
+          </View>
+        </Animated.View>
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  world: { ...StyleSheet.absoluteFill, ...CLIPPED },
+  origin: { position: "absolute", pointerEvents: "none" },
+});

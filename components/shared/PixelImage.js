@@ -1,0 +1,34 @@
+import { Image } from "expo-image";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { CRISP } from "./pixelStyles";
+
+/**
+ * A whole sheet with its corner at art pixel `x`, `y`, and `pixel` points to
+ * each. It shows at once, and dissolves over `fadeMs` into any later sheet.
+ */
+export default function PixelImage({ sheet, pixel, x = 0, y = 0, fadeMs = 0 }) {
+  const [firstSheet] = useState(sheet);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (sheet !== firstSheet && !hasChanged) setHasChanged(true);
+
+  return (
+    <Image
+      accessibilityLabel=""
+      accessible={false}
+      allowDownscaling={false}
+      cachePolicy="memory"
+      contentFit="fill"
+      draggable={false}
+      loading="eager"
+      source={sheet.source}
+      transition={hasChanged && fadeMs > 0 ? fadeMs : null}
+      style={[styles.image, { left: x * pixel, top: y * pixel, width: sheet.width * pixel, height: sheet.height * pixel }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { position: "absolute", pointerEvents: "none", ...CRISP },
+});

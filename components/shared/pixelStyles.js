@@ -1,0 +1,4 @@
+/** Phones have no nearest-pixel scaling, and are given enlarged sheets instead. */
+export const CRISP = {};
+
+export const CLIPPED = { overflow: "hidden" };

@@ -1,0 +1,4 @@
+export const CRISP = { imageRendering: "pixelated", userSelect: "none" };
+
+/** A browser scrolls a "hidden" box to show whatever takes the focus, but not a clipped one. */
+export const CLIPPED = { overflow: "clip" };

@@ -1,0 +1,54 @@
+// The map that both the art and the animals follow. Units are art pixels, from
+// the middle of the fire, with y growing towards the viewer.
+
+export const TILE = { width: 192, top: -112, height: 240 };
+export const BACKDROP = { width: 384, top: -118, height: 82 };
+export const SKY_GLOW = { width: 192, top: -150, height: 92 };
+export const FRINGE_HEIGHT = 26;
+export const FAR_SHORE = -62;
+
+/** The band that animals and their name tags keep to. */
+export const CLEARING = { top: -52, bottom: 47 };
+
+/** Two paths run the length of the meadow, between the three rows of spots. */
+export const LANES = { back: -12, front: 21 };
+
+export const HEARTH = { x: 0, y: 0, radiusX: 15, radiusY: 8 };
+export const FIRE_FRAME = { width: 40, height: 60, baseY: 50, count: 8, ms: 120 };
+
+/** Where paw prints lie, the newest first. */
+export const PRINT_PLACES = [
+  { x: 0, y: 15 },
+  { x: -22, y: 12 },
+  { x: 22, y: 12 },
+  { x: -24, y: -9 },
+  { x: 24, y: -9 },
+];
+
+/**
+ * Each kind of tile's `spots`, as [x, y] of an animal's feet, and its `pond`.
+ * The camp's spots are in order of nearness to the fire.
+ */
+export const TILE_PLANS = {
+  camp: {
+    spots: [[-44, 3], [44, 3], [29, -27], [-29, -27], [-17, 39], [17, 39], [-49, 35], [49, 35], [78, -26], [-78, -26], [80, 7], [-80, 6]],
+  },
+  pond: {
+    spots: [[-60, -27], [-18, -25], [24, -28], [64, -26], [-76, 5], [-43, 3], [76, 4], [-78, 38], [-38, 36], [44, 39], [79, 37]],
+    pond: { x: 16, y: 5, radiusX: 35, radiusY: 12 },
+  },
+  grove: {
+    spots: [[-72, -26], [-30, -28], [30, -25], [72, -27], [-58, 5], [-16, 7], [22, 4], [62, 6], [-76, 37], [-36, 39], [8, 38], [56, 36]],
+  },
+  orchard: {
+    spots: [[-64, -28], [-8, -26], [34, -27], [74, -25], [-78, 4], [-38, 6], [10, 5], [58, 3], [-58, 38], [-14, 37], [32, 39], [76, 38]],
+  },
+};
+
+const OUTER_TILES = ["pond", "grove", "orchard"];
+
+/** The kind of the tile that is `index` tiles to the right of the camp. */
+export function tileKind(index) {
+  if (index === 0) return "camp";
+  return OUTER_TILES.at((index > 0 ? index - 1 : index) % OUTER_TILES.length);
+}

@@ -1,0 +1,4 @@
+/** Phones pan by touch alone. */
+export default function useDeskPanning() {
+  return undefined;
+}

@@ -1,0 +1,16 @@
+const FIRELIGHT_REACH = [0, 56, 70, 100];
+
+/** Animals and the hearth are drawn under fewer lights than the land. */
+export function figureLight(light) {
+  return { dusk: "sunset", night: "moonlit" }[light] ?? "noon";
+}
+
+export function animalLight({ x, y }, light, fireLevel) {
+  const isWarmed = light === "night" && Math.hypot(x, y) < FIRELIGHT_REACH[fireLevel];
+  return isWarmed ? "firelit" : figureLight(light);
+}
+
+export function describeSky(light, dayProgress) {
+  if (light === "night") return "Night. Today's goal is reached";
+  return `Day, ${light}. The sun is ${Math.floor(dayProgress * 100)}% of the way to today's goal`;
+}

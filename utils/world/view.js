@@ -1,0 +1,41 @@
+import { SPOTS } from "./spots";
+import { OFFSTAGE } from "./walking";
+
+export const MOST_MOUNTED = 32;
+
+/** An animal, from the point between its feet. */
+export const ANIMAL_BOX = { x: -12, y: -24, width: 24, height: 24 };
+export const TAG_WIDTH = 31;
+export const TAG_HEIGHT = 7;
+
+/** The camera is reported to React in steps of this many art pixels. */
+export const CAMERA_STEP = 12;
+
+
+export function viewAround(cameraX, halfWidth) {
+  return { left: cameraX - halfWidth, right: cameraX + halfWidth };
+}
+
+/** How far the camera may go each way and still find someone. */
+export function cameraRange(seats, halfWidth) {
+  const xs = [0, ...[...seats.values()].map((spot) => SPOTS[spot].x)];
+  const reach = (x) => Math.max(0, x + Math.ceil(TAG_WIDTH / 2) - halfWidth);
+  return { least: 0 - reach(-Math.min(...xs)), most: reach(Math.max(...xs)) };
+}
+
+/** The walkers worth mounting, in a steady order. */
+export function walkersInView(walkers, { left, right }) {
+  const offCenter = ({ x }) => Math.abs(x - (left + right) / 2);
+  const isNear = (place) => place && place.x >= left - OFFSTAGE && place.x <= right + OFFSTAGE;
+  return [...walkers.values()]
+    .filter((walker) => isNear(walker) || isNear(walker.leg?.from))
+    .sort((one, other) => offCenter(one) - offCenter(other))
+    .slice(0, MOST_MOUNTED)
+    .sort((one, other) => (one.member.key < other.member.key ? -1 : 1));
+}
+
+/** How many members have their spot beyond each edge. */
+export function countBeyond(seats, { left, right }) {
+  const xs = [...seats.values()].map((spot) => SPOTS[spot].x);
+  return { left: xs.filter((x) => x < left).length, right: xs.filter((x) => x > right).length };
+}
