@@ -17,7 +17,7 @@ export const POSE_STRIPS = Object.fromEntries(
 );
 
 function shadow() {
-  return createPicture(FRAME_SIZE, FRAME_SIZE + 2, (x, y) => Math.hypot((x - 11.5) / 10, (y - 23) / 2.7) < 1 && [...inkColor("k"), 70]);
+  return createPicture(FRAME_SIZE, FRAME_SIZE + 1, (x, y) => Math.hypot((x - 11.5) / 10, (y - 22) / 2.7) < 1 && [...inkColor("k"), 70]);
 }
 
 // Animals by the fire face it, so their fronts are warm and their backs cool.

@@ -10,7 +10,7 @@ import { appIcon, iconForeground, notificationIcon } from "./icon.js";
 import { backdrop } from "./landscape/backdrop.js";
 import { fringe, meadowTile } from "./landscape/tiles.js";
 import { litBy, litByFire } from "./lighting.js";
-import { createPicture, develop, enlarged, paste, sheetOf } from "./picture.js";
+import { createPicture, develop, enlarged, sheetOf } from "./picture.js";
 import { clouds, orbs, skyGlow, stars } from "./sky.js";
 import { arrow, butterflies, firefly, glints, invitation, pictureOf, star } from "./smallThings.js";
 
@@ -65,10 +65,9 @@ export function pictureSheets() {
 }
 
 // The art as large as whole pixels allow, its edge drawn out to fill the square.
-function square(rows, size, artSize = size) {
-  const art = enlarged(pictureOf(rows), Math.floor(artSize / rows.length));
+function square(rows, size) {
+  const art = enlarged(pictureOf(rows), Math.floor(size / rows.length));
   const margin = (size - art.width) >> 1;
-  if (artSize < size) return paste(createPicture(size, size), art, margin, margin);
   const within = (position) => Math.max(0, Math.min(art.width - 1, position - margin));
   return createPicture(size, size, (x, y) => {
     const start = (within(y) * art.width + within(x)) * 4;
@@ -80,7 +79,7 @@ function square(rows, size, artSize = size) {
 export function icons() {
   return {
     icon: square(appIcon(), 1024),
-    "adaptive-icon": square(iconForeground(), 1024, 816),
+    "adaptive-icon": square(iconForeground(), 1024),
     splash: square(iconForeground(), 1024),
     favicon: square(appIcon(), 96),
     "notification-icon": square(notificationIcon(), 96),

@@ -9,21 +9,27 @@ const THROUGH_FRAMES = css.keyframes({
   to: { transform: [{ translateX: "-100%" }] },
 });
 
+const BRIEF_SECOND_FRAME = css.keyframes({
+  "0%": { transform: [{ translateX: "0%" }] },
+  "92%": { transform: [{ translateX: "-50%" }] },
+  "100%": { transform: [{ translateX: "-50%" }] },
+});
+
 /**
  * Plays frames of a sheet, by default a whole row, by sliding them past a
- * window. `lead` is the share of a loop by which it runs ahead of others.
+ * window; `isBlink` gives the second of two only a moment. `lead` is the share of a loop by which it runs ahead of others.
  */
-function Sprite({ sheet, pixel, first, frames = sheet.width / sheet.frameWidth, frameMs, loops = "infinite", lead = 0, isStill, fadeMs, style }) {
+function Sprite({ sheet, pixel, first, frames = sheet.width / sheet.frameWidth, frameMs, loops = "infinite", lead = 0, isBlink, isStill, fadeMs, style }) {
   const width = sheet.frameWidth * pixel;
   return (
     <View style={[styles.window, { width }, style]}>
       <Animated.View
         style={{
           width: frames * width,
-          animationName: THROUGH_FRAMES,
+          animationName: isBlink ? BRIEF_SECOND_FRAME : THROUGH_FRAMES,
           animationDuration: frames * frameMs,
           animationDelay: -Math.round(lead * frames * frameMs),
-          animationTimingFunction: steps(frames),
+          animationTimingFunction: steps(isBlink ? 1 : frames),
           animationIterationCount: loops,
           animationFillMode: "forwards",
           animationPlayState: isStill ? "paused" : "running",

@@ -10,7 +10,7 @@ import { fadeMs, shifted } from "./motion";
 import NameTag from "./NameTag";
 import Target from "./Target";
 
-const FRAME_MS = { idle: 900, walk: 150, carry: 120, read: 1500, write: 420, type: 260, tea: 1400, nap: 1300 };
+const FRAME_MS = { idle: 1500, walk: 150, carry: 120, read: 2600, write: 420, type: 260, tea: 1800, nap: 1300 };
 const STATE_WORDS = { focus: "working", break: "on a break", idle: "relaxing" };
 
 function placement({ x, y, leg }, pixel) {
@@ -34,10 +34,12 @@ function Animal({ walker, light, pixel, isStill, onPress, onFocus }) {
       sheet={SHEETS[`${member.animal}-${light}`]}
       pixel={pixel}
       frameMs={FRAME_MS[pose]}
+      isBlink={pose === "idle" || pose === "read"}
       lead={temper}
       isStill={isStill}
       fadeMs={fadeMs(isStill) / 4}
-      style={facing < 0 && styles.mirrored}
+      // Mirrored, a sleeper's Z would read backwards.
+      style={facing < 0 && pose !== "nap" && styles.mirrored}
     />
   );
   return (

@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { SPACING } from "../../../constants/spacing";
-import { PIXEL_FONT, TEXT_SIZES } from "../../../constants/typography";
+import { PIXEL_FONT, PIXEL_SIZES, TEXT_SIZES } from "../../../constants/typography";
 import { depthAt } from "../../../utils/world/layout";
 import { appearing } from "./motion";
 
@@ -37,7 +37,7 @@ export default function CommentBubble({ name, comment, layout: { pixel, stageTop
 const styles = StyleSheet.create({
   area: { position: "absolute", left: -WIDTH / 2, width: WIDTH, minHeight: HEIGHT, alignItems: "center", justifyContent: "flex-end", zIndex: depthAt(100), pointerEvents: "none" },
   bubble: { maxWidth: WIDTH, paddingHorizontal: SPACING.small, paddingVertical: SPACING.tight, borderWidth: 2, borderRadius: SPACING.tight, borderColor: INK, backgroundColor: PAPER },
-  name: { fontFamily: PIXEL_FONT, fontSize: TEXT_SIZES.caption, color: NAME_INK, textAlign: "center" },
+  name: { fontFamily: PIXEL_FONT, fontSize: PIXEL_SIZES.tag, color: NAME_INK, textAlign: "center" },
   comment: { fontSize: TEXT_SIZES.small, color: INK, textAlign: "center" },
   tail: { width: 8, height: 5, marginTop: -2, borderWidth: 2, borderTopWidth: 0, borderColor: INK, backgroundColor: PAPER },
   wideTail: { width: 14 },

@@ -5,7 +5,7 @@ import { COLORS } from "../../../constants/colors";
 import { CORNERS } from "../../../constants/corners";
 import { CLEARING } from "../../../constants/meadow";
 import { SPACING, TOUCH_TARGET } from "../../../constants/spacing";
-import { PIXEL_FONT, TEXT_SIZES } from "../../../constants/typography";
+import { PIXEL_FONT, PIXEL_SIZES } from "../../../constants/typography";
 import FirePicture from "../../shared/FirePicture";
 import SheetFrames from "../../shared/SheetFrames";
 
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   chip: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.tight, height: 30, paddingHorizontal: SPACING.small, borderRadius: CORNERS.round, backgroundColor: COLORS.glass },
   leftChip: { flexDirection: "row-reverse" },
   mirrored: { transform: [{ scaleX: -1 }] },
-  count: { fontFamily: PIXEL_FONT, fontSize: TEXT_SIZES.small, color: COLORS.text },
+  count: { fontFamily: PIXEL_FONT, fontSize: PIXEL_SIZES.tag, color: COLORS.text },
 });

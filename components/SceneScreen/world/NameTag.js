@@ -4,17 +4,18 @@ import { SHEETS } from "../../../assets/scene/sheets";
 import { COLORS } from "../../../constants/colors";
 import { SPACING } from "../../../constants/spacing";
 import { PIXEL_FONT } from "../../../constants/typography";
-import { TAG_HEIGHT, TAG_WIDTH } from "../../../utils/world/view";
+import { clamp } from "../../../utils/world/layout";
+import { TAG_WIDTH } from "../../../utils/world/view";
 import SheetFrames from "../../shared/SheetFrames";
 
 /** A name under an animal's feet. Yours is bright, with a star. */
 export default function NameTag({ name, isMine, pixel }) {
-  const fontSize = Math.max(11, Math.round(pixel * 3.4));
+  const fontSize = clamp(pixel * 5.2, 14, 24);
   return (
     <View aria-hidden style={[styles.row, { left: (-TAG_WIDTH / 2) * pixel, top: pixel, width: TAG_WIDTH * pixel }]}>
       <View style={[styles.tag, isMine && styles.myTag]}>
         {isMine && <SheetFrames sheet={SHEETS.star} pixel={Math.ceil(pixel) / 2} />}
-        <Text allowFontScaling={false} numberOfLines={1} selectable={false} style={[styles.name, isMine && styles.myName, { fontSize, lineHeight: Math.min(fontSize + 4, TAG_HEIGHT * pixel) }]}>
+        <Text allowFontScaling={false} numberOfLines={1} selectable={false} style={[styles.name, isMine && styles.myName, { fontSize, lineHeight: Math.ceil(fontSize) }]}>
           {name}
         </Text>
       </View>
