@@ -6,31 +6,55 @@ import { createPicture, develop, mix, paste, sheetOf } from "./picture.js";
 const COLUMNS = 4;
 
 // Longest first, so that no pose runs over the end of a row.
-const POSE_ORDER = Object.keys(POSES).sort((one, other) => POSES[other] - POSES[one]);
+const POSE_ORDER = Object.keys(POSES).sort(
+  (one, other) => POSES[other] - POSES[one],
+);
 
 /** Where each pose's frames are on an animal's sheet. */
 export const POSE_STRIPS = Object.fromEntries(
   POSE_ORDER.map((pose, index) => [
     pose,
-    { first: POSE_ORDER.slice(0, index).reduce((sum, earlier) => sum + POSES[earlier], 0), frames: POSES[pose] },
+    {
+      first: POSE_ORDER.slice(0, index).reduce(
+        (sum, earlier) => sum + POSES[earlier],
+        0,
+      ),
+      frames: POSES[pose],
+    },
   ]),
 );
 
 function shadow() {
-  return createPicture(FRAME_SIZE, FRAME_SIZE + 1, (x, y) => Math.hypot((x - 11.5) / 10, (y - 22) / 2.7) < 1 && [...inkColor("k"), 70]);
+  return createPicture(
+    FRAME_SIZE,
+    FRAME_SIZE + 1,
+    (x, y) =>
+      Math.hypot((x - 11.5) / 10, (y - 22) / 2.7) < 1 && [...inkColor("k"), 70],
+  );
 }
 
 // Animals by the fire face it, so their fronts are warm and their backs cool.
 function furUnder(light) {
   if (light !== "firelit") return ({ ink }) => inkColor(ink, light);
   return ({ ink }, x, y) => {
-    const warmth = [0.4, 0.65, 0.85][Math.min(2, Math.floor((x + y * 0.2) / 7.5))];
-    return mix(inkColor(ink, "moonlit"), mix(inkColor(ink, "firelit"), inkColor(ink), 0.3), ink === "k" ? 0.3 : warmth);
+    const warmth = [0.4, 0.65, 0.85][
+      Math.min(2, Math.floor((x + y * 0.2) / 7.5))
+    ];
+    return mix(
+      inkColor(ink, "moonlit"),
+      mix(inkColor(ink, "firelit"), inkColor(ink), 0.3),
+      ink === "k" ? 0.3 : warmth,
+    );
   };
 }
 
 export function animalSheet(animal, light) {
   const poses = animalFrames(animal);
   const frames = POSE_ORDER.flatMap((pose) => poses[pose]);
-  return sheetOf(frames.map((rows) => paste(shadow(), develop(canvasOf(rows), furUnder(light)), 0, 0)), COLUMNS);
+  return sheetOf(
+    frames.map((rows) =>
+      paste(shadow(), develop(canvasOf(rows), furUnder(light)), 0, 0),
+    ),
+    COLUMNS,
+  );
 }

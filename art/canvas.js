@@ -9,7 +9,9 @@ export function mirrored(rows) {
 
 /** Swaps the letters of `from` for those at the same places in `to`. */
 export function recolored(rows, from, to) {
-  return rows.map((row) => [...row].map((ink) => to[from.indexOf(ink)] ?? ink).join(""));
+  return rows.map((row) =>
+    [...row].map((ink) => to[from.indexOf(ink)] ?? ink).join(""),
+  );
 }
 
 function isInside(corners, x, y) {
@@ -28,7 +30,8 @@ function isInside(corners, x, y) {
  */
 export function createCanvas({ width, height, left = 0, top = 0 }) {
   const cells = new Array(width * height);
-  const holds = (x, y) => x >= left && x < left + width && y >= top && y < top + height;
+  const holds = (x, y) =>
+    x >= left && x < left + width && y >= top && y < top + height;
   const indexOf = (x, y) => (y - top) * width + x - left;
 
   function at(x, y) {
@@ -48,7 +51,9 @@ export function createCanvas({ width, height, left = 0, top = 0 }) {
   }
 
   function stamp(rows, atX, atY, traits) {
-    rows.forEach((row, y) => [...row].forEach((ink, x) => put(atX + x, atY + y, ink, traits)));
+    rows.forEach((row, y) =>
+      [...row].forEach((ink, x) => put(atX + x, atY + y, ink, traits)),
+    );
   }
 
   function polygon(corners, ink) {
@@ -59,24 +64,45 @@ export function createCanvas({ width, height, left = 0, top = 0 }) {
   function line([fromX, fromY], [toX, toY], ink) {
     const length = Math.max(Math.abs(toX - fromX), Math.abs(toY - fromY), 1);
     for (let step = 0; step <= length; step++) {
-      const along = (from, to) => Math.round(from + ((to - from) * step) / length);
+      const along = (from, to) =>
+        Math.round(from + ((to - from) * step) / length);
       put(along(fromX, toX), along(fromY, toY), ink);
     }
   }
 
   function outline(ink) {
     const isBody = (x, y) => at(x, y) && !at(x, y).isOutline;
-    const touches = (x, y) => isBody(x - 1, y) || isBody(x + 1, y) || isBody(x, y - 1) || isBody(x, y + 1);
+    const touches = (x, y) =>
+      isBody(x - 1, y) ||
+      isBody(x + 1, y) ||
+      isBody(x, y - 1) ||
+      isBody(x, y + 1);
     fill((x, y) => !at(x, y) && touches(x, y) && ink, { isOutline: true });
   }
 
   function toGrid() {
     return Array.from({ length: height }, (_, y) =>
-      Array.from({ length: width }, (_, x) => at(left + x, top + y)?.ink ?? ".").join(""),
+      Array.from(
+        { length: width },
+        (_, x) => at(left + x, top + y)?.ink ?? ".",
+      ).join(""),
     );
   }
 
-  return { width, height, left, top, at, put, fill, stamp, polygon, line, outline, toGrid };
+  return {
+    width,
+    height,
+    left,
+    top,
+    at,
+    put,
+    fill,
+    stamp,
+    polygon,
+    line,
+    outline,
+    toGrid,
+  };
 }
 
 export function canvasOf(rows) {

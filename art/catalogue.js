@@ -12,7 +12,15 @@ import { fringe, meadowTile } from "./landscape/tiles.js";
 import { litBy, litByFire } from "./lighting.js";
 import { createPicture, develop, enlarged, sheetOf } from "./picture.js";
 import { clouds, orbs, skyGlow, stars } from "./sky.js";
-import { arrow, butterflies, firefly, glints, invitation, pictureOf, star } from "./smallThings.js";
+import {
+  arrow,
+  butterflies,
+  firefly,
+  glints,
+  invitation,
+  pictureOf,
+  star,
+} from "./smallThings.js";
 
 const FIGURE_LIGHTS = ["noon", "sunset", "moonlit"];
 
@@ -21,7 +29,9 @@ function each(names, sheetsOf) {
 }
 
 function underEachLight(name, pictureUnder) {
-  return each(Object.keys(LIGHTS), (light) => ({ [`${name}-${light}`]: pictureUnder(light) }));
+  return each(Object.keys(LIGHTS), (light) => ({
+    [`${name}-${light}`]: pictureUnder(light),
+  }));
 }
 
 function landUnderEachLight(name, canvas) {
@@ -32,14 +42,24 @@ function landUnderEachLight(name, canvas) {
 export function sceneSheets() {
   const firelitCamp = meadowTile("camp", { isFirelit: true });
   return {
-    ...each(Object.keys(TILE_PLANS), (kind) => landUnderEachLight(kind, meadowTile(kind))),
-    ...each([1, 2, 3], (level) => ({ [`camp-fire${level}`]: develop(firelitCamp, litByFire(level)) })),
+    ...each(Object.keys(TILE_PLANS), (kind) =>
+      landUnderEachLight(kind, meadowTile(kind)),
+    ),
+    ...each([1, 2, 3], (level) => ({
+      [`camp-fire${level}`]: develop(firelitCamp, litByFire(level)),
+    })),
     ...landUnderEachLight("fringe", fringe()),
     ...underEachLight("backdrop", backdrop),
     ...underEachLight("glow", skyGlow),
     ...underEachLight("clouds", clouds),
-    ...each(FIGURE_LIGHTS, (light) => ({ [`fire-${light}`]: fireSheet(light) })),
-    ...each(ANIMALS, (animal) => each([...FIGURE_LIGHTS, "firelit"], (light) => ({ [`${animal}-${light}`]: animalSheet(animal, light) }))),
+    ...each(FIGURE_LIGHTS, (light) => ({
+      [`fire-${light}`]: fireSheet(light),
+    })),
+    ...each(ANIMALS, (animal) =>
+      each([...FIGURE_LIGHTS, "firelit"], (light) => ({
+        [`${animal}-${light}`]: animalSheet(animal, light),
+      })),
+    ),
     tracks: sheetOf(ANIMALS.map((animal) => pictureOf(pawPrints(animal)))),
     arrow: arrow(),
     butterflies: butterflies(),
@@ -57,8 +77,16 @@ export function sceneSheets() {
 /** The sheets that other screens show. Animals are in the order of ANIMALS. */
 export function pictureSheets() {
   return {
-    portraits: sheetOf(ANIMALS.map((animal) => pictureOf(animalPortrait(animal))), 4),
-    pawPrints: sheetOf(ANIMALS.map((animal) => pictureOf(recolored(pawPrints(animal), "Bb", "Ct"))), 4),
+    portraits: sheetOf(
+      ANIMALS.map((animal) => pictureOf(animalPortrait(animal))),
+      4,
+    ),
+    pawPrints: sheetOf(
+      ANIMALS.map((animal) =>
+        pictureOf(recolored(pawPrints(animal), "Bb", "Ct")),
+      ),
+      4,
+    ),
     fire: fireSheet("noon"),
     fireBadges: fireBadges(),
   };
@@ -68,7 +96,8 @@ export function pictureSheets() {
 function square(rows, size) {
   const art = enlarged(pictureOf(rows), Math.floor(size / rows.length));
   const margin = (size - art.width) >> 1;
-  const within = (position) => Math.max(0, Math.min(art.width - 1, position - margin));
+  const within = (position) =>
+    Math.max(0, Math.min(art.width - 1, position - margin));
   return createPicture(size, size, (x, y) => {
     const start = (within(y) * art.width + within(x)) * 4;
     return art.data.subarray(start, start + 4);

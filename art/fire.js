@@ -12,8 +12,22 @@ const STONES = [
   grid(`..KKK. .KllSK KlSSsK KSsssK .KKKK.`),
   grid(`.KKK.. KllSK. KSSSsK KssssK .KKKK.`),
 ];
-const BACK_STONES = [[-5, -6], [1, -7], [6, -6], [-10, -4], [11, -4]];
-const FRONT_STONES = [[-13, -1], [13, -1], [-11, 3], [11, 3], [-6, 5], [6, 5], [0, 6]];
+const BACK_STONES = [
+  [-5, -6],
+  [1, -7],
+  [6, -6],
+  [-10, -4],
+  [11, -4],
+];
+const FRONT_STONES = [
+  [-13, -1],
+  [13, -1],
+  [-11, 3],
+  [11, 3],
+  [-6, 5],
+  [6, 5],
+  [0, 6],
+];
 
 const LOGS = grid(`
   ..kkk........kkk..
@@ -44,9 +58,23 @@ const STACK = grid(`
 // Each tongue of flame is [x, half its width, height].
 const TONGUES = [
   [],
-  [[0, 4, 14], [-2, 2.5, 8], [3, 2, 7]],
-  [[0, 6, 25], [-4, 3.6, 16], [4, 3.6, 18]],
-  [[0, 8, 39], [-5, 5, 28], [5, 5, 31], [-9, 3, 16], [9, 3, 18]],
+  [
+    [0, 4, 14],
+    [-2, 2.5, 8],
+    [3, 2, 7],
+  ],
+  [
+    [0, 6, 25],
+    [-4, 3.6, 16],
+    [4, 3.6, 18],
+  ],
+  [
+    [0, 8, 39],
+    [-5, 5, 28],
+    [5, 5, 31],
+    [-9, 3, 16],
+    [9, 3, 18],
+  ],
 ];
 const SPARK_COUNTS = [0, 1, 4, 9];
 
@@ -57,10 +85,16 @@ function flameAt(tongues, x, y, frame) {
     const height = tallest * (0.9 + 0.1 * Math.sin(beat * (index ? 2 : 1)));
     const up = (1 - y) / height;
     if (up < 0 || up > 1) return -1;
-    const sway = Math.sin(up * 6.5 - beat) * up * (1 + reach * 0.25) + rootX * up * 0.25;
-    const width = reach * (up < 0.22 ? 0.65 + up * 1.6 : ((1 - up) / 0.78) ** 0.85) * (1 + 0.14 * Math.sin(up * 13 - beat * 2));
+    const sway =
+      Math.sin(up * 6.5 - beat) * up * (1 + reach * 0.25) + rootX * up * 0.25;
+    const width =
+      reach *
+      (up < 0.22 ? 0.65 + up * 1.6 : ((1 - up) / 0.78) ** 0.85) *
+      (1 + 0.14 * Math.sin(up * 13 - beat * 2));
     const inside = 1 - Math.abs(x + 0.5 - rootX - sway) / (width + 0.25);
-    return inside < 0 ? -1 : Math.min(1, inside * 1.25) * (1 - up * 0.8) * (index ? 0.72 : 1);
+    return inside < 0
+      ? -1
+      : Math.min(1, inside * 1.25) * (1 - up * 0.8) * (index ? 0.72 : 1);
   });
   const heat = Math.max(-1, ...heats);
   return heat >= 0 && toneOf("RooOOyyYYw", heat);
@@ -71,10 +105,25 @@ function hearth(level, frame) {
   const canvas = createCanvas({ width, height, left: -width / 2, top: -baseY });
   const glowing = { isGlowing: true };
   const placeStones = (places, warmed) =>
-    places.forEach(([x, y], index) => canvas.stamp(recolored(STONES[index % 3], level ? "lS" : "", warmed), x - 3, y - 2));
+    places.forEach(([x, y], index) =>
+      canvas.stamp(
+        recolored(STONES[index % 3], level ? "lS" : "", warmed),
+        x - 3,
+        y - 2,
+      ),
+    );
 
-  canvas.fill((x, y) => Math.hypot((x + 0.5) / 13, y / 6) < 1 && (hash(x, y) > 0.75 ? "s" : "K"));
-  canvas.fill((x, y) => Math.hypot((x + 0.5) / (3 + level * 2.6), y / 4.4) < 1 && level > 0 && toneOf("rrRoO", hash(x, y, frame >> 1)), glowing);
+  canvas.fill(
+    (x, y) =>
+      Math.hypot((x + 0.5) / 13, y / 6) < 1 && (hash(x, y) > 0.75 ? "s" : "K"),
+  );
+  canvas.fill(
+    (x, y) =>
+      Math.hypot((x + 0.5) / (3 + level * 2.6), y / 4.4) < 1 &&
+      level > 0 &&
+      toneOf("rrRoO", hash(x, y, frame >> 1)),
+    glowing,
+  );
   placeStones(BACK_STONES, "cC");
   if (level < 2) canvas.stamp(LOGS, -9, -4);
   canvas.fill((x, y) => flameAt(TONGUES[level], x, y, frame), glowing);
@@ -84,8 +133,14 @@ function hearth(level, frame) {
 
   for (let spark = 0; spark < SPARK_COUNTS[level]; spark++) {
     const age = (frame / FRAMES + hash(spark, 1)) % 1;
-    const x = (hash(spark, 2) - 0.5) * level * 7 + Math.sin(age * 5 + spark) * 2.5;
-    canvas.put(Math.round(x), Math.round(-level * 7 - 4 - age * (6 + level * 6)), toneOf("YyOo", age), glowing);
+    const x =
+      (hash(spark, 2) - 0.5) * level * 7 + Math.sin(age * 5 + spark) * 2.5;
+    canvas.put(
+      Math.round(x),
+      Math.round(-level * 7 - 4 - age * (6 + level * 6)),
+      toneOf("YyOo", age),
+      glowing,
+    );
   }
   return canvas;
 }
@@ -96,14 +151,28 @@ export function fireSheet(light) {
     Array.from({ length: FRAMES }, (_, frame) =>
       develop(hearth(level, frame), ({ ink, isGlowing }) => {
         if (isGlowing) return inkColor(ink);
-        return light === "moonlit" && level > 0 ? mix(inkColor(ink, light), inkColor(ink, "firelit"), 0.7) : inkColor(ink, light);
+        return light === "moonlit" && level > 0
+          ? mix(inkColor(ink, light), inkColor(ink, "firelit"), 0.7)
+          : inkColor(ink, light);
       }),
     ),
   );
   return sheetOf(frames, FRAMES);
 }
 
-const BADGE_TONGUES = [[], [[0, 2.6, 8]], [[0, 3.6, 11], [3, 1.6, 7]], [[0, 4.6, 14], [-4, 2, 10], [4, 2, 11]]];
+const BADGE_TONGUES = [
+  [],
+  [[0, 2.6, 8]],
+  [
+    [0, 3.6, 11],
+    [3, 1.6, 7],
+  ],
+  [
+    [0, 4.6, 14],
+    [-4, 2, 10],
+    [4, 2, 11],
+  ],
+];
 const BADGE_BASE = grid(`
   ...Cbbb..bbbC...
   .lS.BBbbbbBB.lS.
@@ -115,7 +184,12 @@ const BADGE_BASE = grid(`
 export function fireBadges() {
   const frames = BADGE_TONGUES.flatMap((tongues) =>
     Array.from({ length: FRAMES }, (_, frame) => {
-      const canvas = createCanvas({ width: 16, height: 16, left: -8, top: -12 });
+      const canvas = createCanvas({
+        width: 16,
+        height: 16,
+        left: -8,
+        top: -12,
+      });
       canvas.fill((x, y) => flameAt(tongues, x, y, frame));
       canvas.stamp(BADGE_BASE, -8, 0);
       return develop(canvas, litBy("noon"));
@@ -128,7 +202,11 @@ export function fireBadges() {
 export function fireHalos() {
   const frames = [20, 30, 42].map((radius) =>
     createPicture(88, 88, (x, y) => {
-      const band = ditherStep((1 - Math.hypot(x - 43.5, y - 43.5) / radius) * 4, x, y);
+      const band = ditherStep(
+        (1 - Math.hypot(x - 43.5, y - 43.5) / radius) * 4,
+        x,
+        y,
+      );
       return band > 0 && [...inkColor("O"), band * 15];
     }),
   );
@@ -143,9 +221,17 @@ export function sparkBurst() {
       const age = (frame + 1) / (7 + hash(spark, 3) * 4.9);
       if (age > 1) continue;
       const flown = 1 - (1 - age) ** 2;
-      const x = Math.round((hash(spark, 4) - 0.5) * 44 * flown + Math.sin(age * 6 + spark) * 1.5);
+      const x = Math.round(
+        (hash(spark, 4) - 0.5) * 44 * flown + Math.sin(age * 6 + spark) * 1.5,
+      );
       const y = Math.round(-4 - (16 + hash(spark, 5) * 37) * flown);
-      canvas.stamp(spark % 4 === 0 && age < 0.75 ? [".y.", "ywy", ".y."] : [toneOf("wYyOo", age)], x, y);
+      canvas.stamp(
+        spark % 4 === 0 && age < 0.75
+          ? [".y.", "ywy", ".y."]
+          : [toneOf("wYyOo", age)],
+        x,
+        y,
+      );
     }
     return develop(canvas, ({ ink }) => inkColor(ink));
   });

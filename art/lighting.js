@@ -22,7 +22,12 @@ const GRADES = {
 };
 
 // How far each level of fire throws its light, and how many bands bright it is.
-const FIRELIGHT = [null, { reach: 54, bands: 4 }, { reach: 76, bands: 5 }, { reach: 104, bands: 6.4 }];
+const FIRELIGHT = [
+  null,
+  { reach: 54, bands: 4 },
+  { reach: 76, bands: 5 },
+  { reach: 104, bands: 6.4 },
+];
 const FULL_FIRELIGHT = 6;
 
 function daylight(ink) {
@@ -37,7 +42,9 @@ export function inkColor(ink, light = "noon") {
     return isLit ? daylight(LAMPS[ink][1]) : inkColor(LAMPS[ink][0], light);
   }
   const { gain, lift } = GRADES[light];
-  return daylight(ink).map((channel, index) => channel * gain[index] + lift[index]);
+  return daylight(ink).map(
+    (channel, index) => channel * gain[index] + lift[index],
+  );
 }
 
 /** Colours cells under a light. Haze fades them towards the sky. */
@@ -56,9 +63,20 @@ export function litByFire(level) {
   return ({ ink, foot }, x, y) => {
     const isUpright = foot !== undefined;
     // The ground is seen at a slant, and upright things catch more light than it does.
-    const distance = isUpright ? Math.hypot(x, foot * 0.9, (foot - y) * 0.9) : Math.hypot(x * 1.09, y * 1.5);
+    const distance = isUpright
+      ? Math.hypot(x, foot * 0.9, (foot - y) * 0.9)
+      : Math.hypot(x * 1.09, y * 1.5);
     const nearness = Math.max(0, 1 - distance / reach);
-    const band = ditherStep(nearness * bands * (isUpright ? 1.5 : 1), x, y, isUpright ? 0 : 0.55);
-    return mix(inkColor(ink, "night"), inkColor(ink, "firelit"), Math.min(1, band / FULL_FIRELIGHT));
+    const band = ditherStep(
+      nearness * bands * (isUpright ? 1.5 : 1),
+      x,
+      y,
+      isUpright ? 0 : 0.55,
+    );
+    return mix(
+      inkColor(ink, "night"),
+      inkColor(ink, "firelit"),
+      Math.min(1, band / FULL_FIRELIGHT),
+    );
   };
 }

@@ -7,7 +7,10 @@ export function wrap(value, period) {
 /** A repeatable number from 0 up to 1 for whole numbers. */
 export function hash(x, y = 0, seed = 0) {
   let bits = Math.imul(x, 374761393) + Math.imul(y, 668265263);
-  bits = Math.imul(bits ^ (bits >>> 13) ^ Math.imul(seed + 1, 1442695041), 1274126177);
+  bits = Math.imul(
+    bits ^ (bits >>> 13) ^ Math.imul(seed + 1, 1442695041),
+    1274126177,
+  );
   bits = Math.imul(bits ^ (bits >>> 15), 2246822519);
   return ((bits ^ (bits >>> 16)) >>> 0) / 2 ** 32;
 }
@@ -23,8 +26,10 @@ export function noise(x, y, { wide, tall = wide, seed = 0, period = 192 }) {
   const [column, row] = [Math.floor(x / wide), Math.floor(y / tall)];
   const ease = (part) => part * part * (3 - 2 * part);
   const [across, down] = [ease(x / wide - column), ease(y / tall - row)];
-  const corner = (right, below) => hash(wrap(column + right, period / wide), row + below, seed);
-  const edge = (below) => corner(0, below) * (1 - across) + corner(1, below) * across;
+  const corner = (right, below) =>
+    hash(wrap(column + right, period / wide), row + below, seed);
+  const edge = (below) =>
+    corner(0, below) * (1 - across) + corner(1, below) * across;
   return edge(0) * (1 - down) + edge(1) * down;
 }
 
@@ -36,5 +41,7 @@ export function ditherStep(value, x, y, softness = 0.5) {
 
 /** The letter of `ramp` at a position from 0 to 1, held at its ends. */
 export function toneOf(ramp, position) {
-  return ramp[Math.max(0, Math.min(ramp.length - 1, Math.floor(position * ramp.length)))];
+  return ramp[
+    Math.max(0, Math.min(ramp.length - 1, Math.floor(position * ramp.length)))
+  ];
 }

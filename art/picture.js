@@ -31,8 +31,14 @@ export function develop(canvas, colorOf) {
 export function paste(picture, part, left, top) {
   for (let index = 0; index < part.width * part.height; index++) {
     if (part.data[index * 4 + 3] === 0) continue;
-    const [x, y] = [left + (index % part.width), top + Math.floor(index / part.width)];
-    picture.data.set(part.data.subarray(index * 4, index * 4 + 4), (y * picture.width + x) * 4);
+    const [x, y] = [
+      left + (index % part.width),
+      top + Math.floor(index / part.width),
+    ];
+    picture.data.set(
+      part.data.subarray(index * 4, index * 4 + 4),
+      (y * picture.width + x) * 4,
+    );
   }
   return picture;
 }
@@ -40,9 +46,17 @@ export function paste(picture, part, left, top) {
 /** Frames of one size, row after row. */
 export function sheetOf(frames, columns = frames.length) {
   const { width, height } = frames[0];
-  const sheet = createPicture(width * columns, height * Math.ceil(frames.length / columns));
+  const sheet = createPicture(
+    width * columns,
+    height * Math.ceil(frames.length / columns),
+  );
   frames.forEach((frame, index) =>
-    paste(sheet, frame, (index % columns) * width, Math.floor(index / columns) * height),
+    paste(
+      sheet,
+      frame,
+      (index % columns) * width,
+      Math.floor(index / columns) * height,
+    ),
   );
   return { ...sheet, frame: { width, height } };
 }
@@ -53,7 +67,8 @@ export function enlarged(picture, scale) {
   const pixels = new Uint32Array(width * height);
   for (let y = 0; y < height; y++) {
     const sourceRow = Math.floor(y / scale) * picture.width;
-    for (let x = 0; x < width; x++) pixels[y * width + x] = source[sourceRow + Math.floor(x / scale)];
+    for (let x = 0; x < width; x++)
+      pixels[y * width + x] = source[sourceRow + Math.floor(x / scale)];
   }
   return { width, height, data: new Uint8ClampedArray(pixels.buffer) };
 }

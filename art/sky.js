@@ -13,16 +13,36 @@ export function skyGlow(light) {
   const horizon = rgb(LIGHTS[light].horizon);
   return createPicture(SKY_GLOW.width, SKY_GLOW.height, (x, y) => {
     const drift = (noise(x, y, { wide: 48, tall: 5, seed: 1 }) - 0.5) * 3;
-    const band = Math.min(GLOW_BANDS, ditherStep(((y + drift) / 68) * GLOW_BANDS - 0.4, x, y, 0.6));
+    const band = Math.min(
+      GLOW_BANDS,
+      ditherStep(((y + drift) / 68) * GLOW_BANDS - 0.4, x, y, 0.6),
+    );
     return band > 0 && [...horizon, 255 * (band / GLOW_BANDS) ** 1.35];
   });
 }
 
 // Each puff of a cloud is [x, y, radius], from the back to the front.
 const CLOUDS = [
-  [[24, 10, 9], [35, 13, 6], [14, 13, 6], [43, 17, 4], [6, 17, 4], [27, 17, 6]],
-  [[22, 12, 6], [30, 15, 5], [14, 16, 4], [37, 18, 3]],
-  [[17, 15, 4], [25, 14, 5], [33, 17, 3], [10, 18, 3]],
+  [
+    [24, 10, 9],
+    [35, 13, 6],
+    [14, 13, 6],
+    [43, 17, 4],
+    [6, 17, 4],
+    [27, 17, 6],
+  ],
+  [
+    [22, 12, 6],
+    [30, 15, 5],
+    [14, 16, 4],
+    [37, 18, 3],
+  ],
+  [
+    [17, 15, 4],
+    [25, 14, 5],
+    [33, 17, 3],
+    [10, 18, 3],
+  ],
 ];
 
 // The lit top, the body and the underside.
@@ -39,7 +59,8 @@ export function clouds(light) {
     const canvas = createCanvas({ width: 50, height: 20 });
     for (const [centerX, centerY, radius] of puffs) {
       canvas.fill((x, y) => {
-        const from = (shiftX, shiftY) => Math.hypot((x - centerX + shiftX) / 1.25, y - centerY + shiftY);
+        const from = (shiftX, shiftY) =>
+          Math.hypot((x - centerX + shiftX) / 1.25, y - centerY + shiftY);
         if (from(0, 0) > radius + 0.2 || y > 19) return null;
         if (y > 17 || from(2, 3) > radius + 2.4) return "2";
         return from(2, 2) < radius - 0.3 && y < 16 ? "0" : "1";
@@ -52,7 +73,12 @@ export function clouds(light) {
 
 function halo(color, strength) {
   return createPicture(ORB_SIZE, ORB_SIZE, (x, y) => {
-    const band = ditherStep((20 - Math.hypot(x - 19.5, y - 19.5)) / 4 - 0.3, x, y, 0.5);
+    const band = ditherStep(
+      (20 - Math.hypot(x - 19.5, y - 19.5)) / 4 - 0.3,
+      x,
+      y,
+      0.5,
+    );
     return band > 0 && [...color, band * strength];
   });
 }
@@ -61,7 +87,9 @@ function sun(core, rim) {
   const disc = createPicture(16, 16, (x, y) => {
     if (Math.hypot(x - 7.5, y - 7.5) > 7.9) return null;
     if (Math.hypot(x - 7.5, y - 7.5) > 6.8) return inkColor(rim);
-    return Math.hypot(x - 6.5, y - 6.5) < 5 ? inkColor(core) : mix(inkColor(core), inkColor(rim), 0.5);
+    return Math.hypot(x - 6.5, y - 6.5) < 5
+      ? inkColor(core)
+      : mix(inkColor(core), inkColor(rim), 0.5);
   });
   return paste(halo(mix(inkColor(core), inkColor(rim), 0.4), 38), disc, 12, 12);
 }
@@ -86,7 +114,11 @@ const MOON = grid(`
 /** The sun high, the sun low, and the moon. */
 export function orbs() {
   const moon = develop(canvasOf(MOON), ({ ink }) => inkColor(ink));
-  return sheetOf([sun("w", "y"), sun("Y", "O"), paste(halo(inkColor("A"), 15), moon, 13, 13)]);
+  return sheetOf([
+    sun("w", "y"),
+    sun("Y", "O"),
+    paste(halo(inkColor("A"), 15), moon, 13, 13),
+  ]);
 }
 
 /** Two skies of stars, which twinkle by taking turns. */
@@ -94,10 +126,19 @@ export function stars() {
   const frames = [0, 1].map((frame) => {
     const canvas = createCanvas({ width: 192, height: 128 });
     for (let star = 0; star < 150; star++) {
-      const [x, y] = [2 + Math.floor(hash(star, 1) * 186), Math.floor(hash(star, 2) ** 1.3 * 124)];
+      const [x, y] = [
+        2 + Math.floor(hash(star, 1) * 186),
+        Math.floor(hash(star, 2) ** 1.3 * 124),
+      ];
       const isBright = (star + frame) % 2 === 0;
-      if (star < 14) canvas.stamp(isBright ? [".m.", "mwm", ".m."] : ["...", ".Y."], x, y);
-      else canvas.put(x, y, star < 50 ? (isBright ? "A" : "M") : star < 90 ? "m" : "d");
+      if (star < 14)
+        canvas.stamp(isBright ? [".m.", "mwm", ".m."] : ["...", ".Y."], x, y);
+      else
+        canvas.put(
+          x,
+          y,
+          star < 50 ? (isBright ? "A" : "M") : star < 90 ? "m" : "d",
+        );
     }
     return develop(canvas, ({ ink }) => inkColor(ink));
   });

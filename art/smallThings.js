@@ -25,7 +25,10 @@ const LOG_BUBBLE = grid(`
 /** A bobbing bubble that asks for a log. */
 export function invitation() {
   const gap = ".".repeat(LOG_BUBBLE[0].length);
-  return sheetOf([pictureOf([...LOG_BUBBLE, gap]), pictureOf([gap, ...LOG_BUBBLE])]);
+  return sheetOf([
+    pictureOf([...LOG_BUBBLE, gap]),
+    pictureOf([gap, ...LOG_BUBBLE]),
+  ]);
 }
 
 export function arrow() {
@@ -40,7 +43,12 @@ const WINGS = [grid(`xx.xx xxBxx .xBx.`), grid(`.x.x. .xBx. ..B..`)];
 
 /** A row of wingbeats for each colour. */
 export function butterflies() {
-  return sheetOf([..."wy"].flatMap((ink) => WINGS.map((wings) => pictureOf(recolored(wings, "x", ink)))), WINGS.length);
+  return sheetOf(
+    [..."wy"].flatMap((ink) =>
+      WINGS.map((wings) => pictureOf(recolored(wings, "x", ink))),
+    ),
+    WINGS.length,
+  );
 }
 
 export function firefly() {
@@ -56,8 +64,13 @@ export function glints() {
   const frames = LENGTHS.map((_, frame) => {
     const canvas = createCanvas({ width: 48, height: 11 });
     for (let row = 0; row < 11; row += 2) {
-      const length = LENGTHS[(frame + Math.floor(hash(row, 1) * 6)) % LENGTHS.length];
-      canvas.stamp(["w".repeat(length)], 3 + ((row * 17) % 42) - (length >> 1), row);
+      const length =
+        LENGTHS[(frame + Math.floor(hash(row, 1) * 6)) % LENGTHS.length];
+      canvas.stamp(
+        ["w".repeat(length)],
+        3 + ((row * 17) % 42) - (length >> 1),
+        row,
+      );
     }
     return develop(canvas, ({ ink }) => [...inkColor(ink), 170]);
   });

@@ -15,6 +15,9 @@ for (const folder of SHEET_FOLDERS) {
   mkdirSync(new URL(folder, ASSETS), { recursive: true });
 }
 for (const { path, text, draw } of files) {
-  writeFileSync(new URL(path, ASSETS), text ?? PNG.sync.write(draw(), { ...PNG_OPTIONS }));
+  writeFileSync(
+    new URL(path, ASSETS),
+    text ?? PNG.sync.write(draw(), { ...PNG_OPTIONS }),
+  );
 }
 console.log(`Wrote ${files.length} files to assets/`);

@@ -8,22 +8,48 @@ import { createPicture, mix, rgb } from "../picture.js";
 const period = BACKDROP.width;
 
 // Each peak is [x, y], from the back of its range to the front.
-const FAR_PEAKS = [[-170, -98], [-118, -104], [-64, -93], [4, -100], [70, -95], [128, -105], [176, -94]];
-const NEAR_PEAKS = [[-146, -101], [-92, -92], [-33, -106], [30, -101], [-4, -90], [98, -99], [158, -91]];
+const FAR_PEAKS = [
+  [-170, -98],
+  [-118, -104],
+  [-64, -93],
+  [4, -100],
+  [70, -95],
+  [128, -105],
+  [176, -94],
+];
+const NEAR_PEAKS = [
+  [-146, -101],
+  [-92, -92],
+  [-33, -106],
+  [30, -101],
+  [-4, -90],
+  [98, -99],
+  [158, -91],
+];
 
 function paintPeak(canvas, [peakX, peakY], { haze, snowLine }) {
   for (let x = canvas.left; x < canvas.left + period; x++) {
     const across = wrap(x - peakX + period / 2, period) - period / 2;
-    const crags = (noise(x, 0, { wide: 8, seed: peakX, period }) - 0.5) * Math.min(7, Math.abs(across) * 0.7);
+    const crags =
+      (noise(x, 0, { wide: 8, seed: peakX, period }) - 0.5) *
+      Math.min(7, Math.abs(across) * 0.7);
     const skyline = Math.round(peakY + Math.abs(across) ** 0.93 * 1.02 + crags);
     for (let y = skyline; y < FAR_SHORE; y++) {
       const down = y - peakY;
-      const ridge = (noise(0, y, { wide: 4, tall: 5, seed: peakX }) - 0.4) * Math.min(11, down);
-      const gully = noise(across + Math.sign(across - ridge) * -down * 0.6, y, { wide: 3, tall: 12, seed: peakY });
+      const ridge =
+        (noise(0, y, { wide: 4, tall: 5, seed: peakX }) - 0.4) *
+        Math.min(11, down);
+      const gully = noise(across + Math.sign(across - ridge) * -down * 0.6, y, {
+        wide: 3,
+        tall: 12,
+        seed: peakY,
+      });
       const isLit = across < ridge ? gully < 0.72 : gully > 0.84;
       const isSnow = y < snowLine + (gully - 0.5) * 13;
       const mist = Math.max(0, ditherStep((y + 88) / 7, x, y)) * 0.11;
-      canvas.put(x, y, isSnow ? (isLit ? "w" : "A") : isLit ? "M" : "m", { haze: Math.min(0.85, haze + mist) });
+      canvas.put(x, y, isSnow ? (isLit ? "w" : "A") : isLit ? "M" : "m", {
+        haze: Math.min(0.85, haze + mist),
+      });
     }
   }
 }
@@ -31,13 +57,28 @@ function paintPeak(canvas, [peakX, peakY], { haze, snowLine }) {
 function paintForest(canvas, { rise, tallest, inks, haze, seed }) {
   for (let root = 0; root < period; root += 3) {
     const hill = Math.round(noise(root, 0, { wide: 48, seed, period }) * rise);
-    const height = 3 + Math.round(hash(root, 0, seed) * tallest * (0.4 + noise(root, 0, { wide: 16, seed, period })));
+    const height =
+      3 +
+      Math.round(
+        hash(root, 0, seed) *
+          tallest *
+          (0.4 + noise(root, 0, { wide: 16, seed, period })),
+      );
     const top = FAR_SHORE - hill - height;
     for (let y = top; y < FAR_SHORE; y++) {
-      const reach = Math.min(3, Math.floor((y - top + 1) / 3) + ((y - top) % 3 === 1 && y - top > 3 ? 1 : 0));
+      const reach = Math.min(
+        3,
+        Math.floor((y - top + 1) / 3) +
+          ((y - top) % 3 === 1 && y - top > 3 ? 1 : 0),
+      );
       for (let across = -reach; across <= reach; across++) {
         const isLit = across < 0 && y - top < 7;
-        canvas.put(canvas.left + wrap(root + across, period), y, inks[isLit ? 0 : 1], { haze });
+        canvas.put(
+          canvas.left + wrap(root + across, period),
+          y,
+          inks[isLit ? 0 : 1],
+          { haze },
+        );
       }
     }
   }
@@ -45,9 +86,17 @@ function paintForest(canvas, { rise, tallest, inks, haze, seed }) {
 
 function farLand() {
   const canvas = createCanvas({ ...BACKDROP, left: -period / 2 });
-  for (const peak of FAR_PEAKS) paintPeak(canvas, peak, { haze: 0.52, snowLine: -98 });
-  for (const peak of NEAR_PEAKS) paintPeak(canvas, peak, { haze: 0.04, snowLine: -93 });
-  paintForest(canvas, { rise: 10, tallest: 3, inks: "33", haze: 0.46, seed: 1 });
+  for (const peak of FAR_PEAKS)
+    paintPeak(canvas, peak, { haze: 0.52, snowLine: -98 });
+  for (const peak of NEAR_PEAKS)
+    paintPeak(canvas, peak, { haze: 0.04, snowLine: -93 });
+  paintForest(canvas, {
+    rise: 10,
+    tallest: 3,
+    inks: "33",
+    haze: 0.46,
+    seed: 1,
+  });
   paintForest(canvas, { rise: 2, tallest: 6, inks: "gN", haze: 0.2, seed: 2 });
   return canvas;
 }
@@ -61,10 +110,17 @@ export function backdrop(light) {
   function lakeAt(x, y) {
     const out = y - FAR_SHORE;
     const ripple = noise(x, y, { wide: 12, tall: 1, seed: 5, period });
-    if (out === 0 || ripple > 0.9) return mix(horizon, inkColor("a", light), 0.4);
+    if (out === 0 || ripple > 0.9)
+      return mix(horizon, inkColor("a", light), 0.4);
     const shallows = Math.min(3, ditherStep(out / 5, x, y)) / 3;
-    const water = mix(mix(horizon, sky, 0.35 + shallows * 0.65), inkColor("D", light), 0.3 + shallows * 0.25);
-    const isTreeMirrored = out < 3 + noise(x + (y % 2) * 2, 0, { wide: 3, seed: 2, period }) * 5 && ripple < 0.72;
+    const water = mix(
+      mix(horizon, sky, 0.35 + shallows * 0.65),
+      inkColor("D", light),
+      0.3 + shallows * 0.25,
+    );
+    const isTreeMirrored =
+      out < 3 + noise(x + (y % 2) * 2, 0, { wide: 3, seed: 2, period }) * 5 &&
+      ripple < 0.72;
     return isTreeMirrored ? mix(water, inkColor("N", light), 0.55) : water;
   }
 

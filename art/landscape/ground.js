@@ -4,7 +4,20 @@ import { hash, noise, randomStream, toneOf, wrap } from "../noise.js";
 import { FLOWERS, TUFTS } from "./props.js";
 
 const GRASS = "nN3g2G1hH";
-const DARKER = { H: "1", h: "G", 1: "2", G: "g", 2: "g", g: "3", 3: "N", N: "n", C: "t", 4: "t", t: "b", c: "4" };
+const DARKER = {
+  H: "1",
+  h: "G",
+  1: "2",
+  G: "g",
+  2: "g",
+  g: "3",
+  3: "N",
+  N: "n",
+  C: "t",
+  4: "t",
+  t: "b",
+  c: "4",
+};
 
 function shoreAt(x) {
   return Math.round(-47 + noise(x, 0, { wide: 24, seed: 3 }) * 5);
@@ -23,12 +36,18 @@ function bladeShift(x, y) {
 export function paintGrass(canvas) {
   canvas.fill((x, y) => {
     const belowShore = y - shoreAt(x);
-    if (belowShore < 0) return belowShore === -1 && noise(x, 0, { wide: 4, seed: 8 }) > 0.35 && "A";
+    if (belowShore < 0)
+      return (
+        belowShore === -1 && noise(x, 0, { wide: 4, seed: 8 }) > 0.35 && "A"
+      );
     if (belowShore === 0) return "C";
     if (belowShore === 1) return hash(wrap(x, TILE.width), 1) > 0.5 ? "4" : "h";
     const blade = y + bladeShift(x, y);
-    const patches = noise(x, blade, { wide: 32, tall: 13, seed: 1 }) * 0.65 + noise(x, blade, { wide: 12, tall: 6, seed: 2 }) * 0.35;
-    const shade = Math.max(0, blade - 34) * 0.0056 + Math.min(0, blade + 10) * 0.002;
+    const patches =
+      noise(x, blade, { wide: 32, tall: 13, seed: 1 }) * 0.65 +
+      noise(x, blade, { wide: 12, tall: 6, seed: 2 }) * 0.35;
+    const shade =
+      Math.max(0, blade - 34) * 0.0056 + Math.min(0, blade + 10) * 0.002;
     return toneOf(GRASS, 0.64 + (patches - 0.5) * 0.3 - Math.min(0.44, shade));
   });
 }
@@ -36,38 +55,66 @@ export function paintGrass(canvas) {
 /** Bare earth wherever one of the ellipses, each [x, y, radiusX, radiusY], reaches. */
 export function paintEarth(canvas, ellipses) {
   const depthAt = (x, y) =>
-    Math.max(...ellipses.map(([atX, atY, wide, tall]) => (1 - Math.hypot((x - atX) / wide, (y - atY) / tall)) * tall)) +
-    (noise(x, y, { wide: 6, tall: 3, seed: 4 }) - 0.5) * 4 - bladeShift(x, y) * 0.5 + 1;
+    Math.max(
+      ...ellipses.map(
+        ([atX, atY, wide, tall]) =>
+          (1 - Math.hypot((x - atX) / wide, (y - atY) / tall)) * tall,
+      ),
+    ) +
+    (noise(x, y, { wide: 6, tall: 3, seed: 4 }) - 0.5) * 4 -
+    bladeShift(x, y) * 0.5 +
+    1;
   canvas.fill((x, y) => {
     const depth = depthAt(x, y);
     if (depth < 0) return depthAt(x, y - 1) >= 0 && "h";
     if (depthAt(x, y - 1) < 0) return "t";
     if (hash(x >> 1, y, 6) > 0.975) return hash(x >> 1, y, 7) > 0.5 ? "t" : "c";
-    return depth < 2.5 || noise(x, y, { wide: 8, tall: 3, seed: 9 }) > 0.74 ? "4" : "C";
+    return depth < 2.5 || noise(x, y, { wide: 8, tall: 3, seed: 9 }) > 0.74
+      ? "4"
+      : "C";
   });
 }
 
-export function paintPond(canvas, { x: centerX, y: centerY, radiusX, radiusY }) {
-  const reachAt = (x, y) => Math.hypot((x - centerX) / radiusX, (y - centerY) / radiusY) + noise(x, y, { wide: 16, tall: 8, seed: 11 }) * 0.24;
+export function paintPond(
+  canvas,
+  { x: centerX, y: centerY, radiusX, radiusY },
+) {
+  const reachAt = (x, y) =>
+    Math.hypot((x - centerX) / radiusX, (y - centerY) / radiusY) +
+    noise(x, y, { wide: 16, tall: 8, seed: 11 }) * 0.24;
   const isWater = (x, y) => reachAt(x, y) < 1;
   canvas.fill((x, y) => {
     if (!isWater(x, y)) {
-      if (isWater(x, y + 1) || isWater(x, y + 2)) return isWater(x, y + 1) ? "B" : "b";
+      if (isWater(x, y + 1) || isWater(x, y + 2))
+        return isWater(x, y + 1) ? "B" : "b";
       return reachAt(x, y) < 1.1 && (y > centerY ? "4" : "g");
     }
     if (!isWater(x, y - 2)) return "d";
     if (!isWater(x, y + 1)) return "A";
     if (noise(x, y, { wide: 6, tall: 1, seed: 12 }) > 0.88) return "A";
-    return toneOf("DD55a", (y - centerY + radiusY) / (2 * radiusY) + (noise(x, y, { wide: 8, tall: 1, seed: 13 }) - 0.5) * 0.3);
+    return toneOf(
+      "DD55a",
+      (y - centerY + radiusY) / (2 * radiusY) +
+        (noise(x, y, { wide: 8, tall: 1, seed: 13 }) - 0.5) * 0.3,
+    );
   });
 }
 
-export function paintShadow(canvas, { x: centerX, y: centerY, radiusX, radiusY }) {
-  canvas.fill((x, y) => {
-    const cell = canvas.at(x, y);
-    const reach = Math.hypot((x - centerX) / radiusX, (y + bladeShift(x, y) * 0.5 - 1 - centerY) / radiusY);
-    return reach < 1 && cell && !cell.isShaded && DARKER[cell.ink];
-  }, { isShaded: true });
+export function paintShadow(
+  canvas,
+  { x: centerX, y: centerY, radiusX, radiusY },
+) {
+  canvas.fill(
+    (x, y) => {
+      const cell = canvas.at(x, y);
+      const reach = Math.hypot(
+        (x - centerX) / radiusX,
+        (y + bladeShift(x, y) * 0.5 - 1 - centerY) / radiusY,
+      );
+      return reach < 1 && cell && !cell.isShaded && DARKER[cell.ink];
+    },
+    { isShaded: true },
+  );
 }
 
 export function scatterTufts(canvas, seed) {
@@ -75,10 +122,18 @@ export function scatterTufts(canvas, seed) {
   for (let count = 0; count < 330; count++) {
     const x = canvas.left + Math.floor(random() * (canvas.width - 5));
     const y = Math.floor(-40 + random() * 166);
-    const [tuft, isLight] = [TUFTS[Math.floor(random() * TUFTS.length)], random() > 0.55];
-    if (!isGrass(canvas.at(x, y)) || !isGrass(canvas.at(x + 4, y + 2))) continue;
+    const [tuft, isLight] = [
+      TUFTS[Math.floor(random() * TUFTS.length)],
+      random() > 0.55,
+    ];
+    if (!isGrass(canvas.at(x, y)) || !isGrass(canvas.at(x + 4, y + 2)))
+      continue;
     const tone = GRASS.indexOf(canvas.at(x, y).ink) + (isLight ? 1.5 : -1);
-    canvas.stamp(recolored(tuft, "x", toneOf(GRASS, tone / GRASS.length + 0.01)), x, y);
+    canvas.stamp(
+      recolored(tuft, "x", toneOf(GRASS, tone / GRASS.length + 0.01)),
+      x,
+      y,
+    );
   }
 }
 
@@ -87,9 +142,14 @@ export function scatterFlowers(canvas, [color, centerX, centerY, count]) {
   const random = randomStream(centerX * 31 + centerY);
   for (let index = 0; index < count; index++) {
     const spread = 3.4 * Math.sqrt(index + 0.5);
-    const x = Math.round(centerX + Math.cos(index * 2.4) * spread * 1.6 + random() * 2);
-    const y = Math.round(centerY + Math.sin(index * 2.4) * spread * 0.8 + random() * 2);
+    const x = Math.round(
+      centerX + Math.cos(index * 2.4) * spread * 1.6 + random() * 2,
+    );
+    const y = Math.round(
+      centerY + Math.sin(index * 2.4) * spread * 0.8 + random() * 2,
+    );
     const flower = FLOWERS[color][index % FLOWERS[color].length];
-    if (isGrass(canvas.at(x + 1, y))) canvas.stamp(flower, x, y - flower.length + 1, { foot: y });
+    if (isGrass(canvas.at(x + 1, y)))
+      canvas.stamp(flower, x, y - flower.length + 1, { foot: y });
   }
 }

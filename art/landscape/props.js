@@ -148,5 +148,9 @@ export const FLOWERS = {
   white: [recolored(DAISY, "x", "w"), grid(`w g`), grid(`w.. ..w g.g`)],
   yellow: [recolored(DAISY, "xy", "yo"), recolored(BUD, "x", "y"), grid(`y g`)],
   pink: [recolored(DAISY, "xy", "pY"), recolored(BUD, "x", "p"), grid(`p g`)],
-  violet: [recolored(LUPIN, "xw", "vl"), recolored(LUPIN, "xw", "Pp"), recolored(BUD, "x", "v")],
+  violet: [
+    recolored(LUPIN, "xw", "vl"),
+    recolored(LUPIN, "xw", "Pp"),
+    recolored(BUD, "x", "v"),
+  ],
 };

@@ -6,20 +6,50 @@ export const CLOTHS = { orange: "yOor", blue: "AaDd", rose: "cpPK" };
 /** A ridge tent with its door to the right and the flaps tied back. */
 export function tent(cloth) {
   const canvas = createCanvas({ width: 54, height: 35 });
-  const [peak, backPeak] = [[35, 4], [14, 5]];
+  const [peak, backPeak] = [
+    [35, 4],
+    [14, 5],
+  ];
 
-  canvas.polygon([backPeak, [24, 6], peak, [30, 19], [22, 33], [3, 29], [10, 17]], (x, y) => {
-    const alongRidge = x + (y - 4) * 0.47;
-    const aboveHem = 29 + (x - 3) * 0.21 - y;
-    if (aboveHem < 2) return "o";
-    if (aboveHem > 3.4 && aboveHem < 5.6) return "c";
-    if (Math.abs(alongRidge - 22) < 0.5 || Math.abs(alongRidge - 29) < 0.5) return "o";
-    return y < 8 || (y < 10 && (x + y) % 2 === 0) ? "y" : "O";
-  });
-  canvas.polygon([peak, [36, 4], [41, 19], [49, 32], [22, 33], [30, 19]], (x, y) => (x > 37 + (y - 8) * 0.33 || y > 30 ? "r" : "o"));
-  canvas.polygon([[35.5, 9], [39, 22], [44, 27], [42, 32], [29, 33], [27, 27], [32, 22]], (x) => (x < 36 ? "c" : "C"));
-  canvas.polygon([[35.5, 11], [37.5, 22], [41, 28], [41, 32], [30, 33], [30, 28], [33.5, 22]], (x, y) =>
-    Math.hypot(x - 35, (y - 29) * 0.5) < 3.2 ? "=" : "+",
+  canvas.polygon(
+    [backPeak, [24, 6], peak, [30, 19], [22, 33], [3, 29], [10, 17]],
+    (x, y) => {
+      const alongRidge = x + (y - 4) * 0.47;
+      const aboveHem = 29 + (x - 3) * 0.21 - y;
+      if (aboveHem < 2) return "o";
+      if (aboveHem > 3.4 && aboveHem < 5.6) return "c";
+      if (Math.abs(alongRidge - 22) < 0.5 || Math.abs(alongRidge - 29) < 0.5)
+        return "o";
+      return y < 8 || (y < 10 && (x + y) % 2 === 0) ? "y" : "O";
+    },
+  );
+  canvas.polygon(
+    [peak, [36, 4], [41, 19], [49, 32], [22, 33], [30, 19]],
+    (x, y) => (x > 37 + (y - 8) * 0.33 || y > 30 ? "r" : "o"),
+  );
+  canvas.polygon(
+    [
+      [35.5, 9],
+      [39, 22],
+      [44, 27],
+      [42, 32],
+      [29, 33],
+      [27, 27],
+      [32, 22],
+    ],
+    (x) => (x < 36 ? "c" : "C"),
+  );
+  canvas.polygon(
+    [
+      [35.5, 11],
+      [37.5, 22],
+      [41, 28],
+      [41, 32],
+      [30, 33],
+      [30, 28],
+      [33.5, 22],
+    ],
+    (x, y) => (Math.hypot(x - 35, (y - 29) * 0.5) < 3.2 ? "=" : "+"),
   );
   canvas.stamp(["BB"], 28, 27);
   canvas.stamp(["BB"], 41, 27);

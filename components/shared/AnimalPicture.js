@@ -6,7 +6,13 @@ import SheetFrames from "./SheetFrames";
 export default function AnimalPicture({ sheet, animal, size }) {
   return (
     <PictureBox size={size} across={sheet.frameWidth}>
-      {(pixel) => <SheetFrames sheet={sheet} pixel={pixel} first={ANIMALS.indexOf(animal)} />}
+      {(pixel) => (
+        <SheetFrames
+          sheet={sheet}
+          pixel={pixel}
+          first={ANIMALS.indexOf(animal)}
+        />
+      )}
     </PictureBox>
   );
 }

@@ -8,7 +8,13 @@ import Sprite from "./Sprite";
 const SMALLEST_FULL_FIRE = 72;
 
 function MovingFire(cutting) {
-  return <Sprite {...cutting} frameMs={FIRE_FRAME.ms} isStill={useWantsStillness()} />;
+  return (
+    <Sprite
+      {...cutting}
+      frameMs={FIRE_FRAME.ms}
+      isStill={useWantsStillness()}
+    />
+  );
 }
 
 export default function FirePicture({ level, size, isAnimated = false }) {
@@ -16,7 +22,9 @@ export default function FirePicture({ level, size, isAnimated = false }) {
   const Fire = isAnimated && level > 0 ? MovingFire : SheetFrames;
   return (
     <PictureBox size={size} across={sheet.frameHeight}>
-      {(pixel) => <Fire sheet={sheet} pixel={pixel} first={level * FIRE_FRAME.count} />}
+      {(pixel) => (
+        <Fire sheet={sheet} pixel={pixel} first={level * FIRE_FRAME.count} />
+      )}
     </PictureBox>
   );
 }

@@ -24,7 +24,15 @@ export default function PixelImage({ sheet, pixel, x = 0, y = 0, fadeMs = 0 }) {
       loading="eager"
       source={sheet.source}
       transition={hasChanged && fadeMs > 0 ? fadeMs : null}
-      style={[styles.image, { left: x * pixel, top: y * pixel, width: sheet.width * pixel, height: sheet.height * pixel }]}
+      style={[
+        styles.image,
+        {
+          left: x * pixel,
+          top: y * pixel,
+          width: sheet.width * pixel,
+          height: sheet.height * pixel,
+        },
+      ]}
     />
   );
 }

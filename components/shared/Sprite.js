@@ -19,7 +19,19 @@ const BRIEF_SECOND_FRAME = css.keyframes({
  * Plays frames of a sheet, by default a whole row, by sliding them past a
  * window; `isBlink` gives the second of two only a moment. `lead` is the share of a loop by which it runs ahead of others.
  */
-function Sprite({ sheet, pixel, first, frames = sheet.width / sheet.frameWidth, frameMs, loops = "infinite", lead = 0, isBlink, isStill, fadeMs, style }) {
+function Sprite({
+  sheet,
+  pixel,
+  first,
+  frames = sheet.width / sheet.frameWidth,
+  frameMs,
+  loops = "infinite",
+  lead = 0,
+  isBlink,
+  isStill,
+  fadeMs,
+  style,
+}) {
   const width = sheet.frameWidth * pixel;
   return (
     <View style={[styles.window, { width }, style]}>
@@ -35,7 +47,13 @@ function Sprite({ sheet, pixel, first, frames = sheet.width / sheet.frameWidth, 
           animationPlayState: isStill ? "paused" : "running",
         }}
       >
-        <SheetFrames sheet={sheet} pixel={pixel} first={first} frames={frames} fadeMs={fadeMs} />
+        <SheetFrames
+          sheet={sheet}
+          pixel={pixel}
+          first={first}
+          frames={frames}
+          fadeMs={fadeMs}
+        />
       </Animated.View>
     </View>
   );

@@ -10,21 +10,29 @@ export const SHEET_FOLDERS = ["scene", "pictures"];
 
 function sheetFiles(folder, sheets, scale, moreExports = []) {
   const entries = Object.entries(sheets);
-  const identifier = (name) => name.replace(/-(.)/g, (_, letter) => letter.toUpperCase());
+  const identifier = (name) =>
+    name.replace(/-(.)/g, (_, letter) => letter.toUpperCase());
   const index = [
     "// Written by `npm run art`. Sizes are in art pixels.",
-    ...entries.map(([name]) => `import ${identifier(name)} from "./${name}.png";`),
+    ...entries.map(
+      ([name]) => `import ${identifier(name)} from "./${name}.png";`,
+    ),
     "",
     "// prettier-ignore",
     "export const SHEETS = {",
-    ...entries.map(([name, { width, height, frame = { width, height } }]) =>
-      `  "${name}": { source: ${identifier(name)}, width: ${width}, height: ${height}, frameWidth: ${frame.width}, frameHeight: ${frame.height} },`),
+    ...entries.map(
+      ([name, { width, height, frame = { width, height } }]) =>
+        `  "${name}": { source: ${identifier(name)}, width: ${width}, height: ${height}, frameWidth: ${frame.width}, frameHeight: ${frame.height} },`,
+    ),
     "};",
     ...moreExports,
     "",
   ];
   return [
-    ...entries.map(([name, sheet]) => ({ path: `${folder}/${name}.png`, draw: () => enlarged(sheet, scale) })),
+    ...entries.map(([name, sheet]) => ({
+      path: `${folder}/${name}.png`,
+      draw: () => enlarged(sheet, scale),
+    })),
     { path: `${folder}/sheets.js`, text: index.join("\n") },
   ];
 }
@@ -32,8 +40,15 @@ function sheetFiles(folder, sheets, scale, moreExports = []) {
 /** Every built file under assets/, as `{ path, text }` or `{ path, draw }`. */
 export function assetFiles() {
   return [
-    ...sheetFiles("scene", sceneSheets(), SCENE_SCALE, ["", "// prettier-ignore", `export const POSE_STRIPS = ${JSON.stringify(POSE_STRIPS)};`]),
+    ...sheetFiles("scene", sceneSheets(), SCENE_SCALE, [
+      "",
+      "// prettier-ignore",
+      `export const POSE_STRIPS = ${JSON.stringify(POSE_STRIPS)};`,
+    ]),
     ...sheetFiles("pictures", pictureSheets(), PICTURE_SCALE),
-    ...Object.entries(icons()).map(([name, picture]) => ({ path: `${name}.png`, draw: () => picture })),
+    ...Object.entries(icons()).map(([name, picture]) => ({
+      path: `${name}.png`,
+      draw: () => picture,
+    })),
   ];
 }

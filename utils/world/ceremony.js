@@ -8,7 +8,11 @@ const LONGEST_CALM_QUEUE = 2;
 const LONGEST_QUEUE = 8;
 
 export function createCeremony(earlierLogs) {
-  return { seenIds: new Set(earlierLogs.map(({ id }) => id)), queue: [], current: null };
+  return {
+    seenIds: new Set(earlierLogs.map(({ id }) => id)),
+    queue: [],
+    current: null,
+  };
 }
 
 function enqueue(ceremony, logs, myUserId) {
@@ -20,13 +24,18 @@ function enqueue(ceremony, logs, myUserId) {
     seenIds: new Set([...ceremony.seenIds, ...fresh.map(({ id }) => id)]),
     queue: [
       ...waiting.filter(({ userId }) => userId === myUserId),
-      ...waiting.filter(({ userId }) => userId !== myUserId).slice(-LONGEST_QUEUE),
+      ...waiting
+        .filter(({ userId }) => userId !== myUserId)
+        .slice(-LONGEST_QUEUE),
     ],
   };
 }
 
 /** The ceremony as it is `now`. `isOnTheWay(userId)` tells whether that animal has yet to reach the fire. */
-export function advanceCeremony(earlier, { logs, myUserId, isOnTheWay, isPaused, now }) {
+export function advanceCeremony(
+  earlier,
+  { logs, myUserId, isOnTheWay, isPaused, now },
+) {
   const ceremony = enqueue(earlier, logs, myUserId);
   if (isPaused) return { ...ceremony, queue: [], current: null };
 
@@ -35,10 +44,21 @@ export function advanceCeremony(earlier, { logs, myUserId, isOnTheWay, isPaused,
   if (!current && queue.length > 0) {
     const [log, ...rest] = queue;
     queue = rest;
-    current = { log, phase: "carried", hasBearer: log.userId === myUserId || rest.length <= LONGEST_CALM_QUEUE };
+    current = {
+      log,
+      phase: "carried",
+      hasBearer: log.userId === myUserId || rest.length <= LONGEST_CALM_QUEUE,
+    };
   }
-  if (current?.phase === "carried" && !(current.hasBearer && isOnTheWay(current.log.userId))) {
-    current = { ...current, phase: "burning", endsAt: now + (current.hasBearer ? COMMENT_MS : HURRIED_COMMENT_MS) };
+  if (
+    current?.phase === "carried" &&
+    !(current.hasBearer && isOnTheWay(current.log.userId))
+  ) {
+    current = {
+      ...current,
+      phase: "burning",
+      endsAt: now + (current.hasBearer ? COMMENT_MS : HURRIED_COMMENT_MS),
+    };
   }
   return { ...ceremony, queue, current };
 }

@@ -22,7 +22,10 @@ export function wholePixels(points, deviceScale) {
  */
 export function fitWorld({ width, height, stage, deviceScale }) {
   const stageHeight = height - stage.top - stage.bottom;
-  const largest = Math.min(width / NARROWEST_VIEW, stageHeight / SHORTEST_STAGE);
+  const largest = Math.min(
+    width / NARROWEST_VIEW,
+    stageHeight / SHORTEST_STAGE,
+  );
   const pixel = wholePixels(Math.max(SMALLEST_PIXEL, largest), deviceScale);
   const spare = Math.max(0, stageHeight / pixel - SHORTEST_STAGE);
   const below = CLEARING.bottom + spare * SPARE_ROOM_BELOW;

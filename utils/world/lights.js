@@ -6,7 +6,8 @@ export function figureLight(light) {
 }
 
 export function animalLight({ x, y }, light, fireLevel) {
-  const isWarmed = light === "night" && Math.hypot(x, y) < FIRELIGHT_REACH[fireLevel];
+  const isWarmed =
+    light === "night" && Math.hypot(x, y) < FIRELIGHT_REACH[fireLevel];
   return isWarmed ? "firelit" : figureLight(light);
 }
 

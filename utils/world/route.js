@@ -10,18 +10,27 @@ const SLANT = 5;
 export function lanesBeside({ y }) {
   if (y <= LANES.back) return [LANES.back];
   if (y >= LANES.front) return [LANES.front];
-  return [LANES.back, LANES.front].sort((one, other) => Math.abs(one - y) - Math.abs(other - y));
+  return [LANES.back, LANES.front].sort(
+    (one, other) => Math.abs(one - y) - Math.abs(other - y),
+  );
 }
 
 const MIDDLE_ROW = [
   ...OBSTACLES.map(({ x, radiusX }) => ({ x, reach: radiusX + 8 })),
-  ...SPOTS.filter((spot) => lanesBeside(spot).length === 2).map(({ x }) => ({ x, reach: 16 })),
+  ...SPOTS.filter((spot) => lanesBeside(spot).length === 2).map(({ x }) => ({
+    x,
+    reach: 16,
+  })),
 ];
 
 function nearestCrossing(fromX, direction) {
-  const isClear = (x) => MIDDLE_ROW.every((each) => Math.abs(each.x - x) >= each.reach);
+  const isClear = (x) =>
+    MIDDLE_ROW.every((each) => Math.abs(each.x - x) >= each.reach);
   for (let distance = 0; ; distance++) {
-    const crossing = [fromX + distance * direction, fromX - distance * direction].find(isClear);
+    const crossing = [
+      fromX + distance * direction,
+      fromX - distance * direction,
+    ].find(isClear);
     if (crossing !== undefined) return crossing;
   }
 }
@@ -30,7 +39,10 @@ function nearestCrossing(fromX, direction) {
 export function nextWaypoint(from, goal) {
   const across = goal.x - from.x;
   const [fromLanes, goalLanes] = [lanesBeside(from), lanesBeside(goal)];
-  const alongLane = (distance) => ({ x: from.x + clamp(distance, -LONGEST_LEG, LONGEST_LEG), y: from.y });
+  const alongLane = (distance) => ({
+    x: from.x + clamp(distance, -LONGEST_LEG, LONGEST_LEG),
+    y: from.y,
+  });
 
   if (from.y !== fromLanes[0]) {
     const lane = fromLanes.find((y) => goalLanes.includes(y)) ?? fromLanes[0];
@@ -38,9 +50,12 @@ export function nextWaypoint(from, goal) {
   }
   if (!goalLanes.includes(from.y)) {
     const crossing = nearestCrossing(from.x, Math.sign(across) || 1);
-    return crossing === from.x ? { x: from.x, y: goalLanes[0] } : alongLane(crossing - from.x);
+    return crossing === from.x
+      ? { x: from.x, y: goalLanes[0] }
+      : alongLane(crossing - from.x);
   }
   if (goal.y === from.y) return alongLane(across);
-  if (Math.abs(across) > SLANT) return alongLane(across - Math.sign(across) * SLANT);
+  if (Math.abs(across) > SLANT)
+    return alongLane(across - Math.sign(across) * SLANT);
   return { x: goal.x, y: goal.y };
 }

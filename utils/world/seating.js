@@ -17,10 +17,15 @@ export function seatMembers(earlierSeats, members, isNight) {
   const seated = members.filter(({ key }) => earlierSeats.has(key));
   const seats = new Map(seated.map(({ key }) => [key, earlierSeats.get(key)]));
   // The first screen is for you, then for those working by day and those resting by night.
-  const turn = (member) => (member.isMe ? 0 : isWorking(member) === isNight ? 2 : 1);
-  const newcomers = members.filter(({ key }) => !seats.has(key)).sort((one, other) => turn(one) - turn(other));
+  const turn = (member) =>
+    member.isMe ? 0 : isWorking(member) === isNight ? 2 : 1;
+  const newcomers = members
+    .filter(({ key }) => !seats.has(key))
+    .sort((one, other) => turn(one) - turn(other));
   const free = freeSpots(seats);
-  newcomers.slice(0, free.length).forEach(({ key }, index) => seats.set(key, free[index]));
+  newcomers
+    .slice(0, free.length)
+    .forEach(({ key }, index) => seats.set(key, free[index]));
   return seats;
 }
 
@@ -32,18 +37,27 @@ function moved(seats, key, spot) {
 }
 
 function closeRanks(seats) {
-  const stragglers = [...seats.keys()].filter((key) => seats.get(key) >= spotsInUse(seats.size));
+  const stragglers = [...seats.keys()].filter(
+    (key) => seats.get(key) >= spotsInUse(seats.size),
+  );
   if (stragglers.length === 0) return null;
   const free = freeSpots(seats);
-  return new Map([...seats, ...stragglers.map((key, index) => [key, free[index]])]);
+  return new Map([
+    ...seats,
+    ...stragglers.map((key, index) => [key, free[index]]),
+  ]);
 }
 
 function gatherByFire(seats, members, holderOf) {
   const [guest] = members
-    .filter((member) => !isWorking(member) && seats.get(member.key) >= FIRESIDE_SPOTS)
+    .filter(
+      (member) => !isWorking(member) && seats.get(member.key) >= FIRESIDE_SPOTS,
+    )
     .sort((one, other) => seats.get(one.key) - seats.get(other.key));
   const fireside = Array.from({ length: FIRESIDE_SPOTS }, (_, spot) => spot);
-  const spot = fireside.find((each) => !holderOf(each)) ?? fireside.find((each) => isWorking(holderOf(each)) && !holderOf(each).isMe);
+  const spot =
+    fireside.find((each) => !holderOf(each)) ??
+    fireside.find((each) => isWorking(holderOf(each)) && !holderOf(each).isMe);
   return guest && spot !== undefined ? moved(seats, guest.key, spot) : null;
 }
 
@@ -52,11 +66,16 @@ function stroll(seats, members, holderOf, { isNight, view, random }) {
   const isInView = ({ x }) => x > view.left && x < view.right;
   const mayTake = (member, spot) => {
     if (isWorking(member)) return false;
-    if (isNight && seats.get(member.key) < FIRESIDE_SPOTS) return spot < FIRESIDE_SPOTS;
+    if (isNight && seats.get(member.key) < FIRESIDE_SPOTS)
+      return spot < FIRESIDE_SPOTS;
     return spot < (member.isMe ? HOME_SPOTS : spotsInUse(seats.size));
   };
 
-  const stroller = pick(members.filter((member) => !isWorking(member) && isInView(SPOTS[seats.get(member.key)])));
+  const stroller = pick(
+    members.filter(
+      (member) => !isWorking(member) && isInView(SPOTS[seats.get(member.key)]),
+    ),
+  );
   if (!stroller || random() > STROLL_CHANCE) return null;
   const home = seats.get(stroller.key);
   const choices = SPOTS.map((_, spot) => spot).filter(
@@ -72,7 +91,9 @@ function stroll(seats, members, holderOf, { isNight, view, random }) {
 /** One calm change: a thinned crowd draws in, someone comes to the night's fire, or someone strolls. */
 export function roam(seats, members, surroundings) {
   const seated = members.filter(({ key }) => seats.has(key));
-  const holders = new Map(seated.map((member) => [seats.get(member.key), member]));
+  const holders = new Map(
+    seated.map((member) => [seats.get(member.key), member]),
+  );
   const holderOf = (spot) => holders.get(spot);
   return (
     closeRanks(seats) ??

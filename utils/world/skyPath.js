@@ -13,7 +13,10 @@ export function sunPlace(dayProgress, { pixel, halfWidth, top, stageTop }) {
   const dialRadius = DIAL_POINTS / 2 / pixel;
   const widest = Math.min(halfWidth - ORB_RADIUS - 2, dialRadius * 2.4);
   const nearest = Math.min(widest, Math.max(dialRadius + 2, widest * 0.5));
-  const underHeader = Math.max(top + HEADER_POINTS / pixel, stageTop - dialRadius * 2 - 4);
+  const underHeader = Math.max(
+    top + HEADER_POINTS / pixel,
+    stageTop - dialRadius * 2 - 4,
+  );
   const highest = Math.min(HORIZON - 10, underHeader + ORB_RADIUS + 4);
 
   const progress = clamp(dayProgress, 0, 1);
@@ -21,7 +24,9 @@ export function sunPlace(dayProgress, { pixel, halfWidth, top, stageTop }) {
   const side = clamp((progress - 0.5) / (CROSSING.to - 0.5), -1, 1);
   return {
     x: Math.round(side * (widest - (widest - nearest) * climb ** 2)),
-    y: Math.round(HORIZON + (highest - HORIZON) * Math.sin((climb * Math.PI) / 2)),
+    y: Math.round(
+      HORIZON + (highest - HORIZON) * Math.sin((climb * Math.PI) / 2),
+    ),
   };
 }
 

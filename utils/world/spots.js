@@ -6,14 +6,25 @@ const TILES_EACH_WAY = 11;
 export const HOME_SPOTS = 8;
 export const FIRESIDE_SPOTS = 6;
 
-const outerTiles = Array.from({ length: TILES_EACH_WAY }, (_, index) => [index + 1, -index - 1]).flat();
+const outerTiles = Array.from({ length: TILES_EACH_WAY }, (_, index) => [
+  index + 1,
+  -index - 1,
+]).flat();
 
 function spotsOf(tile) {
-  return TILE_PLANS[tileKind(tile)].spots.map(([x, y]) => ({ x: x + tile * TILE.width, y }));
+  return TILE_PLANS[tileKind(tile)].spots.map(([x, y]) => ({
+    x: x + tile * TILE.width,
+    y,
+  }));
 }
 
 /** Every place where an animal may settle, from the fire outwards. */
-export const SPOTS = [...spotsOf(0), ...outerTiles.flatMap(spotsOf).sort((one, other) => Math.abs(one.x) - Math.abs(other.x))];
+export const SPOTS = [
+  ...spotsOf(0),
+  ...outerTiles
+    .flatMap(spotsOf)
+    .sort((one, other) => Math.abs(one.x) - Math.abs(other.x)),
+];
 
 export const PONDS = outerTiles.flatMap((tile) => {
   const { pond } = TILE_PLANS[tileKind(tile)];

@@ -10,7 +10,6 @@ export const TAG_WIDTH = 31;
 /** The camera is reported to React in steps of this many art pixels. */
 export const CAMERA_STEP = 12;
 
-
 export function viewAround(cameraX, halfWidth) {
   return { left: cameraX - halfWidth, right: cameraX + halfWidth };
 }
@@ -25,7 +24,8 @@ export function cameraRange(seats, halfWidth) {
 /** The walkers worth mounting, in a steady order. */
 export function walkersInView(walkers, { left, right }) {
   const offCenter = ({ x }) => Math.abs(x - (left + right) / 2);
-  const isNear = (place) => place && place.x >= left - OFFSTAGE && place.x <= right + OFFSTAGE;
+  const isNear = (place) =>
+    place && place.x >= left - OFFSTAGE && place.x <= right + OFFSTAGE;
   return [...walkers.values()]
     .filter((walker) => isNear(walker) || isNear(walker.leg?.from))
     .sort((one, other) => offCenter(one) - offCenter(other))
@@ -36,5 +36,8 @@ export function walkersInView(walkers, { left, right }) {
 /** How many members have their spot beyond each edge. */
 export function countBeyond(seats, { left, right }) {
   const xs = [...seats.values()].map((spot) => SPOTS[spot].x);
-  return { left: xs.filter((x) => x < left).length, right: xs.filter((x) => x > right).length };
+  return {
+    left: xs.filter((x) => x < left).length,
+    right: xs.filter((x) => x > right).length,
+  };
 }

@@ -10,7 +10,16 @@ import { fadeMs, shifted } from "./motion";
 import NameTag from "./NameTag";
 import Target from "./Target";
 
-const FRAME_MS = { idle: 1500, walk: 150, carry: 120, read: 2600, write: 420, type: 260, tea: 1800, nap: 1300 };
+const FRAME_MS = {
+  idle: 1500,
+  walk: 150,
+  carry: 120,
+  read: 2600,
+  write: 420,
+  type: 260,
+  tea: 1800,
+  nap: 1300,
+};
 const STATE_WORDS = { focus: "working", break: "on a break", idle: "relaxing" };
 
 function placement({ x, y, leg }, pixel) {
@@ -45,7 +54,9 @@ function Animal({ walker, light, pixel, isStill, onPress, onFocus }) {
   return (
     <Animated.View style={[styles.feet, placement(walker, pixel)]}>
       {isLeaving ? (
-        <Animated.View style={placedAt(ANIMAL_BOX.x, ANIMAL_BOX.y, pixel)}>{sprite}</Animated.View>
+        <Animated.View style={placedAt(ANIMAL_BOX.x, ANIMAL_BOX.y, pixel)}>
+          {sprite}
+        </Animated.View>
       ) : (
         <Target
           testID={`animal-${member.userId}`}
@@ -58,7 +69,9 @@ function Animal({ walker, light, pixel, isStill, onPress, onFocus }) {
           {sprite}
         </Target>
       )}
-      {isSettled && <NameTag name={member.displayName} isMine={member.isMe} pixel={pixel} />}
+      {isSettled && (
+        <NameTag name={member.displayName} isMine={member.isMe} pixel={pixel} />
+      )}
     </Animated.View>
   );
 }

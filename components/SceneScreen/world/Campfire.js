@@ -24,22 +24,55 @@ const FLICKER = css.keyframes({
 function Halo({ level, pixel, isStill }) {
   const radius = SHEETS.halos.frameWidth / 2;
   return (
-    <Animated.View pointerEvents="none" style={[placedAt(-radius, -radius - level * 4, pixel), looping(FLICKER, { ms: 2100, timing: steps(2), isStill })]}>
+    <Animated.View
+      pointerEvents="none"
+      style={[
+        placedAt(-radius, -radius - level * 4, pixel),
+        looping(FLICKER, { ms: 2100, timing: steps(2), isStill }),
+      ]}
+    >
       <SheetFrames sheet={SHEETS.halos} pixel={pixel} first={level - 1} />
     </Animated.View>
   );
 }
 
 /** The fire is named for its true `level`, and drawn at `shownLevel` until a log on its way lands. */
-function Campfire({ level, shownLevel, burningLogId, isInviting, light, pixel, isStill, onPress, onFocus }) {
+function Campfire({
+  level,
+  shownLevel,
+  burningLogId,
+  isInviting,
+  light,
+  pixel,
+  isStill,
+  onPress,
+  onFocus,
+}) {
   const { invitation, sparks } = SHEETS;
-  const top = -FLAME_HEIGHTS[shownLevel] - (isInviting ? invitation.frameHeight : 0);
-  const box = { x: -HEARTH.radiusX, y: top, width: HEARTH.radiusX * 2, height: HEARTH.radiusY - top };
-  const centered = (width, y) => placedAt(HEARTH.radiusX - (width >> 1), y - top, pixel);
+  const top =
+    -FLAME_HEIGHTS[shownLevel] - (isInviting ? invitation.frameHeight : 0);
+  const box = {
+    x: -HEARTH.radiusX,
+    y: top,
+    width: HEARTH.radiusX * 2,
+    height: HEARTH.radiusY - top,
+  };
+  const centered = (width, y) =>
+    placedAt(HEARTH.radiusX - (width >> 1), y - top, pixel);
   return (
     <>
-      {light === "night" && shownLevel > 0 && <Halo level={shownLevel} pixel={pixel} isStill={isStill} />}
-      <Target testID="fire" label={`Campfire, level ${level}`} box={box} pixel={pixel} zIndex={depthAt(0)} onPress={() => onPress()} onFocus={() => onFocus(0)}>
+      {light === "night" && shownLevel > 0 && (
+        <Halo level={shownLevel} pixel={pixel} isStill={isStill} />
+      )}
+      <Target
+        testID="fire"
+        label={`Campfire, level ${level}`}
+        box={box}
+        pixel={pixel}
+        zIndex={depthAt(0)}
+        onPress={() => onPress()}
+        onFocus={() => onFocus(0)}
+      >
         <Sprite
           sheet={SHEETS[`fire-${figureLight(light)}`]}
           pixel={pixel}
@@ -48,8 +81,25 @@ function Campfire({ level, shownLevel, burningLogId, isInviting, light, pixel, i
           isStill={isStill || shownLevel === 0}
           style={centered(FIRE_FRAME.width, -FIRE_FRAME.baseY)}
         />
-        {burningLogId && !isStill && <Sprite key={burningLogId} sheet={sparks} pixel={pixel} frameMs={110} loops={1} style={centered(sparks.frameWidth, -sparks.frameHeight)} />}
-        {isInviting && <Sprite sheet={invitation} pixel={pixel} frameMs={650} isStill={isStill} style={centered(invitation.frameWidth, top)} />}
+        {burningLogId && !isStill && (
+          <Sprite
+            key={burningLogId}
+            sheet={sparks}
+            pixel={pixel}
+            frameMs={110}
+            loops={1}
+            style={centered(sparks.frameWidth, -sparks.frameHeight)}
+          />
+        )}
+        {isInviting && (
+          <Sprite
+            sheet={invitation}
+            pixel={pixel}
+            frameMs={650}
+            isStill={isStill}
+            style={centered(invitation.frameWidth, top)}
+          />
+        )}
       </Target>
     </>
   );

@@ -2,7 +2,11 @@ import { StyleSheet, Text, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { SPACING } from "../../../constants/spacing";
-import { PIXEL_FONT, PIXEL_SIZES, TEXT_SIZES } from "../../../constants/typography";
+import {
+  PIXEL_FONT,
+  PIXEL_SIZES,
+  TEXT_SIZES,
+} from "../../../constants/typography";
 import { depthAt } from "../../../utils/world/layout";
 import { appearing } from "./motion";
 
@@ -14,17 +18,30 @@ const INK = "#2b2233";
 const NAME_INK = "#a8402f";
 
 /** A log's comment, over the fire and under the dial. */
-export default function CommentBubble({ name, comment, layout: { pixel, stageTop }, isStill }) {
+export default function CommentBubble({
+  name,
+  comment,
+  layout: { pixel, stageTop },
+  isStill,
+}) {
   const top = Math.max(stageTop * pixel, ABOVE_FLAMES * pixel - HEIGHT);
   return (
     <Animated.View style={[styles.area, { top }, appearing(220, isStill)]}>
       <View testID="log-bubble" role="alert" style={styles.bubble}>
         {name && (
-          <Text maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.name}>
+          <Text
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            style={styles.name}
+          >
             {name}
           </Text>
         )}
-        <Text maxFontSizeMultiplier={1.3} numberOfLines={3} style={styles.comment}>
+        <Text
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={3}
+          style={styles.comment}
+        >
           {comment}
         </Text>
       </View>
@@ -35,10 +52,40 @@ export default function CommentBubble({ name, comment, layout: { pixel, stageTop
 }
 
 const styles = StyleSheet.create({
-  area: { position: "absolute", left: -WIDTH / 2, width: WIDTH, minHeight: HEIGHT, alignItems: "center", justifyContent: "flex-end", zIndex: depthAt(100), pointerEvents: "none" },
-  bubble: { maxWidth: WIDTH, paddingHorizontal: SPACING.small, paddingVertical: SPACING.tight, borderWidth: 2, borderRadius: SPACING.tight, borderColor: INK, backgroundColor: PAPER },
-  name: { fontFamily: PIXEL_FONT, fontSize: PIXEL_SIZES.tag, color: NAME_INK, textAlign: "center" },
+  area: {
+    position: "absolute",
+    left: -WIDTH / 2,
+    width: WIDTH,
+    minHeight: HEIGHT,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    zIndex: depthAt(100),
+    pointerEvents: "none",
+  },
+  bubble: {
+    maxWidth: WIDTH,
+    paddingHorizontal: SPACING.small,
+    paddingVertical: SPACING.tight,
+    borderWidth: 2,
+    borderRadius: SPACING.tight,
+    borderColor: INK,
+    backgroundColor: PAPER,
+  },
+  name: {
+    fontFamily: PIXEL_FONT,
+    fontSize: PIXEL_SIZES.tag,
+    color: NAME_INK,
+    textAlign: "center",
+  },
   comment: { fontSize: TEXT_SIZES.small, color: INK, textAlign: "center" },
-  tail: { width: 8, height: 5, marginTop: -2, borderWidth: 2, borderTopWidth: 0, borderColor: INK, backgroundColor: PAPER },
+  tail: {
+    width: 8,
+    height: 5,
+    marginTop: -2,
+    borderWidth: 2,
+    borderTopWidth: 0,
+    borderColor: INK,
+    backgroundColor: PAPER,
+  },
   wideTail: { width: 14 },
 });

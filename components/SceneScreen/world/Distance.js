@@ -30,15 +30,44 @@ function Distance({ layout: { pixel, halfWidth, top }, light, isStill }) {
         <Animated.View
           key={height}
           style={[
-            placedAt(halfWidth - journey, Math.round(LOWEST_CLOUD + (top + 20 - LOWEST_CLOUD) * height) - sheet.frameHeight + 6, pixel),
-            looping(drift, { ms: journey * msPerPixel, lead, timing: steps(Math.round(journey * pixel)), isStill }),
+            placedAt(
+              halfWidth - journey,
+              Math.round(LOWEST_CLOUD + (top + 20 - LOWEST_CLOUD) * height) -
+                sheet.frameHeight +
+                6,
+              pixel,
+            ),
+            looping(drift, {
+              ms: journey * msPerPixel,
+              lead,
+              timing: steps(Math.round(journey * pixel)),
+              isStill,
+            }),
           ]}
         >
-          <SheetFrames sheet={sheet} pixel={pixel} first={shape} fadeMs={fadeMs(isStill)} />
+          <SheetFrames
+            sheet={sheet}
+            pixel={pixel}
+            first={shape}
+            fadeMs={fadeMs(isStill)}
+          />
         </Animated.View>
       ))}
-      <Strips sheet={SHEETS[`backdrop-${light}`]} left={-halfWidth} right={halfWidth} y={BACKDROP.top} pixel={pixel} fadeMs={fadeMs(isStill)} />
-      <Sprite sheet={SHEETS.glints} pixel={pixel} frameMs={380} isStill={isStill} style={placedAt(-20, FAR_SHORE + 3, pixel)} />
+      <Strips
+        sheet={SHEETS[`backdrop-${light}`]}
+        left={-halfWidth}
+        right={halfWidth}
+        y={BACKDROP.top}
+        pixel={pixel}
+        fadeMs={fadeMs(isStill)}
+      />
+      <Sprite
+        sheet={SHEETS.glints}
+        pixel={pixel}
+        frameMs={380}
+        isStill={isStill}
+        style={placedAt(-20, FAR_SHORE + 3, pixel)}
+      />
     </>
   );
 }

@@ -11,28 +11,58 @@ import SheetFrames from "../../shared/SheetFrames";
 
 function EdgeButton({ label, isLeft, onPress, children }) {
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} style={({ pressed }) => [styles.button, pressed && styles.pressed]}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+    >
       <View style={[styles.chip, isLeft && styles.leftChip]}>
         {children}
-        <SheetFrames sheet={SHEETS.arrow} pixel={2} style={isLeft && styles.mirrored} />
+        <SheetFrames
+          sheet={SHEETS.arrow}
+          pixel={2}
+          style={isLeft && styles.mirrored}
+        />
       </View>
     </Pressable>
   );
 }
 
 /** Tells how many animals are past one edge, and leads to them, or back to the fire. */
-export default function EdgeButtons({ side, count, isFireThisWay, layout: { origin, pixel }, onLook, onReturn }) {
+export default function EdgeButtons({
+  side,
+  count,
+  isFireThisWay,
+  layout: { origin, pixel },
+  onLook,
+  onReturn,
+}) {
   const isLeft = side === "left";
   return (
-    <View style={[styles.column, isLeft ? styles.left : styles.right, { height: origin.y + CLEARING.top * pixel }]}>
+    <View
+      style={[
+        styles.column,
+        isLeft ? styles.left : styles.right,
+        { height: origin.y + CLEARING.top * pixel },
+      ]}
+    >
       {isFireThisWay && (
         <EdgeButton label="Back to the fire" isLeft={isLeft} onPress={onReturn}>
           <FirePicture level={2} size={24} />
         </EdgeButton>
       )}
       {count > 0 && (
-        <EdgeButton label={`${count} more to the ${side}`} isLeft={isLeft} onPress={onLook}>
-          <Text maxFontSizeMultiplier={1.3} selectable={false} style={styles.count}>
+        <EdgeButton
+          label={`${count} more to the ${side}`}
+          isLeft={isLeft}
+          onPress={onLook}
+        >
+          <Text
+            maxFontSizeMultiplier={1.3}
+            selectable={false}
+            style={styles.count}
+          >
             {count}
           </Text>
         </EdgeButton>
@@ -42,13 +72,35 @@ export default function EdgeButtons({ side, count, isFireThisWay, layout: { orig
 }
 
 const styles = StyleSheet.create({
-  column: { position: "absolute", top: 0, justifyContent: "flex-end", pointerEvents: "box-none" },
+  column: {
+    position: "absolute",
+    top: 0,
+    justifyContent: "flex-end",
+    pointerEvents: "box-none",
+  },
   left: { left: SPACING.tight, alignItems: "flex-start" },
   right: { right: SPACING.tight, alignItems: "flex-end" },
-  button: { minWidth: TOUCH_TARGET, height: TOUCH_TARGET, justifyContent: "center" },
+  button: {
+    minWidth: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    justifyContent: "center",
+  },
   pressed: { opacity: 0.7 },
-  chip: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.tight, height: 30, paddingHorizontal: SPACING.small, borderRadius: CORNERS.round, backgroundColor: COLORS.glass },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.tight,
+    height: 30,
+    paddingHorizontal: SPACING.small,
+    borderRadius: CORNERS.round,
+    backgroundColor: COLORS.glass,
+  },
   leftChip: { flexDirection: "row-reverse" },
   mirrored: { transform: [{ scaleX: -1 }] },
-  count: { fontFamily: PIXEL_FONT, fontSize: PIXEL_SIZES.tag, color: COLORS.text },
+  count: {
+    fontFamily: PIXEL_FONT,
+    fontSize: PIXEL_SIZES.tag,
+    color: COLORS.text,
+  },
 });

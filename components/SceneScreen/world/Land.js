@@ -18,15 +18,28 @@ function Land({ layout: { pixel, bottom }, view, light, fireLevel, isStill }) {
 
   function tileAt(index) {
     const isFirelit = index === 0 && light === "night" && fireLevel > 0;
-    return SHEETS[isFirelit ? `camp-fire${fireLevel}` : `${tileKind(index)}-${light}`];
+    return SHEETS[
+      isFirelit ? `camp-fire${fireLevel}` : `${tileKind(index)}-${light}`
+    ];
   }
 
   return (
     <>
       <Strips {...strips} sheetAt={tileAt} y={TILE.top} />
-      <Strips {...strips} sheet={SHEETS[`fringe-${light}`]} y={Math.min(bottom, TILE.top + TILE.height) - FRINGE_HEIGHT} />
+      <Strips
+        {...strips}
+        sheet={SHEETS[`fringe-${light}`]}
+        y={Math.min(bottom, TILE.top + TILE.height) - FRINGE_HEIGHT}
+      />
       {PONDS.filter(({ x }) => x > left && x < right).map(({ x, y }) => (
-        <Sprite key={x} sheet={SHEETS.glints} pixel={pixel} frameMs={420} isStill={isStill} style={placedAt(x - SHEETS.glints.frameWidth / 2, y - 5, pixel)} />
+        <Sprite
+          key={x}
+          sheet={SHEETS.glints}
+          pixel={pixel}
+          frameMs={420}
+          isStill={isStill}
+          style={placedAt(x - SHEETS.glints.frameWidth / 2, y - 5, pixel)}
+        />
       ))}
     </>
   );

@@ -9,7 +9,12 @@ import useDeskPanning from "../../../hooks/SceneScreen/world/useDeskPanning";
 import useMembers from "../../../hooks/SceneScreen/world/useMembers";
 import useSteadyCallback from "../../../hooks/SceneScreen/world/useSteadyCallback";
 import { animalLight } from "../../../utils/world/lights";
-import { cameraRange, countBeyond, viewAround, walkersInView } from "../../../utils/world/view";
+import {
+  cameraRange,
+  countBeyond,
+  viewAround,
+  walkersInView,
+} from "../../../utils/world/view";
 import Animal from "./Animal";
 import Campfire from "./Campfire";
 import CommentBubble from "./CommentBubble";
@@ -18,22 +23,57 @@ import Land from "./Land";
 import PawPrints from "./PawPrints";
 
 /** All that pans: the land, the fire, the paw prints and the animals. */
-export default function Meadow({ layout, light, me, others, fireLevel, isFireInviting, footprints, newLogs, isPaused, isStill, onPressAnimal, onPressFire, onPressFootprint }) {
+export default function Meadow({
+  layout,
+  light,
+  me,
+  others,
+  fireLevel,
+  isFireInviting,
+  footprints,
+  newLogs,
+  isPaused,
+  isStill,
+  onPressAnimal,
+  onPressFire,
+  onPressFootprint,
+}) {
   const { pixel, origin, halfWidth } = layout;
   const [cameraX, setCameraX] = useState(0);
-  const view = useMemo(() => viewAround(cameraX, halfWidth), [cameraX, halfWidth]);
+  const view = useMemo(
+    () => viewAround(cameraX, halfWidth),
+    [cameraX, halfWidth],
+  );
   const members = useMembers(me, others);
   const isNight = light === "night";
   const { seats, walkers, ceremony, shownLevel } = useCampLife(
-    useMemo(() => ({ members, logs: newLogs, fireLevel, isNight, view, isStill, isPaused }), [members, newLogs, fireLevel, isNight, view, isStill, isPaused]),
+    useMemo(
+      () => ({
+        members,
+        logs: newLogs,
+        fireLevel,
+        isNight,
+        view,
+        isStill,
+        isPaused,
+      }),
+      [members, newLogs, fireLevel, isNight, view, isStill, isPaused],
+    ),
   );
-  const camera = useCamera({ ...cameraRange(seats, halfWidth), pixel, isStill, onMove: setCameraX });
+  const camera = useCamera({
+    ...cameraRange(seats, halfWidth),
+    pixel,
+    isStill,
+    onMove: setCameraX,
+  });
   const deskRef = useDeskPanning(camera);
 
   const pressAnimal = useSteadyCallback(onPressAnimal);
   const pressFire = useSteadyCallback(onPressFire);
   const pressFootprint = useSteadyCallback(onPressFootprint);
-  const reveal = useSteadyCallback((x) => (x < view.left || x > view.right) && camera.glideTo(x));
+  const reveal = useSteadyCallback(
+    (x) => (x < view.left || x > view.right) && camera.glideTo(x),
+  );
 
   const { log, phase } = ceremony.current ?? {};
   const myLogId = log?.userId === me.userId ? log?.id : undefined;
@@ -42,7 +82,10 @@ export default function Meadow({ layout, light, me, others, fireLevel, isFireInv
     if (myLogId) returnToFire();
   }, [myLogId]);
 
-  const laidFootprints = useMemo(() => footprints.filter(({ id }) => phase !== "carried" || id !== log.id), [footprints, phase, log]);
+  const laidFootprints = useMemo(
+    () => footprints.filter(({ id }) => phase !== "carried" || id !== log.id),
+    [footprints, phase, log],
+  );
   const beyond = countBeyond(seats, view);
   const figure = { pixel, isStill, onFocus: reveal };
 
@@ -50,20 +93,63 @@ export default function Meadow({ layout, light, me, others, fireLevel, isFireInv
     <View ref={deskRef} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={camera.drag}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View style={[styles.origin, { left: origin.x, top: origin.y }, camera.style]}>
-            <Land layout={layout} view={view} light={light} fireLevel={shownLevel} isStill={isStill} />
-            <PawPrints {...figure} footprints={laidFootprints} onPress={pressFootprint} />
-            <Campfire {...figure} level={fireLevel} shownLevel={shownLevel} burningLogId={phase === "burning" ? log.id : null} isInviting={isFireInviting && !log} light={light} onPress={pressFire} />
+          <Animated.View
+            style={[
+              styles.origin,
+              { left: origin.x, top: origin.y },
+              camera.style,
+            ]}
+          >
+            <Land
+              layout={layout}
+              view={view}
+              light={light}
+              fireLevel={shownLevel}
+              isStill={isStill}
+            />
+            <PawPrints
+              {...figure}
+              footprints={laidFootprints}
+              onPress={pressFootprint}
+            />
+            <Campfire
+              {...figure}
+              level={fireLevel}
+              shownLevel={shownLevel}
+              burningLogId={phase === "burning" ? log.id : null}
+              isInviting={isFireInviting && !log}
+              light={light}
+              onPress={pressFire}
+            />
             {walkersInView(walkers, view).map((walker) => (
-              <Animal {...figure} key={walker.member.key} walker={walker} light={animalLight(walker, light, shownLevel)} onPress={pressAnimal} />
+              <Animal
+                {...figure}
+                key={walker.member.key}
+                walker={walker}
+                light={animalLight(walker, light, shownLevel)}
+                onPress={pressAnimal}
+              />
             ))}
             {phase === "burning" && (
-              <CommentBubble key={log.id} name={[...footprints, ...members].find(({ userId }) => userId === log.userId)?.displayName} comment={log.comment} layout={layout} isStill={isStill} />
+              <CommentBubble
+                key={log.id}
+                name={
+                  [...footprints, ...members].find(
+                    ({ userId }) => userId === log.userId,
+                  )?.displayName
+                }
+                comment={log.comment}
+                layout={layout}
+                isStill={isStill}
+              />
             )}
           </Animated.View>
         </View>
       </GestureDetector>
-      {[["left", -1], ["right", 1]].map(([side, direction]) => (
+      {[
+        ["left", -1],
+        ["right", 1],
+      ].map(([side, direction]) => (
         <EdgeButtons
           key={side}
           side={side}

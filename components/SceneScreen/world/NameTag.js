@@ -12,10 +12,31 @@ import SheetFrames from "../../shared/SheetFrames";
 export default function NameTag({ name, isMine, pixel }) {
   const fontSize = clamp(pixel * 5.2, 14, 24);
   return (
-    <View aria-hidden style={[styles.row, { left: (-TAG_WIDTH / 2) * pixel, top: pixel, width: TAG_WIDTH * pixel }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.row,
+        {
+          left: (-TAG_WIDTH / 2) * pixel,
+          top: pixel,
+          width: TAG_WIDTH * pixel,
+        },
+      ]}
+    >
       <View style={[styles.tag, isMine && styles.myTag]}>
-        {isMine && <SheetFrames sheet={SHEETS.star} pixel={Math.ceil(pixel) / 2} />}
-        <Text allowFontScaling={false} numberOfLines={1} selectable={false} style={[styles.name, isMine && styles.myName, { fontSize, lineHeight: Math.ceil(fontSize) }]}>
+        {isMine && (
+          <SheetFrames sheet={SHEETS.star} pixel={Math.ceil(pixel) / 2} />
+        )}
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          selectable={false}
+          style={[
+            styles.name,
+            isMine && styles.myName,
+            { fontSize, lineHeight: Math.ceil(fontSize) },
+          ]}
+        >
           {name}
         </Text>
       </View>
@@ -25,7 +46,15 @@ export default function NameTag({ name, isMine, pixel }) {
 
 const styles = StyleSheet.create({
   row: { position: "absolute", alignItems: "center", pointerEvents: "none" },
-  tag: { flexDirection: "row", alignItems: "center", gap: SPACING.hair, maxWidth: "100%", paddingHorizontal: 3, borderRadius: SPACING.hair, backgroundColor: COLORS.glass },
+  tag: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.hair,
+    maxWidth: "100%",
+    paddingHorizontal: 3,
+    borderRadius: SPACING.hair,
+    backgroundColor: COLORS.glass,
+  },
   myTag: { backgroundColor: COLORS.fire },
   name: { flexShrink: 1, fontFamily: PIXEL_FONT, color: COLORS.text },
   myName: { color: COLORS.textOnBright },

@@ -16,7 +16,15 @@ function Stars({ layout: { pixel, halfWidth, top }, isStill }) {
   return (
     <Animated.View style={appearing(LIGHT_CHANGE_MS * 2, isStill)}>
       {stripsBetween(-halfWidth, halfWidth, frameWidth).map((index) => (
-        <Sprite key={index} sheet={SHEETS.stars} pixel={pixel} frameMs={1300} lead={Math.abs(index) * 0.3} isStill={isStill} style={placedAt((index - 0.5) * frameWidth, top, pixel)} />
+        <Sprite
+          key={index}
+          sheet={SHEETS.stars}
+          pixel={pixel}
+          frameMs={1300}
+          lead={Math.abs(index) * 0.3}
+          isStill={isStill}
+          style={placedAt((index - 0.5) * frameWidth, top, pixel)}
+        />
       ))}
     </Animated.View>
   );
@@ -30,18 +38,40 @@ function Sky({ layout, light, isStill }) {
       <Animated.View
         style={[
           placedAt(-halfWidth - 1, top, pixel),
-          { width: (halfWidth + 1) * 2 * pixel, height: (FAR_SHORE - top) * pixel, backgroundColor: LIGHTS[light].sky },
+          {
+            width: (halfWidth + 1) * 2 * pixel,
+            height: (FAR_SHORE - top) * pixel,
+            backgroundColor: LIGHTS[light].sky,
+          },
           easing("backgroundColor", isStill),
         ]}
       >
         {Object.entries(LIGHTS).map(([name, { zenith, sky }]) => (
-          <Animated.View key={name} style={[StyleSheet.absoluteFill, { opacity: Number(name === light) }, easing("opacity", isStill)]}>
-            <LinearGradient colors={[zenith, sky]} locations={[0, 0.6]} style={StyleSheet.absoluteFill} />
+          <Animated.View
+            key={name}
+            style={[
+              StyleSheet.absoluteFill,
+              { opacity: Number(name === light) },
+              easing("opacity", isStill),
+            ]}
+          >
+            <LinearGradient
+              colors={[zenith, sky]}
+              locations={[0, 0.6]}
+              style={StyleSheet.absoluteFill}
+            />
           </Animated.View>
         ))}
       </Animated.View>
       {light === "night" && <Stars layout={layout} isStill={isStill} />}
-      <Strips sheet={SHEETS[`glow-${light}`]} left={-halfWidth} right={halfWidth} y={SKY_GLOW.top} pixel={pixel} fadeMs={fadeMs(isStill)} />
+      <Strips
+        sheet={SHEETS[`glow-${light}`]}
+        left={-halfWidth}
+        right={halfWidth}
+        y={SKY_GLOW.top}
+        pixel={pixel}
+        fadeMs={fadeMs(isStill)}
+      />
     </>
   );
 }

@@ -29,8 +29,20 @@ export default function SunAndMoon({ layout, light, dayProgress, isStill }) {
   const shared = { pixel: layout.pixel, isStill };
   return (
     <>
-      <Orb {...shared} frame={light === "dusk" || light === "night" ? FRAMES.lowSun : FRAMES.highSun} place={sunPlace(dayProgress, layout)} isUp={light !== "night"} />
-      <Orb {...shared} frame={FRAMES.moon} place={moonPlace(layout)} isUp={light === "night"} />
+      <Orb
+        {...shared}
+        frame={
+          light === "dusk" || light === "night" ? FRAMES.lowSun : FRAMES.highSun
+        }
+        place={sunPlace(dayProgress, layout)}
+        isUp={light !== "night"}
+      />
+      <Orb
+        {...shared}
+        frame={FRAMES.moon}
+        place={moonPlace(layout)}
+        isUp={light === "night"}
+      />
     </>
   );
 }

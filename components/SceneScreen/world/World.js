@@ -19,15 +19,29 @@ import SunAndMoon from "./SunAndMoon";
  * The pixel scene, filling its parent. `stage` gives the points that are covered
  * at the top and bottom; the fire and the animals stay between them.
  */
-export default function World({ stage: { top, bottom }, dayProgress, isNight, isInCamp, fireLevel, isPaused, ...camp }) {
+export default function World({
+  stage: { top, bottom },
+  dayProgress,
+  isNight,
+  isInCamp,
+  fireLevel,
+  isPaused,
+  ...camp
+}) {
   const [size, setSize] = useState(null);
   const { scale: deviceScale } = useWindowDimensions();
   const wantsStillness = useWantsStillness();
-  const layout = useMemo(() => size && fitWorld({ ...size, stage: { top, bottom }, deviceScale }), [size, top, bottom, deviceScale]);
+  const layout = useMemo(
+    () => size && fitWorld({ ...size, stage: { top, bottom }, deviceScale }),
+    [size, top, bottom, deviceScale],
+  );
   const light = lightAt({ dayProgress, isNight });
   const isStill = isPaused || wantsStillness;
   const scene = { layout, light, isStill };
-  const atOrigin = layout && [styles.origin, { left: layout.origin.x, top: layout.origin.y }];
+  const atOrigin = layout && [
+    styles.origin,
+    { left: layout.origin.x, top: layout.origin.y },
+  ];
 
   function measure({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
@@ -39,15 +53,33 @@ export default function World({ stage: { top, bottom }, dayProgress, isNight, is
     <GestureHandlerRootView style={styles.world}>
       <View style={StyleSheet.absoluteFill} onLayout={measure} />
       {layout && (
-        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: LIGHTS[light].grass }, easing("backgroundColor", isStill), appearing(300, wantsStillness)]}>
-          <View accessible testID="sky" role="img" aria-label={describeSky(light, dayProgress)} style={{ height: top }}>
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: LIGHTS[light].grass },
+            easing("backgroundColor", isStill),
+            appearing(300, wantsStillness),
+          ]}
+        >
+          <View
+            accessible
+            testID="sky"
+            role="img"
+            aria-label={describeSky(light, dayProgress)}
+            style={{ height: top }}
+          >
             <View style={atOrigin}>
               <Sky {...scene} />
               <SunAndMoon {...scene} dayProgress={dayProgress} />
               <Distance {...scene} />
             </View>
           </View>
-          <Meadow {...scene} {...camp} fireLevel={isInCamp ? fireLevel : Number(isNight)} isPaused={isPaused} />
+          <Meadow
+            {...scene}
+            {...camp}
+            fireLevel={isInCamp ? fireLevel : Number(isNight)}
+            isPaused={isPaused}
+          />
           <View style={atOrigin}>
             <Insects {...scene} />
           </View>

@@ -5,7 +5,10 @@ export function shifted(x, y, pixel) {
 }
 
 /** The style of an endless animation, running `lead` of a loop ahead. */
-export function looping(keyframes, { ms, lead = 0, timing = "linear", isStill }) {
+export function looping(
+  keyframes,
+  { ms, lead = 0, timing = "linear", isStill },
+) {
   return {
     animationName: keyframes,
     animationDuration: ms,

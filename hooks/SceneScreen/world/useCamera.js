@@ -1,7 +1,14 @@
 import { useCallback, useEffect, useMemo } from "react";
 import { PixelRatio } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
-import { cancelAnimation, useAnimatedReaction, useAnimatedStyle, useSharedValue, withDecay, withTiming } from "react-native-reanimated";
+import {
+  cancelAnimation,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { clamp } from "../../../utils/world/layout";
@@ -18,12 +25,20 @@ export default function useCamera({ least, most, pixel, isStill, onMove }) {
   const glideTo = useCallback(
     (goal) => {
       const reachable = clamp(goal, least, most);
-      x.set(isStill ? reachable : withTiming(reachable, { duration: GLIDE_MS }));
+      x.set(
+        isStill ? reachable : withTiming(reachable, { duration: GLIDE_MS }),
+      );
     },
     [x, least, most, isStill],
   );
-  const glideBy = useCallback((distance) => glideTo(x.get() + distance), [x, glideTo]);
-  const shiftBy = useCallback((points) => x.set(clamp(x.get() + points / pixel, least, most)), [x, pixel, least, most]);
+  const glideBy = useCallback(
+    (distance) => glideTo(x.get() + distance),
+    [x, glideTo],
+  );
+  const shiftBy = useCallback(
+    (points) => x.set(clamp(x.get() + points / pixel, least, most)),
+    [x, pixel, least, most],
+  );
 
   useEffect(() => {
     if (x.get() < least || x.get() > most) glideTo(x.get());
@@ -42,15 +57,22 @@ export default function useCamera({ least, most, pixel, isStill, onMove }) {
         .enabled(least < most)
         .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
         .onStart(() => cancelAnimation(x))
-        .onChange(({ changeX }) => x.set(Math.max(least, Math.min(most, x.get() - changeX / pixel))))
+        .onChange(({ changeX }) =>
+          x.set(Math.max(least, Math.min(most, x.get() - changeX / pixel))),
+        )
         .onEnd(({ velocityX }) => {
-          if (!isStill) x.set(withDecay({ velocity: -velocityX / pixel, clamp: [least, most] }));
+          if (!isStill)
+            x.set(
+              withDecay({ velocity: -velocityX / pixel, clamp: [least, most] }),
+            );
         }),
     [x, least, most, pixel, isStill],
   );
 
   const style = useAnimatedStyle(() => ({
-    transform: [{ translateX: -Math.round(x.get() * pixel * deviceScale) / deviceScale }],
+    transform: [
+      { translateX: -Math.round(x.get() * pixel * deviceScale) / deviceScale },
+    ],
   }));
 
   return { drag, style, glideTo, glideBy, shiftBy };

@@ -10,14 +10,19 @@ function advanced(life, scene) {
 
 /** Keeps the camp's life going. It wakes only when a walk, a comment or a rest is over. */
 export default function useCampLife(scene) {
-  const [store] = useState(() => createStore(() => advanced(createCampLife(scene, performance.now()), scene)));
+  const [store] = useState(() =>
+    createStore(() =>
+      advanced(createCampLife(scene, performance.now()), scene),
+    ),
+  );
 
   useEffect(() => {
     let timer;
     function wake() {
       store.setState((life) => advanced(life, scene), true);
       const { wakesAt } = store.getState();
-      if (wakesAt !== null) timer = setTimeout(wake, Math.ceil(wakesAt - performance.now()));
+      if (wakesAt !== null)
+        timer = setTimeout(wake, Math.ceil(wakesAt - performance.now()));
     }
     wake();
     return () => clearTimeout(timer);

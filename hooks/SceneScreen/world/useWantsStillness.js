@@ -8,7 +8,10 @@ export default function useWantsStillness() {
 
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then(setWantsStillness);
-    const listener = AccessibilityInfo.addEventListener("reduceMotionChanged", setWantsStillness);
+    const listener = AccessibilityInfo.addEventListener(
+      "reduceMotionChanged",
+      setWantsStillness,
+    );
     return () => listener?.remove();
   }, []);
 
