@@ -1,0 +1,106 @@
+// Everything that the phone stores, with its defaults. A document's `read`
+// gives { value, isDamaged }, keeping whatever can be saved.
+import * as v from "valibot";
+
+import { DateSchema } from "./fields.js";
+import { ProfileFieldsSchema } from "./profile.js";
+import { fromStoredRow, toStoredRow } from "./storedSessions.js";
+import { DEFAULT_SETUP, PresetSchema, SetupSchema } from "./timerSetup.js";
+
+export const STORAGE_VERSION = 1;
+export const SHELF_PREFIX = "sessions/";
+
+function fieldsDocument(name, entries, defaults) {
+  function read(data) {
+    const value = {};
+    let isDamaged = false;
+    for (const [field, schema] of Object.entries(entries)) {
+      const result = v.safeParse(schema, data?.[field]);
+      if (result.success) value[field] = result.output;
+      else isDamaged = true;
+    }
+    return { value, isDamaged };
+  }
+  return { name, defaults, read, write: (value) => value };
+}
+
+/** Its name, animal and id have no defaults: they are made up on first launch. */
+export const PROFILE = fieldsDocument(
+  "profile",
+  {
+    ...ProfileFieldsSchema.entries,
+    id: v.string(),
+    createdAt: v.number(),
+    pastGoals: v.array(
+      v.object({ until: DateSchema, goalMinutes: v.number() }),
+    ),
+    unsentFields: v.array(v.picklist(Object.keys(ProfileFieldsSchema.entries))),
+  },
+  { pastGoals: [], unsentFields: [] },
+);
+
+export const PREFERENCES = fieldsDocument(
+  "preferences",
+  {
+    setup: SetupSchema,
+    presets: v.array(PresetSchema),
+    notifications: v.object({
+      sessionEnd: v.boolean(),
+      fireLit: v.boolean(),
+      goalReached: v.boolean(),
+    }),
+    keepsScreenAwake: v.boolean(),
+  },
+  {
+    setup: DEFAULT_SETUP,
+    presets: [],
+    notifications: { sessionEnd: true, fireLit: true, goalReached: true },
+    keepsScreenAwake: true,
+  },
+);
+
+export const TIMER = fieldsDocument(
+  "timer",
+  {
+    lastEnded: v.nullable(v.object({ sessionId: v.string(), at: v.number() })),
+    restEndsAt: v.nullable(v.number()),
+    hasAskedForAlerts: v.boolean(),
+  },
+  { lastEnded: null, restEndsAt: null, hasAskedForAlerts: false },
+);
+
+/** The signed-in account, and what the server last said of it, for use offline. */
+export const ACCOUNT = fieldsDocument(
+  "account",
+  {
+    accountId: v.nullable(v.string()),
+    email: v.nullable(v.string()),
+    syncCursor: v.nullable(v.string()),
+    camp: v.nullable(v.looseObject({ id: v.string(), name: v.string() })),
+    blocked: v.array(v.looseObject({ userId: v.string() })),
+  },
+  { accountId: null, email: null, syncCursor: null, camp: null, blocked: [] },
+);
+
+/** The months that hold sessions which the server hasn't got. */
+export const OUTBOX = fieldsDocument(
+  "outbox",
+  { months: v.array(v.string()) },
+  { months: [] },
+);
+
+function readShelf(data) {
+  const rows = Array.isArray(data) ? data : [null];
+  const sessions = rows.map(fromStoredRow).filter(Boolean);
+  return { value: { sessions }, isDamaged: sessions.length < rows.length };
+}
+
+/** The document, { sessions }, of one shelf. */
+export function shelfDocument(shelf) {
+  return {
+    name: SHELF_PREFIX + shelf,
+    defaults: { sessions: [] },
+    read: readShelf,
+    write: ({ sessions }) => sessions.map(toStoredRow),
+  };
+}
