@@ -1,0 +1,7 @@
+// Browsers withhold crypto.randomUUID from plain-http addresses, such as one on a home network.
+import { v4 } from "uuid";
+
+/** A random UUID. */
+export function newId() {
+  return v4();
+}

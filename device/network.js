@@ -1,0 +1,14 @@
+import NetInfo from "@react-native-community/netinfo";
+
+/** The server's address, or null if this build was given none. */
+export const SERVER_ADDRESS =
+  process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, "") || null;
+
+/** Calls `listener(isUp)` soon and on each change; returns a function that stops it. */
+export function onNetworkChange(listener) {
+  // Otherwise iOS polls Google. Failed requests tell us about reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected }) =>
+    listener(isConnected !== false),
+  );
+}

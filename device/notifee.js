@@ -1,0 +1,56 @@
+// Loads notifee where its native half exists (importing it throws in Expo Go), and sets it up once.
+import { NativeModules } from "react-native";
+
+export const ALERT_CHANNEL = "alerts";
+export const STATUS_CHANNEL = "running-session";
+export const ACTION_TITLES = {
+  startAgain: "Start again",
+  break: "Break",
+  resume: "Resume",
+  finish: "Finish",
+};
+const BUTTON_SETS = [["startAgain"], ["resume", "finish"]];
+
+export const library = NativeModules.NotifeeApiModule
+  ? require("@notifee/react-native")
+  : null;
+export const notifee = library?.default;
+
+let preparation = null;
+
+/** The iOS category that carries a set of buttons. */
+export function categoryOf(actions) {
+  return actions.join("+");
+}
+
+/** Creates Android's channels and iOS's button categories. */
+export function prepareNotifee() {
+  preparation ??= Promise.all([
+    notifee.createChannels([
+      {
+        id: ALERT_CHANNEL,
+        name: "Session, goal and fire alerts",
+        importance: library.AndroidImportance.HIGH,
+        sound: "default",
+        vibration: true,
+      },
+      {
+        id: STATUS_CHANNEL,
+        name: "Running session",
+        importance: library.AndroidImportance.LOW,
+        vibration: false,
+        badge: false,
+      },
+    ]),
+    notifee.setNotificationCategories(
+      BUTTON_SETS.map((actions) => ({
+        id: categoryOf(actions),
+        actions: actions.map((id) => ({ id, title: ACTION_TITLES[id] })),
+      })),
+    ),
+  ]).catch((error) => {
+    preparation = null;
+    throw error;
+  });
+  return preparation;
+}
