@@ -1,0 +1,59 @@
+import { io } from "socket.io-client";
+
+import { SERVER_ADDRESS } from "../device/network";
+import { SECOND } from "../rules/time";
+
+const FINAL_REFUSALS = ["signed_out", "suspended"];
+const BACKOFF = { reconnectionDelay: 500, reconnectionDelayMax: 5 * SECOND };
+
+/**
+ * Keeps a socket open, reconnecting with backoff, and gives { send, close }.
+ * It tells `onConnect()`, `onDrop()`, `onUnreachable()`, `onMessage(event,
+ * message)`, and `onRefused(refusal)` when the token will never do.
+ */
+export function openSocket(
+  { token, onConnect, onDrop, onUnreachable, onRefused, onMessage },
+  address = SERVER_ADDRESS,
+) {
+  const socket = io(address, {
+    ...BACKOFF,
+    transports: ["websocket"],
+    auth: { token },
+    timeout: 8 * SECOND,
+    forceNew: true,
+  });
+  let retry;
+  let refusalCount = 0;
+
+  // Socket.IO gives up when it was the server that said no.
+  function retryIfStopped() {
+    if (socket.active) return;
+    const delay =
+      Math.min(30 * SECOND, SECOND * 2 ** refusalCount++) *
+      (0.5 + Math.random());
+    retry = setTimeout(() => socket.connect(), delay);
+  }
+
+  socket.onAny(onMessage);
+  socket.on("connect", () => {
+    refusalCount = 0;
+    onConnect();
+  });
+  socket.on("disconnect", () => {
+    onDrop();
+    retryIfStopped();
+  });
+  socket.on("connect_error", ({ data: refusal }) => {
+    if (FINAL_REFUSALS.includes(refusal?.error)) return onRefused(refusal);
+    onUnreachable();
+    retryIfStopped();
+  });
+
+  return {
+    send: (event, message) => socket.emit(event, message),
+    close() {
+      clearTimeout(retry);
+      socket.offAny().off().close();
+    },
+  };
+}
