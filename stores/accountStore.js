@@ -1,0 +1,8 @@
+// Who is signed in, and the last that the server said of them. It opens
+// without the network; the actions that need one are in stores/online.
+import { ACCOUNT } from "../rules/storedData";
+import { createStoredStore } from "./createStoredStore";
+
+const { useStore, change } = createStoredStore(ACCOUNT);
+
+export { change as changeAccount, useStore as useAccountStore };

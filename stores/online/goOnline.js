@@ -1,0 +1,199 @@
+// The one owner of the socket. It watches the network, the app's state and the
+// account, and every way back online ends in the same catch-up.
+import { onNetworkChange, SERVER_ADDRESS } from "../../device/network";
+import { readToken, writeToken } from "../../device/token";
+import { SECOND } from "../../rules/time";
+import { ApiError } from "../../services/api";
+import { IS_DEMO } from "../../services/backend";
+import { connectRealtime } from "../../services/realtime";
+import { useAccountStore } from "../accountStore";
+import { useClockStore } from "../clockStore";
+import { useHistoryStore } from "../historyStore";
+import { useProfileStore } from "../profileStore";
+import {
+  callApi,
+  currentAccountId,
+  heedRefusal,
+  ignoreApiError,
+} from "./callApi";
+import { noteReachable, useConnectionStore } from "./connectionStore";
+import { enterFire, takeFireLevel, useFireStore } from "./fireStore";
+import { noteOwnLog, useFirewoodStore } from "./firewoodStore";
+import {
+  refreshMember,
+  sendProfile,
+  sendTimeZone,
+  useMemberStore,
+} from "./memberStore";
+import {
+  clearPresence,
+  followPresence,
+  reportPresence,
+  takePresenceList,
+} from "./presenceStore";
+import {
+  isChangeFromSync,
+  syncChanges,
+  syncSessions,
+  useSyncStore,
+} from "./syncStore";
+
+const GATHER_CHANGES = 300;
+const LONGEST_WAIT = 30 * SECOND;
+
+let connection = null;
+let generation = 0;
+let retry = null;
+let failureCount = 0;
+
+function retryLater(error) {
+  ignoreApiError(error);
+  if (retry || ["signed_out", "suspended"].includes(error.code)) return;
+  const delay =
+    Math.min(LONGEST_WAIT, 2 * SECOND * 2 ** failureCount++) *
+    (0.5 + Math.random() / 2);
+  retry = setTimeout(catchUp, delay);
+}
+
+async function catchUp() {
+  clearTimeout(retry);
+  retry = null;
+  if (!useConnectionStore.getState().isNetworkUp) return;
+  try {
+    if (currentAccountId()) {
+      if (!connection) connect();
+      await Promise.all([
+        sendProfile().then(refreshMember).then(sendTimeZone),
+        syncSessions(),
+      ]);
+    } else if (!useConnectionStore.getState().isServerReachable) {
+      await callApi("GET /health");
+    }
+    failureCount = 0;
+  } catch (error) {
+    retryLater(error);
+  }
+}
+
+const LISTENERS = {
+  "presence:list"(message) {
+    takePresenceList(message);
+    if (message.isFull) enterFire(message.campId, message.fire);
+  },
+  "fire:level"(message) {
+    takeFireLevel(message);
+    if (message.footprint?.userId === currentAccountId())
+      noteOwnLog(message.footprint);
+  },
+  "account:changed"({ reason, message }) {
+    if (["signed_out", "suspended"].includes(reason))
+      heedRefusal({ error: reason, message });
+    else refreshMember().catch(retryLater);
+  },
+};
+
+function noteDrop() {
+  useConnectionStore.setState({ socket: null });
+  clearPresence();
+}
+
+function disconnect() {
+  generation++;
+  connection?.close();
+  connection = null;
+  noteDrop();
+}
+
+async function connect() {
+  disconnect();
+  const ownGeneration = generation;
+  const hasServer = SERVER_ADDRESS || IS_DEMO;
+  if (
+    !hasServer ||
+    !currentAccountId() ||
+    !useConnectionStore.getState().isNetworkUp
+  )
+    return;
+  const token = await readToken().catch(retryLater);
+  if (token === undefined || ownGeneration !== generation) return;
+  connection = connectRealtime({
+    token,
+    listeners: LISTENERS,
+    onConnect() {
+      useConnectionStore.setState({
+        socket: connection,
+        isServerReachable: true,
+      });
+      reportPresence();
+      catchUp();
+    },
+    onDrop: noteDrop,
+    onUnreachable: () => noteReachable(false),
+    onRefused: heedRefusal,
+  });
+}
+
+function onAccountChange({ accountId, camp }, last) {
+  if (accountId !== last.accountId) {
+    for (const store of [
+      useMemberStore,
+      useFireStore,
+      useFirewoodStore,
+      useSyncStore,
+    ]) {
+      store.setState(store.getInitialState());
+    }
+    connect();
+  }
+  if (camp?.id !== last.camp?.id) reportPresence();
+}
+
+function gathered(job) {
+  let timeout = null;
+  return function soon() {
+    if (!currentAccountId()) return;
+    timeout ??= setTimeout(() => {
+      timeout = null;
+      job().catch(retryLater);
+    }, GATHER_CHANGES);
+  };
+}
+
+/** Starts everything that needs the server; returns a function that stops it. */
+export function goOnline() {
+  // iOS keeps the token when the app is removed and installed again.
+  if (!currentAccountId()) writeToken(null).catch(console.warn);
+  const syncSoon = gathered(syncChanges);
+  const sendProfileSoon = gathered(sendProfile);
+  const stops = [
+    onNetworkChange((isUp) =>
+      useConnectionStore.setState({ isNetworkUp: isUp || IS_DEMO }),
+    ),
+    useConnectionStore.subscribe(({ isNetworkUp, isServerReachable }, last) => {
+      if (isNetworkUp && !last.isNetworkUp) catchUp();
+      if (!isNetworkUp && last.isNetworkUp) disconnect();
+      if (!isServerReachable && last.isServerReachable)
+        retryLater(new ApiError());
+    }),
+    useClockStore.subscribe(({ isInForeground }, last) => {
+      if (!isInForeground || last.isInForeground) return;
+      if (!useConnectionStore.getState().socket) disconnect();
+      catchUp();
+    }),
+    useAccountStore.subscribe(onAccountChange),
+    useHistoryStore.subscribe(() => isChangeFromSync() || syncSoon()),
+    useProfileStore.subscribe(
+      ({ unsentFields }) => unsentFields.length > 0 && sendProfileSoon(),
+    ),
+    followPresence(),
+    disconnect,
+    () => clearTimeout(retry),
+  ];
+  connect();
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Reports a change made from a notification, when the app may have no socket and no screen. */
+export function tellServer() {
+  return Promise.all([reportPresence(), syncChanges()]).catch(ignoreApiError);
+}

@@ -1,0 +1,39 @@
+import { readToken, writeToken } from "../../device/token";
+import { ACCOUNT } from "../../rules/storedData";
+import { request } from "../../services/api";
+import { changeAccount } from "../accountStore";
+import { readClock } from "../clockStore";
+import { takeServerProfile, useProfileStore } from "../profileStore";
+import { callApi, forgetAccount, ignoreApiError } from "./callApi";
+import { profileFieldsOf, refreshMember } from "./memberStore";
+import { dismissNotice } from "./noticeStore";
+
+async function enter({ token, profile }, email) {
+  await writeToken(token);
+  dismissNotice();
+  takeServerProfile(profileFieldsOf(profile), { replaceUnsent: true });
+  changeAccount(() => ({ ...ACCOUNT.defaults, accountId: profile.id, email }));
+  await refreshMember().catch(ignoreApiError);
+}
+
+/** Signs in, and takes the account's profile and goal. Throws an ApiError if refused. */
+export async function signIn({ email, password }) {
+  await enter(
+    await callApi("POST /auth/login", { body: { email, password } }),
+    email,
+  );
+}
+
+/** Makes an account with this phone's profile and goal. Throws an ApiError if refused. */
+export async function createAccount({ email, password }) {
+  const profile = profileFieldsOf(useProfileStore.getState());
+  const body = { email, password, profile, timeZone: readClock().timeZone };
+  await enter(await callApi("POST /auth/register", { body }), email);
+}
+
+/** Signs out at once, offline too, and revokes the token if the server can be reached. */
+export async function signOut() {
+  const token = await readToken().catch(() => null);
+  await forgetAccount();
+  if (token) request("POST /auth/logout", { token }).catch(ignoreApiError);
+}

@@ -1,0 +1,143 @@
+// Sends unsynced sessions and takes in the account's others, a batch at a time.
+import * as v from "valibot";
+import { create } from "zustand";
+
+import {
+  listUnsyncedMonths,
+  readShelves,
+  storeSessions,
+} from "../../device/sessionArchive";
+import {
+  ExchangedSessionSchema,
+  toExchangedSession,
+} from "../../rules/sessionExchange";
+import { OPEN_SHELF } from "../../rules/sessionShelves";
+import { takeBatch } from "../../rules/sessionSync";
+import { changeAccount, useAccountStore } from "../accountStore";
+import { readClock } from "../clockStore";
+import { absorbSessions } from "../historyStore";
+import { whenStored } from "../storageStore";
+import { callApi, currentAccountId } from "./callApi";
+import { oneAtATime } from "./oneAtATime";
+
+/** `progress` is { done, total } during a sync. `rejected` is what the server last refused. */
+export const useSyncStore = create(() => ({
+  progress: null,
+  rejected: [],
+  hasFailed: false,
+}));
+
+let isTakingIn = false;
+
+/** Whether the change to the history that is now being announced is sync's own. */
+export function isChangeFromSync() {
+  return isTakingIn;
+}
+
+async function takeIn(sessions) {
+  if (sessions.length === 0) return;
+  const stored = await storeSessions(sessions);
+  isTakingIn = true;
+  try {
+    absorbSessions(stored);
+  } finally {
+    isTakingIn = false;
+  }
+}
+
+/** The account's unsynced sessions, newest first. It adopts those that have no account. */
+async function collectUnsynced(accountId) {
+  await whenStored();
+  const months = await listUnsyncedMonths();
+  const waiting = [];
+  for (const name of [OPEN_SHELF, ...months.reverse()]) {
+    const unsynced = (await readShelves([name]))[name].filter(
+      ({ syncedAt }) => !syncedAt,
+    );
+    if (accountId !== currentAccountId()) return [];
+    await takeIn(
+      unsynced
+        .filter(({ userId }) => !userId)
+        .map((session) => ({ ...session, userId: accountId })),
+    );
+    waiting.push(
+      ...unsynced.filter(({ userId }) => (userId ?? accountId) === accountId),
+    );
+  }
+  return waiting;
+}
+
+function readDownload(sessions) {
+  const { timeZone } = readClock();
+  return sessions
+    .map((session) => v.safeParse(ExchangedSessionSchema, session))
+    .filter(({ success }) => success)
+    .map(({ output }) => ({
+      ...output,
+      timeZone: output.timeZone ?? timeZone,
+    }));
+}
+
+async function exchange(accountId, unsynced) {
+  const rejected = [];
+  let waiting = unsynced;
+  let done = 0;
+  let hasMore = true;
+  while ((hasMore || waiting.length > 0) && accountId === currentAccountId()) {
+    const batch = takeBatch(waiting);
+    const reply = await callApi("POST /sessions/sync", {
+      body: {
+        sessions: batch.map(toExchangedSession),
+        cursor: useAccountStore.getState().syncCursor,
+      },
+    });
+    await takeIn(readDownload(reply.sessions));
+    // The cursor follows the sessions, so a kill between them only repeats a page.
+    await changeAccount((account) =>
+      account.accountId === accountId ? { syncCursor: reply.cursor } : {},
+    );
+    waiting = waiting.slice(batch.length);
+    hasMore = reply.hasMore;
+    rejected.push(...reply.rejected);
+    done += reply.sessions.length + reply.rejected.length;
+    useSyncStore.setState({
+      progress: { done, total: done + waiting.length + reply.remaining },
+    });
+  }
+  return rejected;
+}
+
+let wantsDownload = false;
+
+const runSync = oneAtATime(async () => {
+  const accountId = currentAccountId();
+  const mustAsk = wantsDownload;
+  wantsDownload = false;
+  if (!accountId) return;
+  try {
+    const unsynced = await collectUnsynced(accountId);
+    if (!mustAsk && unsynced.length === 0) return;
+    useSyncStore.setState({ progress: { done: 0, total: unsynced.length } });
+    useSyncStore.setState({
+      rejected: await exchange(accountId, unsynced),
+      hasFailed: false,
+    });
+  } catch (error) {
+    useSyncStore.setState({ hasFailed: true });
+    throw error;
+  } finally {
+    if (useSyncStore.getState().progress)
+      useSyncStore.setState({ progress: null });
+  }
+});
+
+/** Syncs both ways. */
+export function syncSessions() {
+  wantsDownload = true;
+  return runSync();
+}
+
+/** Syncs if anything here has changed. */
+export function syncChanges() {
+  return runSync();
+}

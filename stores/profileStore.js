@@ -1,0 +1,58 @@
+import { newId } from "../device/ids";
+import { withGoalRetired } from "../rules/goals";
+import { newcomerProfile } from "../rules/profile";
+import { PROFILE } from "../rules/storedData";
+import { readClock } from "./clockStore";
+import { createStoredStore } from "./createStoredStore";
+
+const { useStore, change, document } = createStoredStore(PROFILE, () => ({
+  ...newcomerProfile(Math.random),
+  id: newId(),
+  createdAt: Date.now(),
+}));
+
+export {
+  change as changeStoredProfile,
+  document as profileDocument,
+  useStore as useProfileStore,
+};
+
+function withFields(profile, fields, today) {
+  const keepsGoal =
+    (fields.goalMinutes ?? profile.goalMinutes) === profile.goalMinutes;
+  return {
+    ...fields,
+    pastGoals: keepsGoal ? profile.pastGoals : withGoalRetired(profile, today),
+  };
+}
+
+/** Changes valid profile fields here; they reach the server when it can be reached. */
+export function editProfile(fields) {
+  const { today } = readClock();
+  return change((profile) => ({
+    ...withFields(profile, fields, today),
+    unsentFields: [
+      ...new Set([...profile.unsentFields, ...Object.keys(fields)]),
+    ],
+  }));
+}
+
+/**
+ * Takes the server's profile fields, except those changed here since. With
+ * `replaceUnsent`, as on signing in, it takes them all.
+ */
+export function takeServerProfile(fields, { replaceUnsent = false } = {}) {
+  const { today } = readClock();
+  return change((profile) => {
+    const unsentFields = replaceUnsent
+      ? []
+      : profile.unsentFields.filter((name) => profile[name] !== fields[name]);
+    const taken = Object.entries(fields).filter(
+      ([name]) => !unsentFields.includes(name),
+    );
+    return {
+      ...withFields(profile, Object.fromEntries(taken), today),
+      unsentFields,
+    };
+  });
+}

@@ -1,0 +1,85 @@
+// Today's progress, worked out from the sessions, the goal and the clock.
+import { create } from "zustand";
+
+import { dateAt } from "../rules/calendar";
+import { focusOnDate, reachOfDates } from "../rules/days";
+import { endOf, isFinished, startOf } from "../rules/session";
+import { countsFor, OPEN_SHELF } from "../rules/sessionShelves";
+import { wholeMinutes } from "../rules/time";
+import { useAccountStore } from "./accountStore";
+import { useClockStore } from "./clockStore";
+import { loadShelves, monthsForDates, useHistoryStore } from "./historyStore";
+import { useProfileStore } from "./profileStore";
+import { persist } from "./storageStore";
+
+export const useTodayStore = create(() => ({
+  isKnown: false,
+  minutes: 0,
+  isNight: false,
+  finishedCount: 0,
+}));
+
+let nearby = { inputs: [], sessions: [] };
+
+/** The sessions that can touch today. They are sifted again only when something changes. */
+export function sessionsNearToday() {
+  const { today } = useClockStore.getState();
+  const { shelves } = useHistoryStore.getState();
+  const { accountId } = useAccountStore.getState();
+  const inputs = [today, shelves, accountId];
+  if (inputs.some((input, index) => input !== nearby.inputs[index])) {
+    const { from } = reachOfDates(today);
+    const sessions = [OPEN_SHELF, ...monthsForDates(today)]
+      .flatMap((name) => shelves[name] ?? [])
+      .filter(
+        (session) =>
+          (endOf(session) ?? from) >= from && countsFor(session, accountId),
+      );
+    nearby = { inputs, sessions };
+  }
+  return nearby.sessions;
+}
+
+/** Milliseconds of focus today, as of the clock's last reading. */
+export function todayFocusTime() {
+  const { today, now } = useClockStore.getState();
+  return focusOnDate(sessionsNearToday(), today, now);
+}
+
+export function loadToday() {
+  return loadShelves(monthsForDates(useClockStore.getState().today));
+}
+
+function update() {
+  const { today } = useClockStore.getState();
+  const minutes = wholeMinutes(todayFocusTime());
+  const touchesToday = (session) =>
+    [startOf(session), endOf(session)].some(
+      (at) => dateAt(at, session.timeZone) === today,
+    );
+  const next = {
+    isKnown: true,
+    minutes,
+    isNight: minutes >= useProfileStore.getState().goalMinutes,
+    finishedCount: sessionsNearToday().filter(
+      (session) => isFinished(session) && touchesToday(session),
+    ).length,
+  };
+  const last = useTodayStore.getState();
+  if (Object.keys(next).some((field) => next[field] !== last[field]))
+    useTodayStore.setState(next);
+}
+
+/** Keeps the store true from now on; returns a function that stops it. */
+export function followToday() {
+  const stops = [
+    ...[useClockStore, useHistoryStore, useProfileStore, useAccountStore].map(
+      (store) => store.subscribe(update),
+    ),
+    useClockStore.subscribe(
+      ({ today }, last) => today !== last.today && persist(loadToday),
+    ),
+  ];
+  update();
+  return () => stops.forEach((stop) => stop());
+}
