@@ -1,0 +1,88 @@
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+
+import { COLORS } from "../constants/colors";
+import { CORNERS } from "../constants/corners";
+import { SPACING } from "../constants/spacing";
+import IconTile from "./IconTile";
+import { IsInSheet } from "./IsInSheet";
+import Words from "./Words";
+
+/** A centred question, shown while it is mounted. `buttons` share a row equally. */
+export default function Dialog({
+  icon,
+  tone,
+  title,
+  message,
+  buttons,
+  onClose,
+  children,
+}) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose?.()}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          contentContainerStyle={styles.centering}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View style={styles.panel}>
+            <View style={styles.question}>
+              <IconTile icon={icon} tone={tone} />
+              <Words kind="heading" isCentered>
+                {title}
+              </Words>
+              {Boolean(message) && (
+                <Words kind="small" isCentered>
+                  {message}
+                </Words>
+              )}
+            </View>
+            <IsInSheet value={false}>{children}</IsInSheet>
+            <View style={styles.buttons}>
+              {buttons.map((button, index) => (
+                <View key={index} style={styles.button}>
+                  {button}
+                </View>
+              ))}
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: COLORS.scrim, flex: 1 },
+  centering: {
+    alignItems: "center",
+    flexGrow: 1,
+    justifyContent: "center",
+    padding: SPACING.large,
+  },
+  panel: {
+    backgroundColor: COLORS.sheet,
+    borderRadius: CORNERS.sheet,
+    gap: SPACING.large,
+    maxWidth: 380,
+    padding: SPACING.large,
+    width: "100%",
+  },
+  question: {
+    alignItems: "center",
+    gap: SPACING.small,
+    paddingTop: SPACING.small,
+  },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.small },
+  button: { flexBasis: 120, flexGrow: 1, justifyContent: "center" },
+});

@@ -1,0 +1,16 @@
+import { Platform, StyleSheet, View } from "react-native";
+
+/** A full-screen layer. Out of use, it is out of reach of touch, keyboard and screen readers. */
+export default function Layer({ isInUse, children }) {
+  return (
+    <View
+      aria-hidden={!isInUse}
+      {...(Platform.OS === "web" && { inert: !isInUse })}
+      style={[StyleSheet.absoluteFill, !isInUse && styles.unreachable]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ unreachable: { pointerEvents: "none" } });

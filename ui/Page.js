@@ -1,0 +1,78 @@
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { COLORS } from "../constants/colors";
+import { READING_WIDTH, SPACING } from "../constants/spacing";
+import GlyphButton from "./GlyphButton";
+import Words from "./Words";
+
+/** The padding of a page's content, for a list that scrolls by itself. */
+export function usePagePadding() {
+  const { bottom } = useSafeAreaInsets();
+  return {
+    padding: SPACING.large,
+    paddingTop: SPACING.small,
+    paddingBottom: bottom + SPACING.section,
+  };
+}
+
+/** A page under its header. It scrolls, unless it `hasOwnList`. `notices` stay under the header. */
+export default function Page({ title, notices, hasOwnList, onBack, children }) {
+  const { top, left, right } = useSafeAreaInsets();
+  const padding = usePagePadding();
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[
+        styles.page,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View style={styles.column}>
+        <View style={styles.header}>
+          <GlyphButton label="Go back" icon="arrow-back" onPress={onBack} />
+          <Words
+            kind="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {title}
+          </Words>
+        </View>
+        <View style={styles.notices}>{notices}</View>
+        {hasOwnList ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={[padding, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { alignItems: "center", backgroundColor: COLORS.page, flex: 1 },
+  column: { flex: 1, maxWidth: READING_WIDTH, width: "100%" },
+  header: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: SPACING.tight,
+    padding: SPACING.tight,
+  },
+  title: { flex: 1 },
+  notices: { gap: SPACING.tight, paddingHorizontal: SPACING.large },
+  content: { gap: SPACING.section },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+
+import { COLORS } from "../constants/colors";
+import { CORNERS } from "../constants/corners";
+import { SPACING } from "../constants/spacing";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+import Words from "./Words";
+
+/** A pale bar of news, with one optional `action`: { label, onPress }. */
+export default function Strip({ icon, action, children }) {
+  return (
+    <View role="status" aria-live="polite" style={styles.strip}>
+      <Icon name={icon} size={16} color={COLORS.textOnBright} />
+      <Words
+        kind="small"
+        color={COLORS.textOnBright}
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
+        {children}
+      </Words>
+      {action && (
+        <Touchable {...action} style={styles.action}>
+          <Words
+            kind="strong"
+            color={COLORS.textOnBright}
+            maxFontSizeMultiplier={1.4}
+          >
+            {action.label}
+          </Words>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    alignItems: "center",
+    backgroundColor: COLORS.strip,
+    borderRadius: CORNERS.control,
+    flexDirection: "row",
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.medium,
+  },
+  text: { flex: 1, paddingVertical: SPACING.tight },
+  action: { alignItems: "center", justifyContent: "center" },
+});

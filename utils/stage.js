@@ -1,0 +1,27 @@
+import { SPACING, TOUCH_TARGET } from "../constants/spacing";
+
+const CONTROLS_HEIGHT = 84;
+
+/**
+ * How the Scene shares out a window: the dial's size, and the points at the
+ * `top` and `bottom` that the fire and the animals must keep clear of.
+ */
+export function stageFor({ width, height }, insets) {
+  const free = height - insets.top - insets.bottom;
+  const isShort = free < 640;
+  const dialSize =
+    2 *
+    Math.round(Math.max(132, Math.min(width * 0.56, free * 0.255, 260)) / 2);
+  const headerTop = insets.top + (isShort ? SPACING.tight : SPACING.small);
+  const dialGap = isShort ? SPACING.tight : SPACING.section;
+  const controlsBottom =
+    insets.bottom + (isShort ? SPACING.small : SPACING.section);
+  return {
+    dialSize,
+    headerTop,
+    dialGap,
+    controlsBottom,
+    top: headerTop + TOUCH_TARGET + dialGap + dialSize,
+    bottom: controlsBottom + CONTROLS_HEIGHT + TOUCH_TARGET - SPACING.small,
+  };
+}
