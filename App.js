@@ -1,0 +1,36 @@
+import { StatusBar, StyleSheet } from "react-native";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
+
+import { COLORS } from "./constants/colors";
+import { useAfterFirstFrame } from "./hooks/shared/useAfterFirstFrame";
+import { useAppFonts } from "./hooks/shared/useAppFonts";
+import SceneScreen from "./screens/SceneScreen";
+import { useLaunchStore } from "./stores/launch";
+
+function loadTheRest() {
+  return import("./AfterFirstFrame");
+}
+
+export default function App() {
+  const areFontsReady = useAppFonts();
+  const isTimerReady = useLaunchStore((launch) => launch.isTimerReady);
+  const rest = useAfterFirstFrame(loadTheRest);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.app}>
+      <StatusBar barStyle="light-content" />
+      {areFontsReady && isTimerReady && (
+        <>
+          <SceneScreen laterParts={rest?.sceneParts} />
+          {rest && <rest.OverScene />}
+        </>
+      )}
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { backgroundColor: COLORS.page, overflow: "hidden" },
+});

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from "react-native";
+
+import { COLORS } from "../../constants/colors";
+import { SPACING } from "../../constants/spacing";
+import { useDialPhase } from "../../hooks/SceneScreen/useDial";
+import { useJustEnded } from "../../hooks/SceneScreen/useJustEnded";
+import { useSingleTap } from "../../hooks/SceneScreen/useSingleTap";
+import { openSheet } from "../../stores/navigationStore";
+import {
+  finish,
+  resume,
+  start,
+  startRest,
+  stopRest,
+  takeBreak,
+} from "../../stores/timerStore";
+import RoundControl from "./RoundControl";
+
+const MAIN_SIZE = 84;
+const SIDE_SIZE = 68;
+
+const START = {
+  label: "Start",
+  icon: "play",
+  fill: COLORS.focus,
+  action: start,
+};
+const START_AGAIN = { ...START, label: "Start again", icon: "refresh" };
+const BREAK = {
+  label: "Break",
+  icon: "pause",
+  fill: COLORS.fire,
+  action: takeBreak,
+};
+const RESUME = { ...START, label: "Resume", action: resume };
+const FINISH = { label: "Finish", icon: "stop", action: finish };
+const REST = { label: "Rest", icon: "cafe", action: startRest };
+const SKIP_REST = {
+  label: "Skip rest",
+  word: "Skip",
+  icon: "play-skip-forward",
+  action: stopRest,
+};
+
+function controlsFor(phase, hasJustEnded) {
+  if (phase === "focus") return [BREAK, FINISH];
+  if (phase === "rest") return [START_AGAIN, SKIP_REST];
+  if (phase !== "ready") return [RESUME, FINISH];
+  return hasJustEnded
+    ? [START_AGAIN, REST]
+    : [START, { ...FINISH, isDisabled: true }];
+}
+
+export default function Controls() {
+  const once = useSingleTap();
+  const [{ action: mainAction, ...main }, { action: sideAction, ...side }] =
+    controlsFor(useDialPhase(), useJustEnded());
+  return (
+    <View style={styles.row}>
+      <RoundControl
+        label="Timer setup"
+        word="Setup"
+        icon="options"
+        size={SIDE_SIZE}
+        onPress={() => openSheet("TimerSetup")}
+      />
+      <RoundControl
+        {...main}
+        size={MAIN_SIZE}
+        onPress={() => once("main", mainAction)}
+      />
+      <RoundControl
+        {...side}
+        size={SIDE_SIZE}
+        onPress={() => once("side", sideAction)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "center", flexDirection: "row", gap: SPACING.section },
+});

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from "react-native";
+
+import { COLORS } from "../../constants/colors";
+import { CORNERS } from "../../constants/corners";
+import { PIXEL_SIZES } from "../../constants/typography";
+import { useDialPhase } from "../../hooks/SceneScreen/useDial";
+import { useProfileStore } from "../../stores/profileStore";
+import { useTodayStore } from "../../stores/todayStore";
+import Words from "../../ui/Words";
+import DialRing from "./DialRing";
+import Digits from "./Digits";
+
+const PHASES = {
+  ready: { title: "Ready", color: COLORS.text },
+  focus: { title: "Focusing", color: COLORS.focus },
+  break: { title: "On a break", color: COLORS.fire },
+  breakOver: { title: "Break is over", color: COLORS.fire },
+  rest: { title: "Resting", color: COLORS.fire },
+};
+
+function TodayMinutes({ style }) {
+  const { isKnown, minutes, isNight } = useTodayStore();
+  const goalMinutes = useProfileStore((profile) => profile.goalMinutes);
+  return (
+    <Words
+      kind="tag"
+      testID={isKnown ? "today-minutes" : undefined}
+      color={isNight ? COLORS.goal : COLORS.text}
+      maxFontSizeMultiplier={1.1}
+      accessibilityHint="Today, against your goal"
+      style={style}
+    >
+      {isKnown ? `${minutes} / ${goalMinutes} min` : " "}
+    </Words>
+  );
+}
+
+export default function Dial({ size }) {
+  const { title, color } = PHASES[useDialPhase()];
+  const lineStyle = size > 190 && styles.largerLine;
+  return (
+    <View style={[styles.dial, { width: size, height: size }]}>
+      <DialRing size={size} color={color} />
+      <Words
+        kind="tag"
+        aria-live="polite"
+        color={color}
+        maxFontSizeMultiplier={1.1}
+        style={lineStyle}
+      >
+        {title}
+      </Words>
+      <Digits dialSize={size} />
+      <TodayMinutes style={lineStyle} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: {
+    alignItems: "center",
+    backgroundColor: COLORS.glass,
+    borderRadius: CORNERS.round,
+    justifyContent: "center",
+  },
+  largerLine: { fontSize: PIXEL_SIZES.heading },
+});

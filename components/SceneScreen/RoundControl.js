@@ -1,0 +1,49 @@
+import { StyleSheet } from "react-native";
+
+import { COLORS } from "../../constants/colors";
+import { CORNERS } from "../../constants/corners";
+import Icon from "../../ui/Icon";
+import Touchable from "../../ui/Touchable";
+import Words from "../../ui/Words";
+
+/** `fill` makes it the bright main control. */
+export default function RoundControl({
+  label,
+  word = label,
+  icon,
+  size,
+  fill,
+  ...props
+}) {
+  const color = fill ? COLORS.textOnBright : COLORS.text;
+  return (
+    <Touchable
+      label={label}
+      style={[
+        styles.control,
+        { width: size, height: size, backgroundColor: fill ?? COLORS.glass },
+      ]}
+      {...props}
+    >
+      <Icon name={icon} size={fill ? 32 : 24} color={color} />
+      <Words
+        kind="tag"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={word.length > 8 && styles.longWord}
+      >
+        {word}
+      </Words>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    alignItems: "center",
+    borderRadius: CORNERS.round,
+    justifyContent: "center",
+  },
+  longWord: { fontSize: 16.5 },
+});

@@ -1,0 +1,63 @@
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+
+import { SPACING } from "../../constants/spacing";
+import { useScreenAwake } from "../../hooks/SceneScreen/useScreenAwake";
+import { stageFor } from "../../utils/stage";
+import StorageNotice from "../shared/StorageNotice";
+import Controls from "./Controls";
+import Dial from "./Dial";
+import PlainGround from "./PlainGround";
+import SceneHeader from "./SceneHeader";
+import TimerNote from "./TimerNote";
+
+function ScreenAwake() {
+  useScreenAwake();
+  return null;
+}
+
+/** The timer over the scenery. `Scenery`, `Company` and `Notices` arrive after the first frame. */
+export default function Scene({ Scenery, Company, Notices = StorageNotice }) {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const stage = useMemo(() => stageFor(frame, insets), [frame, insets]);
+  const sides = {
+    paddingLeft: insets.left + SPACING.small,
+    paddingRight: insets.right + SPACING.small,
+  };
+  return (
+    <View role="main" style={styles.scene}>
+      <PlainGround horizon={stage.top} />
+      <View style={[styles.top, sides, { paddingTop: stage.headerTop }]}>
+        <SceneHeader Company={Company} />
+        <View style={[styles.centred, { paddingTop: stage.dialGap }]}>
+          <Dial size={stage.dialSize} />
+        </View>
+      </View>
+      <View style={[styles.bottom, { paddingBottom: stage.controlsBottom }]}>
+        <View style={[styles.notices, sides]}>
+          <Notices />
+        </View>
+        <TimerNote />
+        <Controls />
+      </View>
+      {/* Last, so that the keyboard and screen readers reach the timer first. */}
+      {Scenery && <Scenery stage={stage} />}
+      <ScreenAwake />
+    </View>
+  );
+}
+
+const overlay = { pointerEvents: "box-none", zIndex: 1 };
+
+const styles = StyleSheet.create({
+  scene: { flex: 1, justifyContent: "space-between", overflow: "hidden" },
+  top: overlay,
+  centred: { alignItems: "center", pointerEvents: "box-none" },
+  bottom: { ...overlay, alignItems: "center" },
+  notices: { gap: SPACING.tight, pointerEvents: "box-none", width: "100%" },
+});

@@ -1,0 +1,45 @@
+import { useAccountStore } from "../../stores/accountStore";
+import { openPage, useNavigationStore } from "../../stores/navigationStore";
+import { useConnectionStore } from "../../stores/online/connectionStore";
+import { dismissNotice, useNoticeStore } from "../../stores/online/noticeStore";
+import Strip from "../../ui/Strip";
+import OfflineNotice from "../shared/OfflineNotice";
+import StorageNotice from "../shared/StorageNotice";
+import SyncNotice from "../shared/SyncNotice";
+
+function askForSignIn() {
+  dismissNotice();
+  openPage("SignIn");
+}
+
+export default function SceneNotices() {
+  const isInCamp = useAccountStore(({ camp }) => camp !== null);
+  const notice = useNoticeStore((store) => store.notice);
+  const isDemo = useConnectionStore((connection) => connection.isDemo);
+  const isCovered = useNavigationStore(
+    ({ isPageOpen, sheet }) => isPageOpen || sheet !== null,
+  );
+  if (isCovered) return null;
+  return (
+    <>
+      <StorageNotice />
+      {notice && (
+        <Strip
+          icon="information-circle"
+          action={
+            notice.asksForSignIn
+              ? { label: "Sign in", onPress: askForSignIn }
+              : { label: "OK", onPress: dismissNotice }
+          }
+        >
+          {notice.message}
+        </Strip>
+      )}
+      {isInCamp && <OfflineNotice />}
+      <SyncNotice />
+      {isDemo && (
+        <Strip icon="flask">Demo: camps and members are made up</Strip>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useCallback } from "react";
+
+import { useSky } from "../../hooks/SceneScreen/useSky";
+import { useMe, useOthers } from "../../hooks/shared/useCampers";
+import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
+import { useClockStore } from "../../stores/clockStore";
+import { openSheet, useNavigationStore } from "../../stores/navigationStore";
+import World from "./world/World";
+
+const NONE = [];
+
+function openAnimal(userId) {
+  openSheet("Animal", { userId });
+}
+
+function openFirewood() {
+  openSheet("Firewood");
+}
+
+/** Gives the World what the stores know. */
+export default function Scenery({ stage }) {
+  const { dayProgress, isNight } = useSky();
+  const { fire, footprints, newLogs } = useFire();
+  const isInForeground = useClockStore((clock) => clock.isInForeground);
+  const isPageOpen = useNavigationStore((navigation) => navigation.isPageOpen);
+
+  const openFootprint = useCallback(
+    (id) => {
+      const footprint = footprints?.find((candidate) => candidate.id === id);
+      if (footprint)
+        openSheet("Animal", { userId: footprint.userId, footprint });
+    },
+    [footprints],
+  );
+
+  return (
+    <World
+      stage={stage}
+      dayProgress={dayProgress}
+      isNight={isNight}
+      me={useMe()}
+      others={useOthers()}
+      isInCamp={fire !== null}
+      fireLevel={fire?.fireLevel ?? 0}
+      isFireInviting={useFirewoodState() === "open"}
+      footprints={footprints ?? NONE}
+      newLogs={newLogs}
+      isPaused={!isInForeground || isPageOpen}
+      onPressAnimal={openAnimal}
+      onPressFire={openFirewood}
+      onPressFootprint={openFootprint}
+    />
+  );
+}

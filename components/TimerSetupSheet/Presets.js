@@ -1,0 +1,118 @@
+import { useState } from "react";
+
+import { MOST_PRESETS } from "../../rules/timerSetup";
+import {
+  changeSetup,
+  deletePreset,
+  renamePreset,
+  savePreset,
+  usePreferencesStore,
+} from "../../stores/preferencesStore";
+import Button from "../../ui/Button";
+import CardRow from "../../ui/CardRow";
+import ConfirmDialog from "../../ui/ConfirmDialog";
+import GlyphButton from "../../ui/GlyphButton";
+import HeadedSection from "../../ui/HeadedSection";
+import IconTile from "../../ui/IconTile";
+import Words from "../../ui/Words";
+import PresetNameDialog from "./PresetNameDialog";
+
+function lengthsOf({ focusMinutes, breakMinutes }) {
+  return `${focusMinutes} min, ${breakMinutes} min break`;
+}
+
+function PresetRow({ preset, isInUse }) {
+  const [asking, setAsking] = useState(null);
+  const { id, label, focusMinutes, breakMinutes } = preset;
+  const stopAsking = () => setAsking(null);
+  const tone = isInUse ? "goal" : "focus";
+  return (
+    <CardRow
+      tone={tone}
+      picture={
+        <IconTile icon={isInUse ? "checkmark" : "timer-outline"} tone={tone} />
+      }
+      title={label}
+      detail={lengthsOf(preset)}
+      label={`Use ${label}${isInUse ? ", in use" : ""}`}
+      onPress={() =>
+        changeSetup({ mode: "remaining", focusMinutes, breakMinutes })
+      }
+      actions={
+        <>
+          <GlyphButton
+            label={`Rename ${label}`}
+            icon="pencil"
+            onPress={() => setAsking("rename")}
+          />
+          <GlyphButton
+            label={`Delete ${label}`}
+            icon="trash-outline"
+            onPress={() => setAsking("delete")}
+          />
+        </>
+      }
+    >
+      {asking === "rename" && (
+        <PresetNameDialog
+          title="Rename this preset"
+          label="Rename"
+          firstName={label}
+          onName={(name) => renamePreset(id, name)}
+          onClose={stopAsking}
+        />
+      )}
+      {asking === "delete" && (
+        <ConfirmDialog
+          icon="trash"
+          title="Delete this preset?"
+          message={`“${label}” will be removed. Your sessions stay.`}
+          label="Delete"
+          isDangerous
+          onConfirm={() => deletePreset(id)}
+          onClose={stopAsking}
+        />
+      )}
+    </CardRow>
+  );
+}
+
+export default function Presets() {
+  const { presets, setup } = usePreferencesStore();
+  const [isNaming, setIsNaming] = useState(false);
+  const isCountdown = setup.mode === "remaining";
+  const isFull = presets.length >= MOST_PRESETS;
+  if (!isCountdown && presets.length === 0) return null;
+  return (
+    <HeadedSection title="Presets">
+      {presets.map((preset) => (
+        <PresetRow
+          key={preset.id}
+          preset={preset}
+          isInUse={isCountdown && lengthsOf(preset) === lengthsOf(setup)}
+        />
+      ))}
+      {isCountdown && (
+        <Button
+          label="Save preset"
+          icon="bookmark-outline"
+          isDisabled={isFull}
+          onPress={() => setIsNaming(true)}
+        />
+      )}
+      {isFull && (
+        <Words kind="small">{`You can keep ${MOST_PRESETS} presets. Delete one to save another.`}</Words>
+      )}
+      {isNaming && (
+        <PresetNameDialog
+          title="Name this preset"
+          message={lengthsOf(setup)}
+          label="Save preset"
+          firstName={`${setup.focusMinutes} + ${setup.breakMinutes}`}
+          onName={savePreset}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </HeadedSection>
+  );
+}

@@ -1,0 +1,35 @@
+import { useMemo } from "react";
+
+import { presenceStateOf } from "../../rules/ownPresence";
+import { useAccountStore } from "../../stores/accountStore";
+import { selectOpenSession, useHistoryStore } from "../../stores/historyStore";
+import { usePresenceStore } from "../../stores/online/presenceStore";
+import { useProfileStore } from "../../stores/profileStore";
+import { useIsOffline } from "./useIsOffline";
+
+const NOBODY = [];
+
+/** Yourself, as this phone knows you: it never waits for the server. */
+export function useMe() {
+  const { id, displayName, animal, bio, goalMinutes } = useProfileStore();
+  const userId = useAccountStore(({ accountId }) => accountId) ?? id;
+  const state = useHistoryStore((history) =>
+    presenceStateOf(selectOpenSession(history)),
+  );
+  return useMemo(
+    () => ({ userId, displayName, animal, bio, goalMinutes, state }),
+    [userId, displayName, animal, bio, goalMinutes, state],
+  );
+}
+
+/** The other members who are in the scene. */
+export function useOthers() {
+  const { campId, members } = usePresenceStore();
+  const { accountId, camp, blocked } = useAccountStore();
+  const isLive = !useIsOffline() && campId === camp?.id;
+  return useMemo(() => {
+    if (!isLive) return NOBODY;
+    const hidden = new Set([accountId, ...blocked.map(({ userId }) => userId)]);
+    return Object.values(members).filter(({ userId }) => !hidden.has(userId));
+  }, [isLive, members, accountId, blocked]);
+}

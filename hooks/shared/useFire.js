@@ -1,0 +1,61 @@
+import { useMemo } from "react";
+
+import { dateAt } from "../../rules/calendar";
+import { hasAddedLog } from "../../rules/firewood";
+import { useAccountStore } from "../../stores/accountStore";
+import { useClockStore } from "../../stores/clockStore";
+import { useFireStore } from "../../stores/online/fireStore";
+import { useMemberStore } from "../../stores/online/memberStore";
+import { useTodayStore } from "../../stores/todayStore";
+import { useIsOffline } from "./useIsOffline";
+
+const NONE = [];
+
+/** Footprints without those of blocked members. */
+export function useUnblocked(footprints) {
+  const blocked = useAccountStore((account) => account.blocked);
+  return useMemo(
+    () =>
+      footprints?.filter(
+        (footprint) =>
+          !blocked.some(({ userId }) => userId === footprint.userId),
+      ) ?? null,
+    [footprints, blocked],
+  );
+}
+
+/** The camp's `fire` (null without a camp), today's `footprints` (null until known) and the `newLogs`. */
+export function useFire() {
+  const camp = useAccountStore((account) => account.camp);
+  const live = useFireStore();
+  const isOffline = useIsOffline();
+  const isLive = live.campId === camp?.id;
+  const lastKnown = isLive ? live.fire : camp;
+  // Offline, nobody tells us of the camp's midnight.
+  const isOld = useClockStore(
+    ({ now }) =>
+      isOffline &&
+      camp !== null &&
+      dateAt(now, camp.timeZone) > lastKnown.fireDate,
+  );
+  return {
+    fire: isOld ? { ...lastKnown, fireLevel: 0, logCount: 0 } : lastKnown,
+    footprints: useUnblocked(isLive && !isOld ? live.footprints : null),
+    newLogs: isLive ? live.newLogs : NONE,
+  };
+}
+
+/** "open" when a log can be added, or why not: noCamp, offline, added or daytime. */
+export function useFirewoodState() {
+  const isInCamp = useAccountStore(({ camp }) => camp !== null);
+  const isOffline = useIsOffline();
+  const lastLogDate = useMemberStore((member) => member.lastLogDate);
+  const hasAdded = useClockStore(({ today }) =>
+    hasAddedLog(lastLogDate, today),
+  );
+  const isNight = useTodayStore((today) => today.isNight);
+  if (!isInCamp) return "noCamp";
+  if (isOffline) return "offline";
+  if (hasAdded) return "added";
+  return isNight ? "open" : "daytime";
+}

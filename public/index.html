@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        background: #08505d;
+        color-scheme: dark;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* Hidden overflow can still be scrolled by focus, which would shift a sliding sheet. */
+      #root > div,
+      #root [role="dialog"] > div {
+        overflow: clip !important;
+      }
+      :focus-visible {
+        outline: 2px solid #fffaf0;
+        outline-offset: 1px;
+      }
+      * {
+        scrollbar-color: #2f7380 transparent;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Focus Camp needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,10 @@
+import Scene from "../components/SceneScreen/Scene";
+import SceneLayer from "../components/SceneScreen/SceneLayer";
+
+export default function SceneScreen({ laterParts }) {
+  return (
+    <SceneLayer>
+      <Scene {...laterParts} />
+    </SceneLayer>
+  );
+}

@@ -1,0 +1,10 @@
+import AppSheet from "../components/shared/AppSheet";
+import TimerSetup from "../components/TimerSetupSheet/TimerSetup";
+
+export default function TimerSetupSheet() {
+  return (
+    <AppSheet title="Timer setup">
+      <TimerSetup />
+    </AppSheet>
+  );
+}

@@ -1,0 +1,2 @@
+// The pages about camps and the account, each loaded when first opened.
+export const CAMP_PAGES = {};

@@ -1,0 +1,2 @@
+// The pages about one's own records and settings, each loaded when first opened.
+export const OWN_PAGES = {};
