@@ -1,0 +1,24 @@
+const UNTRANSPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@notifee",
+  "@shopify/flash-list",
+  "@gorhom",
+];
+
+export default {
+  preset: "jest-expo",
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup",
+    "./test/support/phoneMocks.js",
+  ],
+  testMatch: ["**/*.test.js"],
+  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/(?!support/)"],
+  modulePathIgnorePatterns: ["<rootDir>/(dist|data|\\.cache)/"],
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],
+  testTimeout: 60_000,
+};

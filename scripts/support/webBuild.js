@@ -1,0 +1,90 @@
+import { readdir, readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { promisify } from "node:util";
+import zlib from "node:zlib";
+
+import { fingerprintOf, makeIfStale } from "./freshness.js";
+import { ROOT, runExpo, withProgress } from "./run.js";
+
+const SOURCES = [
+  ...[
+    "index.js",
+    "App.js",
+    "AfterFirstFrame.js",
+    "app.json",
+    "metro.config.js",
+    "package-lock.json",
+  ],
+  ...[
+    "assets",
+    "components",
+    "constants",
+    "device",
+    "hooks",
+    "public",
+    "rules",
+  ],
+  ...[
+    "screens",
+    "services",
+    "stores",
+    "ui",
+    "utils",
+    "scripts/support/webBuild.js",
+  ],
+];
+const COMPRESSIBLE = /\.(js|html|css|json|ttf|ico)$/;
+const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+async function writeServiceWorker(folder) {
+  const { generateSW } = await import("workbox-build");
+  await generateSW({
+    globDirectory: folder,
+    globPatterns: ["**/*.{js,html,css,png,ttf,ico}"],
+    // The default leaves out node_modules, which is where Expo puts the fonts.
+    globIgnores: [],
+    swDest: path.join(folder, "sw.js"),
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+    skipWaiting: true,
+  });
+}
+
+async function compressFiles(folder) {
+  const names = (await readdir(folder, { recursive: true })).filter((name) =>
+    COMPRESSIBLE.test(name),
+  );
+  await Promise.all(
+    names.map(async (name) => {
+      const file = path.join(folder, name);
+      const content = await readFile(file);
+      await writeFile(`${file}.gz`, await promisify(zlib.gzip)(content));
+      await writeFile(
+        `${file}.br`,
+        await promisify(zlib.brotliCompress)(content, BROTLI),
+      );
+    }),
+  );
+}
+
+/** Builds the web app into a folder if its sources or settings have changed. */
+export function ensureWebBuild({ folder = "dist", env = {} } = {}) {
+  const settings = Object.entries({ ...process.env, ...env }).filter(([name]) =>
+    name.startsWith("EXPO_PUBLIC_"),
+  );
+  const output = path.resolve(ROOT, folder);
+  const stamp = path.join(output, ".built");
+  return makeIfStale(
+    { stamp, fingerprint: fingerprintOf(SOURCES, settings) },
+    () =>
+      withProgress("Building the app", async () => {
+        await runExpo(["export", "--platform", "web", "--output-dir", output], {
+          env,
+        });
+        await writeServiceWorker(output);
+        await compressFiles(output);
+      }),
+  );
+}

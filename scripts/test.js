@@ -1,0 +1,42 @@
+import { readdirSync } from "node:fs";
+import { availableParallelism } from "node:os";
+import path from "node:path";
+
+import { ensureChromium } from "./support/chromium.js";
+import { ensureInstalled } from "./support/install.js";
+import { ROOT, runNode, script } from "./support/run.js";
+import { ensureWebBuild } from "./support/webBuild.js";
+
+function nodeTests(folder, concurrency) {
+  const files = readdirSync(path.join(ROOT, "test", folder))
+    .filter((name) => name.endsWith(".test.js"))
+    .map((name) => path.join("test", folder, name));
+  return runNode([
+    "--test",
+    "--test-reporter=spec",
+    `--test-concurrency=${concurrency}`,
+    ...files,
+  ]);
+}
+
+const SUITES = {
+  app: () => runNode(["node_modules/jest/bin/jest.js"]),
+  server: () => nodeTests("server", availableParallelism()),
+  async browser() {
+    await ensureChromium();
+    await nodeTests("browser", Math.ceil(availableParallelism() / 2));
+  },
+};
+
+await script(async () => {
+  const asked = process.argv.slice(2);
+  const unknown = asked.find((name) => !Object.hasOwn(SUITES, name));
+  if (unknown)
+    throw new Error(
+      `No suite "${unknown}". There are: ${Object.keys(SUITES).join(", ")}`,
+    );
+  await ensureInstalled();
+  await ensureWebBuild();
+  for (const name of asked.length ? asked : Object.keys(SUITES))
+    await SUITES[name]();
+});

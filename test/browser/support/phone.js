@@ -1,0 +1,86 @@
+// A "phone" is a browser context of its own, with the app open in one page.
+import assert from "node:assert/strict";
+import { setTimeout as sleep } from "node:timers/promises";
+
+const PATIENCE = 20_000;
+
+/** Retries a check until it passes, as the screen follows the tap by a moment. */
+export async function eventually(check, patience = PATIENCE) {
+  const deadline = performance.now() + patience;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (performance.now() > deadline) throw error;
+      await sleep(50);
+    }
+  }
+}
+
+/** The ways to act on, and check, the app in one page. */
+export function handsOn(page) {
+  const button = (name) => page.getByRole("button", { name, exact: true });
+  const field = (name) => page.getByRole("textbox", { name, exact: true });
+  const text = (words) =>
+    page.getByText(words).filter({ visible: true }).first();
+
+  async function shows(testId, expected) {
+    await eventually(async () => {
+      const shown = await page.getByTestId(testId).textContent();
+      if (expected instanceof RegExp) assert.match(shown, expected);
+      else assert.equal(shown, expected);
+    });
+  }
+
+  return {
+    page,
+    button,
+    field,
+    shows,
+    tap: (name) => button(name).last().click(),
+    sees: (words) => text(words).waitFor(),
+    stopsSeeing: (words) => text(words).waitFor({ state: "detached" }),
+    counts: (testId, count) =>
+      eventually(async () =>
+        assert.equal(await page.getByTestId(testId).count(), count),
+      ),
+    /** Puts the app in the background, or brings it back. */
+    setInForeground: (isInForeground) =>
+      page.evaluate((isVisible) => {
+        const value = isVisible ? "visible" : "hidden";
+        Object.defineProperty(document, "visibilityState", {
+          value,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event("visibilitychange"));
+      }, isInForeground),
+  };
+}
+
+/**
+ * Opens the app on a fresh phone. `time` starts a clock that `page.clock` can
+ * move, and `prepare(page)` runs before the app does. `errors` collects what
+ * the page throws. Other options are Playwright's, for the context.
+ */
+export async function openPhone(
+  browser,
+  address,
+  { time, prepare, ...options } = {},
+) {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    timezoneId: "Asia/Tokyo",
+    locale: "en-GB",
+    serviceWorkers: "block",
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE);
+  const errors = [];
+  context.on("weberror", (event) => errors.push(event.error()));
+  if (time) await context.clock.install({ time: new Date(time) });
+  const page = await context.newPage();
+  await prepare?.(page);
+  await page.goto(address);
+  await page.getByTestId("today-minutes").waitFor();
+  return { ...handsOn(page), context, errors };
+}
