@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import { homedir } from "node:os";
 import { join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
@@ -9,6 +10,19 @@ import { OperatorError } from "./OperatorError.js";
 
 const WEB_DIR = fileURLToPath(new URL("../dist", import.meta.url));
 const NOT_A_PORT = "Must be a whole number from 0 to 65535";
+const NEARBY = ["loopback", "uniquelocal"];
+const PROXY_SHORTHANDS = new Map([
+  ["true", NEARBY],
+  ["1", NEARBY],
+  ["false", []],
+  ["0", []],
+]);
+
+function isProxyRange(range) {
+  const [, address = "", bits = 1] = range.match(/^([^/]+)(?:\/(\d+))?$/) ?? [];
+  const mostBits = { 4: 32, 6: 128 }[isIP(address)];
+  return NEARBY.includes(range) || (bits > 0 && bits <= mostBits);
+}
 
 const EnvironmentSchema = v.object({
   PORT: v.pipe(
@@ -37,11 +51,13 @@ const EnvironmentSchema = v.object({
     "off",
   ),
   TRUST_PROXY: v.pipe(
-    v.optional(v.string(), "0"),
+    v.optional(v.string(), "false"),
     v.toLowerCase(),
-    v.transform((text) => ({ true: "1", false: "0" })[text] ?? text),
-    v.regex(/^\d$/, "Must be the number of proxies in front, such as 1"),
-    v.transform(Number),
+    v.transform((text) => PROXY_SHORTHANDS.get(text) ?? text.split(/\s*,\s*/)),
+    v.everyItem(
+      isProxyRange,
+      "Must be true, false, or the proxies' addresses, such as 10.0.0.0/8,::1",
+    ),
   ),
   OPERATOR_CONTACT: v.optional(
     v.pipe(v.string(), v.maxLength(200, "Can have at most 200 characters")),

@@ -1,18 +1,72 @@
-import Fastify from "fastify";
-
+import { SECOND } from "../rules/time.js";
+import { createPasswords } from "./accounts/passwords.js";
+import { openDatabase } from "./database/openDatabase.js";
+import { buildApp } from "./http/buildApp.js";
+import { createRateLimits } from "./http/rateLimits.js";
+import { startLive } from "./live/startLive.js";
 import { OperatorError } from "./OperatorError.js";
-import { serveWebApp } from "./web/serveWebApp.js";
 
-/** Starts a server and gives its `address` and a `close` that drains it. */
-export async function startServer(settings) {
-  const { host, port } = settings;
-  const app = Fastify();
-  await serveWebApp(app, settings);
-  app.get("/health", () => ({ status: "ok" }));
-  try {
-    await app.listen({ host, port });
-  } catch (error) {
-    throw new OperatorError(`Can't listen on ${host}:${port} (${error.code})`);
+const LONGEST_DRAIN = 10 * SECOND;
+// Room for every member to connect at once after a restart.
+const BACKLOG = 4096;
+
+function listenProblem({ code }, { host, port }) {
+  if (code === "EADDRINUSE")
+    return `Port ${port} is already in use. Set PORT to another`;
+  return `Can't listen on ${host}:${port} (${code}). Check HOST and PORT`;
+}
+
+async function drain(app) {
+  // A kept-alive connection falls idle once its reply is sent, and would linger.
+  const sweeper = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(
+    () => app.server.closeAllConnections(),
+    LONGEST_DRAIN,
+  );
+  await app.close();
+  clearInterval(sweeper);
+  clearTimeout(deadline);
+}
+
+/**
+ * Starts a server, and gives its `address` and a `close` that drains it.
+ * `reviewEvery` is how often it looks for changes made straight in the database.
+ */
+export async function startServer(
+  settings,
+  { now = Date.now, reviewEvery = 20 * SECOND, passwordCost } = {},
+) {
+  const database = await openDatabase(settings);
+  const services = {
+    ...database,
+    settings,
+    now,
+    limits: createRateLimits(database.pool),
+    passwords: createPasswords(passwordCost),
+  };
+  const live = await startLive(services, { reviewEvery });
+  const app = await buildApp({ ...services, live });
+  live.attach(app.server);
+
+  async function shutDown() {
+    live.dropSockets();
+    await drain(app);
+    await live.close();
+    await services.passwords.close();
+    await database.db.destroy();
   }
-  return { address: app.listeningOrigin, close: () => app.close() };
+  let closing;
+  const close = () => (closing ??= shutDown());
+
+  try {
+    await app.listen({
+      host: settings.host,
+      port: settings.port,
+      backlog: BACKLOG,
+    });
+  } catch (error) {
+    await close();
+    throw new OperatorError(listenProblem(error, settings));
+  }
+  return { address: app.listeningOrigin, close };
 }

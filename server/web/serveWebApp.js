@@ -1,8 +1,14 @@
 import { basename } from "node:path";
+import { fileURLToPath } from "node:url";
 
 import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 
+const PAGES_DIR = fileURLToPath(new URL("pages", import.meta.url));
+const PAGES = {
+  "/delete-account": "delete-account.html",
+  "/delete-account.js": "deleteAccount.web.js",
+};
 const HASHED_NAME = /[.-][0-9a-f]{20,}(@\dx)?\./;
 
 function setCacheHeader(response, path) {
@@ -14,7 +20,7 @@ function setCacheHeader(response, path) {
   );
 }
 
-/** Serves the built web app, and puts security headers on every reply. */
+/** Serves the web app and the server's own pages, and puts security headers on every reply. */
 export async function serveWebApp(app, { webDir }) {
   await app.register(helmet, {
     // HTTPS is the proxy's business; the app must also work over plain HTTP.
@@ -40,4 +46,7 @@ export async function serveWebApp(app, { webDir }) {
     cacheControl: false,
     setHeaders: setCacheHeader,
   });
+  for (const [url, file] of Object.entries(PAGES)) {
+    app.get(url, (request, reply) => reply.sendFile(file, PAGES_DIR));
+  }
 }

@@ -1,0 +1,106 @@
+import { newcomerProfile } from "../../rules/profile.js";
+import { Refusal } from "../../rules/refusals.js";
+import { toIsoTime } from "../../rules/time.js";
+import { requireKindWords } from "../../rules/wordFilter.js";
+import { newId } from "../newId.js";
+import { deleteAccount } from "./deleteAccount.js";
+import { issueToken, replacePassword, revokeToken } from "./tokens.js";
+import { findUserByEmail, lockUser } from "./users.js";
+
+/** The account with these credentials. Each try counts as a guess until it succeeds. */
+async function verifyCredentials(
+  { db, limits, passwords, address },
+  { email, password },
+  refusal = "wrong_credentials",
+) {
+  const guesser = `${email} ${address}`;
+  await limits.passwordsPerAddress.spend(address);
+  await limits.guessesPerEmailAndAddress.spend(guesser, "too_many_guesses");
+  await limits.guessesPerEmail.spend(email, "too_many_guesses");
+  const user = await findUserByEmail(db, email);
+  if (!(await passwords.matches(password, user?.passwordHash)))
+    throw new Refusal(refusal);
+  await limits.guessesPerEmailAndAddress.forget(guesser);
+  await limits.guessesPerEmail.refund(email);
+  return user;
+}
+
+async function register({ body, address, limits, passwords, write, now }) {
+  requireKindWords(body.profile);
+  await limits.passwordsPerAddress.spend(address);
+  const profile = {
+    ...newcomerProfile(Math.random),
+    ...body.profile,
+    id: newId(),
+    createdAt: toIsoTime(now()),
+  };
+  const passwordHash = await passwords.hash(body.password);
+  return write(async (trx) => {
+    await trx
+      .insertInto("users")
+      .values({
+        ...profile,
+        email: body.email,
+        timeZone: body.timeZone,
+        passwordHash,
+      })
+      .onConflict((conflict) => conflict.column("email").doNothing())
+      .returning("id")
+      .executeTakeFirstOrThrow(
+        () => new Refusal("email_taken", { field: "email" }),
+      );
+    return { token: await issueToken(trx, profile.id, now()), profile };
+  });
+}
+
+async function logIn(call) {
+  const { id, passwordHash } = await verifyCredentials(call, call.body);
+  return call.write(async (trx) => {
+    const user = await lockUser(trx, id, "wrong_credentials");
+    // The password may have been changed while it was being checked.
+    if (user.passwordHash !== passwordHash)
+      throw new Refusal("wrong_credentials");
+    if (user.isSuspended) throw new Refusal("suspended");
+    return { token: await issueToken(trx, id, call.now()), profile: user };
+  });
+}
+
+async function logOut({ user, write, live }) {
+  await write((trx) => revokeToken(trx, user.tokenHash));
+  await live.announce({ userIds: [user.id] });
+  live.leaveScene(user.id);
+  return {};
+}
+
+async function changePassword(call) {
+  const { user, body, passwords, write, live } = call;
+  await verifyCredentials(
+    call,
+    { email: user.email, password: body.currentPassword },
+    "wrong_password",
+  );
+  const passwordHash = await passwords.hash(body.newPassword);
+  await write((trx) =>
+    replacePassword(trx, {
+      userId: user.id,
+      passwordHash,
+      keptTokenHash: user.tokenHash,
+    }),
+  );
+  await live.announce({ userIds: [user.id] });
+  return {};
+}
+
+async function deleteByPassword(call) {
+  const user = await verifyCredentials(call, call.body);
+  await deleteAccount(call, user.id);
+  return {};
+}
+
+export const signInRoutes = {
+  "POST /auth/register": register,
+  "POST /auth/login": logIn,
+  "POST /auth/logout": logOut,
+  "POST /auth/delete-account": deleteByPassword,
+  "POST /me/password": changePassword,
+};

@@ -1,0 +1,42 @@
+import { animalName } from "../../rules/profile.js";
+import { Refusal } from "../../rules/refusals.js";
+
+const selectUsers = (db) => db.selectFrom("users").selectAll();
+
+export function findUserByEmail(db, email) {
+  return selectUsers(db).where("email", "=", email).executeTakeFirst();
+}
+
+/** Another member's account, or a refusal. */
+export function getMember(db, id) {
+  return selectUsers(db)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => new Refusal("member_not_found"));
+}
+
+/** The account, locked so that its changes happen one after another. */
+export function lockUser(trx, id, refusalIfGone = "signed_out") {
+  return selectUsers(trx)
+    .where("id", "=", id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new Refusal(refusalIfGone));
+}
+
+export function updateUser(trx, id, changes) {
+  return trx.updateTable("users").set(changes).where("id", "=", id).execute();
+}
+
+/** The name that others see. */
+export function publicName({ displayName, animal, isNameHidden }) {
+  return isNameHidden ? animalName(animal) : displayName;
+}
+
+/** What others see of a profile. */
+export function publicCard(user) {
+  return {
+    displayName: publicName(user),
+    animal: user.animal,
+    bio: user.isBioHidden ? "" : user.bio,
+    goalMinutes: user.goalMinutes,
+  };
+}

@@ -1,0 +1,93 @@
+import { dateAt } from "../../rules/calendar.js";
+import { indexCamp, unindexCamp } from "./searchIndex.js";
+
+const HIDDEN_TEXT = { name: "Hidden camp", purpose: "", description: "" };
+
+const selectCamps = (db) => db.selectFrom("camps").selectAll("camps");
+
+export function findCamps(db, ids) {
+  return ids.length ? selectCamps(db).where("id", "in", ids).execute() : [];
+}
+
+export async function findCamp(db, id) {
+  const [camp] = await findCamps(db, [id]);
+  return camp;
+}
+
+export function findCampByCode(db, inviteCode) {
+  return selectCamps(db)
+    .where("inviteCode", "=", inviteCode)
+    .executeTakeFirst();
+}
+
+/** The camp that a member is in. */
+export function findCampOf(db, userId) {
+  return selectCamps(db)
+    .innerJoin("memberships", "campId", "camps.id")
+    .where("userId", "=", userId)
+    .where("status", "=", "active")
+    .executeTakeFirst();
+}
+
+export function findOwnedCamps(db, ownerId) {
+  return selectCamps(db)
+    .where("ownerId", "=", ownerId)
+    .orderBy("serial")
+    .execute();
+}
+
+/** Locks camps, always in the same order so that two transactions can't deadlock. */
+export function lockCamps(trx, ids) {
+  if (ids.length === 0) return [];
+  return selectCamps(trx)
+    .where("id", "in", ids)
+    .orderBy("serial")
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function lockCamp(trx, id) {
+  const [camp] = await lockCamps(trx, [id]);
+  return camp;
+}
+
+/** Changes a locked camp, keeping its place in search right, and gives it back. */
+export async function updateCamp(trx, camp, changes) {
+  const changed = { ...camp, ...changes };
+  await trx
+    .updateTable("camps")
+    .set(changes)
+    .where("id", "=", camp.id)
+    .execute();
+  await indexCamp(trx, changed, camp);
+  return changed;
+}
+
+export async function removeCamp(trx, camp) {
+  await trx.deleteFrom("camps").where("id", "=", camp.id).execute();
+  await unindexCamp(trx, camp);
+}
+
+/** A camp's fire at an instant. The stored one only lasts until the camp's midnight. */
+export function describeFire(camp, now) {
+  const isLit = camp.fireEndsAt > now;
+  return {
+    fireLevel: isLit ? camp.fireLevel : 0,
+    fireDate: dateAt(now, camp.timeZone),
+    logCount: isLit ? camp.logCount : 0,
+    memberCount: camp.memberCount,
+  };
+}
+
+/** A camp as one viewer may see it, or null for none. */
+export function describeCamp(camp, viewerId, now) {
+  if (!camp) return null;
+  const isOwner = Boolean(viewerId) && camp.ownerId === viewerId;
+  return {
+    ...camp,
+    ...(camp.isHidden ? HIDDEN_TEXT : {}),
+    ...describeFire(camp, now),
+    isPublic: Boolean(camp.isPublic),
+    inviteCode: isOwner ? camp.inviteCode : undefined,
+  };
+}

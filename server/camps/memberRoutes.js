@@ -1,0 +1,111 @@
+import { requireMaySee, requireMember } from "../../rules/camp.js";
+import { Refusal } from "../../rules/refusals.js";
+import { getMember, lockUser, publicCard } from "../accounts/users.js";
+import { hasFootprint } from "../firewood/footprints.js";
+import { isBlocking } from "../safety/blocks.js";
+import { describeCamp, findCamp, findCampByCode, lockCamp } from "./camps.js";
+import { enterCamp } from "./enterCamp.js";
+import { clearStatus, findStatus } from "./memberships.js";
+import { recountCamp } from "./recount.js";
+import { searchCamps } from "./searchIndex.js";
+
+/** The camp that a request names, with the caller's `status` in it. */
+export async function findStanding({ db, user, params }) {
+  return {
+    camp: await findCamp(db, params.id),
+    status: await findStatus(db, params.id, user.id),
+    userId: user.id,
+  };
+}
+
+async function search({ db, pool, user, query, now }) {
+  const at = now();
+  const viewerId = user?.id;
+  const page = await searchCamps(db, {
+    ...query,
+    viewerId,
+    now: at,
+    isPostgres: Boolean(pool),
+  });
+  return {
+    ...page,
+    camps: page.camps.map((camp) => describeCamp(camp, viewerId, at)),
+  };
+}
+
+async function readCamp(call) {
+  const standing = await findStanding(call);
+  requireMaySee(standing);
+  return { camp: describeCamp(standing.camp, call.user.id, call.now()) };
+}
+
+async function join({ user, params, body, write, live, now }) {
+  const userId = user.id;
+  const { camp, campIds } = await write(async (trx) => {
+    await lockUser(trx, userId);
+    return enterCamp(trx, {
+      campId: params.id,
+      userId,
+      inviteCode: body.inviteCode,
+      now,
+    });
+  });
+  await live.announce({ userIds: [userId], campIds });
+  return { camp: describeCamp(camp, userId, now()) };
+}
+
+async function joinByCode(call) {
+  const camp = await findCampByCode(call.db, call.body.inviteCode);
+  if (!camp) throw new Refusal("unknown_invite_code", { field: "inviteCode" });
+  return join({ ...call, params: { id: camp.id } });
+}
+
+async function leave({ user, params, write, live, now }) {
+  const userId = user.id;
+  const left = await write(async (trx) => {
+    await lockUser(trx, userId);
+    const camp = await lockCamp(trx, params.id);
+    if (!camp) throw new Refusal("camp_not_found");
+    const wasMember = await clearStatus(trx, {
+      campId: camp.id,
+      userId,
+      status: "active",
+    });
+    return wasMember ? recountCamp(trx, camp, now()) : null;
+  });
+  if (left) await live.announce({ userIds: [userId], campIds: [left.id] });
+  return { camp: describeCamp(left, userId, now()) };
+}
+
+async function readMember(call) {
+  const { db, user, live } = call;
+  const { id: campId, userId } = call.params;
+  requireMember(await findStanding(call));
+  const member = await getMember(db, userId);
+  const isKnownHere =
+    (await findStatus(db, campId, userId)) === "active" ||
+    (await hasFootprint(db, { campId, userId, viewerId: user.id }));
+  if (
+    !isKnownHere ||
+    member.isSuspended ||
+    (await isBlocking(db, user.id, userId))
+  ) {
+    throw new Refusal("member_not_found");
+  }
+  return {
+    member: {
+      userId,
+      ...publicCard(member),
+      ...live.presenceOf(campId, userId),
+    },
+  };
+}
+
+export const memberRoutes = {
+  "GET /camps": search,
+  "GET /camps/:id": readCamp,
+  "POST /camps/join": joinByCode,
+  "POST /camps/:id/join": join,
+  "POST /camps/:id/leave": leave,
+  "GET /camps/:id/members/:userId": readMember,
+};

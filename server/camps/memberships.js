@@ -1,0 +1,36 @@
+import { toIsoTime } from "../../rules/time.js";
+import { upsert } from "../database/queries.js";
+
+export function selectMemberships(db, campId, status) {
+  return db
+    .selectFrom("memberships")
+    .where("memberships.campId", "=", campId)
+    .where("status", "=", status);
+}
+
+/** A member's standing in a camp: "active", "banned" or undefined. */
+export async function findStatus(db, campId, userId) {
+  const row = await db
+    .selectFrom("memberships")
+    .select("status")
+    .where("campId", "=", campId)
+    .where("userId", "=", userId)
+    .executeTakeFirst();
+  return row?.status;
+}
+
+export function setStatus(trx, { campId, userId, status, now }) {
+  const membership = { campId, userId, status, joinedAt: toIsoTime(now) };
+  return upsert(trx, "memberships", ["campId", "userId"], membership);
+}
+
+/** Ends a membership or a ban, and says whether there was one. */
+export async function clearStatus(trx, { campId, userId, status }) {
+  const { numDeletedRows } = await trx
+    .deleteFrom("memberships")
+    .where("campId", "=", campId)
+    .where("userId", "=", userId)
+    .where("status", "=", status)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}

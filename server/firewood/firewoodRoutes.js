@@ -1,0 +1,112 @@
+import { dateAt } from "../../rules/calendar.js";
+import { requireMember } from "../../rules/camp.js";
+import { fireLevelOf } from "../../rules/fire.js";
+import { decideLog } from "../../rules/firewood.js";
+import { Refusal } from "../../rules/refusals.js";
+import { toIsoTime } from "../../rules/time.js";
+import { requireKindWords } from "../../rules/wordFilter.js";
+import { lockUser, publicName, updateUser } from "../accounts/users.js";
+import {
+  describeFire,
+  findCamp,
+  findCampOf,
+  lockCamp,
+} from "../camps/camps.js";
+import { findStanding } from "../camps/memberRoutes.js";
+import { findStatus } from "../camps/memberships.js";
+import { recountCamp } from "../camps/recount.js";
+import { newId } from "../newId.js";
+import { findSessionsTouching } from "../sessions/sessions.js";
+import {
+  findNeighbouringDate,
+  findOwnFootprint,
+  listFootprints,
+  listOwnDates,
+} from "./footprints.js";
+
+async function lockOwnCamp(trx, userId) {
+  const found = await findCampOf(trx, userId);
+  const camp = found && (await lockCamp(trx, found.id));
+  // A ban may have come while this waited for the lock.
+  if (!camp || (await findStatus(trx, camp.id, userId)) !== "active")
+    throw new Refusal("no_camp");
+  return camp;
+}
+
+async function storeLog(trx, user, { comment, id = null, ...body }, clock) {
+  const camp = await lockOwnCamp(trx, user.id);
+  const now = clock();
+  const timeZone = body.timeZone ?? user.timeZone;
+  const sessions = await findSessionsTouching(
+    trx,
+    user.id,
+    dateAt(now, timeZone),
+  );
+  const { goalMinutes, lastLogDate } = user;
+  const footprint = {
+    ...decideLog({ sessions, goalMinutes, lastLogDate, timeZone, now }),
+    id: newId(),
+    campId: camp.id,
+    userId: user.id,
+    campDate: dateAt(now, camp.timeZone),
+    displayName: publicName(user),
+    animal: user.animal,
+    comment,
+    createdAt: toIsoTime(now),
+  };
+  await trx
+    .insertInto("firewood")
+    .values({ ...footprint, requestId: id })
+    .execute();
+  await updateUser(trx, user.id, { lastLogDate: footprint.date, timeZone });
+  return { footprint, camp: await recountCamp(trx, camp, now), isNew: true };
+}
+
+async function addFirewood({ user: { id: userId }, body, write, live, now }) {
+  requireKindWords(body);
+  const { footprint, camp, isNew } = await write(async (trx) => {
+    const user = await lockUser(trx, userId);
+    const earlier = await findOwnFootprint(trx, userId, "requestId", body.id);
+    if (!earlier) return storeLog(trx, user, body, now);
+    return { footprint: earlier, camp: await findCamp(trx, earlier.campId) };
+  });
+  if (isNew) await live.announce({ campIds: [camp.id], footprint });
+  return { footprint, ...describeFire(camp, now()) };
+}
+
+async function findPastFire(db, campId, date) {
+  const counts = await db
+    .selectFrom("fires")
+    .select(["logCount", "memberCount"])
+    .where("campId", "=", campId)
+    .where("date", "=", date)
+    .executeTakeFirst();
+  return counts
+    ? { ...counts, fireLevel: fireLevelOf(counts) }
+    : { logCount: 0, fireLevel: 0 };
+}
+
+async function readFootprints(call) {
+  const { db, user, query, now } = call;
+  const standing = await findStanding(call);
+  requireMember(standing);
+  const view = { campId: standing.camp.id, viewerId: user.id };
+  const fire = describeFire(standing.camp, now());
+  const date = query.date || fire.fireDate;
+  return {
+    date,
+    ...fire,
+    ...(date === fire.fireDate
+      ? {}
+      : await findPastFire(db, view.campId, date)),
+    footprints: await listFootprints(db, view, date),
+    earlierDate: await findNeighbouringDate(db, view, "<", date),
+    laterDate: await findNeighbouringDate(db, view, ">", date),
+    myDates: await listOwnDates(db, view),
+  };
+}
+
+export const firewoodRoutes = {
+  "POST /firewood": addFirewood,
+  "GET /camps/:id/footprints": readFootprints,
+};

@@ -1,0 +1,83 @@
+import { MOST_OWN_DATES } from "../../rules/firewood.js";
+import { publicName } from "../accounts/users.js";
+import { selectMemberships } from "../camps/memberships.js";
+import { selectBlocks } from "../safety/blocks.js";
+
+// Members come and go, so one day can hold more footprints than the camp has seats.
+const MOST_FOOTPRINTS_A_DAY = 1000;
+
+function selectVisible(db, { campId, viewerId }) {
+  return db
+    .selectFrom("firewood")
+    .innerJoin("users", "users.id", "firewood.userId")
+    .where("firewood.campId", "=", campId)
+    .where("isHidden", "=", 0)
+    .where("isSuspended", "=", 0)
+    .where(
+      "firewood.userId",
+      "not in",
+      selectBlocks(db, viewerId).select("blockedId"),
+    )
+    .where(
+      "firewood.userId",
+      "not in",
+      selectMemberships(db, campId, "banned").select("userId"),
+    );
+}
+
+/** The footprints that a viewer sees on one of a camp's dates, newest first. */
+export async function listFootprints(db, view, date) {
+  const rows = await selectVisible(db, view)
+    .selectAll("firewood")
+    .select("isNameHidden")
+    .where("campDate", "=", date)
+    .orderBy("firewood.createdAt", "desc")
+    .limit(MOST_FOOTPRINTS_A_DAY)
+    .execute();
+  return rows.map((row) => ({ ...row, displayName: publicName(row) }));
+}
+
+/** The nearest date before ("<") or after (">") a date on which a viewer sees footprints. */
+export async function findNeighbouringDate(db, view, side, date) {
+  const row = await selectVisible(db, view)
+    .select("campDate")
+    .where("campDate", side, date)
+    .orderBy("campDate", side === "<" ? "desc" : "asc")
+    .limit(1)
+    .executeTakeFirst();
+  return row?.campDate ?? null;
+}
+
+export async function hasFootprint(db, { userId, ...view }) {
+  const row = await selectVisible(db, view)
+    .select("firewood.id")
+    .where("firewood.userId", "=", userId)
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(row);
+}
+
+export async function listOwnDates(db, { campId, viewerId }) {
+  const rows = await db
+    .selectFrom("firewood")
+    .select("campDate")
+    .distinct()
+    .where("userId", "=", viewerId)
+    .where("campId", "=", campId)
+    .orderBy("campDate", "desc")
+    .limit(MOST_OWN_DATES)
+    .execute();
+  return rows.map(({ campDate }) => campDate);
+}
+
+/** A member's own footprint with this "date" or "requestId", or null. */
+export async function findOwnFootprint(db, userId, column, value) {
+  if (!value) return null;
+  const row = await db
+    .selectFrom("firewood")
+    .selectAll()
+    .where("userId", "=", userId)
+    .where(column, "=", value)
+    .executeTakeFirst();
+  return row ?? null;
+}

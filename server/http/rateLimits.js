@@ -1,0 +1,53 @@
+import {
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from "rate-limiter-flexible";
+
+import { RATE_LIMITS } from "../../rules/limits.js";
+import { Refusal } from "../../rules/refusals.js";
+import { SECOND } from "../../rules/time.js";
+import { digest } from "../accounts/tokens.js";
+
+function createLimiter(name, pool) {
+  const { count, seconds } = RATE_LIMITS[name];
+  const options = { keyPrefix: name, points: count, duration: seconds };
+  if (!pool) return new RateLimiterMemory(options);
+  return new RateLimiterPostgres({
+    ...options,
+    storeClient: pool,
+    tableName: "rate_limits",
+    tableCreated: true,
+    inMemoryBlockOnConsumed: count + 1,
+  });
+}
+
+function createLimit(name, pool) {
+  const limiter = createLimiter(name, pool);
+  // Keys hold emails and addresses, which have no business in the database.
+  const keyOf = pool ? digest : String;
+  return {
+    async spend(key, refusal = "too_many_requests") {
+      try {
+        await limiter.consume(keyOf(key));
+      } catch (outcome) {
+        if (!(outcome instanceof RateLimiterRes)) throw outcome;
+        throw new Refusal(refusal, {
+          retryAfter: Math.ceil(outcome.msBeforeNext / SECOND),
+        });
+      }
+    },
+    refund: (key) => limiter.reward(keyOf(key)),
+    forget: (key) => limiter.delete(keyOf(key)),
+  };
+}
+
+/** Each limit on rate, by name. With a PostgreSQL `pool`, all servers share the counts. */
+export function createRateLimits(pool) {
+  const names = Object.keys(RATE_LIMITS);
+  return {
+    ...Object.fromEntries(names.map((name) => [name, createLimit(name, pool)])),
+    // A socket only ever talks to one server.
+    messagesPerSocket: createLimit("messagesPerSocket"),
+  };
+}

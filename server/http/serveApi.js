@@ -1,0 +1,91 @@
+import compress from "@fastify/compress";
+import * as v from "valibot";
+
+import { Refusal } from "../../rules/refusals.js";
+import { readRequest } from "../../rules/request.js";
+import { PathSchema, ROUTES } from "../../rules/routes.js";
+import { profileRoutes } from "../accounts/profileRoutes.js";
+import { signInRoutes } from "../accounts/signInRoutes.js";
+import { memberRoutes } from "../camps/memberRoutes.js";
+import { ownerRoutes } from "../camps/ownerRoutes.js";
+import { firewoodRoutes } from "../firewood/firewoodRoutes.js";
+import { presenceRoutes } from "../live/presenceRoutes.js";
+import { rightRoutes } from "../rights/rightRoutes.js";
+import { blockRoutes } from "../safety/blockRoutes.js";
+import { reportRoutes } from "../safety/reportRoutes.js";
+import { syncRoutes } from "../sessions/syncRoutes.js";
+import { authenticate } from "./authenticate.js";
+import { serverRoutes } from "./serverRoutes.js";
+
+const HANDLERS = {
+  ...serverRoutes,
+  ...signInRoutes,
+  ...profileRoutes,
+  ...rightRoutes,
+  ...memberRoutes,
+  ...ownerRoutes,
+  ...firewoodRoutes,
+  ...blockRoutes,
+  ...reportRoutes,
+  ...presenceRoutes,
+  ...syncRoutes,
+};
+const SMALLEST_COMPRESSED_REPLY = 16 * 1024;
+
+function readJsonBodies(api) {
+  const parseJson = api.getDefaultJsonParser("error", "error");
+  api.removeAllContentTypeParsers();
+  // Clients send an empty body under all sorts of types when a route takes nothing.
+  const orNothing = (parse) => (request, text, done) =>
+    text ? parse(request, text, done) : done(null);
+  const refuseType = (request, text, done) => done(new Refusal("not_json"));
+  api.addContentTypeParser(
+    "application/json",
+    { parseAs: "string" },
+    orNothing(parseJson),
+  );
+  api.addContentTypeParser("*", { parseAs: "string" }, orNothing(refuseType));
+}
+
+function addRoute(api, services, name) {
+  const [method, url] = name.split(" ");
+  const { access, body, query, reply, mostBytes } = ROUTES[name];
+  api.route({
+    method,
+    url,
+    bodyLimit: mostBytes,
+    // Before the body is read, so that a stranger can't make the server parse a large one.
+    async onRequest(request, response) {
+      response.header("Cache-Control", "no-store");
+      const token = request.headers.authorization?.replace(/^Bearer +/i, "");
+      request.user = await authenticate(services, {
+        token,
+        access,
+        address: request.ip,
+      });
+    },
+    async handler(request) {
+      const result = await HANDLERS[name]({
+        ...services,
+        user: request.user,
+        address: request.ip,
+        params: readRequest(PathSchema, request.params),
+        query: query && readRequest(query, request.query),
+        body: body && readRequest(body, request.body ?? undefined),
+      });
+      return v.parse(reply, result);
+    },
+  });
+}
+
+/** A Fastify plugin with every route. A handler gets the services and the checked request. */
+export async function serveApi(api, { services }) {
+  await api.register(compress, {
+    encodings: ["gzip"],
+    threshold: SMALLEST_COMPRESSED_REPLY,
+    globalDecompression: false,
+  });
+  api.decorateRequest("user", null);
+  readJsonBodies(api);
+  for (const name of Object.keys(ROUTES)) addRoute(api, services, name);
+}

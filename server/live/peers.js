@@ -1,0 +1,97 @@
+// The other servers on the same PostgreSQL. They trade reports, and word of what
+// changed in the database.
+import { createAdapter } from "@socket.io/postgres-adapter";
+import pg from "pg";
+
+import { chunksOf } from "../database/chunks.js";
+import { logError } from "../http/toRefusal.js";
+
+const GATHER_FOR = 50;
+// The adapter starts listening just after it connects, and doesn't say when.
+const SETTLE_FOR = 500;
+
+/** A server on SQLite has no peers. */
+export const NO_PEERS = {
+  shareReport() {},
+  shareChange() {},
+  async close() {},
+};
+
+/** `onReports` and `onChange` hear the peers. `onGap` follows a time of not hearing them. */
+export function joinPeers(
+  { io, pool },
+  { listReports, onReports, onChange, onGap },
+) {
+  const unsent = new Map();
+  const queries = new Set();
+  let listener, gatherTimer, settleTimer;
+  let isClosed = false;
+
+  function sendReports(reports) {
+    for (const chunk of chunksOf(reports)) io.serverSideEmit("reports", chunk);
+  }
+
+  function sendUnsent() {
+    gatherTimer = null;
+    sendReports([...unsent]);
+    unsent.clear();
+  }
+
+  function catchUp() {
+    io.serverSideEmit("hello");
+    sendReports(listReports());
+    onGap();
+  }
+
+  // The adapter never returns a broken connection to a pool, so it gets its own.
+  async function connect() {
+    // Once closed, a failure here would only make the adapter try again for ever.
+    const never = new Promise(() => {});
+    const client = (listener = new pg.Client(pool.options));
+    client.on("error", () => {});
+    client.release = () => client.end();
+    try {
+      await client.connect();
+    } catch (error) {
+      if (!isClosed) throw error;
+    }
+    if (isClosed) return never;
+    settleTimer = setTimeout(catchUp, SETTLE_FOR);
+    return client;
+  }
+
+  function query(text, values) {
+    const result = pool.query(text, values);
+    const settled = result.catch(() => {}).then(() => queries.delete(settled));
+    queries.add(settled);
+    return result;
+  }
+
+  io.adapter(
+    createAdapter(
+      { connect, query },
+      { errorHandler: (error) => isClosed || logError(error) },
+    ),
+  );
+  io.on("hello", () => sendReports(listReports()));
+  io.on("reports", onReports);
+  io.on("change", onChange);
+
+  return {
+    shareReport(userId, report) {
+      unsent.set(userId, report);
+      gatherTimer ??= setTimeout(sendUnsent, GATHER_FOR);
+    },
+    shareChange: (change) => io.serverSideEmit("change", change),
+    async close() {
+      isClosed = true;
+      clearTimeout(gatherTimer);
+      clearTimeout(settleTimer);
+      sendUnsent();
+      listener.removeAllListeners("end");
+      io.sockets.adapter.close();
+      while (queries.size > 0) await Promise.all(queries);
+      await listener.end();
+    },
+  };
+}

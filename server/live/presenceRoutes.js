@@ -1,0 +1,6 @@
+async function putPresence({ user, body, live }) {
+  await live.update(user.id, body);
+  return {};
+}
+
+export const presenceRoutes = { "PUT /presence": putPresence };

@@ -1,0 +1,151 @@
+// The one path by which a change to an account reaches its sockets and its camp,
+// whether it was made here, on another server or by a moderator: read the
+// account again, and act on what differs.
+import { accountChange } from "../../rules/account.js";
+import { publicCard } from "../accounts/users.js";
+import { describeFire, findCamp, findCamps } from "../camps/camps.js";
+import { findStatus } from "../camps/memberships.js";
+import { findValidTokens, loadAccounts } from "./loadAccounts.js";
+import { send } from "./rooms.js";
+
+const PROFILE_FIELDS = [
+  "displayName",
+  "animal",
+  "bio",
+  "goalMinutes",
+  "appearMode",
+];
+const CARD_FIELDS = [
+  "displayName",
+  "animal",
+  "bio",
+  "goalMinutes",
+  "isNameHidden",
+  "isBioHidden",
+];
+const RIGHT_FIELDS = ["expiresAt", "isRefunded"];
+
+export function differ(before, after, fields) {
+  return fields.some((field) => before?.[field] !== after[field]);
+}
+
+function dismiss(socket, reason) {
+  send(socket, "account:changed", accountChange(reason));
+  socket.disconnect(true);
+}
+
+async function findCampChange(db, { id, account: before }, after) {
+  if (!before || !after || before.campId === after.campId) return null;
+  if (after.campId) return accountChange("joined", after.campId);
+  const { campId } = before;
+  if (!(await findCamp(db, campId)))
+    return accountChange("camp_closed", campId);
+  const isBanned = (await findStatus(db, campId, id)) === "banned";
+  return accountChange(isBanned ? "banned" : "left", campId);
+}
+
+function applyAccount(
+  { rooms, scene, now },
+  person,
+  { account, camp, campChange, sockets },
+) {
+  const before = person.account;
+  const haveBlocksChanged =
+    before?.blockedIds.join() !== account.blockedIds.join();
+  const notices = [
+    campChange,
+    differ(before, account, PROFILE_FIELDS) && accountChange("profile_edited"),
+    differ(before, account, RIGHT_FIELDS) &&
+      accountChange("owner_right_changed"),
+    haveBlocksChanged && accountChange("blocks_changed"),
+  ].filter(Boolean);
+  const hasMoved = person.room?.camp.id !== camp?.id;
+
+  // An unchanged account keeps its objects, which spares the garbage collector.
+  if (
+    !before ||
+    notices.length > 0 ||
+    differ(before, account, ["timeZone", ...CARD_FIELDS])
+  ) {
+    if (differ(before, account, CARD_FIELDS)) person.card = publicCard(account);
+    person.account = account;
+    person.blockedIds = new Set(account.blockedIds);
+  }
+  if (hasMoved) {
+    scene.hide(person);
+    rooms.leave(person);
+    if (camp) rooms.enter(person, camp, describeFire(camp, now()));
+  }
+  scene.update(person);
+
+  for (const socket of sockets) {
+    const { isAdmitted } = socket.data;
+    if (isAdmitted)
+      notices.forEach((notice) => send(socket, "account:changed", notice));
+    if (!isAdmitted || hasMoved || haveBlocksChanged)
+      scene.admit(socket, person);
+    socket.data.isAdmitted = true;
+  }
+}
+
+async function loadCamps({ db, rooms }, accounts) {
+  const ids = new Set(
+    [...accounts.values()].map(({ campId }) => campId).filter(Boolean),
+  );
+  const known = [...ids]
+    .map((id) => rooms.byCampId.get(id)?.camp)
+    .filter(Boolean);
+  const loaded = await findCamps(
+    db,
+    [...ids].filter((id) => !rooms.byCampId.has(id)),
+  );
+  return new Map([...known, ...loaded].map((camp) => [camp.id, camp]));
+}
+
+export async function refreshPeople(live, userIds) {
+  const { db, people } = live;
+  // A socket that connects from here on has a refresh of its own coming.
+  const entries = userIds
+    .map((id) => people.byId.get(id))
+    .filter(Boolean)
+    .map((person) => ({ person, sockets: [...person.sockets] }));
+  if (entries.length === 0) return;
+
+  const accounts = await loadAccounts(
+    db,
+    entries.map(({ person }) => person.id),
+  );
+  const hashes = entries.flatMap(({ sockets }) =>
+    sockets.map(({ data }) => data.tokenHash),
+  );
+  const validTokens = await findValidTokens(db, hashes);
+  const camps = await loadCamps(live, accounts);
+  for (const entry of entries) {
+    entry.campChange = await findCampChange(
+      db,
+      entry.person,
+      accounts.get(entry.person.id),
+    );
+  }
+
+  for (const { person, sockets, campChange } of entries) {
+    if (people.byId.get(person.id) !== person) continue;
+    const account = accounts.get(person.id);
+    if (!account || account.isSuspended) {
+      for (const socket of person.sockets)
+        dismiss(socket, account ? "suspended" : "signed_out");
+      people.forget(person);
+      continue;
+    }
+    for (const socket of sockets) {
+      if (!validTokens.has(socket.data.tokenHash))
+        dismiss(socket, "signed_out");
+    }
+    applyAccount(live, person, {
+      account,
+      campChange,
+      camp: camps.get(account.campId),
+      sockets: sockets.filter(({ connected }) => connected),
+    });
+  }
+}

@@ -1,0 +1,53 @@
+import { requireMayBlock, requireSomeoneElse } from "../../rules/report.js";
+import { toIsoTime } from "../../rules/time.js";
+import { getMember, lockUser, publicName } from "../accounts/users.js";
+import { countRows } from "../database/queries.js";
+import { isBlocking, selectBlocks } from "./blocks.js";
+
+async function listBlocks({ db, user }) {
+  const rows = await selectBlocks(db, user.id)
+    .innerJoin("users", "users.id", "blockedId")
+    .selectAll("blocks")
+    .select(["users.id as userId", "displayName", "animal", "isNameHidden"])
+    .orderBy("blocks.createdAt", "desc")
+    .execute();
+  return {
+    blocks: rows.map((row) => ({ ...row, displayName: publicName(row) })),
+  };
+}
+
+async function block(call) {
+  const [blockerId, blockedId] = [call.user.id, call.body.userId];
+  requireSomeoneElse(blockerId, blockedId);
+  await call.write(async (trx) => {
+    await lockUser(trx, blockerId);
+    await getMember(trx, blockedId);
+    if (await isBlocking(trx, blockerId, blockedId)) return;
+    requireMayBlock(await countRows(selectBlocks(trx, blockerId)));
+    await trx
+      .insertInto("blocks")
+      .values({ blockerId, blockedId, createdAt: toIsoTime(call.now()) })
+      .execute();
+  });
+  await call.live.announce({ userIds: [blockerId] });
+  return listBlocks(call);
+}
+
+async function unblock(call) {
+  const { user, params, write, live } = call;
+  await write((trx) =>
+    trx
+      .deleteFrom("blocks")
+      .where("blockerId", "=", user.id)
+      .where("blockedId", "=", params.userId)
+      .execute(),
+  );
+  await live.announce({ userIds: [user.id] });
+  return listBlocks(call);
+}
+
+export const blockRoutes = {
+  "GET /blocks": listBlocks,
+  "POST /blocks": block,
+  "DELETE /blocks/:userId": unblock,
+};

@@ -1,0 +1,59 @@
+import { dateAt, startOfDate } from "../../rules/calendar.js";
+import { Refusal } from "../../rules/refusals.js";
+import {
+  reportedText,
+  requireMayReport,
+  requireSomeoneElse,
+} from "../../rules/report.js";
+import { toIsoTime } from "../../rules/time.js";
+import { lockUser } from "../accounts/users.js";
+import { countRows } from "../database/queries.js";
+import { newId } from "../newId.js";
+
+// A camp outlives its owner's account, so a report of one is tied to no account.
+const TARGETS = {
+  profile: { table: "users", author: "id", missing: "member_not_found" },
+  firewood: {
+    table: "firewood",
+    author: "userId",
+    missing: "footprint_not_found",
+  },
+  camp: { table: "camps", missing: "camp_not_found" },
+};
+
+function countReportsToday(trx, { id, timeZone }, now) {
+  const midnight = startOfDate(dateAt(now, timeZone), timeZone);
+  return countRows(
+    trx
+      .selectFrom("reports")
+      .where("reporterId", "=", id)
+      .where("createdAt", ">=", toIsoTime(midnight)),
+  );
+}
+
+function sendReport({ user, body, write, now }) {
+  const { table, author, missing } = TARGETS[body.targetType];
+  return write(async (trx) => {
+    const reporter = await lockUser(trx, user.id);
+    requireMayReport(await countReportsToday(trx, reporter, now()));
+    const target = await trx
+      .selectFrom(table)
+      .selectAll()
+      .where("id", "=", body.targetId)
+      .executeTakeFirstOrThrow(() => new Refusal(missing));
+    const targetUserId = author ? target[author] : null;
+    requireSomeoneElse(user.id, targetUserId);
+    const report = {
+      ...body,
+      id: newId(),
+      reporterId: user.id,
+      targetUserId,
+      reportedText: reportedText(body.targetType, target),
+      createdAt: toIsoTime(now()),
+    };
+    await trx.insertInto("reports").values(report).execute();
+    return { report };
+  });
+}
+
+export const reportRoutes = { "POST /reports": sendReport };

@@ -1,0 +1,54 @@
+import { once } from "node:events";
+
+import { io } from "socket.io-client";
+
+import { foldPresenceList } from "../../../rules/presenceList.js";
+import { eventually } from "./eventually.js";
+
+/** A connecting socket that keeps all it hears. */
+export function createSocket(address, token, options) {
+  const socket = io(address, {
+    transports: ["websocket"],
+    auth: { token },
+    forceNew: true,
+    reconnection: false,
+    ...options,
+  });
+  const client = {
+    socket,
+    /** Each [event, message] so far. */
+    heard: [],
+    /** The scene, by userId. */
+    members: {},
+    all: (event) =>
+      client.heard
+        .filter(([name]) => name === event)
+        .map(([, message]) => message),
+    /** Waits for a message that fits, which may have come already. */
+    hears: (event, fits = () => true) =>
+      eventually(() => client.all(event).findLast(fits)),
+    hearsReason: (reason) =>
+      client.hears("account:changed", (change) => change.reason === reason),
+    sees: ({ id }, fits = () => true) =>
+      eventually(
+        () =>
+          client.members[id] && fits(client.members[id]) && client.members[id],
+      ),
+    losesSightOf: ({ id }) => eventually(() => !client.members[id]),
+    report: (state, todayMinutes = 0, more) =>
+      socket
+        .timeout(15000)
+        .emitWithAck("presence:update", { state, todayMinutes, ...more }),
+    /** Settles once the first list has come, or with the refusal. */
+    entered: Promise.race([
+      once(socket, "presence:list"),
+      once(socket, "connect_error").then(([error]) => Promise.reject(error)),
+    ]),
+  };
+  socket.onAny((event, message) => {
+    client.heard.push([event, message]);
+    if (event === "presence:list")
+      client.members = foldPresenceList(client.members, message, Date.now());
+  });
+  return client;
+}
