@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { useAccountStore } from "../../stores/accountStore";
+import { signOut } from "../../stores/online/signIn";
+import Button from "../../ui/Button";
+import HeadedSection from "../../ui/HeadedSection";
+import LinkRow from "../../ui/LinkRow";
+import Words from "../../ui/Words";
+import ButtonRow from "../shared/ButtonRow";
+import Confirmation from "../shared/Confirmation";
+import RequestDialog from "../shared/RequestDialog";
+import BlockedSection from "./BlockedSection";
+import DeleteAccountDialog from "./DeleteAccountDialog";
+
+export default function AccountSection() {
+  const navigation = useNavigation();
+  const isSignedIn = useAccountStore(({ accountId }) => accountId !== null);
+  const email = useAccountStore((account) => account.email);
+  const [asking, setAsking] = useState(null);
+  const [farewell, setFarewell] = useState(null);
+
+  function askForSignIn() {
+    setFarewell(null);
+    navigation.navigate("SignIn");
+  }
+
+  return (
+    <>
+      {isSignedIn && <BlockedSection />}
+      <HeadedSection title="Account">
+        <Confirmation>{farewell}</Confirmation>
+        <Words kind="small">
+          {isSignedIn
+            ? `Signed in as ${email}`
+            : "An account is for joining camps and syncing your records. The timer doesn’t need one."}
+        </Words>
+        <View>
+          <LinkRow
+            label="Owner rights"
+            onPress={() => navigation.navigate("OwnerRights")}
+          />
+          {isSignedIn && (
+            <LinkRow
+              label="Change password"
+              onPress={() => navigation.navigate("ChangePassword")}
+            />
+          )}
+        </View>
+        {isSignedIn ? (
+          <ButtonRow>
+            <Button label="Sign out" onPress={() => setAsking("signOut")} />
+            <Button
+              label="Delete account"
+              look="danger"
+              onPress={() => setAsking("delete")}
+            />
+          </ButtonRow>
+        ) : (
+          <Button label="Sign in" onPress={askForSignIn} />
+        )}
+      </HeadedSection>
+      {asking === "signOut" && (
+        <RequestDialog
+          icon="log-out"
+          label="Sign out"
+          title="Sign out?"
+          message="Your records stay on this phone, and your camp keeps your place."
+          onConfirm={signOut}
+          onClose={() => setAsking(null)}
+        />
+      )}
+      {asking === "delete" && (
+        <DeleteAccountDialog
+          onDeleted={setFarewell}
+          onClose={() => setAsking(null)}
+        />
+      )}
+    </>
+  );
+}

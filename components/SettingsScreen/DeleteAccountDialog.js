@@ -1,0 +1,41 @@
+import { useState } from "react";
+
+import { deleteAccount } from "../../stores/online/credentials";
+import SwitchRow from "../../ui/SwitchRow";
+import RequestDialog from "../shared/RequestDialog";
+
+export default function DeleteAccountDialog({ onDeleted, onClose }) {
+  const [erasesLocalData, setErasesLocalData] = useState(false);
+
+  async function confirm() {
+    await deleteAccount({ erasesLocalData });
+    onDeleted(
+      erasesLocalData
+        ? "Account deleted. Local data erased"
+        : "Account deleted. Your records are still on this phone.",
+    );
+  }
+
+  return (
+    <RequestDialog
+      icon="trash"
+      label="Delete account"
+      title="Delete your account?"
+      message="Your profile, membership, firewood, synced sessions and owner right leave the server for good. Camps that you own run on without an owner."
+      isDangerous
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <SwitchRow
+        label="Also erase local data"
+        detail={
+          erasesLocalData
+            ? "Your records will be gone from this phone too."
+            : "Your records stay on this phone."
+        }
+        value={erasesLocalData}
+        onChange={setErasesLocalData}
+      />
+    </RequestDialog>
+  );
+}

@@ -1,0 +1,2 @@
+/** What the names of all stored things begin with. */
+export const NAMESPACE = "focus-camp";

@@ -1,0 +1,18 @@
+import { callApi } from "./callApi";
+import { setBlocked } from "./memberStore";
+
+export async function blockMember(userId) {
+  const { blocks } = await callApi("POST /blocks", { body: { userId } });
+  setBlocked(blocks);
+}
+
+export async function unblockMember(userId) {
+  const { blocks } = await callApi("DELETE /blocks/:userId", {
+    params: { userId },
+  });
+  setBlocked(blocks);
+}
+
+export function sendReport(body) {
+  return callApi("POST /reports", { body });
+}
