@@ -8,13 +8,13 @@ import { recolored } from "./canvas.js";
 import { fireBadges, fireHalos, fireSheet, sparkBurst } from "./fire.js";
 import { appIcon, iconForeground, notificationIcon } from "./icon.js";
 import { backdrop } from "./landscape/backdrop.js";
-import { fringe, meadowTile } from "./landscape/tiles.js";
-import { litBy, litByFire } from "./lighting.js";
+import { SCENERY } from "./landscape/scenery.js";
+import { fringe,, meadowTile } from "./landscape/tiles.js";
+import { litBy, litByFlames } from "./lighting.js";
 import { createPicture, develop, enlarged, sheetOf } from "./picture.js";
 import { clouds, orbs, skyGlow, stars } from "./sky.js";
 import {
-  arrow,
-  butterflies,
+  arrow, birds, butterflies, ducks, ripples, shootingStar, ,
   firefly,
   glints,
   invitation,
@@ -34,8 +34,8 @@ function underEachLight(name, pictureUnder) {
   }));
 }
 
-function landUnderEachLight(name, canvas) {
-  return underEachLight(name, (light) => develop(canvas, litBy(light)));
+function landUnderEachLight(name, canvas, lamps = []) {
+  return underEachLight(name, (light) => develop(canvas, light === "night" ? litByFlames(lamps) : litBy(light)));
 }
 
 /** The scene's sheets by name, at one pixel to an art pixel. */
@@ -43,10 +43,10 @@ export function sceneSheets() {
   const firelitCamp = meadowTile("camp", { isFirelit: true });
   return {
     ...each(Object.keys(TILE_PLANS), (kind) =>
-      landUnderEachLight(kind, meadowTile(kind)),
+      landUnderEachLight(kind, meadowTile(kind), SCENERY[kind].lamps),
     ),
     ...each([1, 2, 3], (level) => ({
-      [`camp-fire${level}`]: develop(firelitCamp, litByFire(level)),
+      [`camp-fire${level}`]: develop(firelitCamp, litByFlames(SCENERY.camp.lamps, level)),
     })),
     ...landUnderEachLight("fringe", fringe()),
     ...underEachLight("backdrop", backdrop),
@@ -61,7 +61,8 @@ export function sceneSheets() {
       })),
     ),
     tracks: sheetOf(ANIMALS.map((animal) => pictureOf(pawPrints(animal)))),
-    arrow: arrow(),
+    ...each(FIGURE_LIGHTS, (light) => ({ [`ducks-${light}`]: ducks(light) })),
+ arrow: arrow(), birds: birds(), ripples: ripples(), shootingStar: shootingStar(),
     butterflies: butterflies(),
     firefly: firefly(),
     glints: glints(),

@@ -22,33 +22,17 @@ export function skyGlow(light) {
 }
 
 // Each puff of a cloud is [x, y, radius], from the back to the front.
+// prettier-ignore
 const CLOUDS = [
-  [
-    [24, 10, 9],
-    [35, 13, 6],
-    [14, 13, 6],
-    [43, 17, 4],
-    [6, 17, 4],
-    [27, 17, 6],
-  ],
-  [
-    [22, 12, 6],
-    [30, 15, 5],
-    [14, 16, 4],
-    [37, 18, 3],
-  ],
-  [
-    [17, 15, 4],
-    [25, 14, 5],
-    [33, 17, 3],
-    [10, 18, 3],
-  ],
+  [[19, 8, 7], [30, 10, 6], [39, 14, 4], [10, 13, 5], [45, 18, 3], [4, 18, 3], [33, 17, 5], [14, 18, 4], [23, 16, 5]],
+  [[27, 11, 5], [18, 13, 4], [35, 16, 4], [10, 17, 3], [42, 19, 2], [23, 18, 4]],
+  [[19, 15, 4], [27, 16, 3], [12, 18, 2], [33, 19, 2], [22, 19, 3]],
 ];
 
 // The lit top, the body and the underside.
 const CLOUD_COLORS = {
-  morning: ["#fffaf0", "#fdeee2", "#dcd6ea"],
-  noon: ["#ffffff", "#eaf6fb", "#bfdcf0"],
+  morning: ["#fffaf0", "#f3e6e6", "#cfd3ec"],
+  noon: ["#ffffff", "#e0effa", "#b4d4ee"],
   afternoon: ["#fff6dc", "#ffe6bc", "#dcc0b8"],
   dusk: ["#ffc9a0", "#ee93a0", "#9c5f9c"],
   night: ["#46548f", "#313d78", "#232c63"],
@@ -57,13 +41,15 @@ const CLOUD_COLORS = {
 export function clouds(light) {
   const frames = CLOUDS.map((puffs) => {
     const canvas = createCanvas({ width: 50, height: 20 });
+    const [left, right] = [Math.min, Math.max].map((end) => end(...puffs.map(([x]) => x)));
+    canvas.fill((x, y) => x >= left && x <= right && y > 15 && (y > 17 ? "2" : "1"));
     for (const [centerX, centerY, radius] of puffs) {
       canvas.fill((x, y) => {
         const from = (shiftX, shiftY) =>
           Math.hypot((x - centerX + shiftX) / 1.25, y - centerY + shiftY);
         if (from(0, 0) > radius + 0.2 || y > 19) return null;
-        if (y > 17 || from(2, 3) > radius + 2.4) return "2";
-        return from(2, 2) < radius - 0.3 && y < 16 ? "0" : "1";
+        if (y > 18 || (y > 16 && from(2, 3) > radius + 1.6)) return "2";
+        return from(1, 2) < radius - 0.2 && y < 17 ? "0" : "1";
       });
     }
     return develop(canvas, ({ ink }) => rgb(CLOUD_COLORS[light][ink]));
@@ -125,7 +111,7 @@ export function orbs() {
 export function stars() {
   const frames = [0, 1].map((frame) => {
     const canvas = createCanvas({ width: 192, height: 128 });
-    for (let star = 0; star < 150; star++) {
+    for (let star = 0; star < 190; star++) {
       const [x, y] = [
         2 + Math.floor(hash(star, 1) * 186),
         Math.floor(hash(star, 2) ** 1.3 * 124),

@@ -4,6 +4,7 @@
 export const TILE = { width: 192, top: -112, height: 240 };
 export const BACKDROP = { width: 384, top: -118, height: 82 };
 export const SKY_GLOW = { width: 192, top: -150, height: 92 };
+export const STREAM_BAND = { width: 108, top: 52, height: 17 };
 export const FRINGE_HEIGHT = 26;
 export const FAR_SHORE = -62;
 
@@ -12,6 +13,12 @@ export const CLEARING = { top: -52, bottom: 47 };
 
 /** Two paths run the length of the meadow, between the three rows of spots. */
 export const LANES = { back: -12, front: 21 };
+
+/** The y of the middle of the stream, which runs in front of the clearing. */
+export function streamAt(x) {
+  const turn = (2 * Math.PI * x) / TILE.width;
+  return 60 + 3.5 * Math.sin(turn) + 2 * Math.sin(3 * turn + 3);
+}
 
 export const HEARTH = { x: 0, y: 0, radiusX: 15, radiusY: 8 };
 export const FIRE_FRAME = {
@@ -35,15 +42,13 @@ export const PRINT_PLACES = [
  * Each kind of tile's `spots`, as [x, y] of an animal's feet, and its `pond`.
  * The camp's spots are in order of nearness to the fire.
  */
+// prettier-ignore
 export const TILE_PLANS = {
   camp: {
     spots: [
       [-44, 3],
       [44, 3],
-      [29, -27],
-      [-29, -27],
-      [-17, 39],
-      [17, 39],
+      [29, -27], [-17, 39], [17, 39], [-28, -26],
       [-49, 35],
       [49, 35],
       [78, -26],

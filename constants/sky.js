@@ -30,7 +30,7 @@ export const LIGHTS = {
     zenith: "#443d86",
     sky: "#b8629a",
     horizon: "#ffb765",
-    grass: "#616d4a",
+    grass: "#567050",
   },
   night: {
     zenith: "#0a0f2e",

@@ -8,48 +8,24 @@ import { createPicture, mix, rgb } from "../picture.js";
 const period = BACKDROP.width;
 
 // Each peak is [x, y], from the back of its range to the front.
-const FAR_PEAKS = [
-  [-170, -98],
-  [-118, -104],
-  [-64, -93],
-  [4, -100],
-  [70, -95],
-  [128, -105],
-  [176, -94],
-];
-const NEAR_PEAKS = [
-  [-146, -101],
-  [-92, -92],
-  [-33, -106],
-  [30, -101],
-  [-4, -90],
-  [98, -99],
-  [158, -91],
-];
+// prettier-ignore
+const FAR_PEAKS = [[-170, -100], [-118, -105], [-70, -92], [2, -97], [74, -93], [128, -106], [176, -96]];
+// prettier-ignore
+const NEAR_PEAKS = [[-146, -102], [-96, -94], [27, -99], [-24, -105], [102, -100], [158, -92]];
 
 function paintPeak(canvas, [peakX, peakY], { haze, snowLine }) {
   for (let x = canvas.left; x < canvas.left + period; x++) {
     const across = wrap(x - peakX + period / 2, period) - period / 2;
-    const crags =
-      (noise(x, 0, { wide: 8, seed: peakX, period }) - 0.5) *
-      Math.min(7, Math.abs(across) * 0.7);
-    const skyline = Math.round(peakY + Math.abs(across) ** 0.93 * 1.02 + crags);
+    const crags = (noise(x, 0, { wide: 8, seed: peakX, period }) - 0.5) * Math.min(6, Math.abs(across) * 0.6);
+    const skyline = Math.round(peakY + Math.abs(across) ** 0.9 * 1.08 + crags);
     for (let y = skyline; y < FAR_SHORE; y++) {
       const down = y - peakY;
-      const ridge =
-        (noise(0, y, { wide: 4, tall: 5, seed: peakX }) - 0.4) *
-        Math.min(11, down);
-      const gully = noise(across + Math.sign(across - ridge) * -down * 0.6, y, {
-        wide: 3,
-        tall: 12,
-        seed: peakY,
-      });
-      const isLit = across < ridge ? gully < 0.72 : gully > 0.84;
-      const isSnow = y < snowLine + (gully - 0.5) * 13;
-      const mist = Math.max(0, ditherStep((y + 88) / 7, x, y)) * 0.11;
-      canvas.put(x, y, isSnow ? (isLit ? "w" : "A") : isLit ? "M" : "m", {
-        haze: Math.min(0.85, haze + mist),
-      });
+      const ridge = (Math.abs(wrap(down + peakX, 12) - 6) - 2) * Math.min(1, down / 8) + down * 0.16;
+      const gully = noise(across - Math.sign(across - ridge) * down * 0.7, y, { wide: 3, tall: 16, seed: peakY });
+      const face = across < ridge ? (gully < 0.68 ? 0 : 1) : gully > 0.76 ? 1 : 2;
+      const isSnow = y < snowLine + (gully - 0.5) * 12 + (wrap(x, 3) === 0 ? 1 : 0);
+      const mist = Math.max(0, ditherStep((y + 84) / 5, x, y, 0.4)) * 0.1;
+      canvas.put(x, y, (isSnow ? "wwA" : "M6m")[face], { haze: Math.min(0.85, haze + mist) });
     }
   }
 }
@@ -87,17 +63,14 @@ function paintForest(canvas, { rise, tallest, inks, haze, seed }) {
 function farLand() {
   const canvas = createCanvas({ ...BACKDROP, left: -period / 2 });
   for (const peak of FAR_PEAKS)
-    paintPeak(canvas, peak, { haze: 0.52, snowLine: -98 });
+    paintPeak(canvas, peak, { haze: 0.56, snowLine: -98 });
   for (const peak of NEAR_PEAKS)
-    paintPeak(canvas, peak, { haze: 0.04, snowLine: -93 });
+    paintPeak(canvas, peak, { haze: 0, snowLine: -91 });
   paintForest(canvas, {
-    rise: 10,
-    tallest: 3,
-    inks: "33",
-    haze: 0.46,
+    rise: 9, tallest: 3, inks: "77", haze: 0.3,
     seed: 1,
   });
-  paintForest(canvas, { rise: 2, tallest: 6, inks: "gN", haze: 0.2, seed: 2 });
+  paintForest(canvas, { rise: 2, tallest: 6, inks: "gN", haze: 0.12, seed: 2 });
   return canvas;
 }
 

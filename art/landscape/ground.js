@@ -1,7 +1,7 @@
 import { TILE } from "../../constants/meadow.js";
 import { recolored } from "../canvas.js";
 import { hash, noise, randomStream, toneOf, wrap } from "../noise.js";
-import { FLOWERS, TUFTS } from "./props.js";
+import { FLOWERS, LEAVES, TUFTS } from "./props.js";
 
 const GRASS = "nN3g2G1hH";
 const DARKER = {
@@ -55,48 +55,15 @@ export function paintGrass(canvas) {
 /** Bare earth wherever one of the ellipses, each [x, y, radiusX, radiusY], reaches. */
 export function paintEarth(canvas, ellipses) {
   const depthAt = (x, y) =>
-    Math.max(
-      ...ellipses.map(
-        ([atX, atY, wide, tall]) =>
-          (1 - Math.hypot((x - atX) / wide, (y - atY) / tall)) * tall,
-      ),
-    ) +
-    (noise(x, y, { wide: 6, tall: 3, seed: 4 }) - 0.5) * 4 -
-    bladeShift(x, y) * 0.5 +
-    1;
+    Math.max(...ellipses.map(([atX, atY, wide, tall]) => (1 - Math.hypot((x - atX) / wide, (y - atY) / tall)) * Math.min(wide, tall))) +
+    (noise(x, y, { wide: 6, tall: 3, seed: 4 }) - 0.5) * 3 - bladeShift(x, y) * 0.4 + 1;
   canvas.fill((x, y) => {
     const depth = depthAt(x, y);
-    if (depth < 0) return depthAt(x, y - 1) >= 0 && "h";
+    if (depth < 0) return depthAt(x, y - 1) >= 0 && "1";
     if (depthAt(x, y - 1) < 0) return "t";
-    if (hash(x >> 1, y, 6) > 0.975) return hash(x >> 1, y, 7) > 0.5 ? "t" : "c";
-    return depth < 2.5 || noise(x, y, { wide: 8, tall: 3, seed: 9 }) > 0.74
-      ? "4"
-      : "C";
-  });
-}
-
-export function paintPond(
-  canvas,
-  { x: centerX, y: centerY, radiusX, radiusY },
-) {
-  const reachAt = (x, y) =>
-    Math.hypot((x - centerX) / radiusX, (y - centerY) / radiusY) +
-    noise(x, y, { wide: 16, tall: 8, seed: 11 }) * 0.24;
-  const isWater = (x, y) => reachAt(x, y) < 1;
-  canvas.fill((x, y) => {
-    if (!isWater(x, y)) {
-      if (isWater(x, y + 1) || isWater(x, y + 2))
-        return isWater(x, y + 1) ? "B" : "b";
-      return reachAt(x, y) < 1.1 && (y > centerY ? "4" : "g");
-    }
-    if (!isWater(x, y - 2)) return "d";
-    if (!isWater(x, y + 1)) return "A";
-    if (noise(x, y, { wide: 6, tall: 1, seed: 12 }) > 0.88) return "A";
-    return toneOf(
-      "DD55a",
-      (y - centerY + radiusY) / (2 * radiusY) +
-        (noise(x, y, { wide: 8, tall: 1, seed: 13 }) - 0.5) * 0.3,
-    );
+    if (hash(x >> 1, y, 6) > 0.98) return "c";
+    if (hash(x >> 1, y - 1, 6) > 0.98) return "t";
+    return depth < 2 || noise(x, y, { wide: 8, tall: 3, seed: 9 }) > 0.76 ? "4" : "C";
   });
 }
 
@@ -119,7 +86,7 @@ export function paintShadow(
 
 export function scatterTufts(canvas, seed) {
   const random = randomStream(seed);
-  for (let count = 0; count < 330; count++) {
+  for (let count = 0; count < 460; count++) {
     const x = canvas.left + Math.floor(random() * (canvas.width - 5));
     const y = Math.floor(-40 + random() * 166);
     const [tuft, isLight] = [
@@ -128,7 +95,7 @@ export function scatterTufts(canvas, seed) {
     ];
     if (!isGrass(canvas.at(x, y)) || !isGrass(canvas.at(x + 4, y + 2)))
       continue;
-    const tone = GRASS.indexOf(canvas.at(x, y).ink) + (isLight ? 1.5 : -1);
+    const tone = GRASS.indexOf(canvas.at(x, y).ink) + (isLight ? 1.5 : -2);
     canvas.stamp(
       recolored(tuft, "x", toneOf(GRASS, tone / GRASS.length + 0.01)),
       x,
@@ -139,17 +106,18 @@ export function scatterTufts(canvas, seed) {
 
 /** A drift of flowers around a point. */
 export function scatterFlowers(canvas, [color, centerX, centerY, count]) {
-  const random = randomStream(centerX * 31 + centerY);
+  
   for (let index = 0; index < count; index++) {
-    const spread = 3.4 * Math.sqrt(index + 0.5);
+    const spread = 3.1 * Math.sqrt(index + 0.6);
     const x = Math.round(
-      centerX + Math.cos(index * 2.4) * spread * 1.6 + random() * 2,
+      centerX + Math.cos(index * 2.4 + centerX) * spread * 1.6,
     );
     const y = Math.round(
-      centerY + Math.sin(index * 2.4) * spread * 0.8 + random() * 2,
+      centerY + Math.sin(index * 2.4 + centerX) * spread * 0.85,
     );
     const flower = FLOWERS[color][index % FLOWERS[color].length];
-    if (isGrass(canvas.at(x + 1, y)))
-      canvas.stamp(flower, x, y - flower.length + 1, { foot: y });
+    if (!isGrass(canvas.at(x + 1, y))) continue;
+    canvas.stamp(LEAVES, x - 1, y - 1);
+    canvas.stamp(flower, x, y - flower.length + 1);
   }
 }

@@ -145,7 +145,7 @@ const BUD = grid(`xx. xx. .g. .gg`);
 const LUPIN = grid(`.w. .x. xwx .x. xxx .g. gg. .gg`);
 
 export const FLOWERS = {
-  white: [recolored(DAISY, "x", "w"), grid(`w g`), grid(`w.. ..w g.g`)],
+  white: [recolored(DAISY, "x", "w"), grid(`w g`), grid(`ww ww g.`)],
   yellow: [recolored(DAISY, "xy", "yo"), recolored(BUD, "x", "y"), grid(`y g`)],
   pink: [recolored(DAISY, "xy", "pY"), recolored(BUD, "x", "p"), grid(`p g`)],
   violet: [
@@ -154,3 +154,20 @@ export const FLOWERS = {
     recolored(BUD, "x", "v"),
   ],
 };
+
+export const LEAVES = grid(`2g.g2 .g3g.`);
+
+export const STEPPING_STONE = grid(`
+  ..SSSSS..
+  .SllllSS.
+  SSlSSSSSs
+  .sssssss.
+  ..NNNNN..
+`);
+
+export const WET_ROCK = grid(`
+  ..sSSs..
+  .sllSSs.
+  wsSSsssA
+  AwddddA.
+`);

@@ -77,7 +77,7 @@ export function bunting(width) {
   for (let x = 0; x < width; x++) canvas.put(x, sagAt(x), "B");
   for (let x = 3, count = 0; x < width - 5; x += 8, count++) {
     canvas.stamp(recolored(FLAG, "x", "Rywp"[count % 4]), x, sagAt(x + 1) + 1);
-    canvas.put(x + 5, sagAt(x + 5) + 1, "*");
+    canvas.stamp(["*", "*"], x + 5, sagAt(x + 5) + 1);
   }
   return canvas.toGrid();
 }

@@ -1,4 +1,4 @@
-const FIRELIGHT_REACH = [0, 56, 70, 100];
+const FIRELIGHT_REACH = [0, 62, 76, 100];
 
 /** Animals and the hearth are drawn under fewer lights than the land. */
 export function figureLight(light) {

@@ -25,7 +25,7 @@ export function sunPlace(dayProgress, { pixel, halfWidth, top, stageTop }) {
   return {
     x: Math.round(side * (widest - (widest - nearest) * climb ** 2)),
     y: Math.round(
-      HORIZON + (highest - HORIZON) * Math.sin((climb * Math.PI) / 2),
+      HORIZON + (highest - HORIZON) * climb ** 0.9,
     ),
   };
 }

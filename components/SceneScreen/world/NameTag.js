@@ -25,7 +25,7 @@ export default function NameTag({ name, isMine, pixel }) {
     >
       <View style={[styles.tag, isMine && styles.myTag]}>
         {isMine && (
-          <SheetFrames sheet={SHEETS.star} pixel={Math.ceil(pixel) / 2} />
+          <SheetFrames sheet={SHEETS.star} pixel={pixel < 3 ? 1 : 1.5} />
         )}
         <Text
           allowFontScaling={false}

@@ -7,11 +7,27 @@ import { SHEETS } from "../../../assets/scene/sheets";
 import { FAR_SHORE, SKY_GLOW } from "../../../constants/meadow";
 import { LIGHTS } from "../../../constants/sky";
 import { placedAt, stripsBetween } from "../../../utils/world/layout";
+import SheetFrames from "../../shared/SheetFrames";
 import Sprite from "../../shared/Sprite";
-import { appearing, easing, fadeMs, LIGHT_CHANGE_MS } from "./motion";
+import { appearing, easing, fadeMs, LIGHT_CHANGE_MS, looping, shifted } from "./motion";
 import Strips from "./Strips";
 
-function Stars({ layout: { pixel, halfWidth, top }, isStill }) {
+function ShootingStar({ layout: { pixel, halfWidth, top }, isStill }) {
+  const fall = {
+    "0%": { ...shifted(0, 0, pixel), opacity: 0 },
+    "97.5%": { ...shifted(0, 0, pixel), opacity: 0 },
+    "98.5%": { ...shifted(16, 8, pixel), opacity: 1 },
+    "100%": { ...shifted(40, 20, pixel), opacity: 0 },
+  };
+  return (
+    <Animated.View style={[placedAt(Math.round(halfWidth * 0.2), top + 14, pixel), looping(fall, { ms: 45_000, lead: 0.8, isStill })]}>
+      <SheetFrames sheet={SHEETS.shootingStar} pixel={pixel} />
+    </Animated.View>
+  );
+}
+
+function Stars({ layout, isStill }) {
+const { pixel, halfWidth, top } = layout;
   const { frameWidth } = SHEETS.stars;
   return (
     <Animated.View style={appearing(LIGHT_CHANGE_MS * 2, isStill)}>
@@ -26,7 +42,7 @@ function Stars({ layout: { pixel, halfWidth, top }, isStill }) {
           style={placedAt((index - 0.5) * frameWidth, top, pixel)}
         />
       ))}
-    </Animated.View>
+<ShootingStar layout={layout} isStill={isStill} /></Animated.View>
   );
 }
 

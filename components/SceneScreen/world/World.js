@@ -8,6 +8,7 @@ import useWantsStillness from "../../../hooks/SceneScreen/world/useWantsStillnes
 import { fitWorld } from "../../../utils/world/layout";
 import { describeSky } from "../../../utils/world/lights";
 import { CLIPPED } from "../../shared/pixelStyles";
+import Clouds from "./Clouds";
 import Distance from "./Distance";
 import Insects from "./Insects";
 import Meadow from "./Meadow";
@@ -70,7 +71,9 @@ export default function World({
           >
             <View style={atOrigin}>
               <Sky {...scene} />
-              <SunAndMoon {...scene} dayProgress={dayProgress} />
+              <Clouds {...scene} />
+{/* The sun tells the day's progress, so no cloud hides it. */}
+<SunAndMoon {...scene} dayProgress={dayProgress} />
               <Distance {...scene} />
             </View>
           </View>
