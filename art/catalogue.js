@@ -9,12 +9,17 @@ import { fireBadges, fireHalos, fireSheet, sparkBurst } from "./fire.js";
 import { appIcon, iconForeground, notificationIcon } from "./icon.js";
 import { backdrop } from "./landscape/backdrop.js";
 import { SCENERY } from "./landscape/scenery.js";
-import { fringe,, meadowTile } from "./landscape/tiles.js";
+import { fringe, meadowTile } from "./landscape/tiles.js";
 import { litBy, litByFlames } from "./lighting.js";
 import { createPicture, develop, enlarged, sheetOf } from "./picture.js";
 import { clouds, orbs, skyGlow, stars } from "./sky.js";
 import {
-  arrow, birds, butterflies, ducks, ripples, shootingStar, ,
+  arrow,
+  birds,
+  butterflies,
+  ducks,
+  ripples,
+  shootingStar,
   firefly,
   glints,
   invitation,
@@ -35,7 +40,9 @@ function underEachLight(name, pictureUnder) {
 }
 
 function landUnderEachLight(name, canvas, lamps = []) {
-  return underEachLight(name, (light) => develop(canvas, light === "night" ? litByFlames(lamps) : litBy(light)));
+  return underEachLight(name, (light) =>
+    develop(canvas, light === "night" ? litByFlames(lamps) : litBy(light)),
+  );
 }
 
 /** The scene's sheets by name, at one pixel to an art pixel. */
@@ -46,7 +53,10 @@ export function sceneSheets() {
       landUnderEachLight(kind, meadowTile(kind), SCENERY[kind].lamps),
     ),
     ...each([1, 2, 3], (level) => ({
-      [`camp-fire${level}`]: develop(firelitCamp, litByFlames(SCENERY.camp.lamps, level)),
+      [`camp-fire${level}`]: develop(
+        firelitCamp,
+        litByFlames(SCENERY.camp.lamps, level),
+      ),
     })),
     ...landUnderEachLight("fringe", fringe()),
     ...underEachLight("backdrop", backdrop),
@@ -62,7 +72,10 @@ export function sceneSheets() {
     ),
     tracks: sheetOf(ANIMALS.map((animal) => pictureOf(pawPrints(animal)))),
     ...each(FIGURE_LIGHTS, (light) => ({ [`ducks-${light}`]: ducks(light) })),
- arrow: arrow(), birds: birds(), ripples: ripples(), shootingStar: shootingStar(),
+    arrow: arrow(),
+    birds: birds(),
+    ripples: ripples(),
+    shootingStar: shootingStar(),
     butterflies: butterflies(),
     firefly: firefly(),
     glints: glints(),

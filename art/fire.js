@@ -97,7 +97,7 @@ function flameAt(tongues, x, y, frame) {
       : Math.min(1, inside * 1.25) * (1 - up * 0.8) * (index ? 0.72 : 1);
   });
   const heat = Math.max(-1, ...heats);
-  return heat >= 0 && toneOf("RooOOyyYYw", heat);
+  return heat >= 0 && toneOf("RRoOOyyYYw", heat);
 }
 
 function hearth(level, frame) {
@@ -207,7 +207,7 @@ export function fireHalos() {
         x,
         y,
       );
-      return band > 0 && [...inkColor("O"), band * 15];
+      return band > 0 && [...inkColor("o"), band * 13];
     }),
   );
   return sheetOf(frames);

@@ -4,7 +4,15 @@ import { PALETTE } from "./palette.js";
 import { mix, rgb } from "./picture.js";
 
 // Wide, quiet areas need a tone between two of the palette's.
-const HALF_TONES = { 1: "Gh", 2: "gG", 3: "Ng", 4: "Ct", 5: "aD", 6: "Mm", 7: "Nm" };
+const HALF_TONES = {
+  1: "Gh",
+  2: "gG",
+  3: "Ng",
+  4: "Ct",
+  5: "aD",
+  6: "Mm",
+  7: "Nm",
+};
 
 // "*" is a lamp and "+" the inside of a tent: [by day, once lit].
 const LAMPS = { "*": "cY", "+": "BO", "=": "ky" };
@@ -12,23 +20,53 @@ const LAMPS = { "*": "cY", "+": "BO", "=": "ky" };
 // Each light multiplies the palette by `gain` and then adds `lift`. Where it has
 // a `shade`, dark colours are multiplied by that instead, which cools them.
 const GRADES = {
-  morning: { gain: [1, 0.98, 0.94], shade: [0.9, 0.96, 1.06], lift: [7, 7, 10] },
+  morning: {
+    gain: [1, 0.98, 0.94],
+    shade: [0.9, 0.96, 1.06],
+    lift: [7, 7, 10],
+  },
   noon: { gain: [1, 1, 1], lift: [0, 0, 0] },
-  afternoon: { gain: [1.08, 0.96, 0.76], shade: [0.95, 0.92, 0.95], lift: [12, 4, 7] },
+  afternoon: {
+    gain: [1.08, 0.96, 0.76],
+    shade: [0.95, 0.92, 0.95],
+    lift: [12, 4, 7],
+  },
   dusk: { gain: [0.86, 0.71, 0.6], shade: [0.5, 0.6, 0.8], lift: [14, 6, 24] },
-  night: { gain: [0.33, 0.43, 0.58], shade: [0.2, 0.33, 0.44], lift: [7, 11, 32] },
+  night: {
+    gain: [0.33, 0.43, 0.58],
+    shade: [0.2, 0.33, 0.44],
+    lift: [7, 11, 32],
+  },
   moonlit: { gain: [0.58, 0.62, 0.74], lift: [6, 10, 30] },
   sunset: { gain: [0.95, 0.83, 0.78], lift: [10, 4, 14] },
   firelit: { gain: [1.0, 0.76, 0.5], lift: [34, 10, 8] },
 };
 
 // Green can't give back a fire's light, so leaves turn gold in it instead.
-const FIRELIT_LEAVES = { n: "#3a3226", N: "#5c4e28", 3: "#75602a", g: "#8c7029", 2: "#a37f2c", G: "#b88c30", 1: "#cb9b36", h: "#deab3f", H: "#f5c95c" };
+const FIRELIT_LEAVES = {
+  n: "#3a3226",
+  N: "#5c4e28",
+  3: "#75602a",
+  g: "#8c7029",
+  2: "#a37f2c",
+  G: "#b88c30",
+  1: "#cb9b36",
+  h: "#deab3f",
+  H: "#f5c95c",
+};
 
 // How far each level of fire throws its light, and how many bands bright it is.
-const FIRELIGHT = [null, { reach: 70, bands: 5 }, { reach: 86, bands: 6.2 }, { reach: 104, bands: 8 }];
+const FIRELIGHT = [
+  null,
+  { reach: 68, bands: 5.6 },
+  { reach: 86, bands: 6.4 },
+  { reach: 104, bands: 7.2 },
+];
 const LAMPLIGHT = { reach: 26, bands: 3.4 };
-const FULL_FIRELIGHT = 6;
+
+// The land stops short of full firelight, so that flames and animals stand out from it.
+const FULL_FIRELIGHT = 7;
+const BRIGHTEST_BAND = 5;
 
 function daylight(ink) {
   if (!HALF_TONES[ink]) return rgb(PALETTE[ink]);
@@ -41,12 +79,18 @@ export function inkColor(ink, light = "noon") {
     const isLit = ["dusk", "night", "firelit"].includes(light);
     return isLit ? daylight(LAMPS[ink][1]) : inkColor(LAMPS[ink][0], light);
   }
-  if (light === "firelit" && FIRELIT_LEAVES[ink]) return rgb(FIRELIT_LEAVES[ink]);
+  if (light === "firelit" && FIRELIT_LEAVES[ink])
+    return rgb(FIRELIT_LEAVES[ink]);
   const { gain, shade = gain, lift } = GRADES[light];
   const [red, green, blue] = daylight(ink);
-  const brightness = Math.max(0, Math.min(1, (red * 0.3 + green * 0.6 + blue * 0.1 - 80) / 110));
+  const brightness = Math.max(
+    0,
+    Math.min(1, (red * 0.3 + green * 0.6 + blue * 0.1 - 80) / 110),
+  );
   const gains = mix(shade, gain, brightness);
-  return [red, green, blue].map((channel, index) => channel * gains[index] + lift[index]);
+  return [red, green, blue].map(
+    (channel, index) => channel * gains[index] + lift[index],
+  );
 }
 
 /** Colours cells under a light. Haze fades them towards the sky. */
@@ -71,10 +115,18 @@ export function litByFlames(lamps, fireLevel = 0) {
       const distance = isUpright
         ? Math.hypot(x - flame.x, (foot - flame.y) * 0.9, (foot - y) * 0.9)
         : Math.hypot((x - flame.x) * 1.09, (y - flame.y) * 1.5);
-      return Math.max(0, 1 - distance / flame.reach) * flame.bands * (isUpright ? 1.4 : 1);
+      return (
+        Math.max(0, 1 - distance / flame.reach) *
+        flame.bands *
+        (isUpright ? 1.4 : 1)
+      );
     };
     const bands = flames.reduce((sum, flame) => sum + bandsFrom(flame), 0);
     const band = ditherStep(bands, x, y, isUpright ? 0 : 0.4);
-    return mix(inkColor(ink, "night"), inkColor(ink, "firelit"), Math.min(1, band / FULL_FIRELIGHT));
+    return mix(
+      inkColor(ink, "night"),
+      inkColor(ink, "firelit"),
+      Math.min(BRIGHTEST_BAND, band) / FULL_FIRELIGHT,
+    );
   };
 }

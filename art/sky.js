@@ -41,8 +41,12 @@ const CLOUD_COLORS = {
 export function clouds(light) {
   const frames = CLOUDS.map((puffs) => {
     const canvas = createCanvas({ width: 50, height: 20 });
-    const [left, right] = [Math.min, Math.max].map((end) => end(...puffs.map(([x]) => x)));
-    canvas.fill((x, y) => x >= left && x <= right && y > 15 && (y > 17 ? "2" : "1"));
+    const [left, right] = [Math.min, Math.max].map((end) =>
+      end(...puffs.map(([x]) => x)),
+    );
+    canvas.fill(
+      (x, y) => x >= left && x <= right && y > 15 && (y > 17 ? "2" : "1"),
+    );
     for (const [centerX, centerY, radius] of puffs) {
       canvas.fill((x, y) => {
         const from = (shiftX, shiftY) =>

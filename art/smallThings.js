@@ -37,7 +37,7 @@ export function arrow() {
 }
 
 export function star() {
-  return pictureOf(grid(`...k... ...k... kkkkkkk .kkkkk. ..kkk.. .kk.kk. .k...k.`));
+  return pictureOf(grid(`...k... ..kkk.. kkkkkkk .kkkkk. .kkkkk. .kk.kk.`));
 }
 
 const WINGS = [grid(`xx.xx xxBxx .xBx.`), grid(`.x.x. .xBx. ..B..`)];
@@ -81,12 +81,20 @@ export function glints() {
 /** Flecks of foam that run down the stream on both sides of the bridge. */
 export function ripples() {
   const frames = Array.from({ length: 6 }, (_, frame) => {
-    const canvas = createCanvas({ ...STREAM_BAND, left: -STREAM_BAND.width / 2 });
+    const canvas = createCanvas({
+      ...STREAM_BAND,
+      left: -STREAM_BAND.width / 2,
+    });
     for (let start = -52; start < 46; start += 9) {
       const age = (frame + Math.floor(hash(start, 2) * 6)) % 6;
       const x = start + age;
       const isUnderBridge = x > -16 && x < 13;
-      if (!isUnderBridge) canvas.stamp(["w".repeat([1, 2, 3, 2, 1, 0][age])], x, Math.round(streamAt(start) + hash(start, 3) * 3 - 1));
+      if (!isUnderBridge)
+        canvas.stamp(
+          ["w".repeat([1, 2, 3, 2, 1, 0][age])],
+          x,
+          Math.round(streamAt(start) + hash(start, 3) * 3 - 1),
+        );
     }
     return develop(canvas, ({ ink }) => [...inkColor(ink), 130]);
   });
@@ -106,18 +114,33 @@ export function ducks(light) {
   return pictureOf(DUCKS, light);
 }
 
-const FLAPS = [grid(`m...m .m.m. ..m..`), grid(`..... mmmmm ..m..`), grid(`..... .mmm. m...m`), grid(`..... mmmmm ..m..`)];
+const FLAPS = [
+  grid(`m...m .m.m. ..m..`),
+  grid(`..... mmmmm ..m..`),
+  grid(`..... .mmm. m...m`),
+  grid(`..... mmmmm ..m..`),
+];
 
 /** Three far-off birds, each at its own point of a wingbeat. */
 export function birds() {
   const frames = FLAPS.map((_, frame) => {
     const canvas = createCanvas({ width: 21, height: 10 });
-    [[16, 3], [7, 0], [0, 7]].forEach(([x, y], bird) => canvas.stamp(FLAPS[(frame + bird) % FLAPS.length], x, y));
+    [
+      [16, 3],
+      [7, 0],
+      [0, 7],
+    ].forEach(([x, y], bird) =>
+      canvas.stamp(FLAPS[(frame + bird) % FLAPS.length], x, y),
+    );
     return develop(canvas, litBy("noon"));
   });
   return sheetOf(frames);
 }
 
 export function shootingStar() {
-  return createPicture(14, 7, (x, y) => y === x >> 1 && [...inkColor("w"), 30 + x * 17]);
+  return createPicture(
+    14,
+    7,
+    (x, y) => y === x >> 1 && [...inkColor("w"), 30 + x * 17],
+  );
 }

@@ -16,16 +16,28 @@ const NEAR_PEAKS = [[-146, -102], [-96, -94], [27, -99], [-24, -105], [102, -100
 function paintPeak(canvas, [peakX, peakY], { haze, snowLine }) {
   for (let x = canvas.left; x < canvas.left + period; x++) {
     const across = wrap(x - peakX + period / 2, period) - period / 2;
-    const crags = (noise(x, 0, { wide: 8, seed: peakX, period }) - 0.5) * Math.min(6, Math.abs(across) * 0.6);
+    const crags =
+      (noise(x, 0, { wide: 8, seed: peakX, period }) - 0.5) *
+      Math.min(6, Math.abs(across) * 0.6);
     const skyline = Math.round(peakY + Math.abs(across) ** 0.9 * 1.08 + crags);
     for (let y = skyline; y < FAR_SHORE; y++) {
       const down = y - peakY;
-      const ridge = (Math.abs(wrap(down + peakX, 12) - 6) - 2) * Math.min(1, down / 8) + down * 0.16;
-      const gully = noise(across - Math.sign(across - ridge) * down * 0.7, y, { wide: 3, tall: 16, seed: peakY });
-      const face = across < ridge ? (gully < 0.68 ? 0 : 1) : gully > 0.76 ? 1 : 2;
-      const isSnow = y < snowLine + (gully - 0.5) * 12 + (wrap(x, 3) === 0 ? 1 : 0);
+      const ridge =
+        (Math.abs(wrap(down + peakX, 12) - 6) - 2) * Math.min(1, down / 8) +
+        down * 0.16;
+      const gully = noise(across - Math.sign(across - ridge) * down * 0.7, y, {
+        wide: 3,
+        tall: 16,
+        seed: peakY,
+      });
+      const face =
+        across < ridge ? (gully < 0.68 ? 0 : 1) : gully > 0.76 ? 1 : 2;
+      const isSnow =
+        y < snowLine + (gully - 0.5) * 12 + (wrap(x, 3) === 0 ? 1 : 0);
       const mist = Math.max(0, ditherStep((y + 84) / 5, x, y, 0.4)) * 0.1;
-      canvas.put(x, y, (isSnow ? "wwA" : "M6m")[face], { haze: Math.min(0.85, haze + mist) });
+      canvas.put(x, y, (isSnow ? "wwA" : "M6m")[face], {
+        haze: Math.min(0.85, haze + mist),
+      });
     }
   }
 }
@@ -67,7 +79,10 @@ function farLand() {
   for (const peak of NEAR_PEAKS)
     paintPeak(canvas, peak, { haze: 0, snowLine: -91 });
   paintForest(canvas, {
-    rise: 9, tallest: 3, inks: "77", haze: 0.3,
+    rise: 9,
+    tallest: 3,
+    inks: "77",
+    haze: 0.3,
     seed: 1,
   });
   paintForest(canvas, { rise: 2, tallest: 6, inks: "gN", haze: 0.12, seed: 2 });

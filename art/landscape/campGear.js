@@ -47,10 +47,19 @@ export const BASKET = grid(`
 /** A checked picnic blanket lying on the grass, in `inks`: pale, middle and deep. */
 export function blanket(inks) {
   const canvas = createCanvas({ width: 34, height: 13 });
-  canvas.polygon([[4, 0], [33, 0], [29, 12], [0, 12]], (x, y) => {
-    const stripes = (Math.floor((x + Math.round(y / 3)) / 3) % 2) + (Math.floor(y / 2) % 2);
-    return "xyz"[stripes];
-  });
+  canvas.polygon(
+    [
+      [4, 0],
+      [33, 0],
+      [29, 12],
+      [0, 12],
+    ],
+    (x, y) => {
+      const stripes =
+        (Math.floor((x + Math.round(y / 3)) / 3) % 2) + (Math.floor(y / 2) % 2);
+      return "xyz"[stripes];
+    },
+  );
   canvas.line([1, 12], [29, 12], "g");
   return recolored(canvas.toGrid(), "xyz", inks);
 }

@@ -55,15 +55,25 @@ export function paintGrass(canvas) {
 /** Bare earth wherever one of the ellipses, each [x, y, radiusX, radiusY], reaches. */
 export function paintEarth(canvas, ellipses) {
   const depthAt = (x, y) =>
-    Math.max(...ellipses.map(([atX, atY, wide, tall]) => (1 - Math.hypot((x - atX) / wide, (y - atY) / tall)) * Math.min(wide, tall))) +
-    (noise(x, y, { wide: 6, tall: 3, seed: 4 }) - 0.5) * 3 - bladeShift(x, y) * 0.4 + 1;
+    Math.max(
+      ...ellipses.map(
+        ([atX, atY, wide, tall]) =>
+          (1 - Math.hypot((x - atX) / wide, (y - atY) / tall)) *
+          Math.min(wide, tall),
+      ),
+    ) +
+    (noise(x, y, { wide: 6, tall: 3, seed: 4 }) - 0.5) * 3 -
+    bladeShift(x, y) * 0.4 +
+    1;
   canvas.fill((x, y) => {
     const depth = depthAt(x, y);
     if (depth < 0) return depthAt(x, y - 1) >= 0 && "1";
     if (depthAt(x, y - 1) < 0) return "t";
     if (hash(x >> 1, y, 6) > 0.98) return "c";
     if (hash(x >> 1, y - 1, 6) > 0.98) return "t";
-    return depth < 2 || noise(x, y, { wide: 8, tall: 3, seed: 9 }) > 0.76 ? "4" : "C";
+    return depth < 2 || noise(x, y, { wide: 8, tall: 3, seed: 9 }) > 0.76
+      ? "4"
+      : "C";
   });
 }
 
@@ -106,7 +116,6 @@ export function scatterTufts(canvas, seed) {
 
 /** A drift of flowers around a point. */
 export function scatterFlowers(canvas, [color, centerX, centerY, count]) {
-  
   for (let index = 0; index < count; index++) {
     const spread = 3.1 * Math.sqrt(index + 0.6);
     const x = Math.round(

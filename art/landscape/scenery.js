@@ -9,7 +9,10 @@ import {
   LOG,
   MUSHROOMS,
   REEDS,
-  STEPPING_STONE, STONE, STUMP, WET_ROCK,
+  STEPPING_STONE,
+  STONE,
+  STUMP,
+  WET_ROCK,
   WOODPILE,
 } from "./props.js";
 import { bunting, CLOTHS, tent } from "./tents.js";

@@ -20,12 +20,14 @@ export function meadowTile(kind, { isFirelit = false } = {}) {
   const onSeams = [-HALF, HALF].flatMap((seam) =>
     SEAM.map((each) => ({ ...each, x: each.x + seam, isOnSeam: true })),
   );
-  const standing = [...things, ...onSeams].sort((one, other) => (one.foot ?? one.y) - (other.foot ?? other.y));
+  const standing = [...things, ...onSeams].sort(
+    (one, other) => (one.foot ?? one.y) - (other.foot ?? other.y),
+  );
   const isLitFromRight = ({ x, isOnSeam }) => isFirelit && x < 0 && !isOnSeam;
 
   paintGrass(canvas);
   paintEarth(canvas, earth);
- paintStream(canvas);
+  paintStream(canvas);
   if (TILE_PLANS[kind].pond) paintPond(canvas, TILE_PLANS[kind].pond);
   scatterTufts(canvas, things.length);
   for (const each of standing.filter(({ hasShadow }) => hasShadow)) {
@@ -44,7 +46,9 @@ export function meadowTile(kind, { isFirelit = false } = {}) {
       each.turnsToLight && isLitFromRight(each)
         ? mirrored(each.rows)
         : each.rows;
-    canvas.stamp(rows, each.x - (rows[0].length >> 1), each.y - rows.length, { foot: each.isLying ? undefined : (each.foot ?? each.y) });
+    canvas.stamp(rows, each.x - (rows[0].length >> 1), each.y - rows.length, {
+      foot: each.isLying ? undefined : (each.foot ?? each.y),
+    });
   }
   return canvas;
 }
@@ -59,8 +63,7 @@ export function fringe() {
     ["n", 11],
   ]) {
     for (let root = 0; root < TILE.width; root += 2) {
-      const swell =
-        0.62 + 0.38 * Math.cos(((root - 32) / 64) * 2 * Math.PI);
+      const swell = 0.62 + 0.38 * Math.cos(((root - 32) / 64) * 2 * Math.PI);
       const height = 3 + tallest * swell * (0.45 + random() * 0.7);
       const lean = (random() - 0.5) * 11;
       for (let up = 0; up < height; up++) {

@@ -13,18 +13,29 @@ function paintWater(canvas, isWater, inkAt) {
     }
     if (!isWater(x, y - 1) || (!isWater(x, y - 2) && grain > 0.4)) return "d";
     if (!isWater(x, y + 1)) return grain > 0.3 ? "A" : "a";
-    return noise(x, y, { wide: 6, tall: 1, seed: 12 }) > 0.88 ? "A" : inkAt(x, y);
+    return noise(x, y, { wide: 6, tall: 1, seed: 12 }) > 0.88
+      ? "A"
+      : inkAt(x, y);
   });
 }
 
 function waterTone(nearness, x, y) {
-  return toneOf("DD55a", nearness + (noise(x, y, { wide: 8, tall: 1, seed: 13 }) - 0.5) * 0.35);
+  return toneOf(
+    "DD55a",
+    nearness + (noise(x, y, { wide: 8, tall: 1, seed: 13 }) - 0.5) * 0.35,
+  );
 }
 
-export function paintPond(canvas, { x: centerX, y: centerY, radiusX, radiusY }) {
+export function paintPond(
+  canvas,
+  { x: centerX, y: centerY, radiusX, radiusY },
+) {
   paintWater(
     canvas,
-    (x, y) => Math.hypot((x - centerX) / radiusX, (y - centerY) / radiusY) + noise(x, y, { wide: 16, tall: 8, seed: 11 }) * 0.24 < 1,
+    (x, y) =>
+      Math.hypot((x - centerX) / radiusX, (y - centerY) / radiusY) +
+        noise(x, y, { wide: 16, tall: 8, seed: 11 }) * 0.24 <
+      1,
     (x, y) => waterTone((y - centerY + radiusY) / (2 * radiusY), x, y),
   );
 }
@@ -32,7 +43,9 @@ export function paintPond(canvas, { x: centerX, y: centerY, radiusX, radiusY }) 
 export function paintStream(canvas) {
   paintWater(
     canvas,
-    (x, y) => Math.abs(y - streamAt(x)) < 3.6 + noise(x, y, { wide: 12, tall: 8, seed: 15 }) * 2.6,
+    (x, y) =>
+      Math.abs(y - streamAt(x)) <
+      3.6 + noise(x, y, { wide: 12, tall: 8, seed: 15 }) * 2.6,
     (x, y) => waterTone((y - streamAt(x) + 4) / 10, x, y),
   );
 }

@@ -94,7 +94,13 @@ import penguinSunset from "./penguin-sunset.png";
 import penguinMoonlit from "./penguin-moonlit.png";
 import penguinFirelit from "./penguin-firelit.png";
 import tracks from "./tracks.png";
+import ducksNoon from "./ducks-noon.png";
+import ducksSunset from "./ducks-sunset.png";
+import ducksMoonlit from "./ducks-moonlit.png";
 import arrow from "./arrow.png";
+import birds from "./birds.png";
+import ripples from "./ripples.png";
+import shootingStar from "./shootingStar.png";
 import butterflies from "./butterflies.png";
 import firefly from "./firefly.png";
 import glints from "./glints.png";
@@ -202,7 +208,13 @@ export const SHEETS = {
   "penguin-moonlit": { source: penguinMoonlit, width: 96, height: 125, frameWidth: 24, frameHeight: 25 },
   "penguin-firelit": { source: penguinFirelit, width: 96, height: 125, frameWidth: 24, frameHeight: 25 },
   "tracks": { source: tracks, width: 144, height: 10, frameWidth: 12, frameHeight: 10 },
+  "ducks-noon": { source: ducksNoon, width: 19, height: 6, frameWidth: 19, frameHeight: 6 },
+  "ducks-sunset": { source: ducksSunset, width: 19, height: 6, frameWidth: 19, frameHeight: 6 },
+  "ducks-moonlit": { source: ducksMoonlit, width: 19, height: 6, frameWidth: 19, frameHeight: 6 },
   "arrow": { source: arrow, width: 5, height: 7, frameWidth: 5, frameHeight: 7 },
+  "birds": { source: birds, width: 84, height: 10, frameWidth: 21, frameHeight: 10 },
+  "ripples": { source: ripples, width: 648, height: 17, frameWidth: 108, frameHeight: 17 },
+  "shootingStar": { source: shootingStar, width: 14, height: 7, frameWidth: 14, frameHeight: 7 },
   "butterflies": { source: butterflies, width: 10, height: 6, frameWidth: 5, frameHeight: 3 },
   "firefly": { source: firefly, width: 5, height: 5, frameWidth: 5, frameHeight: 5 },
   "glints": { source: glints, width: 288, height: 11, frameWidth: 48, frameHeight: 11 },
@@ -210,7 +222,7 @@ export const SHEETS = {
   "invitation": { source: invitation, width: 34, height: 13, frameWidth: 17, frameHeight: 13 },
   "orbs": { source: orbs, width: 120, height: 40, frameWidth: 40, frameHeight: 40 },
   "sparks": { source: sparks, width: 624, height: 60, frameWidth: 52, frameHeight: 60 },
-  "star": { source: star, width: 5, height: 5, frameWidth: 5, frameHeight: 5 },
+  "star": { source: star, width: 7, height: 6, frameWidth: 7, frameHeight: 6 },
   "stars": { source: stars, width: 384, height: 128, frameWidth: 192, frameHeight: 128 },
 };
 

@@ -24,9 +24,7 @@ export function sunPlace(dayProgress, { pixel, halfWidth, top, stageTop }) {
   const side = clamp((progress - 0.5) / (CROSSING.to - 0.5), -1, 1);
   return {
     x: Math.round(side * (widest - (widest - nearest) * climb ** 2)),
-    y: Math.round(
-      HORIZON + (highest - HORIZON) * climb ** 0.9,
-    ),
+    y: Math.round(HORIZON + (highest - HORIZON) * climb ** 0.9),
   };
 }
 

@@ -18,8 +18,20 @@ const CLOUDS = [
 function Clouds({ layout, light, isStill }) {
   const sheet = SHEETS[`clouds-${light}`];
   return CLOUDS.map(({ shape, height, ...pace }) => (
-    <Drifter {...pace} key={height} layout={layout} width={sheet.frameWidth} y={Math.round(LOWEST + (layout.top - LOWEST) * height)} isStill={isStill}>
-      <SheetFrames sheet={sheet} pixel={layout.pixel} first={shape} fadeMs={fadeMs(isStill)} />
+    <Drifter
+      {...pace}
+      key={height}
+      layout={layout}
+      width={sheet.frameWidth}
+      y={Math.round(LOWEST + (layout.top - LOWEST) * height)}
+      isStill={isStill}
+    >
+      <SheetFrames
+        sheet={sheet}
+        pixel={layout.pixel}
+        first={shape}
+        fadeMs={fadeMs(isStill)}
+      />
     </Drifter>
   ));
 }

@@ -16,15 +16,49 @@ function Distance({ layout, light, isStill }) {
   const ducks = SHEETS[`ducks-${figureLight(light)}`];
   return (
     <>
-      <Strips sheet={SHEETS[`backdrop-${light}`]} left={-halfWidth} right={halfWidth} y={BACKDROP.top} pixel={pixel} fadeMs={fadeMs(isStill)} />
-      <Sprite sheet={SHEETS.glints} pixel={pixel} frameMs={380} isStill={isStill} style={placedAt(-20, FAR_SHORE + 3, pixel)} />
+      <Strips
+        sheet={SHEETS[`backdrop-${light}`]}
+        left={-halfWidth}
+        right={halfWidth}
+        y={BACKDROP.top}
+        pixel={pixel}
+        fadeMs={fadeMs(isStill)}
+      />
+      <Sprite
+        sheet={SHEETS.glints}
+        pixel={pixel}
+        frameMs={380}
+        isStill={isStill}
+        style={placedAt(-20, FAR_SHORE + 3, pixel)}
+      />
       {light !== "night" && (
         <>
-          <Drifter layout={layout} width={ducks.width} y={FAR_SHORE + 7} gap={60} msPerPixel={700} lead={0.18} isStill={isStill}>
+          <Drifter
+            layout={layout}
+            width={ducks.width}
+            y={FAR_SHORE + 7}
+            gap={60}
+            msPerPixel={700}
+            lead={0.18}
+            isStill={isStill}
+          >
             <SheetFrames sheet={ducks} pixel={pixel} />
           </Drifter>
-          <Drifter layout={layout} width={SHEETS.birds.frameWidth} y={BACKDROP.top} gap={400} msPerPixel={150} lead={0.9} isStill={isStill}>
-            <Sprite sheet={SHEETS.birds} pixel={pixel} frameMs={200} isStill={isStill} />
+          <Drifter
+            layout={layout}
+            width={SHEETS.birds.frameWidth}
+            y={BACKDROP.top}
+            gap={400}
+            msPerPixel={150}
+            lead={0.9}
+            isStill={isStill}
+          >
+            <Sprite
+              sheet={SHEETS.birds}
+              pixel={pixel}
+              frameMs={200}
+              isStill={isStill}
+            />
           </Drifter>
         </>
       )}

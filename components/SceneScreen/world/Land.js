@@ -1,7 +1,12 @@
 import { memo } from "react";
 
 import { SHEETS } from "../../../assets/scene/sheets";
-import { FRINGE_HEIGHT, STREAM_BAND, TILE, tileKind } from "../../../constants/meadow";
+import {
+  FRINGE_HEIGHT,
+  STREAM_BAND,
+  TILE,
+  tileKind,
+} from "../../../constants/meadow";
 import { placedAt } from "../../../utils/world/layout";
 import { PONDS } from "../../../utils/world/spots";
 import Sprite from "../../shared/Sprite";
@@ -32,8 +37,15 @@ function Land({ layout: { pixel, bottom }, view, light, fireLevel, isStill }) {
         y={Math.min(bottom, TILE.top + TILE.height) - FRINGE_HEIGHT}
       />
       {left < STREAM_BAND.width / 2 && right > -STREAM_BAND.width / 2 && (
-<Sprite sheet={SHEETS.ripples} pixel={pixel} frameMs={260} isStill={isStill} style={placedAt(-STREAM_BAND.width / 2, STREAM_BAND.top, pixel)} />)}
-{PONDS.filter(({ x }) => x > left && x < right).map(({ x, y }) => (
+        <Sprite
+          sheet={SHEETS.ripples}
+          pixel={pixel}
+          frameMs={260}
+          isStill={isStill}
+          style={placedAt(-STREAM_BAND.width / 2, STREAM_BAND.top, pixel)}
+        />
+      )}
+      {PONDS.filter(({ x }) => x > left && x < right).map(({ x, y }) => (
         <Sprite
           key={x}
           sheet={SHEETS.glints}

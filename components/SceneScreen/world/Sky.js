@@ -9,7 +9,14 @@ import { LIGHTS } from "../../../constants/sky";
 import { placedAt, stripsBetween } from "../../../utils/world/layout";
 import SheetFrames from "../../shared/SheetFrames";
 import Sprite from "../../shared/Sprite";
-import { appearing, easing, fadeMs, LIGHT_CHANGE_MS, looping, shifted } from "./motion";
+import {
+  appearing,
+  easing,
+  fadeMs,
+  LIGHT_CHANGE_MS,
+  looping,
+  shifted,
+} from "./motion";
 import Strips from "./Strips";
 
 function ShootingStar({ layout: { pixel, halfWidth, top }, isStill }) {
@@ -20,14 +27,19 @@ function ShootingStar({ layout: { pixel, halfWidth, top }, isStill }) {
     "100%": { ...shifted(40, 20, pixel), opacity: 0 },
   };
   return (
-    <Animated.View style={[placedAt(Math.round(halfWidth * 0.2), top + 14, pixel), looping(fall, { ms: 45_000, lead: 0.8, isStill })]}>
+    <Animated.View
+      style={[
+        placedAt(Math.round(halfWidth * 0.2), top + 14, pixel),
+        looping(fall, { ms: 45_000, lead: 0.8, isStill }),
+      ]}
+    >
       <SheetFrames sheet={SHEETS.shootingStar} pixel={pixel} />
     </Animated.View>
   );
 }
 
 function Stars({ layout, isStill }) {
-const { pixel, halfWidth, top } = layout;
+  const { pixel, halfWidth, top } = layout;
   const { frameWidth } = SHEETS.stars;
   return (
     <Animated.View style={appearing(LIGHT_CHANGE_MS * 2, isStill)}>
@@ -42,7 +54,8 @@ const { pixel, halfWidth, top } = layout;
           style={placedAt((index - 0.5) * frameWidth, top, pixel)}
         />
       ))}
-<ShootingStar layout={layout} isStill={isStill} /></Animated.View>
+      <ShootingStar layout={layout} isStill={isStill} />
+    </Animated.View>
   );
 }
 

@@ -72,8 +72,8 @@ export default function World({
             <View style={atOrigin}>
               <Sky {...scene} />
               <Clouds {...scene} />
-{/* The sun tells the day's progress, so no cloud hides it. */}
-<SunAndMoon {...scene} dayProgress={dayProgress} />
+              {/* The sun tells the day's progress, so no cloud hides it. */}
+              <SunAndMoon {...scene} dayProgress={dayProgress} />
               <Distance {...scene} />
             </View>
           </View>

@@ -1,0 +1,314 @@
+import fc from "fast-check";
+
+import { randomStream } from "../../art/noise";
+import { streamAt } from "../../constants/meadow";
+import { advanceCampLife, createCampLife } from "./campLife";
+import { FIRESIDE_SPOTS, HOME_SPOTS, OBSTACLES, SPOTS } from "./spots";
+import { MOST_MOUNTED, viewAround, walkersInView } from "./view";
+
+const RUNS = { seed: 7, numRuns: 40 };
+const STATES = ["focus", "break", "idle"];
+
+function member(number, state = "focus") {
+  return { key: `m${number}`, userId: `m${number}`, isMe: number === 0, state };
+}
+
+function crowd(size, stateOf = () => "focus") {
+  return Array.from({ length: size }, (_, number) =>
+    member(number, stateOf(number)),
+  );
+}
+
+/** Drives a camp as the app does, showing `watch` each change. */
+function openCamp(opening, watch = () => {}) {
+  const random = randomStream(1);
+  let scene = {
+    logs: [],
+    fireLevel: 0,
+    isNight: false,
+    view: viewAround(0, 65),
+    isStill: false,
+    isPaused: false,
+    ...opening,
+  };
+  let now = 0;
+  const camp = {
+    life: createCampLife(scene, now),
+    change,
+    wait,
+    walker: (number) => camp.life.walkers.get(`m${number}`),
+  };
+
+  function change(changes) {
+    scene = { ...scene, ...changes };
+    const earlier = camp.life;
+    camp.life = advanceCampLife(earlier, scene, now, random);
+    watch({ earlier, life: camp.life, scene, now });
+  }
+
+  function wait(ms) {
+    const until = now + ms;
+    for (
+      let wakings = 0;
+      camp.life.wakesAt !== null && camp.life.wakesAt <= until;
+      wakings++
+    ) {
+      if (wakings > 5000) throw new Error("The camp never rests");
+      now = camp.life.wakesAt;
+      change();
+    }
+    now = until;
+  }
+
+  change();
+  return camp;
+}
+
+const comingsAndGoings = fc.array(
+  fc.record({
+    present: fc.uniqueArray(fc.integer({ min: 1, max: 260 }), {
+      maxLength: 199,
+      size: "large",
+    }),
+    mood: fc.nat(9),
+    isNight: fc.boolean(),
+    cameraX: fc.oneof(fc.constant(0), fc.integer({ min: -500, max: 500 })),
+    halfWidth: fc.integer({ min: 65, max: 240 }),
+    addsLog: fc.boolean(),
+    ms: fc.integer({ min: 0, max: 20_000 }),
+  }),
+  { minLength: 1, maxLength: 8 },
+);
+
+function inEveryHistory(watch, atTheEnd = () => {}) {
+  fc.assert(
+    fc.property(comingsAndGoings, (turns) => {
+      const camp = openCamp({ members: crowd(1) }, watch);
+      turns.forEach(
+        ({ present, mood, isNight, cameraX, halfWidth, addsLog, ms }, turn) => {
+          camp.change({
+            members: [...present, 0].map((number) =>
+              member(number, STATES[(number * mood + mood) % 3]),
+            ),
+            isNight,
+            view: viewAround(cameraX, halfWidth),
+            logs: addsLog
+              ? [{ id: `log${turn}`, userId: `m${present[0] ?? 0}` }]
+              : [],
+          });
+          camp.wait(ms);
+        },
+      );
+      atTheEnd(camp);
+    }),
+    RUNS,
+  );
+}
+
+function newLegs({ earlier, life }) {
+  return [...life.walkers].filter(
+    ([key, { leg }]) => leg && leg !== earlier.walkers.get(key)?.leg,
+  );
+}
+
+describe("whoever comes and goes", () => {
+  test("everyone has a spot of their own, and yours is on the first screen", () => {
+    inEveryHistory(({ life, scene }) => {
+      expect(new Set(life.seats.values()).size).toBe(scene.members.length);
+      expect(life.seats.get("m0")).toBeLessThan(HOME_SPOTS);
+    });
+  });
+
+  test("nobody walks through the fire or the water", () => {
+    let legs = 0;
+    inEveryHistory((change) => {
+      for (const [, { x, y, leg }] of newLegs(change)) {
+        legs++;
+        const steps = Array.from({ length: leg.pixels + 1 }, (_, step) => ({
+          x: leg.from.x + ((x - leg.from.x) * step) / leg.pixels,
+          y: leg.from.y + ((y - leg.from.y) * step) / leg.pixels,
+        }));
+        const isBlocked = (step) =>
+          step.y > streamAt(step.x) - 10 ||
+          OBSTACLES.some(
+            (each) =>
+              Math.hypot(
+                (step.x - each.x) / each.radiusX,
+                (step.y - each.y) / each.radiusY,
+              ) <= 1,
+          );
+        expect(steps.filter(isBlocked)).toEqual([]);
+      }
+    });
+    expect(legs).toBeGreaterThan(1000);
+  });
+
+  test("no animal appears, vanishes or jumps where it can be seen", () => {
+    inEveryHistory(({ earlier, life, scene: { view }, now }) => {
+      if (earlier.walkers.size === 0) return;
+      const seen = (place) =>
+        place && place.x > view.left - 12 && place.x < view.right + 12
+          ? `${place.x},${place.y}`
+          : "unseen";
+      const jumpers = [
+        ...new Set([...earlier.walkers.keys(), ...life.walkers.keys()]),
+      ].filter((key) => {
+        const [before, after] = [
+          earlier.walkers.get(key),
+          life.walkers.get(key),
+        ];
+        if (before?.leg?.endsAt > now) return after?.leg !== before.leg;
+        return seen(before) !== seen(after?.leg?.from ?? after);
+      });
+      expect(jumpers).toEqual([]);
+    });
+  });
+
+  test("in the end those who left are gone and the rest are on their spots", () => {
+    inEveryHistory(undefined, (camp) => {
+      const members = [...camp.life.seats.keys()].map((key) =>
+        member(Number(key.slice(1))),
+      );
+      camp.change({ members });
+      camp.wait(120_000);
+      expect(camp.life.walkers.size).toBe(members.length);
+      for (const [key, spot] of camp.life.seats)
+        expect(camp.life.walkers.get(key)).toMatchObject({
+          ...SPOTS[spot],
+          isSettled: true,
+        });
+    });
+  });
+
+  test("the list's order and newcomers move nobody", () => {
+    const camp = openCamp({ members: crowd(40) });
+    const { walkers } = camp.life;
+    camp.change({
+      members: crowd(90)
+        .slice(0, 60)
+        .reverse()
+        .filter(({ key }) => key !== "m7"),
+    });
+    for (const [key, { x, y }] of walkers) {
+      if (key !== "m7")
+        expect(camp.life.walkers.get(key)).toMatchObject({ x, y, leg: null });
+    }
+  });
+});
+
+test("a camp of 200 mounts only those in view", () => {
+  const { walkers } = openCamp({ members: crowd(200) }).life;
+  expect(walkersInView(walkers, viewAround(0, 65))).toHaveLength(12);
+  expect(walkersInView(walkers, viewAround(0, 900))).toHaveLength(MOST_MOUNTED);
+});
+
+test("an animal's pose answers its member's state at once", () => {
+  const camp = openCamp({ members: [member(0, "idle")] });
+  expect(camp.walker(0).pose).toBe("idle");
+  camp.change({ members: [member(0, "focus")] });
+  expect(["read", "write", "type"]).toContain(camp.walker(0).pose);
+  camp.change({ members: [member(0, "break")] });
+  expect(["tea", "nap"]).toContain(camp.walker(0).pose);
+});
+
+test("by day those at rest roam and those at work stay", () => {
+  const walked = new Set();
+  const camp = openCamp(
+    { members: crowd(6, (number) => STATES[number % 3]) },
+    (change) => newLegs(change).forEach(([key]) => walked.add(key)),
+  );
+  camp.wait(600_000);
+  expect([...walked].sort()).toEqual(["m1", "m2", "m4", "m5"]);
+});
+
+test("at night those who aren't working gather by the fire", () => {
+  const camp = openCamp({ members: crowd(60) });
+  camp.change({
+    isNight: true,
+    members: crowd(60, (number) => (number > 55 ? "break" : "focus")),
+  });
+  camp.wait(60_000);
+  for (const number of [56, 57, 58, 59])
+    expect(camp.life.seats.get(`m${number}`)).toBeLessThan(FIRESIDE_SPOTS);
+});
+
+test("a paused camp has nobody walking and never wakes", () => {
+  const camp = openCamp({ members: crowd(1) });
+  camp.change({ members: crowd(8) });
+  expect(camp.walker(5).leg).not.toBeNull();
+  camp.change({ isPaused: true, isStill: true });
+  expect([...camp.life.walkers.values()].filter(({ leg }) => leg)).toEqual([]);
+  expect(camp.life.wakesAt).toBeNull();
+});
+
+describe("adding a log", () => {
+  const logOf = (number) => ({ id: `log${number}`, userId: `m${number}` });
+
+  function watchedCamp(opening) {
+    const burnt = [];
+    const camp = openCamp(
+      { members: crowd(8), ...opening },
+      ({ earlier, life }) => {
+        const { current } = life.ceremony;
+        if (
+          current?.phase === "burning" &&
+          current !== earlier.ceremony.current
+        )
+          burnt.push(current.log.id);
+      },
+    );
+    return { camp, burnt };
+  }
+
+  test("the fire grows only when the animal has carried the log to it, once", () => {
+    const { camp, burnt } = watchedCamp();
+    camp.change({ logs: [logOf(6)], fireLevel: 1 });
+    expect([camp.walker(6).pose, camp.life.shownLevel, burnt]).toEqual([
+      "carry",
+      0,
+      [],
+    ]);
+    camp.wait(3000);
+    expect([Math.abs(camp.walker(6).x), camp.life.shownLevel]).toEqual([22, 1]);
+    camp.change({ logs: [logOf(6)] });
+    camp.wait(20_000);
+    expect(burnt).toEqual(["log6"]);
+    expect(camp.walker(6).isSettled).toBe(true);
+  });
+
+  test("a hidden member's log burns with no animal", () => {
+    const { camp, burnt } = watchedCamp();
+    camp.change({ logs: [logOf(99)], fireLevel: 1 });
+    expect([camp.life.shownLevel, burnt]).toEqual([1, ["log99"]]);
+  });
+
+  test("a log still burns if its bearer leaves on the way", () => {
+    const { camp, burnt } = watchedCamp();
+    camp.change({ logs: [logOf(7)] });
+    camp.change({ members: crowd(7) });
+    expect(burnt).toEqual(["log7"]);
+  });
+
+  test("a burst of 200 is over within a minute, and yours isn't dropped", () => {
+    const { camp, burnt } = watchedCamp({ members: crowd(200) });
+    camp.change({
+      logs: crowd(200).map((_, number) => logOf(number)),
+      fireLevel: 3,
+    });
+    camp.wait(60_000);
+    expect(burnt).toEqual(
+      [0, 192, 193, 194, 195, 196, 197, 198, 199].map(
+        (number) => `log${number}`,
+      ),
+    );
+    expect(camp.life.ceremony.current).toBeNull();
+  });
+
+  test("logs from before opening, or from while paused, aren't played later", () => {
+    const { camp, burnt } = watchedCamp({ logs: [logOf(1)] });
+    camp.change({ logs: [logOf(1), logOf(2)], isPaused: true, isStill: true });
+    camp.change({ isPaused: false, isStill: false });
+    camp.wait(20_000);
+    expect(burnt).toEqual([]);
+  });
+});
