@@ -73,8 +73,7 @@ function daylight(ink) {
   return mix(...[...HALF_TONES[ink]].map(daylight), 0.5);
 }
 
-/** The colour of a palette letter under one of the grades. */
-export function inkColor(ink, light = "noon") {
+function graded(ink, light) {
   if (LAMPS[ink]) {
     const isLit = ["dusk", "night", "firelit"].includes(light);
     return isLit ? daylight(LAMPS[ink][1]) : inkColor(LAMPS[ink][0], light);
@@ -91,6 +90,13 @@ export function inkColor(ink, light = "noon") {
   return [red, green, blue].map(
     (channel, index) => channel * gains[index] + lift[index],
   );
+}
+
+const knownColors = {};
+
+/** The colour of a palette letter under one of the grades. */
+export function inkColor(ink, light = "noon") {
+  return (knownColors[light + ink] ??= graded(ink, light));
 }
 
 /** Colours cells under a light. Haze fades them towards the sky. */

@@ -36,8 +36,19 @@ export function arrow() {
   return pictureOf(grid(`ww... www.. .www. ..www .www. www.. ww...`));
 }
 
+const STAR = grid(`
+  ....k....
+  ...kyk...
+  kkkyYykkk
+  kyyyYyyOk
+  .kyyyyOk.
+  .kyyOyOk.
+  kyOkkkOOk
+  kkk...kkk
+`);
+
 export function star() {
-  return pictureOf(grid(`...k... ..kkk.. kkkkkkk .kkkkk. .kkkkk. .kk.kk.`));
+  return pictureOf(STAR);
 }
 
 const WINGS = [grid(`xx.xx xxBxx .xBx.`), grid(`.x.x. .xBx. ..B..`)];

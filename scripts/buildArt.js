@@ -2,9 +2,7 @@ import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 
 import { PNG } from "pngjs";
 
-import { assetFiles, SHEET_FOLDERS } from "./art/assetFiles.js";
-
-const ASSETS = new URL("../assets/", import.meta.url);
+import { assetFiles, ASSETS, SHEET_FOLDERS } from "./art/assetFiles.js";
 
 // Enlarged art repeats each row, which the "up" filter turns into zeros.
 const PNG_OPTIONS = { filterType: 2, deflateStrategy: 0 };

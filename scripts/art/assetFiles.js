@@ -6,6 +6,7 @@ import { enlarged } from "../../art/picture.js";
 const SCENE_SCALE = 6;
 const PICTURE_SCALE = 8;
 
+export const ASSETS = new URL("../../assets/", import.meta.url);
 export const SHEET_FOLDERS = ["scene", "pictures"];
 
 function sheetFiles(folder, sheets, scale, moreExports = []) {

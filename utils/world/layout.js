@@ -1,11 +1,15 @@
 import { CLEARING } from "../../constants/meadow";
+import { TOUCH_TARGET } from "../../constants/spacing";
 
 const NARROWEST_VIEW = 130;
 const SHORTEST_STAGE = CLEARING.bottom - CLEARING.top + 3;
 const SMALLEST_PIXEL = 1.5;
 
+// From the bottom of the clearing to the top of the sun's lowest arc.
+const SHORTEST_SCENE = CLEARING.bottom + 125;
+
 // Of any room to spare, the rest goes to the lake and the mountains.
-const SPARE_ROOM_BELOW = 0.1;
+const SPARE_ROOM_BELOW = { share: 0.15, most: 4 };
 
 export function clamp(value, least, most) {
   return Math.max(least, Math.min(most, value));
@@ -21,14 +25,18 @@ export function wholePixels(points, deviceScale) {
  * and the fire's `origin` are in points; the rest is in art pixels from the fire.
  */
 export function fitWorld({ width, height, stage, deviceScale }) {
+  const headerBottom = stage.headerTop + TOUCH_TARGET;
   const stageHeight = height - stage.top - stage.bottom;
   const largest = Math.min(
     width / NARROWEST_VIEW,
     stageHeight / SHORTEST_STAGE,
+    (height - headerBottom - stage.bottom) / SHORTEST_SCENE,
   );
   const pixel = wholePixels(Math.max(SMALLEST_PIXEL, largest), deviceScale);
   const spare = Math.max(0, stageHeight / pixel - SHORTEST_STAGE);
-  const below = CLEARING.bottom + spare * SPARE_ROOM_BELOW;
+  const below =
+    CLEARING.bottom +
+    Math.min(SPARE_ROOM_BELOW.most, spare * SPARE_ROOM_BELOW.share);
   const origin = {
     x: wholePixels(width / 2, deviceScale),
     y: wholePixels(height - stage.bottom - below * pixel, deviceScale),
@@ -40,6 +48,8 @@ export function fitWorld({ width, height, stage, deviceScale }) {
     top: -Math.ceil(origin.y / pixel),
     bottom: Math.ceil((height - origin.y) / pixel),
     stageTop: Math.ceil((stage.top - origin.y) / pixel),
+    underHeader: Math.ceil((headerBottom - origin.y) / pixel),
+    dialRadius: stage.dialSize / 2 / pixel,
   };
 }
 

@@ -47,7 +47,7 @@ test("an art pixel is whole device pixels, and about 130 span a phone", () => {
     fitWorld({
       width: 390,
       height: 844,
-      stage: { top: 292, bottom: 144 },
+      stage: stageFor({ width: 390, height: 844 }, { top: 0, bottom: 0 }),
       deviceScale: 3,
     }).pixel,
   ).toBe(3);

@@ -1,7 +1,5 @@
 import { clamp } from "./layout";
 
-const HEADER_POINTS = 52;
-const DIAL_POINTS = 230;
 const ORB_RADIUS = 8;
 const HORIZON = -101;
 
@@ -9,15 +7,11 @@ const HORIZON = -101;
 const CROSSING = { from: 0.46, to: 0.54 };
 
 /** Where the sun is, in art pixels: up the left of the dial, over it, and down the right. */
-export function sunPlace(dayProgress, { pixel, halfWidth, top, stageTop }) {
-  const dialRadius = DIAL_POINTS / 2 / pixel;
+export function sunPlace(dayProgress, { halfWidth, underHeader, dialRadius }) {
   const widest = Math.min(halfWidth - ORB_RADIUS - 2, dialRadius * 2.4);
-  const nearest = Math.min(widest, Math.max(dialRadius + 2, widest * 0.5));
-  const underHeader = Math.max(
-    top + HEADER_POINTS / pixel,
-    stageTop - dialRadius * 2 - 4,
-  );
-  const highest = Math.min(HORIZON - 10, underHeader + ORB_RADIUS + 4);
+  const nearest = Math.min(widest, Math.max(dialRadius + 6, widest * 0.5));
+
+  const highest = underHeader + ORB_RADIUS + 3;
 
   const progress = clamp(dayProgress, 0, 1);
   const climb = Math.min(1, Math.min(progress, 1 - progress) / CROSSING.from);

@@ -1,6 +1,7 @@
 import { StyleSheet, Text, View } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { COLORS } from "../../../constants/colors";
 import { SPACING } from "../../../constants/spacing";
 import {
   PIXEL_FONT,
@@ -13,9 +14,8 @@ import { appearing } from "./motion";
 const WIDTH = 290;
 const HEIGHT = 64;
 const ABOVE_FLAMES = -36;
-const PAPER = "#fffaf0";
-const INK = "#2b2233";
-const NAME_INK = "#a8402f";
+const PAPER = COLORS.brightText;
+const INK = COLORS.textOnBright;
 
 /** A log's comment, over the fire and under the dial. */
 export default function CommentBubble({
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   name: {
     fontFamily: PIXEL_FONT,
     fontSize: PIXEL_SIZES.tag,
-    color: NAME_INK,
+    color: COLORS.page,
     textAlign: "center",
   },
   comment: { fontSize: TEXT_SIZES.small, color: INK, textAlign: "center" },

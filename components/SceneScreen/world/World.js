@@ -17,11 +17,11 @@ import Sky from "./Sky";
 import SunAndMoon from "./SunAndMoon";
 
 /**
- * The pixel scene, filling its parent. `stage` gives the points that are covered
- * at the top and bottom; the fire and the animals stay between them.
+ * The pixel scene, filling its parent. The fire and the animals keep clear of
+ * the `stage`'s top and bottom, and the sun goes around its dial.
  */
 export default function World({
-  stage: { top, bottom },
+  stage,
   dayProgress,
   isNight,
   isInCamp,
@@ -33,8 +33,8 @@ export default function World({
   const { scale: deviceScale } = useWindowDimensions();
   const wantsStillness = useWantsStillness();
   const layout = useMemo(
-    () => size && fitWorld({ ...size, stage: { top, bottom }, deviceScale }),
-    [size, top, bottom, deviceScale],
+    () => size && fitWorld({ ...size, stage, deviceScale }),
+    [size, stage, deviceScale],
   );
   const light = lightAt({ dayProgress, isNight });
   const isStill = isPaused || wantsStillness;
@@ -67,7 +67,7 @@ export default function World({
             testID="sky"
             role="img"
             aria-label={describeSky(light, dayProgress)}
-            style={{ height: top }}
+            style={{ height: stage.top }}
           >
             <View style={atOrigin}>
               <Sky {...scene} />
