@@ -1,9 +1,10 @@
 // Versioned, validated documents (see rules/storedData) on top of plain storage.
 import { STORAGE_VERSION } from "../rules/storedData";
 import { newId } from "./ids";
+import { NAMESPACE } from "./namespace";
 import { listKeys, onChangeElsewhere, readTexts, updateTexts } from "./storage";
 
-const PREFIX = "focus-camp/";
+const PREFIX = `${NAMESPACE}/`;
 const SET_ASIDE_PREFIX = `${PREFIX}set-aside/`;
 const damageListeners = new Set();
 

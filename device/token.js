@@ -1,6 +1,8 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "focus-camp.token";
+import { NAMESPACE } from "./namespace";
+
+const KEY = `${NAMESPACE}.token`;
 // A notification's button needs the token while the phone is locked.
 const OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

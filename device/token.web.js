@@ -1,5 +1,7 @@
 // A browser has no keychain. The server's content policy keeps other scripts out of this origin.
-const KEY = "focus-camp.token";
+import { NAMESPACE } from "./namespace";
+
+const KEY = `${NAMESPACE}.token`;
 
 /** The session token, or null. */
 export async function readToken() {

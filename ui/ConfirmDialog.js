@@ -4,6 +4,7 @@ import Dialog from "./Dialog";
 /** A question with Cancel and one action, whose `label` repeats the button that asked. */
 export default function ConfirmDialog({
   label,
+  text,
   isDangerous,
   isBusy,
   onConfirm,
@@ -19,6 +20,7 @@ export default function ConfirmDialog({
         <Button
           key="confirm"
           label={label}
+          text={text}
           look={isDangerous ? "danger" : "main"}
           isBusy={isBusy}
           onPress={onConfirm}
