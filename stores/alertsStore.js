@@ -111,23 +111,22 @@ function vibrateInsteadOfAlert({ now }, last) {
     vibrate();
 }
 
-/** Follows the timer from now on; returns a function that stops it. */
+/** Follows the timer from now on. */
 export function followAlerts() {
-  const stops = [
-    ...[
-      useHistoryStore,
-      useTimerStore,
-      usePreferencesStore,
-      useProfileStore,
-    ].map((store) => store.subscribe(() => refreshAlerts())),
-    useTimerStore.subscribe(askAtFirstEnd),
-    useAlertsStore.subscribe(askAtFirstEnd),
-    useClockStore.subscribe(vibrateInsteadOfAlert),
-    useClockStore.subscribe(({ isInForeground }, last) => {
-      if (isInForeground && !last.isInForeground)
-        takePermission(notifier.readPermission());
-    }),
-  ];
+  for (const store of [
+    useHistoryStore,
+    useTimerStore,
+    usePreferencesStore,
+    useProfileStore,
+  ]) {
+    store.subscribe(() => refreshAlerts());
+  }
+  useTimerStore.subscribe(askAtFirstEnd);
+  useAlertsStore.subscribe(askAtFirstEnd);
+  useClockStore.subscribe(vibrateInsteadOfAlert);
+  useClockStore.subscribe(({ isInForeground }, last) => {
+    if (isInForeground && !last.isInForeground)
+      takePermission(notifier.readPermission());
+  });
   takePermission(notifier.readPermission());
-  return () => stops.forEach((stop) => stop());
 }

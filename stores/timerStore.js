@@ -8,10 +8,15 @@ import {
   withEnd,
   withEvent,
 } from "../rules/session";
-import { carriedOn, reasonToAskForEnd } from "../rules/sessionClock";
+import {
+  afterClockCheck,
+  carriedOn,
+  reasonToAskForEnd,
+} from "../rules/sessionClock";
 import { TIMER } from "../rules/storedData";
 import { MINUTE } from "../rules/time";
 import { useAccountStore } from "./accountStore";
+import { takeClockLag } from "./clockLag";
 import { readClock } from "./clockStore";
 import { createStoredStore } from "./createStoredStore";
 import {
@@ -30,11 +35,20 @@ export function openSession() {
   return selectOpenSession(useHistoryStore.getState());
 }
 
-/** Replaces the open session with what `edit(session, { now, newId })` makes of it. */
-export function editOpenSession(edit) {
+/**
+ * Brings the open session up to date with the clock, and then, if it is still
+ * open, replaces it with what `edit(session, { now, newId })` makes of it.
+ */
+function editOpenSession(edit, { mustMark = false } = {}) {
+  const moment = { now: readClock().now, newId };
   const session = openSession();
   if (!session) return;
-  const edited = edit(session, { now: readClock().now, newId });
+  const lag = takeClockLag(session.id);
+  const current = settledAtZero(
+    afterClockCheck(session, { ...moment, lag, mustMark }),
+    moment,
+  );
+  const edited = isFinished(current) ? current : edit(current, moment);
   if (edited === session) return;
   saveSessions([edited], { areOwn: true });
   if (!isFinished(edited)) return;
@@ -42,22 +56,28 @@ export function editOpenSession(edit) {
   change(() => ({ lastEnded, restEndsAt: null }));
 }
 
+/** Reads the clock, ending a countdown at its zero. `mustMark` stores how far the session has got. */
+export function lookAtClock(options) {
+  editOpenSession((session) => session, options);
+}
+
 function addEvent(kind) {
-  editOpenSession((session, moment) => {
-    const settled = settledAtZero(session, moment);
-    return reasonToAskForEnd(settled, moment.now)
-      ? settled
-      : withEvent(settled, kind, moment);
-  });
+  editOpenSession((session, moment) =>
+    reasonToAskForEnd(session, moment.now)
+      ? session
+      : withEvent(session, kind, moment),
+  );
 }
 
 export function start() {
-  editOpenSession(settledAtZero);
+  lookAtClock();
   if (openSession()) return;
   const { now, timeZone } = readClock();
   const { setup } = usePreferencesStore.getState();
   const userId = useAccountStore.getState().accountId;
-  saveNewSession(beginSession({ setup, userId, timeZone, now, newId }));
+  const session = beginSession({ setup, userId, timeZone, now, newId });
+  takeClockLag(session.id);
+  saveNewSession(session);
   if (useStore.getState().restEndsAt) stopRest();
 }
 
@@ -95,7 +115,7 @@ const BUTTON_ACTIONS = { startAgain: start, break: takeBreak, resume, finish };
 
 /** Does what a notification's button asks, unless a newer session has come since. */
 export function pressNotificationButton({ action, sessionId }) {
-  editOpenSession(settledAtZero);
+  lookAtClock();
   const newestId =
     openSession()?.id ?? useStore.getState().lastEnded?.sessionId;
   if (sessionId === newestId) BUTTON_ACTIONS[action]?.();

@@ -70,16 +70,17 @@ function update() {
     useTodayStore.setState(next);
 }
 
-/** Keeps the store true from now on; returns a function that stops it. */
+/** Keeps the store true from now on. */
 export function followToday() {
-  const stops = [
-    ...[useClockStore, useHistoryStore, useProfileStore, useAccountStore].map(
-      (store) => store.subscribe(update),
-    ),
-    useClockStore.subscribe(
-      ({ today }, last) => today !== last.today && persist(loadToday),
-    ),
-  ];
+  for (const store of [
+    useClockStore,
+    useHistoryStore,
+    useProfileStore,
+    useAccountStore,
+  ])
+    store.subscribe(update);
+  useClockStore.subscribe(
+    ({ today }, last) => today !== last.today && persist(loadToday),
+  );
   update();
-  return () => stops.forEach((stop) => stop());
 }

@@ -1,0 +1,152 @@
+// The app's stores on a pretend phone: its storage, clock and pending
+// notifications outlast a kill, and its memory doesn't.
+import notifeeMock from "@notifee/react-native/jest-mock";
+
+function createNotifee(phone) {
+  return {
+    ...notifeeMock,
+    createChannels: async (channels) => (phone.channels = channels),
+    getNotificationSettings: async () => phone.notificationSettings,
+    requestPermission: jest.fn(async () => phone.notificationSettings),
+    createTriggerNotification: async (notification, trigger) => {
+      if (trigger.timestamp <= Date.now())
+        throw new Error("The time has passed");
+      phone.triggers.set(notification.id, { notification, trigger });
+    },
+    cancelTriggerNotification: async (id) => phone.triggers.delete(id),
+    displayNotification: async (notification) =>
+      phone.displayed.set(notification.id, notification),
+    cancelDisplayedNotification: async (id) => phone.displayed.delete(id),
+    onBackgroundEvent: (handler) => (phone.onNotificationEvent = handler),
+  };
+}
+
+/** AsyncStorage as on iOS, where a write of several keys can stop between any two. */
+function createStorage(phone) {
+  const life = phone.life;
+  async function writeEach(items, write) {
+    for (const item of items) {
+      if (phone.isDiskFull) throw new Error("database or disk is full");
+      if (life !== phone.life || phone.writesLeft-- <= 0)
+        await new Promise(() => {});
+      write(item);
+    }
+  }
+  const storage = {
+    getAllKeys: async () => [...phone.disk.keys()],
+    getItem: async (key) => phone.disk.get(key) ?? null,
+    multiGet: async (keys) =>
+      keys.map((key) => [key, phone.disk.get(key) ?? null]),
+    multiSet: (pairs) =>
+      writeEach(pairs, ([key, text]) => phone.disk.set(key, text)),
+    multiRemove: (keys) => writeEach(keys, (key) => phone.disk.delete(key)),
+    setItem: (key, text) => storage.multiSet([[key, text]]),
+    removeItem: (key) => storage.multiRemove([key]),
+  };
+  return storage;
+}
+
+/** Lets everything that needs no time finish. */
+export function settle() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
+  jest.useFakeTimers({ now: at });
+  const phone = {
+    timeZone,
+    life: 0,
+    disk: new Map(),
+    writesLeft: Infinity,
+    isDiskFull: false,
+    triggers: new Map(),
+    displayed: new Map(),
+    notificationSettings: { authorizationStatus: 1, android: { alarm: 1 } },
+    vibrate: jest.fn(),
+  };
+  let appStateListeners = [];
+
+  /** Starts the app from nothing, and gives a `require` for its modules. */
+  phone.open = async function open() {
+    phone.kill();
+    jest.resetModules();
+    const ReactNative = require("react-native");
+    phone.notifee = createNotifee(phone);
+    jest.doMock("@react-native-async-storage/async-storage", () =>
+      createStorage(phone),
+    );
+    jest.doMock("@notifee/react-native", () => ({
+      ...require("@notifee/react-native/jest-mock"),
+      __esModule: true,
+      default: phone.notifee,
+    }));
+    ReactNative.NativeModules.NotifeeApiModule = {};
+    ReactNative.Platform.OS = os;
+    ReactNative.Vibration.vibrate = phone.vibrate;
+    ReactNative.AppState.currentState = "active";
+    ReactNative.AppState.addEventListener = (_, listener) => {
+      appStateListeners.push(listener);
+      return { remove() {} };
+    };
+    jest.doMock("../../device/clock", () => ({
+      currentTimeZone: () => phone.timeZone,
+      steadyNow: () => performance.now(),
+    }));
+
+    const app = {
+      ...require("../../stores/timerStore"),
+      ...require("../../stores/preferencesStore"),
+      ...require("../../stores/profileStore"),
+      ...require("../../stores/storageStore"),
+      ...require("../../stores/alertsStore"),
+      dial: require("../../stores/ticker").currentDial,
+      today: require("../../stores/todayStore").useTodayStore.getState,
+      async storedSessions() {
+        const {
+          listMonths,
+          readShelves,
+        } = require("../../device/sessionArchive");
+        return Object.values(
+          await readShelves(["open", ...(await listMonths())]),
+        ).flat();
+      },
+    };
+    await require("../../stores/launch").launch();
+    await settle();
+    return app;
+  };
+
+  phone.kill = function kill() {
+    phone.life++;
+    phone.writesLeft = Infinity;
+    appStateListeners = [];
+    const now = Date.now();
+    jest.clearAllTimers();
+    jest.setSystemTime(now);
+  };
+
+  phone.setAppState = function setAppState(state) {
+    appStateListeners.forEach((listener) => listener(state));
+    return settle();
+  };
+
+  /** Real time passes until an instant, with the app's timers running. */
+  phone.runUntil = (instant) =>
+    jest.advanceTimersByTimeAsync(instant - Date.now());
+
+  /** The clock shows another time, and no timer has run. Alerts that were due have fired. */
+  phone.jumpTo = function jumpTo(instant) {
+    jest.setSystemTime(instant);
+    for (const [id, { trigger }] of phone.triggers) {
+      if (trigger.timestamp <= instant) phone.triggers.delete(id);
+    }
+  };
+
+  /** When each pending alert is due, by id. */
+  phone.pendingAlerts = () =>
+    Object.fromEntries(
+      [...phone.triggers].map(([id, { trigger }]) => [id, trigger.timestamp]),
+    );
+
+  return phone;
+}
