@@ -43,7 +43,10 @@ export const CredentialsSchema = v.object({
 export const RegistrationSchema = v.object({
   email: EmailSchema,
   password: NewPasswordSchema,
-  profile: v.nullish(v.partial(ProfileFieldsSchema), {}),
+  profile: v.nullish(
+    v.partial(v.object(ProfileFieldsSchema.entries, "Must be an object")),
+    {},
+  ),
   timeZone: v.nullish(TimeZoneSchema, "UTC"),
 });
 

@@ -37,6 +37,9 @@ async function migrate(db, isPostgres) {
   ]);
   const provider = { getMigrations: () => Object.fromEntries(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(error?.message)) {
+    throw new Error("it was made by a newer version of Focus Camp");
+  }
   if (error) throw error;
 }
 

@@ -11,7 +11,8 @@ const PAGES = {
 };
 const HASHED_NAME = /[.-][0-9a-f]{20,}(@\dx)?\./;
 
-function setCacheHeader(response, path) {
+function setCacheHeaders(response, path) {
+  response.setHeader("Vary", "Accept-Encoding");
   response.setHeader(
     "Cache-Control",
     HASHED_NAME.test(basename(path))
@@ -44,7 +45,7 @@ export async function serveWebApp(app, { webDir }) {
     root: webDir,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: setCacheHeader,
+    setHeaders: setCacheHeaders,
   });
   for (const [url, file] of Object.entries(PAGES)) {
     app.get(url, (request, reply) => reply.sendFile(file, PAGES_DIR));

@@ -5,9 +5,11 @@ import { DAY } from "../../rules/time.js";
 import { MOVED_TABLES } from "../../server/database/moveToPostgres.js";
 import { assertRefused, PASSWORD } from "./support/api.js";
 import { eventually } from "./support/eventually.js";
-import { useServer } from "./support/suite.js";
+import { sharedServer } from "./support/suite.js";
 
-const server = useServer({ env: { OPERATOR_CONTACT: "keeper@example.com" } });
+const server = sharedServer({
+  env: { OPERATOR_CONTACT: "keeper@example.com" },
+});
 const logIn = (email, password) =>
   server.api.send("POST /auth/login", { email, password });
 

@@ -3,9 +3,9 @@ import { test } from "node:test";
 
 import { DAY } from "../../rules/time.js";
 import { assertRefused } from "./support/api.js";
-import { useServer } from "./support/suite.js";
+import { sharedServer } from "./support/suite.js";
 
-const server = useServer();
+const server = sharedServer();
 const campOfMember = async (member) => (await member.ask("GET /me")).camp;
 const registerMany = (length) =>
   Promise.all(Array.from({ length }, () => server.api.register()));

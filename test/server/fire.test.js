@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { DAY, MINUTE } from "../../rules/time.js";
-import { useServer } from "./support/suite.js";
+import { sharedServer } from "./support/suite.js";
 
-const server = useServer();
+const server = sharedServer();
 
 test("1, 49, 50 and 100 logs of 200 give levels 1, 1, 2 and 3", async () => {
   const { members } = await server.api.campOf(200);

@@ -4,9 +4,9 @@ import { test } from "node:test";
 import { DAY, MINUTE, SECOND } from "../../rules/time.js";
 import { assertRefused, TOKYO } from "./support/api.js";
 import { finishedSession, sessionOf } from "./support/sessions.js";
-import { useServer } from "./support/suite.js";
+import { sharedServer } from "./support/suite.js";
 
-const server = useServer();
+const server = sharedServer();
 const [NEW_YORK, LOS_ANGELES] = ["America/New_York", "America/Los_Angeles"];
 const post = (member, more) =>
   member.send("POST /firewood", { comment: "Done", timeZone: TOKYO, ...more });

@@ -3,10 +3,10 @@ import { test } from "node:test";
 
 import { DAY } from "../../rules/time.js";
 import { assertRefused } from "./support/api.js";
-import { useServer } from "./support/suite.js";
+import { sharedServer } from "./support/suite.js";
 import { startTestServer } from "./support/testServer.js";
 
-const server = useServer();
+const server = sharedServer();
 const receipt = (transactionId) => ({
   store: "local",
   productId: "owner_1m",

@@ -4,9 +4,9 @@ import { test } from "node:test";
 import { HOUR, MINUTE, SECOND } from "../../rules/time.js";
 import { assertRefused } from "./support/api.js";
 import { sessionOf } from "./support/sessions.js";
-import { useServer } from "./support/suite.js";
+import { sharedServer } from "./support/suite.js";
 
-const server = useServer();
+const server = sharedServer();
 const fromNow = (milliseconds) => new Date(server.clock.now() + milliseconds);
 const put = (member, state, more) =>
   member.ask("PUT /presence", { state, todayMinutes: 10, ...more });

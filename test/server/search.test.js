@@ -4,9 +4,9 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { searchableText, searchWords } from "../../rules/campSearch.js";
-import { useServer } from "./support/suite.js";
+import { sharedServer } from "./support/suite.js";
 
-const server = useServer();
+const server = sharedServer();
 
 async function search(q) {
   const found = [];

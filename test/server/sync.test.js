@@ -12,9 +12,9 @@ import { isSameVersion, mergeVersions } from "../../rules/sessionMerge.js";
 import { HOUR, MINUTE } from "../../rules/time.js";
 import { assertRefused, TOKYO } from "./support/api.js";
 import { finishedSession, sessionOf } from "./support/sessions.js";
-import { useServer } from "./support/suite.js";
+import { sharedServer } from "./support/suite.js";
 
-const server = useServer();
+const server = sharedServer();
 const at = (time) => new Date(`2027-01-12T${time}+09:00`).toISOString();
 const history = (length) =>
   Array.from({ length }, (_, index) =>

@@ -8,7 +8,7 @@ export const NOON = "2027-01-12T12:00:00+09:00";
  * One server for a file's tests, each of which begins at noon in Tokyo. Unless
  * asked, it never reviews the database, so changes have to be announced.
  */
-export function useServer(options) {
+export function sharedServer(options) {
   const server = {};
   before(async () =>
     Object.assign(

@@ -1,0 +1,102 @@
+// The demo's camps and characters, all made up. `logs` of a camp's `size` members
+// have added firewood when the demo opens.
+export const SAMPLE_CAMPS = [
+  {
+    name: "Pine Hollow",
+    purpose: "Deep work of any kind",
+    description:
+      "A sample camp. Bring whatever needs doing, and stay for the fire.",
+    size: 14,
+    logs: 7,
+  },
+  {
+    name: "Thesis Thicket",
+    purpose: "Writing, a page at a time",
+    description: "A sample camp for long documents and their tired authors.",
+    size: 9,
+    logs: 3,
+  },
+  {
+    name: "朝活の森",
+    purpose: "資格と語学の勉強",
+    description: "サンプルのキャンプです。毎朝少しずつ。",
+    size: 6,
+    logs: 1,
+  },
+  {
+    name: "Café Compiler",
+    purpose: "Side projects",
+    description: "A sample camp whose fire is still unlit today.",
+    size: 4,
+    logs: 0,
+  },
+  {
+    name: "Two-Tent Ridge",
+    purpose: "A study pair",
+    description: "A sample camp that is full.",
+    size: 2,
+    memberCap: 2,
+    logs: 0,
+  },
+];
+
+export const NAMES = [
+  "Juniper",
+  "Bramble",
+  "Clover",
+  "Pebble",
+  "Maple",
+  "Thistle",
+  "Acorn",
+  "Willow",
+  "Fennel",
+  "Moss",
+  "Hazel",
+  "Sorrel",
+  "Birch",
+  "Poppy",
+  "Quill",
+  "Inkcap",
+  "Tansy",
+  "Rowan",
+  "Nettle",
+  "Aspen",
+  "Yarrow",
+  "Lichen",
+  "Teasel",
+  "こむぎ",
+  "どんぐり",
+  "もみじ",
+  "わらび",
+  "くるみ",
+  "つくし",
+  "Mocha",
+  "Biscuit",
+  "Chicory",
+  "Nutmeg",
+  "Flint",
+  "Ember",
+];
+
+export const PURSUITS = [
+  "revising anatomy",
+  "drafting chapter three",
+  "learning kanji",
+  "practising scales",
+  "building a small game",
+  "reading case law",
+  "sketching every day",
+  "doing the accounts",
+];
+
+export const COMMENTS = [
+  "Slow start, good finish",
+  "Two pages more than yesterday",
+  "Tea, then one more round",
+  "It finally makes sense!",
+  "Thanks for the company",
+  "Tired, but I showed up",
+  "今日もおつかれさま",
+  "Done before dark for once",
+  "The hard part is behind me",
+];

@@ -1,0 +1,113 @@
+import { randomUUID } from "node:crypto";
+
+import axios from "axios";
+import { io } from "socket.io-client";
+
+import { countOn, REPORT_EVERY } from "../../rules/presence.js";
+import { HOUR, MINUTE, SECOND } from "../../rules/time.js";
+
+// Much shorter than real ones, so that there is always something to watch.
+const SECONDS_IN = {
+  focus: [60, 200],
+  break: [20, 50],
+  idle: [15, 40],
+  away: [20, 60],
+};
+const NEXT_STATES = {
+  focus: ["break", "break", "idle"],
+  break: ["focus"],
+  idle: ["focus", "focus", "away"],
+  away: ["idle"],
+};
+
+export function between(least, most) {
+  return least + Math.random() * (most - least);
+}
+
+export function pick(choices) {
+  return choices[Math.floor(between(0, choices.length))];
+}
+
+/** A zone where it is about noon, so that a goal can have been met at any hour of ours. */
+export function noonZone() {
+  const hoursBehind = Math.floor((Date.now() / HOUR) % 24) - 12;
+  return `Etc/GMT${hoursBehind < 0 ? "" : "+"}${hoursBehind}`;
+}
+
+/** Registers a scripted member, who does all things through the API as a phone would. */
+export async function registerSampleMember(address, profile) {
+  const timeZone = noonZone();
+  const http = axios.create({ baseURL: address, proxy: false });
+  const post = async (path, body = {}) => (await http.post(path, body)).data;
+  const { token } = await post("/auth/register", {
+    email: `${randomUUID()}@example.com`,
+    password: randomUUID(),
+    profile,
+    timeZone,
+  });
+  http.defaults.headers.Authorization = `Bearer ${token}`;
+
+  let day = {
+    state: "idle",
+    todayMinutes: between(0, profile.goalMinutes * 0.8),
+    at: Date.now(),
+  };
+  let socket, heartbeat, nextChange;
+
+  function report(state = day.state) {
+    day = {
+      state,
+      todayMinutes: countOn(day, Date.now() - day.at) % (24 * 60),
+      at: Date.now(),
+    };
+    const isLeaving = state === "away";
+    socket?.emit("presence:update", {
+      state: isLeaving ? "idle" : state,
+      todayMinutes: day.todayMinutes,
+      isLeaving,
+    });
+  }
+
+  function turnTo(state, share = 1) {
+    report(state);
+    const stay = between(...SECONDS_IN[state]) * SECOND * share;
+    nextChange = setTimeout(() => turnTo(pick(NEXT_STATES[state])), stay);
+  }
+
+  async function addLog(comment) {
+    const todayMinutes = profile.goalMinutes + between(1, 40);
+    const eventAt = (kind, at) => ({
+      id: randomUUID(),
+      kind,
+      at: new Date(at).toISOString(),
+    });
+    const events = [
+      eventAt("start", Date.now() - todayMinutes * MINUTE),
+      eventAt("finish", Date.now()),
+    ];
+    await post("/sessions/sync", {
+      sessions: [{ id: randomUUID(), mode: "countUp", timeZone, events }],
+    });
+    await post("/firewood", { comment, timeZone });
+    day = { ...day, todayMinutes, at: Date.now() };
+    report();
+  }
+
+  function start(state) {
+    socket = io(address, {
+      transports: ["websocket"],
+      auth: { token },
+      forceNew: true,
+    });
+    heartbeat = setInterval(report, REPORT_EVERY);
+    turnTo(state, between(0.2, 1));
+  }
+
+  function stop() {
+    clearInterval(heartbeat);
+    clearTimeout(nextChange);
+    socket?.close();
+  }
+
+  return { post, addLog, start, stop };
+}

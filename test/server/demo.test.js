@@ -1,0 +1,31 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { populateDemo } from "../../scripts/demo/populateDemo.js";
+import { eventually } from "./support/eventually.js";
+import { startTestServer } from "./support/testServer.js";
+
+test("the demo has a fire of each level, footprints and all twelve animals", async (t) => {
+  const server = await startTestServer();
+  t.after(server.close);
+  t.after(await populateDemo(server.address));
+  const { camps } = await server.api.ask("GET /camps");
+  assert.deepEqual(
+    camps.map(({ fireLevel }) => fireLevel),
+    [3, 2, 1, 0, 0],
+  );
+
+  const visitor = await server.api.register();
+  await visitor.join(camps[0]);
+  const watcher = await visitor.connect();
+  await eventually(
+    () =>
+      new Set(Object.values(watcher.members).map(({ animal }) => animal))
+        .size === 12,
+  );
+  assert.equal(
+    (await visitor.ask(`GET /camps/${camps[0].id}/footprints`)).footprints
+      .length,
+    7,
+  );
+});

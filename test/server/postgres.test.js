@@ -1,0 +1,182 @@
+// These start a PostgreSQL of their own, whichever database the rest of the suite uses.
+import assert from "node:assert/strict";
+import { after, before, describe, test } from "node:test";
+
+import { HOUR } from "../../rules/time.js";
+import { noonZone } from "../../scripts/demo/sampleMember.js";
+import { MOVED_TABLES } from "../../server/database/moveToPostgres.js";
+import { assertRefused, createApi } from "./support/api.js";
+import { eventually } from "./support/eventually.js";
+import { startPostgres, WITHOUT_POSTGRES } from "./support/postgres.js";
+import { runCommand, startServerProcess } from "./support/serverProcess.js";
+import { createStorage } from "./support/storage.js";
+
+describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
+  let postgres;
+  before(async () => (postgres = await startPostgres()));
+  after(() => postgres.remove());
+
+  async function storageFor(t, url = postgres.url) {
+    const storage = await createStorage(url);
+    t.after(storage.remove);
+    async function launch() {
+      const server = await startServerProcess(storage.env);
+      t.after(() => server.kill());
+      return server;
+    }
+    return { ...storage, launch };
+  }
+
+  /** Two servers that start at once, and a camp whose owner is on one and member on the other. */
+  async function campAcrossTwo(t) {
+    const storage = await storageFor(t);
+    const [east, west] = await Promise.all([
+      storage.launch(),
+      storage.launch(),
+    ]);
+    const { camp, owner } = await east.api.campOf(1, { timeZone: noonZone() });
+    const member = await west.api.register({ timeZone: noonZone() });
+    await member.join(camp);
+    const [watcher, socket] = [await owner.connect(), await member.connect()];
+    await socket.report("focus");
+    await watcher.sees(member);
+    return { storage, east, west, camp, owner, member, watcher, socket };
+  }
+
+  test("presence, fire, bans, sign-out and limits hold across two servers", async (t) => {
+    const { east, west, camp, owner, member, watcher, socket } =
+      await campAcrossTwo(t);
+    await member.ask("PATCH /me", { bio: "Far away" });
+    await watcher.sees(member, ({ bio }) => bio === "Far away");
+
+    await member.reachGoal();
+    const phones = [member, east.api.asMember(member)];
+    const posts = await Promise.all(
+      [...phones, ...phones].map(({ send }) =>
+        send("POST /firewood", { comment: "Once" }),
+      ),
+    );
+    assert.deepEqual(
+      posts.map(({ status }) => status).sort(),
+      [200, 409, 409, 409],
+    );
+    for (const client of [watcher, socket])
+      await client.hears(
+        "fire:level",
+        ({ footprint }) => footprint?.comment === "Once",
+      );
+
+    await owner.ask(`POST /camps/${camp.id}/ban`, { userId: member.id });
+    await socket.hearsReason("banned");
+    await watcher.losesSightOf(member);
+    await west.api.asMember(owner).ask("POST /auth/logout");
+    await watcher.hearsReason("signed_out");
+
+    const guess = ({ api }) =>
+      api.send("POST /auth/login", { email: owner.email, password: "wrong" });
+    for (let round = 0; round < 5; round++)
+      await Promise.all([east, west].map(guess));
+    await assertRefused(guess(east), 429, "too_many_guesses");
+  });
+
+  test("when one server is killed its members carry on through another, even a new one", async (t) => {
+    const { storage, east, west, owner, member, watcher } =
+      await campAcrossTwo(t);
+    await owner.ask("PUT /presence", { state: "break", todayMinutes: 3 });
+    await west.kill("SIGKILL");
+    const returned = await east.api.asMember(member).connect();
+    assert.equal(returned.members[member.id].state, "focus");
+    await returned.report("break");
+    await watcher.sees(member, ({ state }) => state === "break");
+
+    const north = await storage.launch();
+    await (await north.api.asMember(member).connect()).sees(owner);
+  });
+
+  test("servers refuse as busy while PostgreSQL is away, and catch up once it is back", async (t) => {
+    const { east, west, owner, member, watcher, socket } =
+      await campAcrossTwo(t);
+    await postgres.stop();
+    try {
+      await assertRefused(owner.send("GET /me"), 503, "busy");
+      await assertRefused(west.api.send("GET /health"), 503, "busy");
+      await assert.rejects(
+        owner.connect(),
+        ({ data }) => data.error === "busy",
+      );
+      assert.deepEqual(await socket.report("break"), {});
+    } finally {
+      await postgres.start();
+    }
+    await watcher.sees(member, ({ state }) => state === "break");
+    await eventually(async () => (await member.send("GET /me")).status === 200);
+    await member.addLog();
+    await watcher.hears("fire:level", ({ fireLevel }) => fireLevel === 3);
+    for (const server of [east, west])
+      assert.equal((await server.kill("SIGTERM")).code, 0);
+  });
+
+  test("a SQLite installation moves to PostgreSQL whole, and only into an empty database", async (t) => {
+    const [source, target] = [await storageFor(t, null), await storageFor(t)];
+    const old = await source.launch();
+    const { camp, owner } = await old.api.campOf(1, {
+      name: "勉強 Café",
+      timeZone: noonZone(),
+    });
+    const member = await old.api.register({ timeZone: noonZone() });
+    await member.join(camp);
+    await member.addLog();
+    await member.ask("POST /blocks", { userId: owner.id });
+    await member.ask("POST /reports", {
+      targetType: "camp",
+      targetId: camp.id,
+      reason: "other",
+    });
+    await member.ask("PUT /presence", {
+      state: "focus",
+      todayMinutes: 1,
+      until: new Date(Date.now() + HOUR),
+    });
+    function readEverything({ address }) {
+      const { ask, sync } = createApi(address).asMember(member);
+      const routes = [
+        "GET /me",
+        "GET /blocks",
+        "GET /camps?q=勉強",
+        `GET /camps/${camp.id}/footprints`,
+      ];
+      return Promise.all([...routes.map((route) => ask(route)), sync([])]);
+    }
+    const expected = await readEverything(old);
+    await old.kill("SIGTERM");
+
+    const env = {
+      DATA_DIR: source.env.DATA_DIR,
+      DATABASE_URL: target.env.DATABASE_URL,
+    };
+    assert.match(
+      (await runCommand(["move-to-postgres"], env)).output,
+      /^Copied \d+ rows/,
+    );
+    assert.match(
+      (await runCommand(["move-to-postgres"], env)).output,
+      /already has accounts/,
+    );
+    const tables = await source.sql(
+      "select name from sqlite_schema where type = 'table' and name not glob 'camp_search*' and name not glob 'kysely*' and name not glob 'sqlite*'",
+    );
+    assert.equal(tables.length, MOVED_TABLES.length);
+    for (const { name } of tables) {
+      const rows = await source.sql(`select * from ${name}`);
+      assert.ok(rows.length > 0, name);
+      assert.deepEqual(
+        new Set(await target.sql(`select * from ${name}`)),
+        new Set(rows),
+      );
+    }
+
+    const moved = await target.launch();
+    assert.deepEqual(await readEverything(moved), expected);
+    await (await moved.api.logIn(owner)).createCamp();
+  });
+});
