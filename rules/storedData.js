@@ -24,8 +24,29 @@ function fieldsDocument(name, entries, defaults) {
   return { name, defaults, read, write: (value) => value };
 }
 
+/** A document whose `editedAt` says when each field last changed, so that a restore keeps newer edits. */
+function datedDocument(name, entries, defaults) {
+  const editedAt = v.optional(v.record(v.string(), v.number()), () => ({}));
+  return fieldsDocument(
+    name,
+    { ...entries, editedAt },
+    { ...defaults, editedAt: {} },
+  );
+}
+
+/** Changed `fields` of a held document, with the time of the change if it keeps such times. */
+export function withEditTimes(held, fields, now) {
+  if (!held.editedAt) return fields;
+  const editedAt = { ...held.editedAt };
+  for (const [name, value] of Object.entries(fields)) {
+    if (JSON.stringify(value) !== JSON.stringify(held[name]))
+      editedAt[name] = now;
+  }
+  return { ...fields, editedAt };
+}
+
 /** Its name, animal and id have no defaults: they are made up on first launch. */
-export const PROFILE = fieldsDocument(
+export const PROFILE = datedDocument(
   "profile",
   {
     ...ProfileFieldsSchema.entries,
@@ -39,18 +60,19 @@ export const PROFILE = fieldsDocument(
   { pastGoals: [], unsentFields: [] },
 );
 
-export const PREFERENCES = fieldsDocument(
+export const SETTINGS_ENTRIES = {
+  setup: SetupSchema,
+  notifications: v.object({
+    sessionEnd: v.boolean(),
+    fireLit: v.boolean(),
+    goalReached: v.boolean(),
+  }),
+  keepsScreenAwake: v.boolean(),
+};
+
+export const PREFERENCES = datedDocument(
   "preferences",
-  {
-    setup: SetupSchema,
-    presets: v.array(PresetSchema),
-    notifications: v.object({
-      sessionEnd: v.boolean(),
-      fireLit: v.boolean(),
-      goalReached: v.boolean(),
-    }),
-    keepsScreenAwake: v.boolean(),
-  },
+  { ...SETTINGS_ENTRIES, presets: v.array(PresetSchema) },
   {
     setup: DEFAULT_SETUP,
     presets: [],
