@@ -1,9 +1,7 @@
 import Button from "../../ui/Button";
 import CardRow from "../../ui/CardRow";
 import Problem from "../../ui/Problem";
-import AnimalPortrait from "./AnimalPortrait";
-
-const PORTRAIT_SIZE = 40;
+import PortraitTile from "./PortraitTile";
 
 /** A member with one `action`, such as "Ban", which runs a `request` of useRequest or `onPress`. */
 export default function MemberRow({
@@ -16,7 +14,7 @@ export default function MemberRow({
 }) {
   return (
     <CardRow
-      picture={<AnimalPortrait animal={member.animal} size={PORTRAIT_SIZE} />}
+      picture={<PortraitTile animal={member.animal} />}
       title={member.displayName}
       detail={detail}
       actions={

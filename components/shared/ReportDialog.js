@@ -3,12 +3,11 @@ import { useState } from "react";
 import { useForm } from "../../hooks/shared/useForm";
 import { NOTE_LIMITS, REPORT_REASONS, ReportSchema } from "../../rules/report";
 import { sendReport } from "../../stores/online/safety";
-import Button from "../../ui/Button";
 import Choice from "../../ui/Choice";
 import ConfirmDialog from "../../ui/ConfirmDialog";
-import Dialog from "../../ui/Dialog";
 import Problem from "../../ui/Problem";
 import TextField from "../../ui/TextField";
+import NoteDialog from "./NoteDialog";
 
 const REASON_NAMES = { spam: "Spam", abuse: "Abuse", other: "Other" };
 const REASONS = REPORT_REASONS.map((value) => ({
@@ -28,12 +27,11 @@ export default function ReportDialog({ label, title, target, onClose }) {
 
   if (isSent) {
     return (
-      <Dialog
+      <NoteDialog
         icon="checkmark"
         tone="goal"
         title="Report sent"
         message="Thank you for looking after the camp."
-        buttons={[<Button key="ok" label="OK" onPress={onClose} />]}
         onClose={onClose}
       />
     );

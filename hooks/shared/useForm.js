@@ -15,6 +15,7 @@ export function useForm(firstValues) {
   const request = useRequest((send, output) => send(output));
   const values = { ...firstValues, ...edits };
   const refusedField = request.error?.details?.field;
+  const isFieldRefused = Object.hasOwn(values, refusedField);
 
   function change(name, value) {
     setEdits((earlier) => ({ ...earlier, [name]: value }));
@@ -49,6 +50,8 @@ export function useForm(firstValues) {
       (name) => edits[name] !== firstValues[name],
     ),
     isBusy: request.isBusy,
-    problem: Object.hasOwn(values, refusedField) ? null : request.problem,
+    error: request.error,
+    hasFieldErrors: isFieldRefused || Object.values(issues).some(Boolean),
+    problem: isFieldRefused ? null : request.problem,
   };
 }

@@ -1,0 +1,133 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "../../constants/spacing";
+import { useFreshMember } from "../../hooks/shared/useFreshMember";
+import { useLiveCamp } from "../../hooks/shared/useLiveCamp";
+import { useServerData } from "../../hooks/shared/useServerData";
+import { useAccountStore } from "../../stores/accountStore";
+import {
+  banMember,
+  editCamp,
+  fetchMembers,
+  unbanMember,
+} from "../../stores/online/camps";
+import { useMemberStore } from "../../stores/online/memberStore";
+import { selectHasActiveRight } from "../../stores/online/ownerRights";
+import EmptyState from "../../ui/EmptyState";
+import Strip from "../../ui/Strip";
+import { underHeading } from "../../utils/listRows";
+import CampForm from "../shared/CampForm";
+import ListHeading from "../shared/ListHeading";
+import PageList from "../shared/PageList";
+import QueryState from "../shared/QueryState";
+import RequestDialog from "../shared/RequestDialog";
+import Stack from "../shared/Stack";
+import CloseCamp from "./CloseCamp";
+import InviteCode from "./InviteCode";
+import MembershipRow from "./MembershipRow";
+
+function LapsedNotice() {
+  const navigation = useNavigation();
+  const renew = () => navigation.navigate("OwnerRights");
+  return (
+    <Strip icon="lock-closed" action={{ label: "Renew", onPress: renew }}>
+      Your owner right has ended. The camp runs on, and its settings are
+      read-only.
+    </Strip>
+  );
+}
+
+function OwnedCamp({ camp }) {
+  const { id, ownerId, memberCount } = useLiveCamp(camp);
+  const isKnown = useMemberStore((member) => member.isKnown);
+  const isReadOnly = !useMemberStore(selectHasActiveRight);
+  const query = useServerData(["members", id, memberCount], () =>
+    fetchMembers(id),
+  );
+  const [banning, setBanning] = useState(null);
+  const { members = [], banned = [] } = query.data ?? {};
+
+  async function changeStanding(change, { userId }) {
+    await change(id, userId);
+    await query.refetch();
+  }
+
+  function renderRow({ item }) {
+    if (item.heading) return <ListHeading>{item.heading}</ListHeading>;
+    return (
+      <MembershipRow
+        key={item.userId}
+        member={item}
+        isOwner={item.userId === ownerId}
+        isReadOnly={isReadOnly}
+        onBan={setBanning}
+        onUnban={(member) => changeStanding(unbanMember, member)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PageList
+        data={[
+          ...underHeading(`Members (${members.length})`, members),
+          ...underHeading(`Banned (${banned.length})`, banned),
+        ]}
+        keyExtractor={({ heading, userId }) => heading ?? userId}
+        getItemType={({ heading }) => (heading ? "heading" : "member")}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <Stack gap="section">
+            {isKnown && isReadOnly && <LapsedNotice />}
+            <CampForm
+              camp={camp}
+              label="Save"
+              isReadOnly={isReadOnly}
+              onSubmit={(fields) => editCamp(id, fields)}
+            />
+            <InviteCode camp={camp} isReadOnly={isReadOnly} />
+          </Stack>
+        }
+        ListFooterComponent={
+          <Stack gap="section" style={styles.footer}>
+            <QueryState what="Members" query={query} />
+            <CloseCamp camp={camp} isReadOnly={isReadOnly} />
+          </Stack>
+        }
+      />
+      {banning && (
+        <RequestDialog
+          icon="ban"
+          label={`Ban ${banning.displayName}`}
+          text="Ban"
+          title={`Ban ${banning.displayName}?`}
+          message="They leave the camp at once, and can’t find or rejoin it until you unban them."
+          isDangerous
+          onConfirm={() => changeStanding(banMember, banning)}
+          onClose={() => setBanning(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function CampSettings({ campId }) {
+  const owned = useMemberStore(({ ownedCamps }) =>
+    ownedCamps.find(({ id }) => id === campId),
+  );
+  // After a launch offline, only the camp that the member is in is known.
+  const current = useAccountStore(({ camp }) => camp?.id === campId && camp);
+  useFreshMember();
+  if (owned || current) return <OwnedCamp camp={owned || current} />;
+  return (
+    <EmptyState
+      icon="bonfire"
+      title="This camp isn’t yours any more"
+      message="It has closed, or you were signed out."
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingTop: SPACING.section } });

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { closeCamp } from "../../stores/online/camps";
+import Button from "../../ui/Button";
+import RequestDialog from "../shared/RequestDialog";
+
+export default function CloseCamp({ camp, isReadOnly }) {
+  const navigation = useNavigation();
+  const [isAsking, setIsAsking] = useState(false);
+
+  async function close() {
+    await closeCamp(camp.id);
+    if (navigation.isFocused()) navigation.popTo("Camps");
+  }
+
+  return (
+    <>
+      <Button
+        label="Close camp"
+        look="danger"
+        isDisabled={isReadOnly}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <RequestDialog
+          icon="trash"
+          label="Close camp"
+          title={`Close ${camp.name}?`}
+          message="Its members return to their meadows, and its footprints are gone for good."
+          isDangerous
+          onConfirm={close}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,141 @@
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "../../constants/spacing";
+import { useCampSearch } from "../../hooks/CampsScreen/useCampSearch";
+import { useFreshMember } from "../../hooks/shared/useFreshMember";
+import { useJoining } from "../../hooks/shared/useJoining";
+import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
+import { useAccountStore } from "../../stores/accountStore";
+import { useMemberStore } from "../../stores/online/memberStore";
+import EmptyState from "../../ui/EmptyState";
+import Input from "../../ui/Input";
+import Problem from "../../ui/Problem";
+import { browsingRows } from "../../utils/listRows";
+import ListHeading from "../shared/ListHeading";
+import PageList from "../shared/PageList";
+import QueryState from "../shared/QueryState";
+import ReportDialog from "../shared/ReportDialog";
+import Stack from "../shared/Stack";
+import SwitchCampDialog from "../shared/SwitchCampDialog";
+import CampCard from "./CampCard";
+import LeaveDialog from "./LeaveDialog";
+import WaysIn from "./WaysIn";
+
+function NoCamps({ isSearching }) {
+  return isSearching ? (
+    <EmptyState
+      icon="search"
+      title="No camps found"
+      message="Try fewer or shorter words. A private camp is joined by its invite code."
+    />
+  ) : (
+    <EmptyState
+      icon="bonfire"
+      tone="fire"
+      title="No camps yet"
+      message="Create the first one, or join a private one by its invite code."
+    />
+  );
+}
+
+export default function Camps() {
+  const [typed, setTyped] = useState("");
+  const [leaving, setLeaving] = useState(null);
+  const [reported, setReported] = useState(null);
+  const search = useCampSearch(typed);
+  const joining = useJoining();
+  const whenSignedIn = useWhenSignedIn();
+  const currentCamp = useAccountStore(({ camp }) => camp);
+  const ownedCamps = useMemberStore((member) => member.ownedCamps);
+  const list = useRef(null);
+  useFreshMember();
+
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [search.words]);
+
+  const isSearching = search.words !== "";
+  const rows = isSearching
+    ? search.camps
+    : browsingRows({ currentCamp, ownedCamps, foundCamps: search.camps });
+  // A camp that has closed, or has banned the member, takes its card away.
+  const isJoinedCampListed = rows.some(({ id }) => id === joining.campId);
+
+  function type(text) {
+    setTyped(text);
+    joining.forgetProblem();
+  }
+
+  function report(camp) {
+    whenSignedIn(`Sign in or create an account to report ${camp.name}.`, () =>
+      setReported(camp),
+    );
+  }
+
+  function renderRow({ item }) {
+    if (item.heading) return <ListHeading>{item.heading}</ListHeading>;
+    return (
+      <CampCard
+        camp={item}
+        joining={joining}
+        onLeave={setLeaving}
+        onReport={report}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Stack gap="tight" style={styles.search}>
+        <Input
+          label="Search camps"
+          placeholder="Search camps"
+          value={typed}
+          isInvalid={Boolean(search.typingProblem)}
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          enterKeyHint="search"
+          onChangeText={type}
+        />
+        <Problem>{search.typingProblem}</Problem>
+        {!isJoinedCampListed && <Problem>{joining.problem}</Problem>}
+      </Stack>
+      <PageList
+        ref={list}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={({ heading }) => (heading ? "heading" : "camp")}
+        renderItem={renderRow}
+        onEndReached={search.loadMore}
+        ListHeaderComponent={<WaysIn />}
+        ListHeaderComponentStyle={isSearching && styles.aboveResults}
+        ListFooterComponent={
+          <QueryState what="Camps" query={search.query}>
+            {rows.length === 0 && <NoCamps isSearching={isSearching} />}
+          </QueryState>
+        }
+        ListFooterComponentStyle={styles.belowResults}
+      />
+      <SwitchCampDialog joining={joining} />
+      {leaving && (
+        <LeaveDialog camp={leaving} onClose={() => setLeaving(null)} />
+      )}
+      {reported && (
+        <ReportDialog
+          label={`Report ${reported.name}`}
+          title={`Report ${reported.name}?`}
+          target={{ targetType: "camp", targetId: reported.id }}
+          onClose={() => setReported(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.tight },
+  aboveResults: { paddingBottom: SPACING.large },
+  belowResults: { paddingTop: SPACING.large },
+});

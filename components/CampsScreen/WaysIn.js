@@ -1,0 +1,47 @@
+import { useState } from "react";
+
+import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
+import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
+import { useAccountStore } from "../../stores/accountStore";
+import Button from "../../ui/Button";
+import ButtonRow from "../shared/ButtonRow";
+import CreateCampButton from "../shared/CreateCampButton";
+import Stack from "../shared/Stack";
+import InviteDialog from "./InviteDialog";
+
+/** The ways into a camp other than search. */
+export default function WaysIn() {
+  const whenSignedIn = useWhenSignedIn();
+  const returnToScene = useReturnToScene();
+  const isSignedIn = useAccountStore(({ accountId }) => accountId !== null);
+  const [isInviteOpen, setIsInviteOpen] = useState(false);
+
+  function askForCode() {
+    whenSignedIn("Sign in or create an account to use an invite code.", () =>
+      setIsInviteOpen(true),
+    );
+  }
+
+  function findOwnCamp() {
+    whenSignedIn("Sign in to bring your camp and records here.", () => {
+      if (useAccountStore.getState().camp) returnToScene();
+    });
+  }
+
+  return (
+    <Stack gap="tight">
+      <ButtonRow>
+        <CreateCampButton />
+        <Button label="Use a code" onPress={askForCode} />
+      </ButtonRow>
+      {!isSignedIn && (
+        <Button
+          label="Already in a camp? Sign in"
+          look="link"
+          onPress={findOwnCamp}
+        />
+      )}
+      {isInviteOpen && <InviteDialog onClose={() => setIsInviteOpen(false)} />}
+    </Stack>
+  );
+}

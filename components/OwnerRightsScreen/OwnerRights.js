@@ -1,0 +1,69 @@
+import { useState } from "react";
+
+import { useRequest } from "../../hooks/shared/useRequest";
+import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
+import { MOST_OWNED_CAMPS } from "../../rules/camp";
+import { useMemberStore } from "../../stores/online/memberStore";
+import {
+  restoreRight,
+  selectHasActiveRight,
+} from "../../stores/online/ownerRights";
+import Button from "../../ui/Button";
+import Problem from "../../ui/Problem";
+import Words from "../../ui/Words";
+import Confirmation from "../shared/Confirmation";
+import CreateCampButton from "../shared/CreateCampButton";
+import Stack from "../shared/Stack";
+import Products from "./Products";
+import RightStatus from "./RightStatus";
+
+function RestorePurchases({ isActive }) {
+  const whenSignedIn = useWhenSignedIn();
+  // Whether the last restore found a right. A later purchase makes it old news.
+  const [wasFound, setWasFound] = useState(null);
+  const request = useRequest(async () => {
+    setWasFound(null);
+    setWasFound(selectHasActiveRight({ ownerRight: await restoreRight() }));
+  });
+  return (
+    <Stack gap="tight">
+      <Button
+        label="Restore purchases"
+        look="link"
+        isBusy={request.isBusy}
+        onPress={() =>
+          whenSignedIn("Sign in to restore your owner right.", request.run)
+        }
+      />
+      <Problem isCentered>{request.problem}</Problem>
+      {wasFound === isActive && (
+        <Confirmation isCentered>
+          {wasFound
+            ? "Your owner right is restored"
+            : "This account has no active purchase to restore"}
+        </Confirmation>
+      )}
+    </Stack>
+  );
+}
+
+export default function OwnerRights() {
+  const isActive = useMemberStore(selectHasActiveRight);
+  return (
+    <>
+      <Stack>
+        <Words>
+          An owner right lets you create up to {MOST_OWNED_CAMPS} camps, change
+          their settings and ban members.
+        </Words>
+        <RightStatus />
+        {isActive && <CreateCampButton look="main" />}
+      </Stack>
+      <Stack gap="small">
+        <Words kind="heading">{isActive ? "Add time" : "Choose a term"}</Words>
+        <Products />
+        <RestorePurchases isActive={isActive} />
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from "react";
+
+import { useServerData } from "../../hooks/shared/useServerData";
+import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
+import { useMemberStore } from "../../stores/online/memberStore";
+import {
+  buyRight,
+  listProducts,
+  selectHasActiveRight,
+} from "../../stores/online/ownerRights";
+import Button from "../../ui/Button";
+import Card from "../../ui/Card";
+import CardRow from "../../ui/CardRow";
+import Words from "../../ui/Words";
+import OperatorContact from "../shared/OperatorContact";
+import QueryState from "../shared/QueryState";
+import RequestDialog from "../shared/RequestDialog";
+import Stack from "../shared/Stack";
+
+const TERMS = { owner_1m: "1 month", owner_1y: "1 year" };
+
+function describePrice({ price }) {
+  return price ?? "Nothing is charged";
+}
+
+function NotSold() {
+  return (
+    <Card tone="fire">
+      <Words kind="strong">Owner rights aren’t sold on this server</Words>
+      <OperatorContact lead="They are granted by hand." />
+    </Card>
+  );
+}
+
+export default function Products() {
+  const query = useServerData(["products"], listProducts);
+  const whenSignedIn = useWhenSignedIn();
+  const isActive = useMemberStore(selectHasActiveRight);
+  const [chosen, setChosen] = useState(null);
+
+  function choose(product) {
+    whenSignedIn(
+      "Sign in or create an account, which your owner right will belong to.",
+      () => setChosen(product),
+    );
+  }
+
+  return (
+    <Stack gap="small">
+      <QueryState what="Purchases" query={query}>
+        {query.data?.length === 0 && <NotSold />}
+        {query.data?.map((product) => (
+          <CardRow
+            key={product.id}
+            title={TERMS[product.id]}
+            detail={`${product.days} days · ${describePrice(product)}`}
+            actions={
+              <Button
+                label={`Buy ${TERMS[product.id]}`}
+                text="Buy"
+                look={isActive ? "plain" : "main"}
+                onPress={() => choose(product)}
+              />
+            }
+          />
+        ))}
+      </QueryState>
+      {chosen && (
+        <RequestDialog
+          icon="ribbon"
+          label={`Buy ${TERMS[chosen.id]}`}
+          text="Buy"
+          title={`Buy ${TERMS[chosen.id]}?`}
+          message={`${describePrice(chosen)}. ${
+            isActive
+              ? `It adds ${chosen.days} days to your owner right.`
+              : `Your owner right runs for ${chosen.days} days from now.`
+          }`}
+          onConfirm={() => buyRight(chosen.id)}
+          onClose={() => setChosen(null)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { MOST_OWNED_CAMPS } from "../../rules/camp";
+import { useMemberStore } from "../../stores/online/memberStore";
+import { selectHasActiveRight } from "../../stores/online/ownerRights";
+import Button from "../../ui/Button";
+import NoteDialog from "./NoteDialog";
+
+/** Leads to a new camp's form, or to Owner rights for a member without one. */
+export default function CreateCampButton({ look }) {
+  const navigation = useNavigation();
+  const [isExplaining, setIsExplaining] = useState(false);
+
+  function create() {
+    const member = useMemberStore.getState();
+    if (!selectHasActiveRight(member)) navigation.navigate("OwnerRights");
+    else if (member.ownedCamps.length >= MOST_OWNED_CAMPS)
+      setIsExplaining(true);
+    else navigation.navigate("NewCamp");
+  }
+
+  return (
+    <>
+      <Button label="Create camp" look={look} onPress={create} />
+      {isExplaining && (
+        <NoteDialog
+          icon="bonfire"
+          tone="fire"
+          title={`You can own at most ${MOST_OWNED_CAMPS} camps`}
+          message="To make room, close one of them in its settings."
+          onClose={() => setIsExplaining(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { useEffect, useMemo, useState } from "react";
+import * as v from "valibot";
+
+import { SearchSchema } from "../../rules/campSearch";
+import { useAccountStore } from "../../stores/accountStore";
+import { searchCamps } from "../../stores/online/camps";
+import { useMemberStore } from "../../stores/online/memberStore";
+import { queryClient } from "../../stores/online/queryClient";
+import { useIsOffline } from "../shared/useIsOffline";
+
+const TYPING_PAUSE = 200;
+
+function useSettled(text) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timeout = setTimeout(() => setSettled(text), TYPING_PAUSE);
+    return () => clearTimeout(timeout);
+  }, [text]);
+  return settled;
+}
+
+// A camp whose fire changes between two pages can be on both.
+function campsIn(pages = []) {
+  const camps = pages.flatMap((page) => page.camps);
+  return [...new Map(camps.map((camp) => [camp.id, camp])).values()];
+}
+
+/** The `camps` that match typed text, a page at a time. `query` is react-query's, for its state. */
+export function useCampSearch(typed) {
+  const { output, issues } = v.safeParse(SearchSchema, {
+    q: useSettled(typed),
+  });
+  const accountId = useAccountStore((account) => account.accountId);
+  const currentCampId = useAccountStore(({ camp }) => camp?.id);
+  const ownedCamps = useMemberStore((member) => member.ownedCamps);
+  const isOffline = useIsOffline();
+  const query = useInfiniteQuery(
+    {
+      // Signing in, a ban and an owner's edit each change what is found.
+      queryKey: [
+        "camps",
+        output.q,
+        accountId,
+        currentCampId,
+        ownedCamps.map(({ inviteCode, ...shown }) => shown),
+      ],
+      queryFn: ({ pageParam }) => searchCamps(output.q, pageParam),
+      initialPageParam: "",
+      getNextPageParam: ({ nextCursor }) => nextCursor,
+      enabled: !issues && !isOffline,
+      placeholderData: keepPreviousData,
+    },
+    queryClient,
+  );
+  const camps = useMemo(() => campsIn(query.data?.pages), [query.data]);
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching && !isOffline)
+      query.fetchNextPage();
+  }
+
+  return {
+    camps: isOffline ? [] : camps,
+    words: output.q,
+    typingProblem: issues?.[0].message,
+    query,
+    loadMore,
+  };
+}

@@ -1,0 +1,11 @@
+import Camps from "../components/CampsScreen/Camps";
+import AppPage from "../components/shared/AppPage";
+import OfflineNotice from "../components/shared/OfflineNotice";
+
+export default function CampsScreen() {
+  return (
+    <AppPage title="Camps" hasOwnList notices={<OfflineNotice />}>
+      <Camps />
+    </AppPage>
+  );
+}

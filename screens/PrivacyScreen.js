@@ -1,0 +1,10 @@
+import Privacy from "../components/PrivacyScreen/Privacy";
+import AppPage from "../components/shared/AppPage";
+
+export default function PrivacyScreen() {
+  return (
+    <AppPage title="Privacy">
+      <Privacy />
+    </AppPage>
+  );
+}

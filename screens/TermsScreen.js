@@ -1,0 +1,10 @@
+import AppPage from "../components/shared/AppPage";
+import Terms from "../components/TermsScreen/Terms";
+
+export default function TermsScreen() {
+  return (
+    <AppPage title="Terms of use">
+      <Terms />
+    </AppPage>
+  );
+}

@@ -1,0 +1,87 @@
+// Finding, joining and running camps. Each function throws an ApiError if refused.
+import { useAccountStore } from "../accountStore";
+import { readClock } from "../clockStore";
+import { callApi, ignoreApiError } from "./callApi";
+import { refreshMember, setCamp, useMemberStore } from "./memberStore";
+import { dismissNotice } from "./noticeStore";
+
+function isCurrentCamp(id) {
+  return useAccountStore.getState().camp?.id === id;
+}
+
+function changeOwnedCamps(edit) {
+  useMemberStore.setState(({ ownedCamps }) => ({
+    ownedCamps: edit(ownedCamps),
+  }));
+}
+
+// A change also moves counts, and a refusal may mean that a right has lapsed or a camp has gone.
+async function changeCamp(route, id, body) {
+  try {
+    return (await callApi(route, { params: { id }, body })).camp;
+  } finally {
+    refreshMember().catch(ignoreApiError);
+  }
+}
+
+function enter(camp) {
+  dismissNotice();
+  setCamp(camp);
+}
+
+async function manage(route, id, body) {
+  const camp = await changeCamp(route, id, body);
+  changeOwnedCamps((camps) =>
+    camps.map((owned) => (owned.id === id ? camp : owned)),
+  );
+  if (isCurrentCamp(id)) setCamp(camp);
+}
+
+export function searchCamps(q, cursor) {
+  return callApi("GET /camps", { query: { q, cursor } });
+}
+
+export async function joinCamp(id) {
+  enter(await changeCamp("POST /camps/:id/join", id));
+}
+
+export async function joinByInvite({ inviteCode }) {
+  enter(await changeCamp("POST /camps/join", null, { inviteCode }));
+}
+
+export async function leaveCamp(id) {
+  await changeCamp("POST /camps/:id/leave", id);
+  if (isCurrentCamp(id)) setCamp(null);
+}
+
+/** Creates a camp whose days are in this phone's zone, and joins it. */
+export async function createCamp(fields) {
+  const { timeZone } = readClock();
+  enter(await changeCamp("POST /camps", null, { ...fields, timeZone }));
+}
+
+export function editCamp(id, fields) {
+  return manage("PATCH /camps/:id", id, fields);
+}
+
+export function replaceInviteCode(id) {
+  return manage("POST /camps/:id/invite-code", id);
+}
+
+export function banMember(id, userId) {
+  return manage("POST /camps/:id/ban", id, { userId });
+}
+
+export function unbanMember(id, userId) {
+  return manage("POST /camps/:id/unban", id, { userId });
+}
+
+export async function closeCamp(id) {
+  await changeCamp("DELETE /camps/:id", id);
+  changeOwnedCamps((camps) => camps.filter((owned) => owned.id !== id));
+  if (isCurrentCamp(id)) setCamp(null);
+}
+
+export function fetchMembers(id) {
+  return callApi("GET /camps/:id/members", { params: { id } });
+}
