@@ -3,6 +3,7 @@
 import { ACCOUNT } from "../rules/storedData";
 import { createStoredStore } from "./createStoredStore";
 
-const { useStore, change } = createStoredStore(ACCOUNT);
+export const storedAccount = createStoredStore(ACCOUNT);
+const { useStore, change } = storedAccount;
 
 export { change as changeAccount, useStore as useAccountStore };

@@ -1,9 +1,8 @@
 import { create } from "zustand";
 
-import { readDocuments, updateDocuments } from "../device/documents";
+import { updateDocuments } from "../device/documents";
+import { withEditTimes } from "../rules/storedData";
 import { persist } from "./storageStore";
-
-const storedStores = [];
 
 /**
  * A store that mirrors one stored document. `change(edit)` takes the fields
@@ -23,7 +22,9 @@ export function createStoredStore(definition, firstValues = () => ({})) {
     if (unwrittenChanges === 0 && !isSame) useStore.setState(stored, true);
   }
 
-  async function change(edit) {
+  async function change(editFields) {
+    const now = Date.now();
+    const edit = (held) => withEditTimes(held, editFields(held), now);
     unwrittenChanges++;
     const writing = persist(() =>
       updateDocuments([document], ([held]) => [{ ...held, ...edit(held) }]),
@@ -39,20 +40,5 @@ export function createStoredStore(definition, firstValues = () => ({})) {
     useStore.setState(document.defaults, true);
   }
 
-  storedStores.push({ document, take, reset });
-  return { useStore, change, document };
-}
-
-/** Reads the stores' documents: all, or the named ones. */
-export async function loadStoredStores(names) {
-  const wanted = storedStores.filter(
-    ({ document }) => names?.includes(document.name) ?? true,
-  );
-  if (wanted.length === 0) return;
-  const values = await readDocuments(wanted.map(({ document }) => document));
-  wanted.forEach(({ take }, index) => take(values[index]));
-}
-
-export function resetStoredStores() {
-  storedStores.forEach(({ reset }) => reset());
+  return { useStore, change, document, take, reset };
 }

@@ -10,7 +10,7 @@ import { shelvesAmong } from "../device/sessionArchive";
 import { OPEN_SHELF } from "../rules/sessionShelves";
 import { followAlerts } from "./alertsStore";
 import { readClock } from "./clockStore";
-import { loadStoredStores, resetStoredStores } from "./createStoredStore";
+import { loadStoredStores, resetStoredStores } from "./storedStores";
 import {
   forgetHistory,
   loadShelves,

@@ -2,7 +2,8 @@ import { newId } from "../device/ids";
 import { PREFERENCES } from "../rules/storedData";
 import { createStoredStore } from "./createStoredStore";
 
-const { useStore, change, document } = createStoredStore(PREFERENCES);
+export const storedPreferences = createStoredStore(PREFERENCES);
+const { useStore, change, document } = storedPreferences;
 
 export { document as preferencesDocument, useStore as usePreferencesStore };
 

@@ -5,11 +5,12 @@ import { PROFILE } from "../rules/storedData";
 import { readClock } from "./clockStore";
 import { createStoredStore } from "./createStoredStore";
 
-const { useStore, change, document } = createStoredStore(PROFILE, () => ({
+export const storedProfile = createStoredStore(PROFILE, () => ({
   ...newcomerProfile(Math.random),
   id: newId(),
   createdAt: Date.now(),
 }));
+const { useStore, change, document } = storedProfile;
 
 export {
   change as changeStoredProfile,
@@ -52,6 +53,9 @@ export function takeServerProfile(fields, { replaceUnsent = false } = {}) {
     );
     return {
       ...withFields(profile, Object.fromEntries(taken), today),
+      // A default that nobody chose mustn't judge the account's past days.
+      ...(replaceUnsent &&
+        !profile.editedAt.goalMinutes && { pastGoals: profile.pastGoals }),
       unsentFields,
     };
   });

@@ -27,7 +27,8 @@ import {
 } from "./historyStore";
 import { usePreferencesStore } from "./preferencesStore";
 
-const { useStore, change } = createStoredStore(TIMER);
+export const storedTimer = createStoredStore(TIMER);
+const { useStore, change } = storedTimer;
 
 export { change as changeTimer, useStore as useTimerStore };
 
