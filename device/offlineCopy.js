@@ -1,0 +1,2 @@
+/** An installed app already opens without the network. */
+export function keepOfflineCopy() {}
