@@ -5,6 +5,7 @@ import Company from "./components/SceneScreen/Company";
 import Scenery from "./components/SceneScreen/Scenery";
 import SceneNotices from "./components/SceneScreen/SceneNotices";
 import Overlays from "./components/shared/Overlays";
+import { keepOfflineCopy } from "./device/offlineCopy";
 import { CAMP_PAGES } from "./screens/campPages";
 import { OWN_PAGES } from "./screens/ownPages";
 import { SHEETS } from "./screens/sheets";
@@ -18,5 +19,6 @@ export const sceneParts = { Scenery, Company, Notices: SceneNotices };
 
 export function OverScene() {
   useEffect(() => goOnline(), []);
+  useEffect(() => keepOfflineCopy(), []);
   return <Overlays pages={PAGES} sheets={SHEETS} />;
 }

@@ -21,7 +21,7 @@ export const COLORS = {
   strip: "#b6d5da",
   veil: "rgba(255, 255, 255, 0.1)",
   // Dark enough that light text keeps 4.5:1 over the palest sky.
-  glass: "rgba(6, 36, 42, 0.78)",
+  glass: "rgba(6, 36, 42, 0.84)",
   unlit: "rgba(255, 255, 255, 0.18)",
   scrim: "rgba(0, 0, 0, 0.6)",
   clear: "transparent",

@@ -23,9 +23,9 @@ export default function Touchable({
       {...{ [CHOSEN_STATE]: isChosen }}
       style={({ pressed }) => [
         styles.target,
+        isDisabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
       ]}
       {...props}
     />

@@ -15,7 +15,8 @@ export default function RoundControl({
   fill,
   ...props
 }) {
-  const color = fill ? COLORS.textOnBright : COLORS.text;
+  const plainColor = props.isDisabled ? COLORS.line : COLORS.text;
+  const color = fill ? COLORS.textOnBright : plainColor;
   return (
     <Touchable
       label={label}
@@ -44,6 +45,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     borderRadius: CORNERS.round,
     justifyContent: "center",
+    opacity: 1,
   },
   longWord: { fontSize: 16.5 },
 });

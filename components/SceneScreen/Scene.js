@@ -34,14 +34,14 @@ export default function Scene({ Scenery, Company, Notices = StorageNotice }) {
       <PlainGround horizon={stage.top} />
       <View style={[styles.top, sides, { paddingTop: stage.headerTop }]}>
         <SceneHeader Company={Company} />
-        <View style={[styles.centred, { paddingTop: stage.dialGap }]}>
+        <View style={[styles.notices, { minHeight: stage.dialGap }]}>
+          <Notices />
+        </View>
+        <View style={styles.centred}>
           <Dial size={stage.dialSize} />
         </View>
       </View>
       <View style={[styles.bottom, { paddingBottom: stage.controlsBottom }]}>
-        <View style={[styles.notices, sides]}>
-          <Notices />
-        </View>
         <TimerNote />
         <Controls />
       </View>
@@ -59,5 +59,9 @@ const styles = StyleSheet.create({
   top: overlay,
   centred: { alignItems: "center", pointerEvents: "box-none" },
   bottom: { ...overlay, alignItems: "center" },
-  notices: { gap: SPACING.tight, pointerEvents: "box-none", width: "100%" },
+  notices: {
+    gap: SPACING.tight,
+    pointerEvents: "box-none",
+    paddingVertical: SPACING.hair,
+  },
 });

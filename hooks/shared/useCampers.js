@@ -17,7 +17,15 @@ export function useMe() {
     presenceStateOf(selectOpenSession(history)),
   );
   return useMemo(
-    () => ({ userId, displayName, animal, bio, goalMinutes, state }),
+    () => ({
+      isMe: true,
+      userId,
+      displayName,
+      animal,
+      bio,
+      goalMinutes,
+      state,
+    }),
     [userId, displayName, animal, bio, goalMinutes, state],
   );
 }

@@ -45,7 +45,7 @@ export function useFire() {
   };
 }
 
-/** "open" when a log can be added, or why not: noCamp, offline, added or daytime. */
+/** "open" when a log can be added, or why not: noCamp, added, offline or daytime. */
 export function useFirewoodState() {
   const isInCamp = useAccountStore(({ camp }) => camp !== null);
   const isOffline = useIsOffline();
@@ -55,7 +55,7 @@ export function useFirewoodState() {
   );
   const isNight = useTodayStore((today) => today.isNight);
   if (!isInCamp) return "noCamp";
-  if (isOffline) return "offline";
   if (hasAdded) return "added";
+  if (isOffline) return "offline";
   return isNight ? "open" : "daytime";
 }

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import * as v from "valibot";
+
+import { SPACING } from "../../constants/spacing";
+import { useMe } from "../../hooks/shared/useCampers";
+import { COMMENT_LIMITS, CommentSchema } from "../../rules/firewood";
+import { cleanText, visibleLength } from "../../rules/text";
+import { closeSheet, useNavigationStore } from "../../stores/navigationStore";
+import {
+  addFirewood,
+  keepDraft,
+  useFirewoodStore,
+} from "../../stores/online/firewoodStore";
+import { useTodayStore } from "../../stores/todayStore";
+import Button from "../../ui/Button";
+import TextField from "../../ui/TextField";
+import Words from "../../ui/Words";
+import FootprintCard from "../shared/FootprintCard";
+
+export default function CommentForm({ isDisabled }) {
+  const me = useMe();
+  const minutesThatDay = useTodayStore(({ minutes }) => minutes);
+  const { draft, isSending, problem } = useFirewoodStore();
+  const [hasTried, setHasTried] = useState(false);
+  const { issues, output: comment } = v.safeParse(CommentSchema, draft);
+  const isBlank = !cleanText(draft);
+  const mistake = (hasTried || !isBlank) && issues?.[0].message;
+
+  async function submit() {
+    setHasTried(true);
+    if (issues || isDisabled) return;
+    const { sheet } = useNavigationStore.getState();
+    if (!(await addFirewood(comment))) return;
+    Keyboard.dismiss();
+    // The rest of the ceremony is in the scene.
+    if (sheet === useNavigationStore.getState().sheet) closeSheet();
+  }
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        label="Comment"
+        placeholder="One line about your day"
+        value={draft}
+        counter={`${visibleLength(draft)} / ${COMMENT_LIMITS.max}`}
+        error={mistake || problem}
+        returnKeyType="send"
+        onChangeText={keepDraft}
+        onSubmitEditing={submit}
+      />
+      <Button
+        label="Add firewood"
+        icon="flame"
+        look="fire"
+        isBusy={isSending}
+        isDisabled={isDisabled}
+        onPress={submit}
+      />
+      <Words kind="small">Your camp will see just this:</Words>
+      <FootprintCard
+        isOwn
+        footprint={{ ...me, minutesThatDay, comment: cleanText(draft) }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: SPACING.small } });

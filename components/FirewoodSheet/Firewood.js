@@ -1,0 +1,89 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { COLORS } from "../../constants/colors";
+import { SPACING } from "../../constants/spacing";
+import { useFootprintDay } from "../../hooks/FirewoodSheet/useFootprintDay";
+import { useFire } from "../../hooks/shared/useFire";
+import { useAccountStore } from "../../stores/accountStore";
+import { openSheet } from "../../stores/navigationStore";
+import Button from "../../ui/Button";
+import EmptyState from "../../ui/EmptyState";
+import SheetList from "../../ui/SheetList";
+import AppSheet from "../shared/AppSheet";
+import FootprintCard from "../shared/FootprintCard";
+import DayPager from "./DayPager";
+import FireSummary from "./FireSummary";
+import OwnLog from "./OwnLog";
+import SoloFire from "./SoloFire";
+
+function openFootprint(footprint) {
+  openSheet("Animal", { userId: footprint.userId, footprint });
+}
+
+function NoFootprints({ day }) {
+  if (day.footprints) {
+    return (
+      <EmptyState
+        icon="paw"
+        tone="fire"
+        title="No footprints yet"
+        message="Each log leaves one here, for this camp only."
+      />
+    );
+  }
+  if (!day.problem)
+    return (
+      <ActivityIndicator aria-label="Loading footprints" color={COLORS.fire} />
+    );
+  return (
+    <EmptyState
+      icon="paw"
+      tone="night"
+      title="Footprints can’t be shown just now"
+      message={day.problem}
+    >
+      <Button label="Try again" onPress={day.retry} />
+    </EmptyState>
+  );
+}
+
+function CampFire() {
+  const { fire } = useFire();
+  const day = useFootprintDay();
+  const accountId = useAccountStore((account) => account.accountId);
+  return (
+    <SheetList
+      data={day.footprints ?? []}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <FootprintCard
+          testID="footprint"
+          footprint={item}
+          isOwn={item.userId === accountId}
+          onPress={openFootprint}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <FireSummary fire={fire} />
+          <OwnLog />
+          <DayPager {...day} />
+        </View>
+      }
+      ListEmptyComponent={<NoFootprints day={day} />}
+    />
+  );
+}
+
+export default function Firewood() {
+  const campId = useAccountStore(({ camp }) => camp?.id);
+  return (
+    <AppSheet key={campId} title="Firewood" hasOwnList={Boolean(campId)}>
+      {campId ? <CampFire /> : <SoloFire />}
+    </AppSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.large, paddingBottom: SPACING.medium },
+});

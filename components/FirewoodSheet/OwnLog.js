@@ -1,0 +1,99 @@
+import { StyleSheet, View } from "react-native";
+
+import { COLORS } from "../../constants/colors";
+import { SPACING } from "../../constants/spacing";
+import { useFirewoodState } from "../../hooks/shared/useFire";
+import { addDays } from "../../rules/calendar";
+import { useClockStore } from "../../stores/clockStore";
+import { OFFLINE_MESSAGE } from "../../stores/online/connectionStore";
+import { useFirewoodStore } from "../../stores/online/firewoodStore";
+import { useMemberStore } from "../../stores/online/memberStore";
+import { useProfileStore } from "../../stores/profileStore";
+import { useTodayStore } from "../../stores/todayStore";
+import Button from "../../ui/Button";
+import CardRow from "../../ui/CardRow";
+import IconTile from "../../ui/IconTile";
+import { describeDate } from "../../utils/describeCamp";
+import FootprintCard from "../shared/FootprintCard";
+import GoalBar from "../shared/GoalBar";
+import CommentForm from "./CommentForm";
+
+function Reason({ icon, tone, ...props }) {
+  return (
+    <CardRow
+      tone={tone}
+      picture={<IconTile icon={icon} tone={tone} />}
+      {...props}
+    />
+  );
+}
+
+function Daytime() {
+  const minutes = useTodayStore((today) => today.minutes);
+  const goalMinutes = useProfileStore((profile) => profile.goalMinutes);
+  return (
+    <Reason
+      icon="moon"
+      tone="night"
+      title={`${goalMinutes - minutes} min until night`}
+      detail="Reach today’s goal, and you can add your log."
+    >
+      <GoalBar share={minutes / goalMinutes} color={COLORS.night} />
+    </Reason>
+  );
+}
+
+function AlreadyAdded() {
+  const { lastLogDate, lastFootprint } = useMemberStore();
+  const today = useClockStore((clock) => clock.today);
+  const nextDate = addDays(lastLogDate, 1);
+  const when =
+    nextDate === addDays(today, 1)
+      ? "tomorrow"
+      : `on ${describeDate(nextDate, today)}`;
+  return (
+    <>
+      <Reason
+        icon="checkmark"
+        tone="goal"
+        title="You’ve already added today’s log"
+        detail={`You can add another ${when}, once night falls.`}
+      />
+      {lastFootprint && <FootprintCard isOwn footprint={lastFootprint} />}
+    </>
+  );
+}
+
+function Offline() {
+  return (
+    <Reason
+      icon="cloud-offline"
+      tone="night"
+      title={OFFLINE_MESSAGE}
+      detail="Your minutes still count. Reconnect before midnight to add today’s log."
+    />
+  );
+}
+
+const CLOSED = { daytime: Daytime, added: AlreadyAdded, offline: Offline };
+
+/** The form for today's log, or why it is closed and what to do next. */
+export default function OwnLog() {
+  const state = useFirewoodState();
+  const hasDraft = useFirewoodStore(({ draft }) => draft !== "");
+  const isSending = useFirewoodStore((firewood) => firewood.isSending);
+  const Closed = !isSending && CLOSED[state];
+  const showsForm = !Closed || (state === "offline" && hasDraft);
+  return (
+    <View style={styles.log}>
+      {Closed && <Closed />}
+      {showsForm ? (
+        <CommentForm isDisabled={Boolean(Closed)} />
+      ) : (
+        <Button label="Add firewood" icon="lock-closed" isDisabled />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ log: { gap: SPACING.small } });

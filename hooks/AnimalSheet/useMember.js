@@ -1,0 +1,34 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { useAccountStore } from "../../stores/accountStore";
+import { callApi } from "../../stores/online/callApi";
+import { serverCache } from "../../stores/online/serverCache";
+import { useMe, useOthers } from "../shared/useCampers";
+
+/**
+ * A member: live while they are in the scene, and otherwise just their card.
+ * Until that has been fetched, what was seen of them or their footprint stands in.
+ */
+export function useMember(userId, footprint) {
+  const campId = useAccountStore(({ camp }) => camp?.id);
+  const present = [useMe(), ...useOthers()].find(
+    (member) => member.userId === userId,
+  );
+  const [firstSeen] = useState(present ?? footprint);
+  const { data } = useQuery(
+    {
+      queryKey: ["member", campId, userId],
+      queryFn: () =>
+        callApi("GET /camps/:id/members/:userId", {
+          params: { id: campId, userId },
+        }),
+      enabled: !present && Boolean(campId),
+    },
+    serverCache,
+  );
+  const known = data?.member ?? firstSeen;
+  if (present || !known) return present;
+  const { displayName, animal, bio, goalMinutes } = known;
+  return { userId, displayName, animal, bio, goalMinutes };
+}

@@ -1,0 +1,10 @@
+import Campers from "../components/CampersSheet/Campers";
+import AppSheet from "../components/shared/AppSheet";
+
+export default function CampersSheet() {
+  return (
+    <AppSheet title="Here now" hasOwnList>
+      <Campers />
+    </AppSheet>
+  );
+}

@@ -1,0 +1,5 @@
+import Firewood from "../components/FirewoodSheet/Firewood";
+
+export default function FirewoodSheet() {
+  return <Firewood />;
+}

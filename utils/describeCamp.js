@@ -1,0 +1,35 @@
+import { addDays, calendarDay } from "../rules/calendar";
+import { nextFireStep } from "../rules/fire";
+import { formatCount } from "./format";
+
+export const FIRE_NAMES = [
+  "Cold stones",
+  "A small flame",
+  "A steady fire",
+  "A bonfire",
+];
+
+/** How each presence state is shown. */
+export const ACTIVITIES = {
+  focus: { word: "Working", tone: "focus" },
+  break: { word: "On a break", tone: "fire" },
+  idle: { word: "Around camp", tone: "night" },
+};
+
+/** What it takes to raise the fire. */
+export function describeNextStep(fire) {
+  const step = nextFireStep(fire);
+  if (!step) return "It is as high as it goes.";
+  if (fire.logCount === 0) return "The first log lights it.";
+  const logs = formatCount(step.logs, "more log");
+  return `${logs} ${step.logs === 1 ? "raises" : "raise"} it to level ${step.level}.`;
+}
+
+/** Today, Yesterday, Tomorrow or Tue 12 Jan. */
+export function describeDate(date, today) {
+  if (date === today) return "Today";
+  if (date === addDays(today, -1)) return "Yesterday";
+  if (date === addDays(today, 1)) return "Tomorrow";
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return calendarDay(date).format(isThisYear ? "ddd D MMM" : "D MMM YYYY");
+}
