@@ -1,9 +1,9 @@
 // Changing the password, and ending the account.
 import { listMonths, updateShelves } from "../../device/sessionArchive";
 import { useHistoryStore } from "../historyStore";
-import { eraseStoredData } from "../launch";
 import { persist, whenStored } from "../storageStore";
 import { callApi, forgetAccount, ignoreApiError } from "./callApi";
+import { eraseLocalData } from "./eraseLocalData";
 import { dismissNotice } from "./noticeStore";
 import { syncChanges } from "./syncStore";
 
@@ -37,5 +37,5 @@ export async function deleteAccount({ erasesLocalData }) {
   // The socket may have heard first, and taken it for an unasked sign-out.
   dismissNotice();
   await releaseSessions(profile.id);
-  if (erasesLocalData) await eraseStoredData();
+  if (erasesLocalData) await eraseLocalData();
 }

@@ -1,0 +1,107 @@
+import * as v from "valibot";
+
+import { accountChange } from "../../rules/account.js";
+import { Refusal } from "../../rules/refusals.js";
+import { SOCKET_MESSAGES } from "../../rules/replies.js";
+import { readRequest } from "../../rules/request.js";
+import { PathSchema, ROUTES } from "../../rules/routes.js";
+import { SECOND } from "../../rules/time.js";
+import { ACCOUNT_ROUTES } from "./accountRoutes.js";
+import { ACTIVITY_ROUTES } from "./activityRoutes.js";
+import { CAMP_ROUTES } from "./campRoutes.js";
+import { lookAround, messagesBetween } from "./liveMessages.js";
+import { SAFETY_ROUTES } from "./safetyRoutes.js";
+import { emptyWorld } from "./world.js";
+
+const HANDLERS = {
+  ...ACCOUNT_ROUTES,
+  ...CAMP_ROUTES,
+  ...ACTIVITY_ROUTES,
+  ...SAFETY_ROUTES,
+};
+const LOOK_EVERY = 2 * SECOND;
+
+function findByToken(world, token) {
+  return token && world.accounts.find((account) => account.token === token);
+}
+
+function answer(route, { params, query, body, token }, { world, now }) {
+  const { access, ...schemas } = ROUTES[route];
+  const isAnonymous = access === "open" || (access === "optional" && !token);
+  const account = isAnonymous ? undefined : findByToken(world, token);
+  if (!isAnonymous && !account) throw new Refusal("signed_out");
+  const reply = HANDLERS[route]({
+    world,
+    now,
+    account,
+    params: readRequest(PathSchema, params),
+    query: schemas.query && readRequest(schemas.query, query),
+    body: schemas.body && readRequest(schemas.body, body),
+  });
+  return v.parse(schemas.reply, reply);
+}
+
+/**
+ * A server in memory, with the `send` of httpTransport and the `openSocket` of
+ * socketTransport. `play(world, now)` moves any scripted members on, and
+ * `onChange(world)` is awaited before a change is acknowledged.
+ */
+export function createStandIn({
+  world = emptyWorld(),
+  now = () => Date.now(),
+  play,
+  onChange,
+} = {}) {
+  const updates = new Set();
+
+  async function send(route, options = {}) {
+    try {
+      play?.(world, now());
+      const body = answer(route, options, { world, now: now() });
+      if (!route.startsWith("GET")) await onChange?.(world);
+      updates.forEach((update) => update());
+      return { status: 200, body };
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return { status: error.status, body: error.body };
+    }
+  }
+
+  function openSocket({ token, onConnect, onRefused, onMessage }) {
+    let last = null;
+    const timers = [setTimeout(update), setInterval(update, LOOK_EVERY)];
+    updates.add(update);
+
+    function close() {
+      clearTimeout(timers[0]);
+      clearInterval(timers[1]);
+      updates.delete(update);
+    }
+
+    function dismiss() {
+      close();
+      if (last) onMessage("account:changed", accountChange("signed_out"));
+      else onRefused(new Refusal("signed_out").body);
+    }
+
+    function update() {
+      play?.(world, now());
+      const viewer = { world, account: findByToken(world, token), now: now() };
+      if (!viewer.account) return dismiss();
+      const [before, view] = [last, lookAround(viewer)];
+      const messages = messagesBetween(viewer, before, view);
+      last = view;
+      if (!before) onConnect();
+      for (const [event, message] of messages)
+        onMessage(event, v.parse(SOCKET_MESSAGES[event], message));
+    }
+
+    // presence:update is the only message that a client sends.
+    return {
+      send: (event, body) => void send("PUT /presence", { body, token }),
+      close,
+    };
+  }
+
+  return { send, openSocket };
+}

@@ -1,0 +1,102 @@
+// The socket's messages, worked out from what a member saw last and sees now.
+import { accountChange } from "../../rules/account.js";
+import { memberCard } from "./activityRoutes.js";
+import {
+  findCamp,
+  fireOf,
+  membersOf,
+  names,
+  visibleFootprints,
+} from "./world.js";
+
+function differ(first, second) {
+  return JSON.stringify(first) !== JSON.stringify(second);
+}
+
+/** What a member sees now. */
+export function lookAround({ world, account, now }) {
+  const camp = findCamp(world, account.campId);
+  const { displayName, animal, bio, goalMinutes, appearMode } = account;
+  return {
+    campId: account.campId,
+    fire: camp ? fireOf(world, camp, now) : null,
+    members: (camp ? membersOf(world, camp) : [])
+      .filter(({ id }) => !names(account.blocks, id))
+      .map((member) => ({
+        ...memberCard(member, camp.id, now),
+        report: member.report,
+      }))
+      .filter(({ state }) => state),
+    footprints: camp ? visibleFootprints({ world, account }, camp) : [],
+    lastId: world.lastId,
+    // By the reason that a change in each is announced with.
+    watched: {
+      profile_edited: [displayName, animal, bio, goalMinutes, appearMode],
+      owner_right_changed: account.right,
+      blocks_changed: [...account.blocks],
+      camp_edited: camp && { ...camp, bans: null, inviteCode: null },
+    },
+  };
+}
+
+function reasonForMove({ world, account }, lastCampId) {
+  if (account.campId) return "joined";
+  const camp = findCamp(world, lastCampId);
+  if (!camp) return "camp_closed";
+  return names(camp.bans, account.id) ? "banned" : "left";
+}
+
+function accountChanges(viewer, last, view) {
+  if (last.campId !== view.campId) {
+    const reason = reasonForMove(viewer, last.campId);
+    return [accountChange(reason, view.campId ?? last.campId)];
+  }
+  return Object.keys(view.watched)
+    .filter((reason) => differ(last.watched[reason], view.watched[reason]))
+    .map((reason) =>
+      accountChange(reason, reason === "camp_edited" ? view.campId : null),
+    );
+}
+
+function presenceChanges(last, view) {
+  // Phones count the minutes on by themselves.
+  const asReported = (member) => ({ ...member, todayMinutes: null });
+  const members = view.members.filter((member) =>
+    last.members.every((was) => differ(asReported(was), asReported(member))),
+  );
+  const gone = last.members
+    .map(({ userId }) => userId)
+    .filter((userId) => !names(view.members, userId));
+  return members.length + gone.length > 0 ? [{ members, gone }] : [];
+}
+
+function fireChanges(last, view) {
+  const added = view.footprints.filter((log) => !last.footprints.includes(log));
+  const isListStale =
+    view.footprints.length !== last.footprints.length + added.length ||
+    added.length > 1 ||
+    // Footprints that come back with an unban aren't new logs.
+    (added.length > 0 && view.lastId === last.lastId);
+  const fire = { campId: view.campId, ...view.fire };
+  if (isListStale) return [{ ...fire, isListStale }];
+  if (added.length > 0) return [{ ...fire, footprint: added[0] }];
+  return differ(last.fire, view.fire) ? [fire] : [];
+}
+
+/** Each [event, message] that takes a socket from its `last` view, if any, to the present `view`. */
+export function messagesBetween(viewer, last, view) {
+  const as = (event, messages) => messages.map((message) => [event, message]);
+  const changes = last ? accountChanges(viewer, last, view) : [];
+  const startsAfresh =
+    last?.campId !== view.campId ||
+    changes.some(({ reason }) => reason === "blocks_changed");
+  return [
+    ...as("account:changed", changes),
+    ...(startsAfresh
+      ? as("presence:list", [{ ...view, isFull: true }])
+      : [
+          ...as("presence:list", presenceChanges(last, view)),
+          ...as("fire:level", fireChanges(last, view)),
+        ]),
+  ];
+}

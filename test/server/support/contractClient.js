@@ -1,0 +1,102 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+
+import * as v from "valibot";
+
+import { foldPresenceList } from "../../../rules/presenceList.js";
+import { REFUSALS } from "../../../rules/refusals.js";
+import { ROUTES } from "../../../rules/routes.js";
+import { assertRefused, PASSWORD, TOKYO } from "./api.js";
+import { eventually } from "./eventually.js";
+import { finishedSession } from "./sessions.js";
+
+/** A client of one of BACKENDS that calls routes by name, and adds those that succeed to `answered`. */
+export function createContractClient(backend, answered) {
+  const sockets = [];
+
+  function listen(token) {
+    const heard = [];
+    const listener = { members: {}, refusal: null };
+    const socket = backend.openSocket({
+      token,
+      onConnect() {},
+      onRefused: (refusal) => (listener.refusal = refusal),
+      onMessage(event, message) {
+        heard.push({ event, ...message });
+        if (event === "presence:list")
+          listener.members = foldPresenceList(listener.members, message, 0);
+      },
+    });
+    sockets.push(socket);
+    return Object.assign(listener, {
+      send: socket.send,
+      hears: (fits) => eventually(() => heard.findLast(fits)),
+    });
+  }
+
+  function callerWith(token) {
+    const send = (route, { id, userId, query, ...body } = {}) =>
+      backend.send(route, {
+        token,
+        params: { id, userId },
+        query,
+        body: ROUTES[route].body && { id, userId, ...body },
+      });
+    return {
+      /** `input` is the path's and the body's fields together, and any `query`. */
+      async ask(route, input) {
+        const { status, body } = await send(route, input);
+        assert.equal(status, 200, `${route}: ${JSON.stringify(body)}`);
+        assert.deepEqual(v.parse(ROUTES[route].reply, body), body);
+        answered.add(route);
+        return body;
+      },
+      isRefused: (error, route, input) =>
+        assertRefused(send(route, input), REFUSALS[error][0], error),
+      listen: () => listen(token),
+    };
+  }
+
+  const stranger = callerWith();
+
+  async function register(fields) {
+    const email = `${randomUUID()}@example.com`;
+    const { token, profile } = await stranger.ask("POST /auth/register", {
+      email,
+      password: PASSWORD,
+      timeZone: TOKYO,
+      profile: { goalMinutes: 60, ...fields },
+    });
+    const member = { ...callerWith(token), id: profile.id, email, profile };
+    return Object.assign(member, {
+      buyRight: (transactionId = randomUUID()) =>
+        member.ask("POST /owner-rights", {
+          store: "local",
+          productId: "owner_1m",
+          transactionId,
+        }),
+      focusFor: (minutes) =>
+        member.ask("POST /sessions/sync", {
+          sessions: [finishedSession(backend.clock.now(), minutes)],
+        }),
+    });
+  }
+
+  async function campOf(size, fields) {
+    const owner = await register();
+    await owner.buyRight();
+    const { camp } = await owner.ask("POST /camps", {
+      name: "Glen",
+      ...fields,
+    });
+    const members = [];
+    while (members.length < size - 1) {
+      members.push(await register());
+      await members.at(-1).ask("POST /camps/:id/join", camp);
+    }
+    return { camp, id: camp.id, owner, members };
+  }
+
+  const closeSockets = () => sockets.forEach((socket) => socket.close());
+  return { stranger, callerWith, register, campOf, closeSockets };
+}
