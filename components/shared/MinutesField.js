@@ -1,11 +1,12 @@
 import Slider from "@react-native-community/slider";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import * as v from "valibot";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { readTypedNumber, wholeNumberSchema } from "../../rules/fields";
+import { useClockStore } from "../../stores/clockStore";
 import GlyphButton from "../../ui/GlyphButton";
 import Input from "../../ui/Input";
 import Problem from "../../ui/Problem";
@@ -31,6 +32,7 @@ export default function MinutesField({
   const text = isDraftShown ? draft.text : String(value);
   const problem = v.safeParse(schema, readTypedNumber(text)).issues?.[0]
     .message;
+  const shownValue = problem ? value : readTypedNumber(text);
 
   function choose(minutes) {
     setDraft(null);
@@ -51,8 +53,13 @@ export default function MinutesField({
   function stopTyping() {
     if (!draft?.isTyping) return;
     if (problem) setDraft({ ...draft, isTyping: false });
-    else choose(readTypedNumber(text));
+    else choose(shownValue);
   }
+
+  // Leaving the page or the app sends no blur.
+  const leave = useEffectEvent(() => waitsForBlur && stopTyping());
+  const isInForeground = useClockStore((clock) => clock.isInForeground);
+  useEffect(() => () => void leave(), [isInForeground]);
 
   return (
     <View style={styles.field}>
@@ -79,7 +86,7 @@ export default function MinutesField({
           label={`Shorten ${label.toLowerCase()}`}
           icon="remove"
           style={styles.stepper}
-          onPress={() => choose(value - step)}
+          onPress={() => choose(shownValue - step)}
         />
         {/* The box and the two buttons serve screen readers and keyboards. */}
         <View aria-hidden style={styles.grow}>
@@ -102,7 +109,7 @@ export default function MinutesField({
           label={`Lengthen ${label.toLowerCase()}`}
           icon="add"
           style={styles.stepper}
-          onPress={() => choose(value + step)}
+          onPress={() => choose(shownValue + step)}
         />
       </View>
       <Problem>{problem}</Problem>

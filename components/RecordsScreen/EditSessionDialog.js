@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { useEndDraft } from "../../hooks/RecordsScreen/useEndDraft";
+import { useSessionTimes } from "../../hooks/RecordsScreen/useSessionTimes";
+import { dateAt } from "../../rules/calendar";
+import { endOf, focusTime, startOf, withEnd } from "../../rules/session";
+import { useClockStore } from "../../stores/clockStore";
+import { useHistoryStore } from "../../stores/historyStore";
+import {
+  changeEnd,
+  deleteSession,
+  selectLatestVersion,
+} from "../../stores/recordsStore";
+import Button from "../../ui/Button";
+import ConfirmDialog from "../../ui/ConfirmDialog";
+import TextField from "../../ui/TextField";
+import Words from "../../ui/Words";
+import { formatSessionLength } from "../../utils/format";
+import { formatDay } from "../../utils/records/words";
+import Pager from "./Pager";
+
+function focusUntil(session, endAt) {
+  const ended = withEnd(session, endAt, { now: endAt, newId: () => "" });
+  return formatSessionLength(focusTime(ended, endAt));
+}
+
+export default function EditSessionDialog({ session: opened, onClose }) {
+  const session = useHistoryStore((history) =>
+    selectLatestVersion(history, opened),
+  );
+  const today = useClockStore((clock) => clock.today);
+  const { clock, place, range } = useSessionTimes(session);
+  const draft = useEndDraft(session);
+  // A half-typed time isn't a mistake yet, so it gets only a hint until Save.
+  const [isChecked, setIsChecked] = useState(false);
+  const { endAt } = draft;
+  const start = startOf(session);
+  const startDay = formatDay(dateAt(start, session.timeZone), today);
+
+  function save() {
+    setIsChecked(true);
+    if (endAt === null) return;
+    if (endAt !== endOf(session)) changeEnd(session, endAt);
+    onClose();
+  }
+
+  function remove() {
+    deleteSession(session);
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      icon="pencil"
+      title="Edit session"
+      message={`Started: ${startDay}, ${clock(start)}${place}${endOf(session) ? "" : ". Saving an end finishes it."}`}
+      label="Save"
+      onConfirm={save}
+      onClose={onClose}
+    >
+      <View>
+        <Words kind="small">End date</Words>
+        <Pager
+          title={formatDay(draft.date, today)}
+          unit="end date"
+          testID="end-date"
+          onEarlier={draft.showEarlier}
+          onLater={draft.showLater}
+        />
+        <TextField
+          label="End time"
+          value={draft.text}
+          error={isChecked && draft.problem}
+          autoCapitalize="none"
+          autoCorrect={false}
+          keyboardType="numbers-and-punctuation"
+          maxLength={24}
+          selectTextOnFocus
+          onChangeText={draft.type}
+          onSubmitEditing={save}
+        />
+      </View>
+      {!(isChecked && draft.problem) && (
+        <Words kind="small" isCentered aria-live="polite" testID="end-preview">
+          {endAt === null
+            ? draft.problem
+            : `${range(endAt)}: ${focusUntil(session, endAt)} of focus`}
+        </Words>
+      )}
+      <Button
+        label="Delete session"
+        icon="trash-outline"
+        look="danger"
+        onPress={remove}
+      />
+    </ConfirmDialog>
+  );
+}

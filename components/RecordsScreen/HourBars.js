@@ -1,0 +1,53 @@
+import { Path } from "react-native-svg";
+
+import { COLORS } from "../../constants/colors";
+import { useChartWidth } from "../../hooks/RecordsScreen/useChartWidth";
+import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
+import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
+import { HOUR, MINUTE, wholeMinutes } from "../../rules/time";
+import { barPath, plotFor } from "../../utils/records/plot";
+import ChartCard from "./ChartCard";
+import Plot from "./Plot";
+
+const HOURS_PER_LABEL = 6;
+
+/** `hours` holds the milliseconds of focus in each hour of a day. */
+export default function HourBars({ hours }) {
+  const timeOfDay = useTimeOfDay();
+  const most = Math.max(...hours);
+  const busiest = hours.indexOf(most);
+  const { index, choose, step } = useChosenIndex(hours.length - 1, busiest);
+  const plot = plotFor({
+    width: useChartWidth(),
+    count: hours.length,
+    most: Math.max(60, wholeMinutes(most)),
+  });
+  const clock = (hour) => timeOfDay(hour * HOUR, "UTC").replace(":00 ", " ");
+  const describe = (hour) =>
+    `${clock(hour)} – ${clock(hour + 1)}: ${wholeMinutes(hours[hour])} min`;
+  return (
+    <ChartCard
+      title="Minutes per hour"
+      testID="bar-chart"
+      summary={most ? `The busiest was ${describe(busiest)}.` : "No focus."}
+      reading={most ? describe(index) : "No focus on this day"}
+      onPoint={(x) => choose(plot.indexAt(x))}
+      onStep={step}
+    >
+      <Plot
+        plot={plot}
+        labels={hours.map(
+          (_, hour) => hour % HOURS_PER_LABEL === 0 && clock(hour),
+        )}
+        chosenIndex={most ? index : null}
+      >
+        <Path
+          d={hours
+            .map((time, hour) => barPath(plot, hour, time / MINUTE))
+            .join("")}
+          fill={COLORS.focus}
+        />
+      </Plot>
+    </ChartCard>
+  );
+}

@@ -1,0 +1,110 @@
+import { FlashList } from "@shopify/flash-list";
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/spacing";
+import { usePeriod } from "../../hooks/RecordsScreen/usePeriod";
+import { useRecords } from "../../hooks/RecordsScreen/useRecords";
+import ListGap from "../../ui/ListGap";
+import { usePagePadding } from "../../ui/Page";
+import Words from "../../ui/Words";
+import { formatDay } from "../../utils/records/words";
+import { LongCharts, PeriodCharts } from "./Charts";
+import EditSessionDialog from "./EditSessionDialog";
+import NoRecords from "./NoRecords";
+import PeriodPicker from "./PeriodPicker";
+import SessionRow from "./SessionRow";
+
+// Far enough that the first rows are ready under the charts.
+const DRAW_DISTANCE = 900;
+
+function SessionsHeading({ count, range }) {
+  return (
+    <View style={styles.heading}>
+      <Words kind="heading">Sessions</Words>
+      <Words kind="small">
+        {count > 0
+          ? "Tap one to change its end or delete it."
+          : `No sessions in this ${range}.`}
+      </Words>
+    </View>
+  );
+}
+
+export default function Records() {
+  const list = useRef(null);
+  const [edited, setEdited] = useState(null);
+  const paging = usePeriod();
+  const { period, today } = paging;
+  const records = useRecords(period, today);
+  const { listed, isLoaded, isEmpty } = records;
+  const hasRecords = isLoaded && !isEmpty;
+  // A day's few sessions come before the longer view; a month's many would bury it.
+  const isDay = period.range === "day";
+
+  function showDay(date) {
+    paging.showDay(date);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const charts = { period, records, onShowDay: showDay };
+  const pageKey = period.range + period.firstDate;
+  const longCharts = isLoaded && <LongCharts {...charts} />;
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={listed}
+        keyExtractor={({ session }) => session.id}
+        renderItem={({ item: { session, date }, index }) => (
+          <SessionRow
+            session={session}
+            heading={
+              !isDay &&
+              date !== listed[index - 1]?.date &&
+              formatDay(date, today)
+            }
+            onEdit={setEdited}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.cards}>
+            <PeriodPicker
+              paging={paging}
+              hasEarlier={!isEmpty && records.hasEarlier}
+            />
+            <View key={pageKey} style={styles.cards}>
+              {hasRecords ? (
+                <PeriodCharts {...charts} />
+              ) : (
+                <NoRecords records={records} />
+              )}
+              {!isDay && longCharts}
+              {hasRecords && (
+                <SessionsHeading count={listed.length} range={period.range} />
+              )}
+            </View>
+          </View>
+        }
+        ListFooterComponent={
+          <View key={pageKey} style={[styles.cards, styles.footer]}>
+            {isDay && longCharts}
+          </View>
+        }
+        ItemSeparatorComponent={ListGap}
+        contentContainerStyle={usePagePadding()}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      {edited && (
+        <EditSessionDialog session={edited} onClose={() => setEdited(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.small },
+  heading: { paddingBottom: SPACING.small, paddingTop: SPACING.large },
+  footer: { paddingTop: SPACING.section },
+});

@@ -1,0 +1,95 @@
+import { memo } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { SPACING } from "../../constants/spacing";
+import { useSessionTimes } from "../../hooks/RecordsScreen/useSessionTimes";
+import {
+  endOf,
+  focusTime,
+  LONGEST_OPEN,
+  startOf,
+  stateOf,
+  zeroOf,
+} from "../../rules/session";
+import { MINUTE } from "../../rules/time";
+import { useClockStore } from "../../stores/clockStore";
+import CardRow from "../../ui/CardRow";
+import IconTile from "../../ui/IconTile";
+import Pill from "../../ui/Pill";
+import Words from "../../ui/Words";
+import { formatCount, formatSessionLength } from "../../utils/format";
+
+const NARROWEST_WITH_TILE = 350;
+const STATUSES = {
+  running: { word: "Running", icon: "play", tone: "night" },
+  onBreak: { word: "On break", icon: "cafe", tone: "fire" },
+  unfinished: { word: "Unfinished", icon: "help", tone: "fire" },
+  complete: { word: "Complete", icon: "checkmark", tone: "goal" },
+  stopped: { word: "Ended early", icon: "hourglass-outline", tone: "focus" },
+  counted: { word: "Finished", icon: "stopwatch-outline", tone: "focus" },
+};
+
+function statusOf(session, now) {
+  const state = stateOf(session);
+  if (state !== "finished") {
+    // Another phone may never report its end.
+    const limit = zeroOf(session) ?? startOf(session) + LONGEST_OPEN;
+    return now > limit ? STATUSES.unfinished : STATUSES[state];
+  }
+  if (session.mode === "countUp") return STATUSES.counted;
+  const isComplete = focusTime(session, now) >= session.plannedMinutes * MINUTE;
+  return isComplete ? STATUSES.complete : STATUSES.stopped;
+}
+
+function describeKind({ mode, events }) {
+  const breaks = events.filter(({ kind }) => kind === "breakStart").length;
+  const kind = mode === "countUp" ? "Count-up" : "Countdown";
+  return breaks > 0 ? `${kind} · ${formatCount(breaks, "break")}` : kind;
+}
+
+/** A session's card, under the `heading` of its day if it is that day's first. */
+function SessionRow({ session, heading, onEdit }) {
+  const { width, fontScale } = useWindowDimensions();
+  const { word, icon, tone } = useClockStore(({ now }) =>
+    statusOf(session, now),
+  );
+  const length = useClockStore(({ now }) =>
+    formatSessionLength(focusTime(session, now)),
+  );
+  const times = useSessionTimes(session).range(endOf(session));
+  const kind = describeKind(session);
+  return (
+    <>
+      {Boolean(heading) && (
+        <Words kind="small" role="heading" aria-level={3} style={styles.day}>
+          {heading}
+        </Words>
+      )}
+      <CardRow
+        testID="session-row"
+        tone={tone}
+        picture={
+          width / fontScale >= NARROWEST_WITH_TILE && (
+            <IconTile icon={icon} tone={tone} />
+          )
+        }
+        title={kind}
+        detail={times}
+        trailing={
+          <>
+            <Words kind="strong">{length}</Words>
+            <Pill tone={tone}>{word}</Pill>
+          </>
+        }
+        label={`Edit session: ${times}, ${length}, ${kind}, ${word}`}
+        onPress={() => onEdit(session)}
+      />
+    </>
+  );
+}
+
+export default memo(SessionRow);
+
+const styles = StyleSheet.create({
+  day: { fontWeight: "600", paddingVertical: SPACING.small },
+});

@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import {
+  backUp,
+  countUnsyncedSessions,
+  exportCsv,
+  restore,
+  useBackupStore,
+} from "../../stores/backupStore";
+import Button from "../../ui/Button";
+import HeadedSection from "../../ui/HeadedSection";
+import Words from "../../ui/Words";
+import ButtonRow from "../shared/ButtonRow";
+import BackupOutcome from "./BackupOutcome";
+import EraseDialog from "./EraseDialog";
+
+function TaskButton({ task, onPress, ...props }) {
+  const running = useBackupStore((backup) =>
+    backup.progress === null ? null : backup.task,
+  );
+  return (
+    <Button
+      isBusy={running === task}
+      isDisabled={running !== null}
+      onPress={() => {
+        // A goal that is still being typed is saved first.
+        Keyboard.dismiss();
+        onPress();
+      }}
+      {...props}
+    />
+  );
+}
+
+export default function BackupSection() {
+  const [question, setQuestion] = useState(null);
+
+  async function askToErase() {
+    const unsyncedCount = await countUnsyncedSessions().catch(() => null);
+    setQuestion({ unsyncedCount });
+  }
+
+  return (
+    <HeadedSection title="Your data">
+      <Words kind="small">
+        A backup is one file with your sessions, profile, presets and settings.
+        Restoring adds to what is here, and removes nothing.
+      </Words>
+      <ButtonRow>
+        <TaskButton
+          task="backUp"
+          label="Back up"
+          icon="share-outline"
+          look="main"
+          onPress={backUp}
+        />
+        <TaskButton
+          task="restore"
+          label="Restore"
+          icon="folder-open-outline"
+          onPress={restore}
+        />
+      </ButtonRow>
+      <BackupOutcome />
+      <ButtonRow>
+        <TaskButton task="export" label="Export as CSV" onPress={exportCsv} />
+        <TaskButton
+          task="erase"
+          label="Erase local data"
+          look="danger"
+          onPress={askToErase}
+        />
+      </ButtonRow>
+      {question && (
+        <EraseDialog {...question} onClose={() => setQuestion(null)} />
+      )}
+    </HeadedSection>
+  );
+}

@@ -1,0 +1,37 @@
+import { useAccountStore } from "../../stores/accountStore";
+import { erase } from "../../stores/backupStore";
+import ConfirmDialog from "../../ui/ConfirmDialog";
+import Words from "../../ui/Words";
+import { formatCount } from "../../utils/format";
+
+function describeLoss(count) {
+  if (count === null) return "Sessions that no account has will be lost.";
+  if (count === 0) return "No session exists only on this phone.";
+  return `${formatCount(count, "session")} ${count === 1 ? "exists" : "exist"} nowhere else, unless you have made a backup.`;
+}
+
+/** `unsyncedCount` is null if storage couldn't tell. */
+export default function EraseDialog({ unsyncedCount, onClose }) {
+  const isSignedIn = useAccountStore(({ accountId }) => accountId !== null);
+  const aboutAccount = isSignedIn
+    ? " You will be signed out. Your account keeps what it has, and signing in brings that back."
+    : "";
+  return (
+    <ConfirmDialog
+      icon="trash"
+      title="Erase everything on this phone?"
+      message={`Your sessions, profile, presets and settings will be removed.${aboutAccount}`}
+      label="Erase local data"
+      isDangerous
+      onConfirm={() => {
+        erase();
+        onClose();
+      }}
+      onClose={onClose}
+    >
+      <Words kind="strong" isCentered>
+        {describeLoss(unsyncedCount)}
+      </Words>
+    </ConfirmDialog>
+  );
+}

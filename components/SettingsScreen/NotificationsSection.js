@@ -1,0 +1,48 @@
+import { useAlertPermission } from "../../hooks/SettingsScreen/useAlertPermission";
+import {
+  allowNotification,
+  usePreferencesStore,
+} from "../../stores/preferencesStore";
+import Button from "../../ui/Button";
+import Card from "../../ui/Card";
+import HeadedSection from "../../ui/HeadedSection";
+import SwitchRow from "../../ui/SwitchRow";
+import Words from "../../ui/Words";
+
+const KINDS = {
+  sessionEnd: {
+    label: "Session end",
+    detail: "At zero, and when a break is over",
+  },
+  goalReached: { label: "Goal reached", detail: "When night falls" },
+  fireLit: {
+    label: "Fire lit",
+    detail:
+      "When someone else lights your camp’s fire. It can’t reach a closed app.",
+  },
+};
+
+export default function NotificationsSection() {
+  const allowed = usePreferencesStore(({ notifications }) => notifications);
+  const obstacle = useAlertPermission();
+  return (
+    <HeadedSection title="Notifications">
+      {obstacle && (
+        <Card>
+          <Words kind="small">{obstacle.message}</Words>
+          {obstacle.action && (
+            <Button icon="notifications-outline" {...obstacle.action} />
+          )}
+        </Card>
+      )}
+      {Object.entries(KINDS).map(([kind, words]) => (
+        <SwitchRow
+          key={kind}
+          {...words}
+          value={allowed[kind]}
+          onChange={(isAllowed) => allowNotification(kind, isAllowed)}
+        />
+      ))}
+    </HeadedSection>
+  );
+}

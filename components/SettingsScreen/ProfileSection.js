@@ -1,0 +1,69 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/spacing";
+import { BIO_LIMITS, NAME_LIMITS } from "../../rules/profile";
+import { editProfile, useProfileStore } from "../../stores/profileStore";
+import Choice from "../../ui/Choice";
+import HeadedSection from "../../ui/HeadedSection";
+import Words from "../../ui/Words";
+import AnimalPicker from "./AnimalPicker";
+import ProfileTextField from "./ProfileTextField";
+
+const APPEARANCES = [
+  {
+    value: "always",
+    label: "Always",
+    detail: "Your camp sees you while the app is open or a session runs.",
+  },
+  {
+    value: "focus",
+    label: "Only during focus",
+    detail: "Your camp sees you while you focus, and not on breaks.",
+  },
+  {
+    value: "never",
+    label: "Never",
+    detail: "Only you see your animal. Firewood still leaves your footprint.",
+  },
+];
+
+export default function ProfileSection() {
+  const animal = useProfileStore((profile) => profile.animal);
+  const appearMode = useProfileStore((profile) => profile.appearMode);
+  return (
+    <HeadedSection title="Profile">
+      <ProfileTextField
+        name="displayName"
+        label="Name"
+        limits={NAME_LIMITS}
+        autoCorrect={false}
+      />
+      <ProfileTextField
+        name="bio"
+        label="Bio"
+        limits={BIO_LIMITS}
+        placeholder="What are you working on?"
+      />
+      <AnimalPicker
+        value={animal}
+        onChange={(chosen) => editProfile({ animal: chosen })}
+      />
+      <View style={styles.appearance}>
+        <Words kind="small" aria-hidden>
+          When you appear
+        </Words>
+        <Choice
+          label="When you appear"
+          options={APPEARANCES}
+          value={appearMode}
+          onChange={(chosen) => editProfile({ appearMode: chosen })}
+        />
+        <Words kind="small">
+          {APPEARANCES.find(({ value }) => value === appearMode).detail}
+        </Words>
+      </View>
+    </HeadedSection>
+  );
+}
+
+const styles = StyleSheet.create({ appearance: { gap: SPACING.tight } });

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import * as v from "valibot";
+
+import { ProfileFieldsSchema } from "../../rules/profile";
+import { visibleLength } from "../../rules/text";
+import { useMemberStore } from "../../stores/online/memberStore";
+import { editProfile, useProfileStore } from "../../stores/profileStore";
+import TextField from "../../ui/TextField";
+
+/** A field of the profile, saved as it is typed. While the text isn't allowed, the old value stands. */
+export default function ProfileTextField({ name, limits, ...props }) {
+  const value = useProfileStore((profile) => profile[name]);
+  const refusal = useMemberStore(({ refusedFields }) => refusedFields[name]);
+  const [typed, setTyped] = useState(null);
+  // A change from elsewhere, such as a restore, replaces what was typed.
+  const draft = typed?.valueAfter === value ? typed : null;
+  const text = draft?.text ?? value;
+
+  function type(newText) {
+    const { output, issues } = v.safeParse(
+      ProfileFieldsSchema.entries[name],
+      newText,
+    );
+    const valueBefore = draft?.valueBefore ?? value;
+    const valueAfter = issues ? valueBefore : output;
+    const problem = issues?.[0].message;
+    setTyped({ text: newText, problem, valueBefore, valueAfter });
+    if (valueAfter !== value) editProfile({ [name]: valueAfter });
+  }
+
+  const refusalWords =
+    refusal?.value === value &&
+    `${refusal.message}. Others still see the one before.`;
+  return (
+    <TextField
+      value={text}
+      error={draft?.problem ?? refusalWords}
+      counter={`${visibleLength(text)} / ${limits.max}`}
+      onChangeText={type}
+      onBlur={() => draft?.problem || setTyped(null)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from "react";
+
+import { uses24HourClock } from "../../device/clockHabit";
+import { addDays, dateAt } from "../../rules/calendar";
+import { latestMomentOf } from "../../rules/records";
+import { LONGEST_SESSION, sessionTime, startOf } from "../../rules/session";
+import { chooseEnd } from "../../rules/sessionEnd";
+import { readTypedTime } from "../../rules/typedTime";
+import { useClockStore } from "../../stores/clockStore";
+import { findNextStart } from "../../stores/recordsStore";
+import { useSessionTimes } from "./useSessionTimes";
+
+/** A new end for a session while it is being typed: what it comes to, or what is wrong with it. */
+export function useEndDraft(session) {
+  const now = useClockStore((clock) => clock.now);
+  const { clock } = useSessionTimes(session);
+  const { timeZone } = session;
+  const start = startOf(session);
+  const present = latestMomentOf(session, now);
+  const [uses24Hours] = useState(uses24HourClock);
+  // Until it is touched, the end of a running session keeps up with the clock.
+  const [draft, setDraft] = useState(null);
+  const { date, text } = draft ?? {
+    date: dateAt(present, timeZone),
+    text: clock(present),
+  };
+
+  const nextStart = findNextStart(session);
+  const times = readTypedTime(text, { uses24Hours });
+  const { endAt, problem } = chooseEnd(
+    session,
+    { date, times },
+    { nextStart, now },
+  );
+  const explanations = {
+    notATime: () => `Type a time such as ${clock(present)}`,
+    beforeStart: () => `The end must be after the start, at ${clock(start)}`,
+    inFuture: () => "The end can’t be in the future",
+    intoNext: () => `The next session starts at ${clock(nextStart)}`,
+    tooLong: () => "A session can last 7 days at most",
+  };
+
+  const latest = Math.min(sessionTime(session, now), start + LONGEST_SESSION);
+  const stepBy = (days) => () => setDraft({ text, date: addDays(date, days) });
+  return {
+    date,
+    text,
+    endAt: problem ? null : endAt,
+    problem: explanations[problem]?.(),
+    type: (typed) => setDraft({ date, text: typed }),
+    showEarlier: date > dateAt(start, timeZone) ? stepBy(-1) : undefined,
+    showLater: date < dateAt(latest, timeZone) ? stepBy(1) : undefined,
+  };
+}

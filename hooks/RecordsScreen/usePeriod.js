@@ -1,0 +1,35 @@
+import { useMemo, useState } from "react";
+
+import { addDays } from "../../rules/calendar";
+import { periodAround } from "../../rules/periods";
+import { useClockStore } from "../../stores/clockStore";
+
+/** The period on show, and the ways to change it. The latest one moves on at midnight. */
+export function usePeriod() {
+  const today = useClockStore((clock) => clock.today);
+  const [range, setRange] = useState("week");
+  const [pastDate, setPastDate] = useState(null);
+  const date = pastDate && pastDate < today ? pastDate : today;
+  const period = useMemo(
+    () => periodAround(range, date, today),
+    [range, date, today],
+  );
+
+  function showAround(otherDate) {
+    const { lastDate } = periodAround(range, otherDate, today);
+    setPastDate(lastDate < today ? lastDate : null);
+  }
+
+  return {
+    period,
+    today,
+    setRange,
+    showEarlier: () => showAround(addDays(period.firstDate, -1)),
+    showLater: () => showAround(addDays(period.lastDate, 1)),
+    showToday: () => setPastDate(null),
+    showDay(day) {
+      setRange("day");
+      setPastDate(day < today ? day : null);
+    },
+  };
+}

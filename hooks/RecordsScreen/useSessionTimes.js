@@ -1,0 +1,30 @@
+import { dateAt, offsetAt } from "../../rules/calendar";
+import { daysBetween } from "../../rules/periods";
+import { startOf } from "../../rules/session";
+import { useClockStore } from "../../stores/clockStore";
+import { useTimeOfDay } from "../shared/useTimeOfDay";
+
+/**
+ * A session's times on the clock where it began: `clock(instant)`, its `place`
+ * if the phone's clock differs, and `range(end)`, such as 23:30 – 00:40 (+1).
+ */
+export function useSessionTimes(session) {
+  const timeOfDay = useTimeOfDay();
+  const phoneZone = useClockStore((clock) => clock.timeZone);
+  const { timeZone } = session;
+  const start = startOf(session);
+  const clock = (instant) => timeOfDay(instant, timeZone);
+  const isAway = offsetAt(start, timeZone) !== offsetAt(start, phoneZone);
+  const place = isAway
+    ? `, ${timeZone.split("/").at(-1).replaceAll("_", " ")} time`
+    : "";
+
+  function range(end) {
+    if (end === null) return `Since ${clock(start)}${place}`;
+    const days = daysBetween(dateAt(start, timeZone), dateAt(end, timeZone));
+    const laterDay = days > 0 ? ` (+${days})` : "";
+    return `${clock(start)} – ${clock(end)}${laterDay}${place}`;
+  }
+
+  return { clock, place, range };
+}

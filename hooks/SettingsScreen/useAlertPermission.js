@@ -1,0 +1,28 @@
+import { openPermissionSettings } from "../../device/notifier";
+import { askForAlerts, useAlertsStore } from "../../stores/alertsStore";
+import { useTimerStore } from "../../stores/timerStore";
+
+/** Null while notifications are allowed; otherwise what is wrong and the `action` that mends it, if any. */
+export function useAlertPermission() {
+  const permission = useAlertsStore((alerts) => alerts.permission);
+  const hasAsked = useTimerStore(({ hasAskedForAlerts }) => hasAskedForAlerts);
+  if (!permission || permission === "granted") return null;
+  // Android calls a permission that it has never asked for denied.
+  if (permission === "unasked" || (openPermissionSettings && !hasAsked)) {
+    return {
+      message:
+        "Notifications aren’t allowed yet, so alerts show only in the app.",
+      action: { label: "Allow notifications", onPress: askForAlerts },
+    };
+  }
+  const refused =
+    "Notifications are turned off, so alerts show only in the app.";
+  if (!openPermissionSettings)
+    return {
+      message: `${refused} Allow them in your browser’s settings for this site.`,
+    };
+  return {
+    message: refused,
+    action: { label: "Open system settings", onPress: openPermissionSettings },
+  };
+}

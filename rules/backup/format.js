@@ -1,0 +1,8 @@
+export const BACKUP_FORMAT = "focus-camp";
+export const BACKUP_VERSION = 1;
+export const MOST_BACKUP_BYTES = 100_000_000;
+/** What a decoder leaves in place of bytes that aren't UTF-8. */
+export const UNDECODABLE = "\ufffd";
+
+/** A file that can't be restored. Its message is the cause, in words for a member. */
+export class BackupError extends Error {}

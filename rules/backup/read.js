@@ -1,0 +1,129 @@
+import * as v from "valibot";
+
+import {
+  DateSchema,
+  describeIssues,
+  IdSchema,
+  InstantSchema,
+} from "../fields.js";
+import { ProfileFieldsSchema } from "../profile.js";
+import { SETTINGS_ENTRIES } from "../storedData.js";
+import { PresetSchema } from "../timerSetup.js";
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  BackupError,
+  UNDECODABLE,
+} from "./format.js";
+import { readSessions } from "./readSessions.js";
+
+const NOT_A_LIST = "Must be a list";
+const EditTimesSchema = v.nullish(v.record(v.string(), InstantSchema), {});
+
+function listOf(schema, most) {
+  return v.pipe(
+    v.custom(Array.isArray, NOT_A_LIST),
+    v.maxLength(most, `Can have at most ${most} entries`),
+    v.array(schema),
+  );
+}
+
+const PastGoalsSchema = v.pipe(
+  listOf(
+    v.object({
+      until: DateSchema,
+      goalMinutes: ProfileFieldsSchema.entries.goalMinutes,
+    }),
+    20_000,
+  ),
+  v.sortItems((a, b) => Date.parse(a.until) - Date.parse(b.until)),
+);
+
+const ProfileSchema = v.object({
+  ...ProfileFieldsSchema.entries,
+  id: IdSchema,
+  createdAt: InstantSchema,
+  pastGoals: v.nullish(PastGoalsSchema, []),
+  editedAt: EditTimesSchema,
+});
+
+const BackupSchema = v.object({
+  exportedAt: InstantSchema,
+  profiles: listOf(ProfileSchema, 100),
+  presets: listOf(PresetSchema, 1000),
+  settings: v.nullish(
+    v.object({
+      ...v.partial(v.object(SETTINGS_ENTRIES)).entries,
+      editedAt: EditTimesSchema,
+    }),
+    {},
+  ),
+  sessions: v.custom(Array.isArray, NOT_A_LIST),
+  events: v.array(v.looseObject({ sessionId: IdSchema }), NOT_A_LIST),
+});
+
+// Engines word their JSON errors differently, so the braces are counted.
+function isCutShort(json) {
+  let depth = 0;
+  let isInString = false;
+  for (let index = 0; index < json.length; index++) {
+    const character = json[index];
+    if (character === "\\") index++;
+    else if (character === '"') isInString = !isInString;
+    else if (!isInString && character === "{") depth++;
+    else if (!isInString && character === "}") depth--;
+  }
+  return json.startsWith("{") && depth > 0;
+}
+
+function parseJson(text) {
+  // Trimming takes a byte order mark too.
+  const json = text.trim();
+  if (!json) throw new BackupError("The file is empty.");
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new BackupError(
+      isCutShort(json)
+        ? "The file is cut short. Copy or download it again."
+        : "The file is not JSON in UTF-8. Choose one made with Back up.",
+    );
+  }
+}
+
+function checkKind(file) {
+  if (file?.format !== BACKUP_FORMAT) {
+    throw new BackupError(
+      `This is not a Focus Camp backup: its format isn’t “${BACKUP_FORMAT}”.`,
+    );
+  }
+  if (Number.isInteger(file.version) && file.version > BACKUP_VERSION) {
+    throw new BackupError(
+      `It is from a newer version of Focus Camp (backup version ${file.version}). Update the app, then try again.`,
+    );
+  }
+  if (file.version !== BACKUP_VERSION)
+    throw new BackupError(`version: Must be the number ${BACKUP_VERSION}`);
+}
+
+/**
+ * Checks a whole backup and gives { exportedAt, profile, presets, settings,
+ * sessions }, or throws a BackupError. Sessions without a zone take `timeZone`.
+ * In a long file, `onProgress(fraction)` is awaited now and then.
+ */
+export async function readBackup(text, { timeZone, onProgress }) {
+  const file = parseJson(text);
+  checkKind(file);
+  if (text.includes(UNDECODABLE)) {
+    throw new BackupError(
+      "Some of its letters can’t be read. Save the file as UTF-8.",
+    );
+  }
+  const { output, issues } = v.safeParse(BackupSchema, file, {
+    abortEarly: true,
+  });
+  if (issues) throw new BackupError(describeIssues(issues));
+  const { exportedAt, profiles, presets, settings } = output;
+  const sessions = await readSessions(output, { timeZone, onProgress });
+  return { exportedAt, profile: profiles[0], presets, settings, sessions };
+}

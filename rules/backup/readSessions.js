@@ -1,0 +1,113 @@
+// Joins a backup's two lists, of sessions and of events, into sessions.
+import * as v from "valibot";
+
+import { describeIssues, InstantSchema } from "../fields.js";
+import { EVENT_KINDS, isFinished } from "../session.js";
+import { ExchangedSessionSchema } from "../sessionExchange.js";
+import { monthOf } from "../sessionShelves.js";
+import { BackupError } from "./format.js";
+
+const SESSIONS_PER_STEP = 1000;
+// Keeps a month's shelf under the 2 MB that Android can read back.
+const MOST_EVENTS_IN_A_MONTH = 10_000;
+
+// These repeat what the events say, and the events are believed.
+const SummarySchema = v.object(
+  {
+    startedAt: v.optional(InstantSchema),
+    endedAt: v.nullish(InstantSchema),
+    state: v.optional(
+      v.picklist(
+        ["running", "onBreak", "finished"],
+        "Must be running, onBreak or finished",
+      ),
+    ),
+  },
+  "Must be a session",
+);
+
+function refusal(place, issue) {
+  const joint = issue.path?.length ? "." : ": ";
+  return new BackupError(place + joint + describeIssues([issue]));
+}
+
+function groupedBySession(events) {
+  const groups = new Map();
+  for (const event of events) {
+    if (!groups.has(event.sessionId)) groups.set(event.sessionId, []);
+    groups.get(event.sessionId).push(event);
+  }
+  return groups;
+}
+
+// Time alone can't order events that share an instant, so breaks are paired off.
+function inOrder(events) {
+  const timeOf = ({ at }) =>
+    typeof at === "string" ? Date.parse(at.toUpperCase()) : 0;
+  const [starts, breakStarts, breakEnds, finishes] = EVENT_KINDS.map((kind) =>
+    events
+      .filter((event) => event.kind === kind)
+      .sort((a, b) => timeOf(a) - timeOf(b)),
+  );
+  return [
+    ...starts,
+    ...breakStarts.flatMap((event, index) => [
+      event,
+      ...breakEnds.slice(index, index + 1),
+    ]),
+    ...breakEnds.slice(breakStarts.length),
+    ...finishes,
+    ...events.filter(({ kind }) => !EVENT_KINDS.includes(kind)),
+  ];
+}
+
+function readSession(record, place, ownEvents, allEvents) {
+  const summary = v.safeParse(SummarySchema, record);
+  if (summary.issues) throw refusal(place, summary.issues[0]);
+  const { output, issues } = v.safeParse(
+    ExchangedSessionSchema,
+    { ...record, events: inOrder(ownEvents) },
+    { abortEarly: true },
+  );
+  if (issues) {
+    const [field, event, ...path] = issues[0].path ?? [];
+    if (field?.key !== "events" || !event) throw refusal(place, issues[0]);
+    const eventPlace = `events.${allEvents.indexOf(event.value)}`;
+    throw refusal(eventPlace, { ...issues[0], path });
+  }
+  const { endedAt, state } = summary.output;
+  if ((endedAt || state === "finished") && !isFinished(output))
+    throw new BackupError(`${place}: It has ended, but has no finish event`);
+  return output;
+}
+
+/** The sessions of a backup, in the shape of session.js. Throws a BackupError naming the field at fault. */
+export async function readSessions(
+  { sessions, events },
+  { timeZone, onProgress },
+) {
+  const groups = groupedBySession(events);
+  const eventCounts = new Map();
+  const read = new Map();
+  for (const [index, record] of sessions.entries()) {
+    const place = `sessions.${index}`;
+    if (read.has(record?.id))
+      throw new BackupError(`${place}.id: An earlier session has the same id`);
+    const ownEvents = groups.get(record?.id) ?? [];
+    const session = readSession(record, place, ownEvents, events);
+    const month = monthOf(session);
+    eventCounts.set(month, (eventCounts.get(month) ?? 0) + ownEvents.length);
+    if (eventCounts.get(month) > MOST_EVENTS_IN_A_MONTH)
+      throw new BackupError(`events: ${month} has more than 10,000`);
+    read.set(session.id, {
+      ...session,
+      timeZone: session.timeZone ?? timeZone,
+    });
+    if (read.size % SESSIONS_PER_STEP === 0)
+      await onProgress?.(read.size / sessions.length);
+  }
+  const stray = events.findIndex(({ sessionId }) => !read.has(sessionId));
+  if (stray >= 0)
+    throw new BackupError(`events.${stray}.sessionId: No session has this id`);
+  return [...read.values()].filter(({ deletedAt }) => !deletedAt);
+}

@@ -1,0 +1,105 @@
+// Merges a backup, as read.js gives it, with what the phone holds. Nothing is
+// removed, newer edits stay, and a second merge changes nothing.
+import { addDays, dateAt } from "../calendar.js";
+import { goalOn } from "../goals.js";
+import { ProfileFieldsSchema } from "../profile.js";
+import {
+  asRestored,
+  isFinished,
+  lastEvent,
+  LONGEST_OPEN,
+  startOf,
+  withEnd,
+  zeroOf,
+} from "../session.js";
+import { SETTINGS_ENTRIES } from "../storedData.js";
+
+function endedAt(session, exportedAt, newId) {
+  if (isFinished(session)) return session;
+  const limit = zeroOf(session) ?? startOf(session) + LONGEST_OPEN;
+  const end = Math.max(lastEvent(session).at, Math.min(exportedAt, limit));
+  // Dated at that end, so that its real end wins if the account has it.
+  return withEnd(session, end, { now: end, newId });
+}
+
+function isNewer(saved, held) {
+  if (!isFinished(saved)) return false;
+  return !isFinished(held) || saved.updatedAt > held.updatedAt;
+}
+
+/** The sessions to store: those that are `added` or brought back, and those `updated`. */
+export function restoredSessions(heldSessions, backup, { now, newId }) {
+  const heldById = new Map(heldSessions.map((held) => [held.id, held]));
+  const [added, updated] = [[], []];
+  for (const saved of backup.sessions) {
+    const held = heldById.get(saved.id);
+    if (!held) {
+      // Marked as restored, since the account may hold its deletion.
+      added.push(asRestored(endedAt(saved, backup.exportedAt, newId), now));
+      continue;
+    }
+    const { userId, deletedAt, restoredAt } = held;
+    const newest = isNewer(saved, held)
+      ? { ...saved, userId, deletedAt, restoredAt, syncedAt: null }
+      : held;
+    if (deletedAt) added.push(asRestored(newest, now));
+    else if (newest !== held) updated.push(newest);
+  }
+  return { added, updated };
+}
+
+function isTaken(name, held, saved) {
+  const heldAt = held.editedAt[name];
+  return !heldAt || saved.editedAt[name] > heldAt;
+}
+
+function withNewerFields(held, saved, names) {
+  const merged = { ...held, editedAt: { ...held.editedAt } };
+  for (const name of names) {
+    if (saved[name] === undefined || !isTaken(name, held, saved)) continue;
+    merged[name] = saved[name];
+    if (saved.editedAt[name]) merged.editedAt[name] = saved.editedAt[name];
+  }
+  return merged;
+}
+
+// The days before a profile was made keep the goals that an older one gave them.
+function pastGoalsOf(profile, other, timeZone) {
+  if (other.createdAt >= profile.createdAt) return profile.pastGoals;
+  const since = dateAt(profile.createdAt, timeZone);
+  return [
+    ...other.pastGoals.filter(({ until }) => until < since),
+    { until: since, goalMinutes: goalOn(addDays(since, -1), other, since) },
+    ...profile.pastGoals.filter(({ until }) => until > since),
+  ];
+}
+
+/** The profile to store. While signed in it is the account's, and takes only past goals. */
+export function restoredProfile(held, backup, { isSignedIn, timeZone }) {
+  const saved = backup.profile;
+  if (!saved) return held;
+  const names = isSignedIn ? [] : Object.keys(ProfileFieldsSchema.entries);
+  const { id, createdAt } = saved.createdAt <= held.createdAt ? saved : held;
+  const takesGoal = !isSignedIn && isTaken("goalMinutes", held, saved);
+  return {
+    ...withNewerFields(held, saved, names),
+    id,
+    createdAt,
+    pastGoals: takesGoal ? saved.pastGoals : pastGoalsOf(held, saved, timeZone),
+  };
+}
+
+/** The preferences to store, with the presets of both. */
+export function restoredPreferences(held, { settings, presets }) {
+  const takesPresets = isTaken("presets", held, settings);
+  const byId = new Map(held.presets.map((preset) => [preset.id, preset]));
+  for (const preset of presets) {
+    if (takesPresets || !byId.has(preset.id)) byId.set(preset.id, preset);
+  }
+  const saved = { ...settings, presets: [] };
+  const names = [...Object.keys(SETTINGS_ENTRIES), "presets"];
+  return {
+    ...withNewerFields(held, saved, names),
+    presets: [...byId.values()],
+  };
+}

@@ -1,0 +1,52 @@
+import { ProfileFieldsSchema } from "../profile.js";
+import { toExchangedSession } from "../sessionExchange.js";
+import { SETTINGS_ENTRIES } from "../storedData.js";
+import { toIsoTime } from "../time.js";
+import { BACKUP_FORMAT, BACKUP_VERSION, UNDECODABLE } from "./format.js";
+
+function datedFields(document, names, datedNames = names) {
+  const edited = datedNames.filter((name) => document.editedAt[name]);
+  return {
+    ...Object.fromEntries(names.map((name) => [name, document[name]])),
+    editedAt: Object.fromEntries(
+      edited.map((name) => [name, toIsoTime(document.editedAt[name])]),
+    ),
+  };
+}
+
+/** Sessions as a part of a backup. A long history is written a part at a time. */
+export function backupPart(sessions) {
+  const exchanged = sessions.map(toExchangedSession);
+  const lines = (records) => records.map((record) => JSON.stringify(record));
+  return {
+    sessions: lines(exchanged.map(({ events, ...session }) => session)),
+    events: lines(exchanged.flatMap(({ events }) => events)),
+  };
+}
+
+/** The text of a backup, with a line for each session and event. It holds nothing of the account. */
+export function writeBackup({ profile, preferences, parts, now }) {
+  const settingNames = Object.keys(SETTINGS_ENTRIES);
+  const head = JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt: toIsoTime(now),
+    profiles: [
+      {
+        id: profile.id,
+        createdAt: toIsoTime(profile.createdAt),
+        pastGoals: profile.pastGoals,
+        ...datedFields(profile, Object.keys(ProfileFieldsSchema.entries)),
+      },
+    ],
+    presets: preferences.presets,
+    settings: datedFields(preferences, settingNames, [
+      ...settingNames,
+      "presets",
+    ]),
+    // Written plainly, this character would be taken for damage.
+  }).replaceAll(UNDECODABLE, "\\ufffd");
+  const list = (name) =>
+    `"${name}":[\n${parts.flatMap((part) => part[name]).join(",\n")}\n]`;
+  return `${head.slice(0, -1)},\n${list("sessions")},\n${list("events")}}\n`;
+}

@@ -1,0 +1,23 @@
+import Records from "../components/RecordsScreen/Records";
+import UndoNotice from "../components/RecordsScreen/UndoNotice";
+import AppPage from "../components/shared/AppPage";
+import RejectedNotice from "../components/RecordsScreen/RejectedNotice";
+import SyncNotice from "../components/shared/SyncNotice";
+
+export default function RecordsScreen() {
+  return (
+    <AppPage
+      title="Records"
+      hasOwnList
+      notices={
+        <>
+          <SyncNotice />
+          <RejectedNotice />
+          <UndoNotice />
+        </>
+      }
+    >
+      <Records />
+    </AppPage>
+  );
+}

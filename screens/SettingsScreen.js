@@ -1,0 +1,21 @@
+import AboutSection from "../components/SettingsScreen/AboutSection";
+import AccountSection from "../components/SettingsScreen/AccountSection";
+import BackupSection from "../components/SettingsScreen/BackupSection";
+import FocusSection from "../components/SettingsScreen/FocusSection";
+import NotificationsSection from "../components/SettingsScreen/NotificationsSection";
+import ProfileSection from "../components/SettingsScreen/ProfileSection";
+import AppPage from "../components/shared/AppPage";
+import SyncNotice from "../components/shared/SyncNotice";
+
+export default function SettingsScreen() {
+  return (
+    <AppPage title="Settings" notices={<SyncNotice />}>
+      <FocusSection />
+      <ProfileSection />
+      <NotificationsSection />
+      <BackupSection />
+      <AccountSection />
+      <AboutSection />
+    </AppPage>
+  );
+}

@@ -1,0 +1,203 @@
+// Backing up, restoring, exporting and erasing: one at a time, each ending in an outcome.
+import { create } from "zustand";
+
+import { pickFile, shareFile } from "../device/files";
+import { newId } from "../device/ids";
+import {
+  listMonths,
+  listUnsyncedMonths,
+  readShelves,
+  updateShelves,
+} from "../device/sessionArchive";
+import { BackupError, MOST_BACKUP_BYTES } from "../rules/backup/format";
+import { readBackup } from "../rules/backup/read";
+import {
+  restoredPreferences,
+  restoredProfile,
+  restoredSessions,
+} from "../rules/backup/restore";
+import { backupPart, writeBackup } from "../rules/backup/write";
+import { startOf } from "../rules/session";
+import { mergeVersions } from "../rules/sessionMerge";
+import { sessionsAsCsv } from "../rules/sessionsCsv";
+import {
+  countsFor,
+  monthOf,
+  OPEN_SHELF,
+  shelve,
+} from "../rules/sessionShelves";
+import { useAccountStore } from "./accountStore";
+import { readClock } from "./clockStore";
+import { loadStoredStores } from "./createStoredStore";
+import { reloadShelves, useHistoryStore } from "./historyStore";
+import { eraseLocalData } from "./online/eraseLocalData";
+import { preferencesDocument, usePreferencesStore } from "./preferencesStore";
+import { profileDocument, useProfileStore } from "./profileStore";
+import { whenStored } from "./storageStore";
+
+// Checking the file is about this much of a restore; storing it is the rest.
+const SHARE_OF_CHECKING = 0.8;
+
+/**
+ * `task` is "backUp", "restore", "export" or "erase". It runs while `progress`
+ * is a fraction, and then has a `result`, a `refusal` that names what is wrong
+ * with the file, or `hasFailed`.
+ */
+export const useBackupStore = create(() => ({ task: null, progress: null }));
+
+function showProgress(progress) {
+  useBackupStore.setState({ progress });
+}
+
+async function run(task, job) {
+  if (useBackupStore.getState().progress !== null) return;
+  useBackupStore.setState({ task, progress: 0 }, true);
+  const outcome = await job().then(
+    (result) => ({ result }),
+    (error) => {
+      if (error instanceof BackupError) return { refusal: error.message };
+      console.warn(error);
+      return { hasFailed: true };
+    },
+  );
+  useBackupStore.setState({ ...outcome, progress: null });
+}
+
+export function dismissOutcome() {
+  if (useBackupStore.getState().progress === null)
+    useBackupStore.setState(useBackupStore.getInitialState(), true);
+}
+
+// Memory is merged in, so that a backup made while storage is full still has everything.
+async function readMonth(month, inMemory) {
+  const stored = (await readShelves([month]))[month];
+  const byId = new Map();
+  for (const session of [...stored, ...(inMemory[month] ?? [])])
+    byId.set(session.id, mergeVersions(byId.get(session.id), session));
+  return [...byId.values()];
+}
+
+/** What `convert` makes of each month's sessions that count for an account, oldest first. */
+async function mapHistory(accountId, convert) {
+  const { shelves } = useHistoryStore.getState();
+  const { [OPEN_SHELF]: running, ...inMemory } = shelves;
+  const months = new Set([...(await listMonths()), ...Object.keys(inMemory)]);
+  const results = [];
+  const add = (sessions) =>
+    results.push(
+      convert(
+        sessions
+          .filter((session) => countsFor(session, accountId))
+          .sort((a, b) => startOf(a) - startOf(b)),
+      ),
+    );
+  for (const month of [...months].sort()) {
+    const filed = await readMonth(month, inMemory);
+    add(filed.filter(({ id }) => !running.some((open) => open.id === id)));
+    showProgress(results.length / (months.size + 1));
+  }
+  add(running);
+  return results;
+}
+
+export function backUp() {
+  return run("backUp", async () => {
+    const { now, today } = readClock();
+    const parts = await mapHistory(null, backupPart);
+    await shareFile({
+      name: `focus-camp-backup-${today}.json`,
+      mimeType: "application/json",
+      text: writeBackup({
+        profile: useProfileStore.getState(),
+        preferences: usePreferencesStore.getState(),
+        parts,
+        now,
+      }),
+    });
+    const count = parts.reduce((sum, part) => sum + part.sessions.length, 0);
+    return { count };
+  });
+}
+
+export function exportCsv() {
+  return run("export", async () => {
+    const { now, today } = readClock();
+    const { accountId } = useAccountStore.getState();
+    const sessions = (await mapHistory(accountId, (month) => month)).flat();
+    await shareFile({
+      name: `focus-camp-sessions-${today}.csv`,
+      mimeType: "text/csv",
+      text: sessionsAsCsv(sessions, now),
+    });
+    return { count: sessions.length };
+  });
+}
+
+async function checkFile(file) {
+  try {
+    if (file.size > MOST_BACKUP_BYTES)
+      throw new BackupError("The file is over 100 MB, too large for a backup.");
+    return await readBackup(await file.readText(), {
+      timeZone: readClock().timeZone,
+      onProgress(fraction) {
+        showProgress(fraction * SHARE_OF_CHECKING);
+        // Lets the screen draw.
+        return new Promise((resolve) => setTimeout(resolve));
+      },
+    });
+  } finally {
+    file.release();
+  }
+}
+
+async function storeBackup(backup) {
+  await whenStored();
+  const { now, timeZone } = readClock();
+  const { accountId } = useAccountStore.getState();
+  const place = { isSignedIn: Boolean(accountId), timeZone };
+  let added, updated;
+  await updateShelves(
+    [...new Set(backup.sessions.map(monthOf))],
+    (shelves) => {
+      const held = Object.values(shelves).flat();
+      ({ added, updated } = restoredSessions(held, backup, { now, newId }));
+      return shelve(shelves, [...added, ...updated]).changed;
+    },
+    [
+      [profileDocument, (held) => restoredProfile(held, backup, place)],
+      [preferencesDocument, (held) => restoredPreferences(held, backup)],
+    ],
+  );
+  await loadStoredStores();
+  await reloadShelves([...useHistoryStore.getState().loadedShelves]);
+  return {
+    count: added.length,
+    updatedCount: updated.length,
+    unchangedCount: backup.sessions.length - added.length - updated.length,
+    otherAccountCount: added.filter((session) => !countsFor(session, accountId))
+      .length,
+  };
+}
+
+/** Asks for a backup, checks all of it, and merges it in one step. */
+export async function restore() {
+  // A picker may never answer, so nothing counts as running until it has.
+  const picking = pickFile();
+  if ((await picking.catch(() => true)) === null) return;
+  await run("restore", async () => storeBackup(await checkFile(await picking)));
+}
+
+export function erase() {
+  return run("erase", () => eraseLocalData().then(() => ({})));
+}
+
+/** How many sessions no account has a copy of. */
+export async function countUnsyncedSessions() {
+  const shelves = await readShelves([
+    OPEN_SHELF,
+    ...(await listUnsyncedMonths()),
+  ]);
+  return Object.values(shelves)
+    .flat()
+    .filter(({ syncedAt, deletedAt }) => !syncedAt && !deletedAt).length;
+}

@@ -1,0 +1,55 @@
+import { calendarDay } from "../../rules/calendar";
+import { daysBetween, WEEK_DAYS } from "../../rules/periods";
+import { formatCount, formatHoursAndMinutes } from "../format";
+
+function withYear(pattern, date, today) {
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return calendarDay(date).format(isThisYear ? pattern : `${pattern} YYYY`);
+}
+
+/** Today, Yesterday, Sun 10 Jan, or Thu 31 Dec 2026. */
+export function formatDay(date, today) {
+  return (
+    ["Today", "Yesterday"][daysBetween(date, today)] ??
+    withYear("ddd D MMM", date, today)
+  );
+}
+
+/** 6 Jan – 12 Jan, with the years where they aren't this one. */
+export function formatSpan({ firstDate, lastDate }, today) {
+  const isOneYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
+  const first = withYear("D MMM", firstDate, isOneYear ? firstDate : today);
+  return `${first} – ${withYear("D MMM", lastDate, isOneYear ? today : firstDate)}`;
+}
+
+export function formatPeriod(period, today) {
+  if (period.range === "day") return formatDay(period.firstDate, today);
+  if (period.range === "week") return formatSpan(period, today);
+  return calendarDay(period.firstDate).format("MMMM YYYY");
+}
+
+/** Yesterday: 42 / 60 min. */
+export function describeDay({ date, focusMinutes, goalMinutes }, today) {
+  return `${formatDay(date, today)}: ${focusMinutes} / ${goalMinutes} min`;
+}
+
+/** What a screen reader says in place of a chart of days. */
+export function describeDays(days, today) {
+  const active = days.filter(({ focusMinutes }) => focusMinutes > 0);
+  if (active.length === 0) return "No focus.";
+  const best = active.reduce((most, day) =>
+    day.focusMinutes > most.focusMinutes ? day : most,
+  );
+  const reached = active.filter((day) => day.reached).length;
+  return `Focus on ${formatCount(active.length, "day")}, with the goal met on ${reached}. Best was ${formatDay(best.date, today)}, with ${formatHoursAndMinutes(best.focusMinutes)}.`;
+}
+
+/** The words under a chart's days: each weekday of one week, and otherwise a few dates. */
+export function dayLabels(days) {
+  return days.map(({ date }, index) => {
+    if (days.length === WEEK_DAYS) return calendarDay(date).format("ddd");
+    const isMonth = days.length >= 4 * WEEK_DAYS;
+    const isLabelled = isMonth ? index % WEEK_DAYS === 0 : index % 4 === 1;
+    return isLabelled ? calendarDay(date).format("D MMM") : null;
+  });
+}
