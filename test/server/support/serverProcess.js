@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { fork } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
@@ -6,9 +6,11 @@ import { createApi } from "./api.js";
 
 const CLI = fileURLToPath(new URL("../../../server/cli.js", import.meta.url));
 
-function launch(args, env) {
-  const child = spawn(process.execPath, [CLI, ...args], {
+function launch(args, env, { script = CLI, execArgv = [] } = {}) {
+  const child = fork(script, args, {
     env: { PORT: "0", ...env },
+    execArgv,
+    silent: true,
   });
   const run = { child, output: "" };
   for (const stream of [child.stdout, child.stderr])
@@ -26,8 +28,8 @@ export function runCommand(args, env) {
 }
 
 /** The `focus-camp` server as a process of its own. `kill(signal)` gives { code, output }. */
-export async function startServerProcess(env) {
-  const run = launch([], { OWNER_RIGHTS: "local", ...env });
+export async function startServerProcess(env, options) {
+  const run = launch([], { OWNER_RIGHTS: "local", ...env }, options);
   const address = await new Promise((resolve, reject) => {
     run.child.stdout.on("data", () =>
       resolve(run.output.match(/running at (\S+)/)[1]),
@@ -38,5 +40,5 @@ export async function startServerProcess(env) {
     run.child.kill(signal);
     return run.ended;
   }
-  return { address, api: createApi(address), kill };
+  return { address, api: createApi(address), child: run.child, kill };
 }
