@@ -1,7 +1,7 @@
 import Records from "../components/RecordsScreen/Records";
+import RejectedNotice from "../components/RecordsScreen/RejectedNotice";
 import UndoNotice from "../components/RecordsScreen/UndoNotice";
 import AppPage from "../components/shared/AppPage";
-import RejectedNotice from "../components/RecordsScreen/RejectedNotice";
 import SyncNotice from "../components/shared/SyncNotice";
 
 export default function RecordsScreen() {

@@ -1,5 +1,6 @@
 import AboutSection from "../components/SettingsScreen/AboutSection";
 import AccountSection from "../components/SettingsScreen/AccountSection";
+import BackupOutcome from "../components/SettingsScreen/BackupOutcome";
 import BackupSection from "../components/SettingsScreen/BackupSection";
 import FocusSection from "../components/SettingsScreen/FocusSection";
 import NotificationsSection from "../components/SettingsScreen/NotificationsSection";
@@ -9,7 +10,15 @@ import SyncNotice from "../components/shared/SyncNotice";
 
 export default function SettingsScreen() {
   return (
-    <AppPage title="Settings" notices={<SyncNotice />}>
+    <AppPage
+      title="Settings"
+      notices={
+        <>
+          <SyncNotice />
+          <BackupOutcome />
+        </>
+      }
+    >
       <FocusSection />
       <ProfileSection />
       <NotificationsSection />

@@ -28,12 +28,12 @@ import {
 } from "../rules/sessionShelves";
 import { useAccountStore } from "./accountStore";
 import { readClock } from "./clockStore";
-import { loadStoredStores } from "./createStoredStore";
 import { reloadShelves, useHistoryStore } from "./historyStore";
 import { eraseLocalData } from "./online/eraseLocalData";
 import { preferencesDocument, usePreferencesStore } from "./preferencesStore";
 import { profileDocument, useProfileStore } from "./profileStore";
 import { whenStored } from "./storageStore";
+import { loadStoredStores } from "./storedStores";
 
 // Checking the file is about this much of a restore; storing it is the rest.
 const SHARE_OF_CHECKING = 0.8;

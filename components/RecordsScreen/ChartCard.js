@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
-import { SPACING } from "../../constants/spacing";
+import { SPACING, TOUCH_TARGET } from "../../constants/spacing";
 import Card from "../../ui/Card";
 import GlyphButton from "../../ui/GlyphButton";
 import Touchable from "../../ui/Touchable";
@@ -45,7 +45,11 @@ export default function ChartCard({
           </Words>
         </View>
         {action && (
-          <GlyphButton icon="open-outline" color={COLORS.focus} {...action} />
+          <GlyphButton
+            icon="arrow-forward-circle-outline"
+            color={COLORS.focus}
+            {...action}
+          />
         )}
       </View>
       <Touchable
@@ -67,7 +71,11 @@ export default function ChartCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.small },
-  header: { alignItems: "center", flexDirection: "row", minHeight: 44 },
+  header: {
+    alignItems: "center",
+    flexDirection: "row",
+    minHeight: TOUCH_TARGET,
+  },
   words: { flex: 1 },
   drawing: { pointerEvents: "none" },
 });

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
+import { TOUCH_TARGET } from "../../constants/spacing";
 import GlyphButton from "../../ui/GlyphButton";
 import Words from "../../ui/Words";
 
-/** A `title` between two arrows, which step by a `unit`. An arrow with no handler is off. */
+/** A `title` between two arrows, which step by a `unit`. An arrow with no handler is off. A child is one more button. */
 export default function Pager({
   title,
   unit,
@@ -25,7 +26,7 @@ export default function Pager({
         isCentered
         aria-live="polite"
         testID={testID}
-        style={styles.title}
+        style={[styles.title, children && styles.balanced]}
       >
         {title}
       </Words>
@@ -43,4 +44,5 @@ export default function Pager({
 const styles = StyleSheet.create({
   pager: { alignItems: "center", flexDirection: "row" },
   title: { flex: 1 },
+  balanced: { marginLeft: TOUCH_TARGET },
 });

@@ -1,22 +1,21 @@
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
-import { SPACING } from "../../constants/spacing";
+import { SPACING, TOUCH_TARGET } from "../../constants/spacing";
 import { dismissOutcome, useBackupStore } from "../../stores/backupStore";
 import Card from "../../ui/Card";
+import GlyphButton from "../../ui/GlyphButton";
 import Words from "../../ui/Words";
 import { formatCount } from "../../utils/format";
 
+const FREE_SOME_SPACE = "Storage may be full. Free some space, then try again.";
 const sessions = (count) => formatCount(count, "session");
 
 const TASKS = {
   backUp: {
     doing: "Backing up",
-    failure: [
-      "Couldn’t back up",
-      "Storage may be full. Free some space, then try again.",
-    ],
+    failure: ["Couldn’t back up", FREE_SOME_SPACE],
     done: ({ count }) => [
       `Backup made, with ${sessions(count)}`,
       "Keep the file somewhere other than this phone.",
@@ -24,10 +23,7 @@ const TASKS = {
   },
   export: {
     doing: "Exporting",
-    failure: [
-      "Couldn’t export",
-      "Storage may be full. Free some space, then try again.",
-    ],
+    failure: ["Couldn’t export", FREE_SOME_SPACE],
     done: ({ count }) => [`Exported ${sessions(count)}`],
   },
   restore: {
@@ -75,16 +71,32 @@ export default function BackupOutcome() {
       testID="backup-outcome"
       style={styles.card}
     >
-      <Words kind="strong" color={COLORS[tone]}>
-        {title}
-      </Words>
-      {details.map((detail) => (
-        <Words key={detail} kind="small">
-          {detail}
+      <View style={styles.words}>
+        <Words kind="strong" color={COLORS[tone]} maxFontSizeMultiplier={1.4}>
+          {title}
         </Words>
-      ))}
+        {details.map((detail) => (
+          <Words key={detail} kind="small" maxFontSizeMultiplier={1.4}>
+            {detail}
+          </Words>
+        ))}
+      </View>
+      {state.progress === null && (
+        <GlyphButton label="Close" icon="close" onPress={dismissOutcome} />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.hair } });
+const styles = StyleSheet.create({
+  card: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: 0,
+    marginBottom: SPACING.tight,
+    minHeight: TOUCH_TARGET,
+    paddingRight: SPACING.tight,
+    paddingVertical: 0,
+  },
+  words: { flex: 1, paddingVertical: SPACING.small },
+});

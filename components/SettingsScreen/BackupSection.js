@@ -12,7 +12,6 @@ import Button from "../../ui/Button";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";
 import ButtonRow from "../shared/ButtonRow";
-import BackupOutcome from "./BackupOutcome";
 import EraseDialog from "./EraseDialog";
 
 function TaskButton({ task, onPress, ...props }) {
@@ -62,7 +61,6 @@ export default function BackupSection() {
           onPress={restore}
         />
       </ButtonRow>
-      <BackupOutcome />
       <ButtonRow>
         <TaskButton task="export" label="Export as CSV" onPress={exportCsv} />
         <TaskButton
