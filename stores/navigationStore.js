@@ -1,18 +1,22 @@
-// What lies over the Scene: a stack of pages, and one sheet.
+// What lies over the Scene: a stack of pages, and above it a stack of sheets.
 import { create } from "zustand";
 
 export const useNavigationStore = create(() => ({
   hasUsedPages: false,
   requestedPage: null,
   isPageOpen: false,
-  sheet: null,
+  openSheets: [],
 }));
+
+export function selectIsSceneCovered({ isPageOpen, openSheets }) {
+  return isPageOpen || openSheets.length > 0;
+}
 
 export function openPage(name, params) {
   useNavigationStore.setState({
     hasUsedPages: true,
     requestedPage: { name, params },
-    sheet: null,
+    openSheets: [],
   });
 }
 
@@ -24,13 +28,18 @@ export function noteRequestHandled() {
   useNavigationStore.setState({ requestedPage: null });
 }
 
-/** Opens a sheet. One that is already open comes back when this closes. */
 export function openSheet(name, params) {
-  useNavigationStore.setState(({ sheet }) => ({
-    sheet: { name, params, below: sheet?.name === name ? sheet.below : sheet },
+  useNavigationStore.setState(({ openSheets }) => ({
+    openSheets: [
+      ...openSheets.filter((sheet) => sheet.name !== name),
+      { name, params },
+    ],
   }));
 }
 
+/** Closes the top sheet. */
 export function closeSheet() {
-  useNavigationStore.setState(({ sheet }) => ({ sheet: sheet?.below ?? null }));
+  useNavigationStore.setState(({ openSheets }) => ({
+    openSheets: openSheets.slice(0, -1),
+  }));
 }

@@ -213,11 +213,12 @@ test("for any taps, kills and zone, the days add up to the time spent focusing",
     anyZone,
     fc.array(step, { maxLength: 12, size: "max" }),
     async (at, timeZone, steps) => {
-      let { phone, app } = await started({
+      const { phone, app: firstApp } = await started({
         at,
         timeZone,
         setup: { focusMinutes: 50 },
       });
+      let app = firstApp;
       const model = { state: "focus", left: 50 * MINUTE, total: 0 };
       for (const [action, gap] of steps) {
         const focused = model.state === "focus" ? Math.min(gap, model.left) : 0;

@@ -30,11 +30,11 @@ export default function CommentForm({ isDisabled }) {
   async function submit() {
     setHasTried(true);
     if (issues || isDisabled) return;
-    const { sheet } = useNavigationStore.getState();
+    const { openSheets } = useNavigationStore.getState();
     if (!(await addFirewood(comment))) return;
     Keyboard.dismiss();
     // The rest of the ceremony is in the scene.
-    if (sheet === useNavigationStore.getState().sheet) closeSheet();
+    if (openSheets === useNavigationStore.getState().openSheets) closeSheet();
   }
 
   return (

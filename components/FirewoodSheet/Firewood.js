@@ -1,16 +1,15 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useFootprintDay } from "../../hooks/FirewoodSheet/useFootprintDay";
 import { useFire } from "../../hooks/shared/useFire";
 import { useAccountStore } from "../../stores/accountStore";
 import { openSheet } from "../../stores/navigationStore";
-import Button from "../../ui/Button";
 import EmptyState from "../../ui/EmptyState";
 import SheetList from "../../ui/SheetList";
 import AppSheet from "../shared/AppSheet";
 import FootprintCard from "../shared/FootprintCard";
+import QueryState from "../shared/QueryState";
 import DayPager from "./DayPager";
 import FireSummary from "./FireSummary";
 import OwnLog from "./OwnLog";
@@ -31,20 +30,7 @@ function NoFootprints({ day }) {
       />
     );
   }
-  if (!day.problem)
-    return (
-      <ActivityIndicator aria-label="Loading footprints" color={COLORS.fire} />
-    );
-  return (
-    <EmptyState
-      icon="paw"
-      tone="night"
-      title="Footprints can’t be shown just now"
-      message={day.problem}
-    >
-      <Button label="Try again" onPress={day.retry} />
-    </EmptyState>
-  );
+  return <QueryState what="Footprints" query={day.query} />;
 }
 
 function CampFire() {

@@ -1,10 +1,11 @@
-import { useNavigationStore } from "../../stores/navigationStore";
+import {
+  selectIsSceneCovered,
+  useNavigationStore,
+} from "../../stores/navigationStore";
 import Layer from "../../ui/Layer";
 
 /** Puts the Scene out of reach while a page or a sheet lies over it. */
 export default function SceneLayer({ children }) {
-  const isCovered = useNavigationStore(
-    ({ isPageOpen, sheet }) => isPageOpen || sheet !== null,
-  );
+  const isCovered = useNavigationStore(selectIsSceneCovered);
   return <Layer isInUse={!isCovered}>{children}</Layer>;
 }

@@ -1,5 +1,9 @@
 import { useAccountStore } from "../../stores/accountStore";
-import { openPage, useNavigationStore } from "../../stores/navigationStore";
+import {
+  openPage,
+  selectIsSceneCovered,
+  useNavigationStore,
+} from "../../stores/navigationStore";
 import { useConnectionStore } from "../../stores/online/connectionStore";
 import { dismissNotice, useNoticeStore } from "../../stores/online/noticeStore";
 import Strip from "../../ui/Strip";
@@ -16,9 +20,7 @@ export default function SceneNotices() {
   const isInCamp = useAccountStore(({ camp }) => camp !== null);
   const notice = useNoticeStore((store) => store.notice);
   const isDemo = useConnectionStore((connection) => connection.isDemo);
-  const isCovered = useNavigationStore(
-    ({ isPageOpen, sheet }) => isPageOpen || sheet !== null,
-  );
+  const isCovered = useNavigationStore(selectIsSceneCovered);
   if (isCovered) return null;
   return (
     <>

@@ -34,7 +34,7 @@ function PresetRow({ preset, isInUse }) {
       }
       title={label}
       detail={lengthsOf(preset)}
-      label={`Use ${label}${isInUse ? ", in use" : ""}`}
+      label={`Use ${label}: ${lengthsOf(preset)}`}
       onPress={() =>
         changeSetup({ mode: "remaining", focusMinutes, breakMinutes })
       }

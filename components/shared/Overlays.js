@@ -1,23 +1,29 @@
 import { createElement } from "react";
 
-import { useNavigationStore } from "../../stores/navigationStore";
+import { useBackButton } from "../../hooks/shared/useBackButton";
+import { closeSheet, useNavigationStore } from "../../stores/navigationStore";
+import Layer from "../../ui/Layer";
 import SessionEndDialog from "../SceneScreen/SessionEndDialog";
 import PageStack from "./PageStack";
 
+function SheetStack({ sheets, openSheets }) {
+  useBackButton(closeSheet);
+  return openSheets.map((sheet) => (
+    <Layer key={sheet.name} isInUse={sheet === openSheets.at(-1)}>
+      {createElement(sheets[sheet.name](), sheet.params)}
+    </Layer>
+  ));
+}
+
 /** All that can lie over the Scene. Nothing is loaded until it is opened. */
 export default function Overlays({ pages, sheets }) {
-  const hasUsedPages = useNavigationStore(
-    (navigation) => navigation.hasUsedPages,
-  );
-  const sheet = useNavigationStore((navigation) => navigation.sheet);
+  const { hasUsedPages, openSheets } = useNavigationStore();
   return (
     <>
       {hasUsedPages && <PageStack pages={pages} />}
-      {sheet &&
-        createElement(sheets[sheet.name](), {
-          ...sheet.params,
-          key: JSON.stringify(sheet),
-        })}
+      {openSheets.length > 0 && (
+        <SheetStack sheets={sheets} openSheets={openSheets} />
+      )}
       <SessionEndDialog />
     </>
   );

@@ -34,7 +34,7 @@ function WindowOnScene() {
 export default function PageStack({ pages }) {
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  const { requestedPage, isPageOpen, sheet } = useNavigationStore();
+  const { requestedPage, isPageOpen, openSheets } = useNavigationStore();
 
   useEffect(() => {
     if (!isReady || !requestedPage) return;
@@ -43,7 +43,7 @@ export default function PageStack({ pages }) {
   }, [isReady, navigation, requestedPage]);
 
   return (
-    <Layer isInUse={isPageOpen && !sheet}>
+    <Layer isInUse={isPageOpen && openSheets.length === 0}>
       <NavigationContainer
         ref={navigation}
         theme={THEME}

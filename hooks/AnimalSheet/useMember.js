@@ -1,10 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useAccountStore } from "../../stores/accountStore";
 import { callApi } from "../../stores/online/callApi";
-import { serverCache } from "../../stores/online/serverCache";
 import { useMe, useOthers } from "../shared/useCampers";
+import { useServerData } from "../shared/useServerData";
 
 /**
  * A member: live while they are in the scene, and otherwise just their card.
@@ -16,16 +15,13 @@ export function useMember(userId, footprint) {
     (member) => member.userId === userId,
   );
   const [firstSeen] = useState(present ?? footprint);
-  const { data } = useQuery(
-    {
-      queryKey: ["member", campId, userId],
-      queryFn: () =>
-        callApi("GET /camps/:id/members/:userId", {
-          params: { id: campId, userId },
-        }),
-      enabled: !present && Boolean(campId),
-    },
-    serverCache,
+  const { data } = useServerData(
+    ["member", campId, userId],
+    () =>
+      callApi("GET /camps/:id/members/:userId", {
+        params: { id: campId, userId },
+      }),
+    { isWanted: !present && Boolean(campId) },
   );
   const known = data?.member ?? firstSeen;
   if (present || !known) return present;

@@ -1,11 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useAccountStore } from "../../stores/accountStore";
 import { fetchFootprints, useFireStore } from "../../stores/online/fireStore";
-import { serverCache } from "../../stores/online/serverCache";
 import { useFire, useUnblocked } from "../shared/useFire";
-import { describeFailure } from "../shared/useRequest";
+import { useServerData } from "../shared/useServerData";
 
 /** One day of the camp's footprints: today's are live, and earlier ones are fetched. */
 export function useFootprintDay() {
@@ -16,14 +14,12 @@ export function useFootprintDay() {
   const today = fire?.fireDate;
   const date = chosenDate ?? today;
   const isLive = date === today && liveFootprints !== null;
-  const { data, error, refetch } = useQuery(
-    {
-      queryKey: ["footprints", campId, date],
-      queryFn: () => fetchFootprints(campId, date),
-      enabled: !isLive,
-    },
-    serverCache,
+  const query = useServerData(
+    ["footprints", campId, date],
+    () => fetchFootprints(campId, date),
+    { isWanted: !isLive },
   );
+  const data = query.isPlaceholderData ? undefined : query.data;
   const fetched = useUnblocked(data?.footprints);
   return {
     date,
@@ -32,8 +28,7 @@ export function useFootprintDay() {
     footprints: isLive ? liveFootprints : fetched,
     earlierDate: isLive ? earlierDate : data?.earlierDate,
     laterDate: date === today ? null : (data?.laterDate ?? today),
-    problem: error && describeFailure(error),
-    retry: () => refetch(),
+    query,
     onChoose: (next) => setChosenDate(next === today ? null : next),
   };
 }

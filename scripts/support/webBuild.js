@@ -52,7 +52,7 @@ async function writeServiceWorker(folder) {
   });
 }
 
-async function compressFiles(folder) {
+export async function compressFiles(folder) {
   const names = (await readdir(folder, { recursive: true })).filter((name) =>
     COMPRESSIBLE.test(name),
   );

@@ -37,6 +37,13 @@ export function handsOn(page) {
     button,
     field,
     shows,
+    isNamed: (testId, pattern) =>
+      eventually(async () =>
+        assert.match(
+          await page.getByTestId(testId).getAttribute("aria-label"),
+          pattern,
+        ),
+      ),
     tap: (name) => button(name).last().click(),
     sees: (words) => text(words).waitFor(),
     stopsSeeing: (words) => text(words).waitFor({ state: "detached" }),

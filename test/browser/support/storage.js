@@ -1,4 +1,5 @@
 // Reads and fills the app's storage from outside it.
+import { startOf } from "../../../rules/session.js";
 import { monthOf } from "../../../rules/sessionShelves.js";
 import { SHELF_PREFIX, STORAGE_VERSION } from "../../../rules/storedData.js";
 import { fromStoredRow, toStoredRow } from "../../../rules/storedSessions.js";
@@ -58,4 +59,11 @@ export async function storedSessions(page) {
   return Object.entries(await exchangeTexts(page))
     .filter(([key]) => key.startsWith(PREFIX + SHELF_PREFIX))
     .flatMap(([, text]) => JSON.parse(text).data.map(fromStoredRow));
+}
+
+/** The kinds of each stored session's events, oldest session first. */
+export async function storedEventKinds(page) {
+  return (await storedSessions(page))
+    .sort((first, second) => startOf(first) - startOf(second))
+    .map(({ events }) => events.map(({ kind }) => kind));
 }

@@ -1,0 +1,182 @@
+import assert from "node:assert/strict";
+import { beforeEach, test } from "node:test";
+
+import { DAY, HOUR, MINUTE } from "../../rules/time.js";
+import { sessionOf, tokyo } from "../support/sessions.js";
+import { assertAccessible } from "./support/access.js";
+import { signedInAs, withServerAndPhones } from "./support/member.js";
+import {
+  notificationsShown,
+  recordNotifications,
+} from "./support/notifications.js";
+import { eventually } from "./support/phone.js";
+
+const { server, open, openAs } = withServerAndPhones();
+beforeEach(() => server.clock.set(tokyo("20:00")));
+
+/** A phone that holds `minutes` of today which the server hasn't got yet. */
+function phoneOf(member, minutes, options) {
+  const sessions = [
+    sessionOf({
+      start: tokyo("09:00"),
+      end: tokyo("09:00") + minutes * MINUTE,
+    }),
+  ];
+  return openAs(member, {
+    time: server.clock.now(),
+    contents: { sessions },
+    ...options,
+  });
+}
+
+async function openFire(phone) {
+  await phone.page.getByTestId("fire").click();
+  await phone.button("Close").waitFor();
+}
+
+async function commentsIn(camp, member) {
+  const { footprints } = await member.ask(`GET /camps/${camp.id}/footprints`);
+  return footprints.map(({ comment }) => comment);
+}
+
+test("a log is added once, and its footprint shows today's minutes", async () => {
+  const { camp, owner } = await server.api.campOf(1);
+  const phone = await phoneOf(owner, 72);
+  await openFire(phone);
+  await phone.tap("Add firewood");
+  await phone.sees("Comment can't be empty");
+  await phone.field("Comment").pressSequentially("hello fire");
+  await phone.sees("10 / 40");
+  await assertAccessible(phone.page);
+  await phone.button("Add firewood").dblclick();
+  await phone.shows("log-bubble", /hello fire/);
+
+  await openFire(phone);
+  await phone.sees("already added");
+  assert.ok(await phone.button("Add firewood").isDisabled());
+  await phone.shows("footprint", /hello fire.*72 \/ 60 min/);
+  await assertAccessible(phone.page);
+  assert.deepEqual(await commentsIn(camp, owner), ["hello fire"]);
+
+  await phone.page.reload();
+  await openFire(phone);
+  await phone.sees("already added");
+});
+
+test("two logs of four make a bonfire, live, and the first says that the fire is lit", async () => {
+  const { owner, members } = await server.api.campOf(4);
+  const phone = await open({
+    time: server.clock.now(),
+    prepare: (page) =>
+      recordNotifications(page).then(() =>
+        signedInAs(server.address, owner)(page),
+      ),
+  });
+  const other = await (await server.api.logIn(members[0])).connect();
+  await other.sees(owner);
+  await phone.isNamed("fire", /^Campfire, level 0$/);
+  const { footprint } = await members[0].addLog("First light");
+  await phone.isNamed("fire", /^Campfire, level 2$/);
+  await members[1].addLog("Second log");
+  await phone.isNamed("fire", /^Campfire, level 3$/);
+  assert.deepEqual(await notificationsShown(phone.page), ["The fire is lit"]);
+
+  await phone.page.getByTestId(`paw-prints-${footprint.id}`).click();
+  await phone.page.getByRole("dialog").getByText("First light").waitFor();
+  await phone.tap("Close");
+  await openFire(phone);
+  await phone.counts("footprint", 2);
+  await members[2].addLog("Third log");
+  await eventually(async () =>
+    assert.match(
+      await phone.page.getByTestId("footprint").allTextContents().then(String),
+      /Third log/,
+    ),
+  );
+});
+
+test("each closed fire says why", async () => {
+  const { owner } = await server.api.campOf(1);
+  const phone = await phoneOf(owner, 42);
+  await openFire(phone);
+  await phone.sees("18 min until night");
+  assert.ok(await phone.button("Add firewood").isDisabled());
+  await phone.context.setOffline(true);
+  await phone.sees("Offline – camp features paused");
+
+  const alone = await open();
+  await openFire(alone);
+  await assertAccessible(alone.page);
+  await alone.tap("Find a camp");
+  await alone
+    .field("Search camps")
+    .or(alone.page.getByRole("searchbox"))
+    .waitFor();
+});
+
+test("a comment of 40 characters in any script goes whole, and 41 don't", async () => {
+  const { camp, owner } = await server.api.campOf(1);
+  const phone = await phoneOf(owner, 60, {
+    viewport: { width: 320, height: 568 },
+  });
+  const comment = `${"あ".repeat(39)}👨‍👩‍👧‍👦`;
+  await openFire(phone);
+  await phone.field("Comment").fill(`あ${comment}`);
+  // What is left of a small screen with the keyboard up.
+  await phone.page.setViewportSize({ width: 320, height: 310 });
+  await phone.tap("Add firewood");
+  await phone.sees("Comment can have at most 40 characters");
+  await phone.field("Comment").fill(comment);
+  await phone.tap("Add firewood");
+  await eventually(async () =>
+    assert.deepEqual(await commentsIn(camp, owner), [comment]),
+  );
+});
+
+test("a failed send keeps the comment, and a lost reply makes one log", async () => {
+  const { camp, owner } = await server.api.campOf(1);
+  const phone = await phoneOf(owner, 60);
+  await phone.page.route("**/firewood", (route) => route.abort(), { times: 1 });
+  await openFire(phone);
+  await phone.field("Comment").fill("Still here");
+  await phone.tap("Add firewood");
+  await phone.sees("Your comment is kept");
+  assert.equal(await phone.field("Comment").inputValue(), "Still here");
+
+  await phone.page.route(
+    "**/firewood",
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await phone.tap("Add firewood");
+  await phone.sees("already added");
+  assert.deepEqual(await commentsIn(camp, owner), ["Still here"]);
+});
+
+test("the fire goes out at the camp's midnight, and earlier days stay, with your own marked", async () => {
+  const { owner, members } = await server.api.campOf(2);
+  await owner.addLog("Two days ago");
+  server.clock.advance(2 * DAY);
+  await members[0].addLog("Before midnight");
+  const phone = await openAs(owner, { time: server.clock.now() });
+  await phone.isNamed("fire", /level 3/);
+  server.clock.advance(5 * HOUR);
+  await phone.isNamed("fire", /level 0/);
+
+  await openFire(phone);
+  await phone.sees("No footprints yet");
+  await phone.page
+    .getByRole("img", { name: "You added a log on: Tue 12 Jan" })
+    .waitFor();
+  await phone.tap("Earlier footprints");
+  await phone.shows("footprint", /Before midnight/);
+  await phone.tap("Earlier footprints");
+  await phone.shows("footprint", /Two days ago/);
+  assert.ok(await phone.button("Earlier footprints").isDisabled());
+  await phone.tap("Later footprints");
+  await phone.shows("footprint", /Before midnight/);
+  await phone.page.getByTestId("footprint").click();
+  await phone.button("Report").waitFor();
+  await phone.tap("Close");
+  await phone.shows("footprint", /Before midnight/);
+});
