@@ -5,8 +5,8 @@ export const RATE_LIMITS = {
   passwordsPerAddress: { count: 1000, seconds: 900 },
   guessesPerEmailAndAddress: { count: 10, seconds: 900 },
   guessesPerEmail: { count: 100, seconds: 3600 },
-  messagesPerSocket: { count: 30, seconds: 10 },
 };
+export const SOCKET_RATE = { count: 30, seconds: 10 };
 export const MOST_BODY_BYTES = 32 * 1024;
 export const MOST_SOCKET_MESSAGE_BYTES = 4 * 1024;
 export const MOST_SOCKETS_PER_ACCOUNT = 10;

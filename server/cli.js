@@ -12,6 +12,7 @@ import { startServer } from "./startServer.js";
 
 const { version } = createRequire(import.meta.url)("../package.json");
 
+const LOOPBACK = /^(127\.|::1$|localhost$)/;
 const SETTINGS_HELP = `
 Settings, as environment variables:
   PORT              8080 by default; 0 picks a free one
@@ -25,6 +26,11 @@ Settings, as environment variables:
 async function serve(settings) {
   const server = await startServer(settings);
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, server.close);
+  if (settings.acceptsLocalReceipts && !LOOPBACK.test(settings.host)) {
+    console.error(
+      "Warning: with OWNER_RIGHTS=local, anyone who can reach this server can own camps for free",
+    );
+  }
   return `Focus Camp is running at ${server.address}`;
 }
 

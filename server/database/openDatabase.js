@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { CamelCasePlugin, Kysely, Migrator } from "kysely";
+import { CamelCasePlugin, Kysely, Migrator, sql } from "kysely";
 
 import { OperatorError } from "../OperatorError.js";
 import { createModerationAids } from "./migrations/moderationAids.js";
@@ -36,7 +36,10 @@ async function migrate(db, isPostgres) {
     { up: (trx) => create(trx, { isPostgres }) },
   ]);
   const provider = { getMigrations: () => Object.fromEntries(migrations) };
+  // Another server may be migrating, and this one waits for as long as that takes.
+  if (isPostgres) await sql`set lock_timeout = 0`.execute(db);
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (isPostgres) await sql`reset lock_timeout`.execute(db);
   if (/previously executed migration .* is missing/.test(error?.message)) {
     throw new Error("it was made by a newer version of Focus Camp");
   }
@@ -68,7 +71,10 @@ export async function openDatabase({ dataDir, databaseUrl }) {
       ? connectPostgres(databaseUrl)
       : connectSqlite(dataDir);
     db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
-    await migrate(db.withoutPlugins(), Boolean(pool));
+    await db
+      .withoutPlugins()
+      .connection()
+      .execute((connection) => migrate(connection, Boolean(pool)));
     return { db, pool, write: (work) => transact(db, work) };
   } catch (error) {
     await db?.destroy();

@@ -3,8 +3,11 @@ import { join } from "node:path";
 
 import Sqlite from "better-sqlite3";
 import { SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from "kysely";
+import { LRUCache } from "lru-cache";
 
 import { OperatorError } from "../OperatorError.js";
+
+const MOST_CACHED_SQL = 200000;
 
 // SQLite has one writer at a time, so the row locks that PostgreSQL needs are left out.
 class LocklessCompiler extends SqliteQueryCompiler {
@@ -48,5 +51,15 @@ export function connectSqlite(dataDir) {
   database.pragma("foreign_keys = ON");
   // SQLite would wait for a lock by stalling the whole process. `write` waits instead.
   database.pragma("busy_timeout = 0");
-  return { dialect: new Dialect({ database }) };
+  // Kysely prepares each query anew, which costs more than running most of them.
+  const statements = new LRUCache({
+    maxSize: MOST_CACHED_SQL,
+    sizeCalculation: (statement, text) => text.length,
+    memoMethod: (text) => database.prepare(text),
+  });
+  const cached = {
+    prepare: (text) => statements.memo(text),
+    close: () => database.close(),
+  };
+  return { dialect: new Dialect({ database: cached }) };
 }

@@ -45,9 +45,7 @@ function createLimit(name, pool) {
 /** Each limit on rate, by name. With a PostgreSQL `pool`, all servers share the counts. */
 export function createRateLimits(pool) {
   const names = Object.keys(RATE_LIMITS);
-  return {
-    ...Object.fromEntries(names.map((name) => [name, createLimit(name, pool)])),
-    // A socket only ever talks to one server.
-    messagesPerSocket: createLimit("messagesPerSocket"),
-  };
+  return Object.fromEntries(
+    names.map((name) => [name, createLimit(name, pool)]),
+  );
 }

@@ -1,13 +1,24 @@
-import { MOST_SOCKETS_PER_ACCOUNT } from "../../rules/limits.js";
+import { MOST_SOCKETS_PER_ACCOUNT, SOCKET_RATE } from "../../rules/limits.js";
 import { PresenceSchema } from "../../rules/presence.js";
 import { Refusal } from "../../rules/refusals.js";
 import { readRequest } from "../../rules/request.js";
+import { SECOND } from "../../rules/time.js";
 import { authenticate } from "../http/authenticate.js";
 import { toRefusal } from "../http/toRefusal.js";
 
+// The limiter of the HTTP side sets a timer for each key, which is too dear for every report.
+function countMessage({ data }) {
+  if (performance.now() >= data.windowEndsAt) {
+    data.windowEndsAt = performance.now() + SOCKET_RATE.seconds * SECOND;
+    data.messageCount = 0;
+  }
+  if (++data.messageCount > SOCKET_RATE.count)
+    throw new Refusal("too_many_requests");
+}
+
 /** Lets signed-in sockets in, and hands their reports to `update`. */
 export function acceptSockets(live, { update, refresh }) {
-  const { io, people, limits } = live;
+  const { io, people } = live;
 
   async function admit(socket, next) {
     try {
@@ -17,7 +28,13 @@ export function acceptSockets(live, { update, refresh }) {
       if (people.byId.get(id)?.sockets.size >= MOST_SOCKETS_PER_ACCOUNT) {
         throw new Refusal("too_many_sockets");
       }
-      socket.data = { userId: id, tokenHash, isAdmitted: false };
+      socket.data = {
+        userId: id,
+        tokenHash,
+        isAdmitted: false,
+        windowEndsAt: 0,
+        messageCount: 0,
+      };
       next();
     } catch (error) {
       const { message, body } = toRefusal(error);
@@ -25,10 +42,10 @@ export function acceptSockets(live, { update, refresh }) {
     }
   }
 
-  async function hear(socket, event, parts) {
+  function hear(socket, event, parts) {
     const acknowledge = typeof parts.at(-1) === "function" ? parts.pop() : null;
     try {
-      await limits.messagesPerSocket.spend(socket.id);
+      countMessage(socket);
       if (event !== "presence:update") {
         throw new Refusal("invalid", {
           message: "The only event is presence:update",

@@ -20,6 +20,8 @@ import { createTurns, repeat } from "./turns.js";
 const SOCKET_OPTIONS = {
   transports: ["websocket"],
   serveClient: false,
+  // Pings are a good part of an idle member's cost. Proxies allow a minute of silence.
+  pingInterval: 45 * SECOND,
   maxHttpBufferSize: MOST_SOCKET_MESSAGE_BYTES,
 };
 

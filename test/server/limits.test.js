@@ -5,9 +5,12 @@ import {
   MOST_SOCKETS_PER_ACCOUNT,
   MOST_TOKENS_PER_ACCOUNT,
   RATE_LIMITS,
+  SOCKET_RATE,
 } from "../../rules/limits.js";
 import { assertRefused, PASSWORD } from "./support/api.js";
 import { eventually } from "./support/eventually.js";
+import { startServerProcess } from "./support/serverProcess.js";
+import { createStorage } from "./support/storage.js";
 import { sharedServer } from "./support/suite.js";
 import { startTestServer } from "./support/testServer.js";
 
@@ -66,6 +69,25 @@ test("an account past its rate is refused, and its neighbour isn't", async () =>
   await quiet.ask("GET /me");
 });
 
+test("other requests are answered while a flood of logins is being checked", async (t) => {
+  const storage = await createStorage();
+  t.after(storage.remove);
+  const { api, kill } = await startServerProcess(storage.env);
+  t.after(() => kill());
+  const member = await api.register();
+  let checked = 0;
+  const flood = times(100, (index) =>
+    logInFrom("", `${index}@example.com`, "wrong", { api }).then(
+      () => checked++,
+    ),
+  );
+  flood.catch(() => {});
+  await eventually(() => checked > 0);
+  await member.ask("PATCH /me", { bio: "Undisturbed" });
+  assert.ok(checked < 50);
+  await kill();
+});
+
 test("a classroom behind one address can all register and connect", async () => {
   const clients = await times(220, async () =>
     (await server.api.register()).connect(),
@@ -89,7 +111,7 @@ test("a noisy socket is cut off, and others in its camp carry on", async () => {
   await eventually(() => noisy.socket.disconnected);
   await quiet.sees(member);
   assert.deepEqual(await quiet.report("focus"), {});
-  assert.ok(quiet.heard.length <= RATE_LIMITS.messagesPerSocket.count);
+  assert.ok(quiet.heard.length <= SOCKET_RATE.count);
 });
 
 test("an account's sockets are limited, even when they connect at once", async () => {

@@ -1,0 +1,76 @@
+import { sessionOf, tokyo } from "../test/support/sessions.js";
+import {
+  isShown,
+  minutesOfReport,
+  reportAfterSync,
+  toReport,
+} from "./presence.js";
+import { HOUR, MINUTE } from "./time.js";
+
+const TOKYO = "Asia/Tokyo";
+const now = tokyo("09:00");
+const focus = { state: "focus", todayMinutes: 10 };
+
+test.each([
+  ["a plain report", {}, 2],
+  ["a hold", { until: now + 25 * MINUTE }, 25],
+  ["a hold that is too long", { until: now + 9 * HOUR }, 180],
+  ["a hold that has passed", { until: now - HOUR }, 2],
+  [
+    "a hold from a slow clock",
+    { sentAt: now - HOUR, until: now - 35 * MINUTE },
+    25,
+  ],
+  ["an idle member's hold", { state: "idle", until: now + HOUR }, 2],
+])("%s lasts as it should", (_, more, minutes) => {
+  const report = toReport({ ...focus, ...more }, now);
+  expect(isShown(report, "always", now + minutes * MINUTE - 1)).toBe(true);
+  expect(isShown(report, "always", now + minutes * MINUTE)).toBe(false);
+});
+
+test.each([
+  ["always", ["focus", "break", "idle"]],
+  ["focus", ["focus"]],
+  ["never", []],
+])("appearing %s shows %j", (appearMode, states) => {
+  const shows = (state) =>
+    isShown(toReport({ ...focus, state }, now), appearMode, now);
+  expect(["focus", "break", "idle"].filter(shows)).toEqual(states);
+});
+
+test("a held member's minutes run on, and start again at their midnight", () => {
+  const report = toReport(
+    { ...focus, until: tokyo("2027-01-13T01:00") },
+    tokyo("23:30"),
+  );
+  expect(minutesOfReport(report, TOKYO, tokyo("23:50"))).toBe(30);
+  expect(minutesOfReport(report, TOKYO, tokyo("2027-01-13T00:15"))).toBe(15);
+  expect(
+    minutesOfReport({ ...report, state: "break" }, TOKYO, tokyo("23:50")),
+  ).toBe(10);
+});
+
+describe("a synced session", () => {
+  const held = toReport({ ...focus, until: now + HOUR }, now);
+  const later = { timeZone: TOKYO, now: tokyo("09:20") };
+  const onBreak = sessionOf({ start: now, breaks: [[later.now]] });
+
+  test.each([
+    ["break", onBreak],
+    ["finish", sessionOf({ start: now, end: later.now })],
+    ["deletion", sessionOf({ start: now, deletedAt: later.now })],
+  ])("ends a hold with its %s", (_, session) => {
+    expect(
+      isShown(reportAfterSync(held, session, later), "always", later.now),
+    ).toBe(false);
+  });
+
+  test("leaves alone a hold that it agrees with, or that is newer", () => {
+    const earlier = sessionOf({ start: tokyo("07:00"), end: tokyo("08:00") });
+    expect(reportAfterSync(held, sessionOf({ start: now }), later)).toBeNull();
+    expect(
+      reportAfterSync({ ...held, state: "break" }, onBreak, later),
+    ).toBeNull();
+    expect(reportAfterSync(held, earlier, later)).toBeNull();
+  });
+});
