@@ -45,8 +45,7 @@ export const SCENERY = {
     flowers: [
       ["white", -50, 22, 9], ["yellow", 42, -15, 6], ["pink", 52, 24, 9], ["white", 2, -33, 5],
       ["violet", -44, 47, 8], ["white", 34, 47, 8], ["yellow", -22, 42, 4], ["pink", -58, -16, 5],
-      ["pink", -78, 30, 8], ["yellow", 78, 44, 8], ["violet", 58, 86, 7], ["white", -30, 74, 6],
-      ["yellow", 24, 76, 5], ["white", -56, 92, 6],
+      ["pink", -78, 30, 8], ["yellow", 78, 44, 8], ["violet", 66, 92, 5], ["white", -64, 94, 5],
     ],
     things: [
       tree(pine(40, 5), -52, -44), tree(pine(52, 6), -70, -41), tree(pine(36, 7), -80, -37),
@@ -58,8 +57,8 @@ export const SCENERY = {
       lying(blanket("cpR"), -46, 8), thing(STUMP, 59, -6), { ...small(KETTLE, 60, -12), foot: -5 },
       lying(BRIDGE, 0, 69), lying(STEPPING_STONE, 2, 81), lying(STEPPING_STONE, -2, 88), lying(STEPPING_STONE, 3, 95),
       lying(WET_ROCK, -30, 61), lying(WET_ROCK, 40, 66), small(REEDS, -56, 54), small(REEDS, 20, 54),
-      thing(BOULDER, 58, 57), small(MUSHROOMS, -54, 79),
-      thing(bush(FOLIAGE.green, 13, "p"), -66, 74), small(FERN, 60, 78), thing(LOG, 76, 92),
+      thing(BOULDER, 58, 57), small(MUSHROOMS, -57, 80),
+      thing(bush(FOLIAGE.green, 13, "p"), -66, 74), small(FERN, 60, 78), thing(STONE, 78, 82),
     ],
   },
   pond: {

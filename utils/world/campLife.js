@@ -80,7 +80,7 @@ function advanceWalkers(
     const walker = walkOn(
       withChanges(known, { member, isLeaving: false }),
       isBearer ? stokingPlaceFor(spot) : spot,
-      { view, now, isStill, isBrisk: isBearer },
+      { view, now, isStill, pace: isBearer ? "carrying" : "strolling" },
     );
     const look = walker.leg
       ? { pose: isBearer ? "carry" : "walk" }
@@ -97,7 +97,7 @@ function advanceWalkers(
       view,
       now,
       isStill,
-      isBrisk: true,
+      pace: "leaving",
     });
     if (walker.leg)
       walkers.set(

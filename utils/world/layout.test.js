@@ -11,8 +11,8 @@ import { lightAt } from "../../constants/sky";
 import { stageFor } from "../stage";
 import { fitWorld, stripsBetween } from "./layout";
 import { sunPlace } from "./skyPath";
-import { HOME_SPOTS, SPOTS, spotsInUse } from "./spots";
-import { ANIMAL_BOX, cameraRange, TAG_WIDTH } from "./view";
+import { HOME_SPOTS, MY_SPOTS, SPOTS, spotsInUse } from "./spots";
+import { ANIMAL_BOX, cameraRange, MY_TAG_WIDTH, TAG_WIDTH } from "./view";
 
 const RUNS = { seed: 3, numRuns: 300 };
 
@@ -155,6 +155,18 @@ describe("the spots", () => {
       ...clashes(tag, tag),
       ...clashes(tag, face),
     ]).toEqual([]);
+  });
+
+  test("leave room for your wider tag wherever you may sit", () => {
+    const myTag = (spot) => ({
+      ...tag(spot),
+      x: spot.x - MY_TAG_WIDTH / 2,
+      width: MY_TAG_WIDTH,
+    });
+    const isMine = ([spot]) => SPOTS.indexOf(spot) < MY_SPOTS;
+    expect(
+      [...clashes(myTag, tag), ...clashes(myTag, face)].filter(isMine),
+    ).toEqual([]);
   });
 
   test("keep animals and tags off the fire and the paw prints", () => {

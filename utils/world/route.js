@@ -6,6 +6,9 @@ import { OBSTACLES, SPOTS } from "./spots";
 const LONGEST_LEG = 40;
 const SLANT = 5;
 
+// Nothing in the middle row is this narrow, so nothing can be in the way.
+const SHORT_CUT = 24;
+
 /** The lanes that can be reached straight from a place, the nearer first. */
 export function lanesBeside({ y }) {
   if (y <= LANES.back) return [LANES.back];
@@ -15,9 +18,13 @@ export function lanesBeside({ y }) {
   );
 }
 
+function isInMiddleRow(place) {
+  return lanesBeside(place).length === 2;
+}
+
 const MIDDLE_ROW = [
   ...OBSTACLES.map(({ x, radiusX }) => ({ x, reach: radiusX + 8 })),
-  ...SPOTS.filter((spot) => lanesBeside(spot).length === 2).map(({ x }) => ({
+  ...SPOTS.filter(isInMiddleRow).map(({ x }) => ({
     x,
     reach: 16,
   })),
@@ -44,6 +51,8 @@ export function nextWaypoint(from, goal) {
     y: from.y,
   });
 
+  if ([from, goal].every(isInMiddleRow) && Math.abs(across) <= SHORT_CUT)
+    return { x: goal.x, y: goal.y };
   if (from.y !== fromLanes[0]) {
     const lane = fromLanes.find((y) => goalLanes.includes(y)) ?? fromLanes[0];
     return { x: from.x + clamp(across, -SLANT, SLANT), y: lane };

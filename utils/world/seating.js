@@ -1,4 +1,4 @@
-import { FIRESIDE_SPOTS, HOME_SPOTS, SPOTS, spotsInUse } from "./spots";
+import { FIRESIDE_SPOTS, MY_SPOTS, SPOTS, spotsInUse } from "./spots";
 
 // Seats are a Map from a member's key to the index of their spot.
 
@@ -66,9 +66,10 @@ function stroll(seats, members, holderOf, { isNight, view, random }) {
   const isInView = ({ x }) => x > view.left && x < view.right;
   const mayTake = (member, spot) => {
     if (isWorking(member)) return false;
+    if (member.isMe) return spot < MY_SPOTS;
     if (isNight && seats.get(member.key) < FIRESIDE_SPOTS)
       return spot < FIRESIDE_SPOTS;
-    return spot < (member.isMe ? HOME_SPOTS : spotsInUse(seats.size));
+    return spot < spotsInUse(seats.size);
   };
 
   const stroller = pick(

@@ -6,6 +6,9 @@ const TILES_EACH_WAY = 11;
 export const HOME_SPOTS = 8;
 export const FIRESIDE_SPOTS = 6;
 
+/** You keep to the first few, which have room for your wider tag. */
+export const MY_SPOTS = 3;
+
 const outerTiles = Array.from({ length: TILES_EACH_WAY }, (_, index) => [
   index + 1,
   -index - 1,

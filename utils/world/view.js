@@ -6,6 +6,7 @@ export const MOST_MOUNTED = 32;
 /** An animal, from the point between its feet. */
 export const ANIMAL_BOX = { x: -12, y: -23, width: 24, height: 24 };
 export const TAG_WIDTH = 31;
+export const MY_TAG_WIDTH = 40;
 
 /** The camera is reported to React in steps of this many art pixels. */
 export const CAMERA_STEP = 12;

@@ -4,7 +4,7 @@ import { lanesBeside, nextWaypoint } from "./route";
 /** How far past the view's edge an animal and its tag are surely hidden. */
 export const OFFSTAGE = 24;
 
-const MS_PER_PIXEL = { calm: 46, brisk: 30 };
+const MS_PER_PIXEL = { strolling: 46, carrying: 62, leaving: 32 };
 
 export function isAt(place, goal) {
   return place.x === goal.x && place.y === goal.y;
@@ -22,7 +22,7 @@ export function farAway(place, view) {
  * A walker is at `x`, `y`, or on a `leg` that ends there. This gives it its next
  * leg once that one is over. Whatever nobody would see is skipped.
  */
-export function walkOn(walker, goal, { view, now, isStill, isBrisk }) {
+export function walkOn(walker, goal, { view, now, isStill, pace }) {
   if (walker.leg?.endsAt > now && !isStill) return walker;
   if (isAt(walker, goal) && !walker.leg) return walker;
 
@@ -44,7 +44,7 @@ export function walkOn(walker, goal, { view, now, isStill, isBrisk }) {
     y: goalX === goal.x ? goal.y : lanesBeside(from)[0],
   });
   const pixels = Math.max(1, Math.abs(to.x - from.x), Math.abs(to.y - from.y));
-  const ms = pixels * MS_PER_PIXEL[isBrisk ? "brisk" : "calm"];
+  const ms = pixels * MS_PER_PIXEL[pace];
   return {
     ...walker,
     ...to,

@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { StyleSheet } from "react-native";
 import Animated, { css, steps } from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/scene/sheets";
@@ -25,8 +26,8 @@ function Halo({ level, pixel, isStill }) {
   const radius = SHEETS.halos.frameWidth / 2;
   return (
     <Animated.View
-      pointerEvents="none"
       style={[
+        styles.halo,
         placedAt(-radius, -radius - level * 4, pixel),
         looping(FLICKER, { ms: 2100, timing: steps(2), isStill }),
       ]}
@@ -106,3 +107,5 @@ function Campfire({
 }
 
 export default memo(Campfire);
+
+const styles = StyleSheet.create({ halo: { pointerEvents: "none" } });

@@ -2,29 +2,29 @@ import { StyleSheet, Text, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { COLORS } from "../../../constants/colors";
+import { CLEARING } from "../../../constants/meadow";
 import { SPACING } from "../../../constants/spacing";
 import {
   PIXEL_FONT,
   PIXEL_SIZES,
   TEXT_SIZES,
 } from "../../../constants/typography";
-import { depthAt } from "../../../utils/world/layout";
+
 import { appearing } from "./motion";
 
-const WIDTH = 290;
-const HEIGHT = 64;
-const ABOVE_FLAMES = -36;
-const PAPER = COLORS.brightText;
-const INK = COLORS.textOnBright;
+const HEIGHT = 68;
 
-/** A log's comment, over the fire and under the dial. */
+/** A log's comment, under the dial. It shows wherever the meadow is panned, and points at the fire when that is below. */
 export default function CommentBubble({
   name,
   comment,
-  layout: { pixel, stageTop },
+  hasTail,
+  layout: { origin, pixel, stageTop },
   isStill,
 }) {
-  const top = Math.max(stageTop * pixel, ABOVE_FLAMES * pixel - HEIGHT);
+  const top =
+    origin.y +
+    Math.max(stageTop * pixel, CLEARING.top * pixel - HEIGHT + SPACING.small);
   return (
     <Animated.View style={[styles.area, { top }, appearing(220, isStill)]}>
       <View testID="log-bubble" role="alert" style={styles.bubble}>
@@ -45,31 +45,36 @@ export default function CommentBubble({
           {comment}
         </Text>
       </View>
-      <View style={[styles.tail, styles.wideTail]} />
-      <View style={styles.tail} />
+      {hasTail &&
+        [16, 12, 8].map((width) => (
+          <View key={width} style={[styles.tailStep, { width }]} />
+        ))}
     </Animated.View>
   );
 }
 
+const paper = {
+  borderWidth: 2,
+  borderColor: COLORS.textOnBright,
+  backgroundColor: COLORS.brightText,
+};
+
 const styles = StyleSheet.create({
   area: {
     position: "absolute",
-    left: -WIDTH / 2,
-    width: WIDTH,
+    left: SPACING.tight,
+    right: SPACING.tight,
     minHeight: HEIGHT,
     alignItems: "center",
     justifyContent: "flex-end",
-    zIndex: depthAt(100),
     pointerEvents: "none",
   },
   bubble: {
-    maxWidth: WIDTH,
+    ...paper,
+    maxWidth: "100%",
     paddingHorizontal: SPACING.small,
-    paddingVertical: SPACING.tight,
-    borderWidth: 2,
-    borderRadius: SPACING.tight,
-    borderColor: INK,
-    backgroundColor: PAPER,
+    paddingVertical: SPACING.hair,
+    borderRadius: SPACING.small,
   },
   name: {
     fontFamily: PIXEL_FONT,
@@ -77,15 +82,10 @@ const styles = StyleSheet.create({
     color: COLORS.page,
     textAlign: "center",
   },
-  comment: { fontSize: TEXT_SIZES.small, color: INK, textAlign: "center" },
-  tail: {
-    width: 8,
-    height: 5,
-    marginTop: -2,
-    borderWidth: 2,
-    borderTopWidth: 0,
-    borderColor: INK,
-    backgroundColor: PAPER,
+  comment: {
+    fontSize: TEXT_SIZES.small,
+    color: COLORS.textOnBright,
+    textAlign: "center",
   },
-  wideTail: { width: 14 },
+  tailStep: { ...paper, height: 4, marginTop: -2, borderTopWidth: 0 },
 });

@@ -19,6 +19,7 @@ import Animal from "./Animal";
 import Campfire from "./Campfire";
 import CommentBubble from "./CommentBubble";
 import EdgeButtons from "./EdgeButtons";
+import Insects from "./Insects";
 import Land from "./Land";
 import PawPrints from "./PawPrints";
 
@@ -86,6 +87,7 @@ export default function Meadow({
     () => footprints.filter(({ id }) => phase !== "carried" || id !== log.id),
     [footprints, phase, log],
   );
+  const atOrigin = { left: origin.x, top: origin.y };
   const beyond = countBeyond(seats, view);
   const figure = { pixel, isStill, onFocus: reveal };
 
@@ -93,13 +95,7 @@ export default function Meadow({
     <View ref={deskRef} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={camera.drag}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View
-            style={[
-              styles.origin,
-              { left: origin.x, top: origin.y },
-              camera.style,
-            ]}
-          >
+          <Animated.View style={[styles.origin, atOrigin, camera.style]}>
             <Land
               layout={layout}
               view={view}
@@ -130,22 +126,12 @@ export default function Meadow({
                 onPress={pressAnimal}
               />
             ))}
-            {phase === "burning" && (
-              <CommentBubble
-                key={log.id}
-                name={
-                  [...footprints, ...members].find(
-                    ({ userId }) => userId === log.userId,
-                  )?.displayName
-                }
-                comment={log.comment}
-                layout={layout}
-                isStill={isStill}
-              />
-            )}
           </Animated.View>
         </View>
       </GestureDetector>
+      <View style={[styles.origin, styles.air, atOrigin]}>
+        <Insects layout={layout} light={light} isStill={isStill} />
+      </View>
       {[
         ["left", -1],
         ["right", 1],
@@ -160,10 +146,25 @@ export default function Meadow({
           onReturn={() => camera.glideTo(0)}
         />
       ))}
+      {phase === "burning" && (
+        <CommentBubble
+          key={log.id}
+          name={
+            [...footprints, ...members].find(
+              ({ userId }) => userId === log.userId,
+            )?.displayName
+          }
+          comment={log.comment}
+          hasTail={cameraX === 0}
+          layout={layout}
+          isStill={isStill}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   origin: { position: "absolute" },
+  air: { pointerEvents: "none" },
 });

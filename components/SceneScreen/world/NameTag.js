@@ -5,20 +5,21 @@ import { COLORS } from "../../../constants/colors";
 import { SPACING } from "../../../constants/spacing";
 import { PIXEL_FONT } from "../../../constants/typography";
 import { clamp, placedAt } from "../../../utils/world/layout";
-import { TAG_WIDTH } from "../../../utils/world/view";
+import { MY_TAG_WIDTH, TAG_WIDTH } from "../../../utils/world/view";
 import SheetFrames from "../../shared/SheetFrames";
 
-/** A name under an animal's feet. Yours is bright and starred, and may take a second line. */
+/** A name under an animal's feet. Yours is bright and starred, and has more room. */
 export default function NameTag({ name, isMine, pixel }) {
   const fontSize = clamp(Math.round(pixel * 5), 13, 24);
+  const width = isMine ? MY_TAG_WIDTH : TAG_WIDTH;
   const starPixel = Math.ceil(pixel) / 2;
   return (
     <View
       aria-hidden
       style={[
         styles.row,
-        placedAt(-TAG_WIDTH / 2, 1, pixel),
-        { width: TAG_WIDTH * pixel },
+        placedAt(-width / 2, 1, pixel),
+        { width: width * pixel },
       ]}
     >
       <View
@@ -30,12 +31,12 @@ export default function NameTag({ name, isMine, pixel }) {
       >
         <Text
           allowFontScaling={false}
-          numberOfLines={isMine ? 2 : 1}
+          numberOfLines={1}
           selectable={false}
           style={[
             styles.name,
             isMine && styles.myName,
-            { fontSize, lineHeight: fontSize },
+            { fontSize, lineHeight: fontSize + 1 },
           ]}
         >
           {name}
@@ -44,7 +45,7 @@ export default function NameTag({ name, isMine, pixel }) {
           <SheetFrames
             sheet={SHEETS.star}
             pixel={starPixel}
-            style={placedAt(-6, -4, starPixel)}
+            style={placedAt(-7, -5, starPixel)}
           />
         )}
       </View>

@@ -10,7 +10,7 @@ import { describeSky } from "../../../utils/world/lights";
 import { CLIPPED } from "../../shared/pixelStyles";
 import Clouds from "./Clouds";
 import Distance from "./Distance";
-import Insects from "./Insects";
+
 import Meadow from "./Meadow";
 import { appearing, easing } from "./motion";
 import Sky from "./Sky";
@@ -83,9 +83,6 @@ export default function World({
             fireLevel={isInCamp ? fireLevel : Number(isNight)}
             isPaused={isPaused}
           />
-          <View style={atOrigin}>
-            <Insects {...scene} />
-          </View>
         </Animated.View>
       )}
     </GestureHandlerRootView>
