@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { CRISP } from "./pixelStyles";
@@ -8,7 +8,7 @@ import { CRISP } from "./pixelStyles";
  * A whole sheet with its corner at art pixel `x`, `y`, and `pixel` points to
  * each. It shows at once, and dissolves over `fadeMs` into any later sheet.
  */
-export default function PixelImage({ sheet, pixel, x = 0, y = 0, fadeMs = 0 }) {
+function PixelImage({ sheet, pixel, x = 0, y = 0, fadeMs = 0 }) {
   const [firstSheet] = useState(sheet);
   const [hasChanged, setHasChanged] = useState(false);
   if (sheet !== firstSheet && !hasChanged) setHasChanged(true);
@@ -36,6 +36,9 @@ export default function PixelImage({ sheet, pixel, x = 0, y = 0, fadeMs = 0 }) {
     />
   );
 }
+
+// In a browser, expo-image measures the page on every render.
+export default memo(PixelImage);
 
 const styles = StyleSheet.create({
   image: { position: "absolute", pointerEvents: "none", ...CRISP },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { placedAt } from "../../utils/world/layout";
 import PixelImage from "./PixelImage";
 
 /** A still cutting from a sheet: `frames` frames side by side, starting at `first`. */
@@ -21,13 +22,15 @@ export default function SheetFrames({
         style,
       ]}
     >
-      <PixelImage
-        sheet={sheet}
-        pixel={pixel}
-        x={-(first % columns) * frameWidth}
-        y={-Math.floor(first / columns) * frameHeight}
-        fadeMs={fadeMs}
-      />
+      <View
+        style={placedAt(
+          -(first % columns) * frameWidth,
+          -Math.floor(first / columns) * frameHeight,
+          pixel,
+        )}
+      >
+        <PixelImage sheet={sheet} pixel={pixel} fadeMs={fadeMs} />
+      </View>
     </View>
   );
 }

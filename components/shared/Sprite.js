@@ -4,20 +4,32 @@ import Animated, { css, steps } from "react-native-reanimated";
 
 import SheetFrames from "./SheetFrames";
 
-const THROUGH_FRAMES = css.keyframes({
-  from: { transform: [{ translateX: "0%" }] },
-  to: { transform: [{ translateX: "-100%" }] },
-});
+// A browser wakes the main thread whenever an animation starts over, so one
+// animation holds many loops. Every sprite's number of frames divides this.
+const BEATS = 48;
+const BEATS_TO_A_BLINK = 12;
+const ONE_STEP = steps(1);
 
-const BRIEF_SECOND_FRAME = css.keyframes({
-  "0%": { transform: [{ translateX: "0%" }] },
-  "92%": { transform: [{ translateX: "-50%" }] },
-  "100%": { transform: [{ translateX: "-50%" }] },
-});
+const knownKeyframes = {};
+
+function keyframesFor(frames, isBlink) {
+  const frameAt = (beat) =>
+    isBlink ? Number((beat + 1) % BEATS_TO_A_BLINK === 0) : beat % frames;
+  const stopAt = (beat) => [
+    beat / BEATS,
+    { transform: [{ translateX: `${(-100 * frameAt(beat)) / frames}%` }] },
+  ];
+  return (knownKeyframes[[frames, isBlink]] ??= css.keyframes(
+    Object.fromEntries(
+      Array.from({ length: BEATS + 1 }, (_, beat) => stopAt(beat)),
+    ),
+  ));
+}
 
 /**
  * Plays frames of a sheet, by default a whole row, by sliding them past a
- * window; `isBlink` gives the second of two only a moment. `lead` is the share of a loop by which it runs ahead of others.
+ * window. `isBlink` shows the second of two only now and then, `playsOnce` stops
+ * on the last, and `lead`, from 0 to 1, keeps sprites out of step with each other.
  */
 function Sprite({
   sheet,
@@ -25,9 +37,9 @@ function Sprite({
   first,
   frames = sheet.width / sheet.frameWidth,
   frameMs,
-  loops = "infinite",
   lead = 0,
-  isBlink,
+  isBlink = false,
+  playsOnce,
   isStill,
   fadeMs,
   style,
@@ -38,11 +50,13 @@ function Sprite({
       <Animated.View
         style={{
           width: frames * width,
-          animationName: isBlink ? BRIEF_SECOND_FRAME : THROUGH_FRAMES,
-          animationDuration: frames * frameMs,
-          animationDelay: -Math.round(lead * frames * frameMs),
-          animationTimingFunction: steps(isBlink ? 1 : frames),
-          animationIterationCount: loops,
+          animationName: keyframesFor(frames, isBlink),
+          animationDuration: BEATS * frameMs,
+          animationDelay: -Math.round(lead * (BEATS_TO_A_BLINK - 1) * frameMs),
+          animationTimingFunction: ONE_STEP,
+          animationIterationCount: playsOnce
+            ? (frames - 0.5) / BEATS
+            : "infinite",
           animationFillMode: "forwards",
           animationPlayState: isStill ? "paused" : "running",
         }}

@@ -11,10 +11,10 @@ import NameTag from "./NameTag";
 import Target from "./Target";
 
 const FRAME_MS = {
-  idle: 1500,
+  idle: 220,
   walk: 150,
   carry: 120,
-  read: 2600,
+  read: 420,
   write: 420,
   type: 260,
   tea: 1800,

@@ -88,7 +88,7 @@ function Campfire({
             sheet={sparks}
             pixel={pixel}
             frameMs={110}
-            loops={1}
+            playsOnce
             style={centered(sparks.frameWidth, -sparks.frameHeight)}
           />
         )}

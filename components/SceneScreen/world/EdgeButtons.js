@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 
 import { SHEETS } from "../../../assets/scene/sheets";
@@ -8,6 +9,8 @@ import { SPACING, TOUCH_TARGET } from "../../../constants/spacing";
 import { PIXEL_FONT, PIXEL_SIZES } from "../../../constants/typography";
 import FirePicture from "../../shared/FirePicture";
 import SheetFrames from "../../shared/SheetFrames";
+
+const SCREENS_PER_LOOK = 0.8;
 
 function EdgeButton({ label, isLeft, onPress, children }) {
   return (
@@ -30,13 +33,13 @@ function EdgeButton({ label, isLeft, onPress, children }) {
 }
 
 /** Tells how many animals are past one edge, and leads to them, or back to the fire. */
-export default function EdgeButtons({
+function EdgeButtons({
   side,
   count,
   isFireThisWay,
-  layout: { origin, pixel },
-  onLook,
-  onReturn,
+  layout: { origin, pixel, halfWidth },
+  glideBy,
+  glideTo,
 }) {
   const isLeft = side === "left";
   return (
@@ -48,7 +51,11 @@ export default function EdgeButtons({
       ]}
     >
       {isFireThisWay && (
-        <EdgeButton label="Back to the fire" isLeft={isLeft} onPress={onReturn}>
+        <EdgeButton
+          label="Back to the fire"
+          isLeft={isLeft}
+          onPress={() => glideTo(0)}
+        >
           <FirePicture level={2} size={24} />
         </EdgeButton>
       )}
@@ -56,7 +63,9 @@ export default function EdgeButtons({
         <EdgeButton
           label={`${count} more to the ${side}`}
           isLeft={isLeft}
-          onPress={onLook}
+          onPress={() =>
+            glideBy((isLeft ? -1 : 1) * halfWidth * 2 * SCREENS_PER_LOOK)
+          }
         >
           <Text
             maxFontSizeMultiplier={1.3}
@@ -70,6 +79,8 @@ export default function EdgeButtons({
     </View>
   );
 }
+
+export default memo(EdgeButtons);
 
 const styles = StyleSheet.create({
   column: {

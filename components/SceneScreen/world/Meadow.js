@@ -142,8 +142,8 @@ export default function Meadow({
           count={beyond[side]}
           isFireThisWay={-cameraX * direction > halfWidth}
           layout={layout}
-          onLook={() => camera.glideBy(direction * halfWidth * 1.6)}
-          onReturn={() => camera.glideTo(0)}
+          glideBy={camera.glideBy}
+          glideTo={camera.glideTo}
         />
       ))}
       {phase === "burning" && (

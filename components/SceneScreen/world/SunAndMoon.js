@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -25,7 +26,7 @@ function Orb({ frame, place: { x, y }, isUp, pixel, isStill }) {
   );
 }
 
-export default function SunAndMoon({ layout, light, dayProgress, isStill }) {
+function SunAndMoon({ layout, light, dayProgress, isStill }) {
   const shared = { pixel: layout.pixel, isStill };
   return (
     <>
@@ -46,6 +47,8 @@ export default function SunAndMoon({ layout, light, dayProgress, isStill }) {
     </>
   );
 }
+
+export default memo(SunAndMoon);
 
 const styles = StyleSheet.create({
   orb: { position: "absolute" },
