@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
+import { CORNERS } from "../../constants/corners";
 import { SPACING } from "../../constants/spacing";
 import { useLiveCamp } from "../../hooks/shared/useLiveCamp";
 import { useAccountStore } from "../../stores/accountStore";
@@ -34,7 +35,12 @@ export default function CampCard({ camp: listed, joining, onLeave, onReport }) {
       testID="camp"
       tone={isCurrent ? "goal" : "focus"}
       picture={
-        <View accessible role="img" aria-label={`Fire level ${camp.fireLevel}`}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Fire level ${camp.fireLevel}`}
+          style={styles.tile}
+        >
           <FirePicture level={camp.fireLevel} size={FIRE_SIZE} />
         </View>
       }
@@ -84,6 +90,11 @@ export default function CampCard({ camp: listed, joining, onLeave, onReport }) {
 }
 
 const styles = StyleSheet.create({
+  tile: {
+    backgroundColor: COLORS.veil,
+    borderRadius: CORNERS.control,
+    padding: SPACING.tight,
+  },
   lastLine: { alignItems: "center", flexDirection: "row", gap: SPACING.small },
   company: { flex: 1 },
 });

@@ -1,0 +1,189 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { assertRefused, PASSWORD } from "../server/support/api.js";
+import { longHistory, tokyo } from "../support/sessions.js";
+import { assertAccessible } from "./support/access.js";
+import {
+  seesScene,
+  submitCredentials,
+  tapAndConfirm,
+} from "./support/camps.js";
+import { withServerAndPhones } from "./support/member.js";
+import { eventually } from "./support/phone.js";
+import { storedSessions } from "./support/storage.js";
+
+const { server, open, openAs } = withServerAndPhones({
+  at: tokyo("12:00"),
+  env: { OPERATOR_CONTACT: "warden@example.com" },
+});
+
+function holdsSessions(member, count) {
+  return eventually(async () =>
+    assert.equal((await member.sync([])).sessions.length, count),
+  );
+}
+
+/** A member's phone on Settings, with three synced sessions from before they had an account. */
+async function openWithHistory(member) {
+  const sessions = [
+    ...longHistory(2, tokyo("11:00")),
+    ...longHistory(1, tokyo("2026-03-01T11:00")),
+  ];
+  const phone = await openAs(member, {
+    time: server.clock.now(),
+    contents: { sessions },
+  });
+  await holdsSessions(member, 3);
+  await phone.tap("Settings");
+  return phone;
+}
+
+test("Sign in shows each refusal in place, and links to the small print", async () => {
+  const { email } = await server.api.register();
+  const phone = await open();
+  await phone.tap("Settings");
+  await phone.tap("Sign in");
+  await submitCredentials(phone, "Create account", {
+    email: "fox",
+    password: "short",
+  });
+  await phone.sees("Enter an email address");
+  await phone.sees("Password needs at least 8 characters");
+  await assertAccessible(phone.page);
+  await submitCredentials(phone, "Create account", {
+    email,
+    password: "あ".repeat(25),
+  });
+  await phone.sees("Password is too long");
+  await submitCredentials(phone, "Create account", { email });
+  await phone.sees("An account with this email already exists");
+  await submitCredentials(phone, "Sign in", { email, password: "wrong" });
+  await phone.sees("Wrong email or password");
+
+  for (const [link, words] of [
+    ["Terms of use", "Be kind"],
+    ["Privacy", "What others see"],
+    ["About and credits", "Jersey 10"],
+  ]) {
+    await phone.tap(link);
+    await phone.sees(words);
+    await phone.sees("warden@example.com");
+    await assertAccessible(phone.page);
+    await phone.tap("Go back");
+  }
+
+  await phone.field("Password").fill(PASSWORD);
+  await phone.field("Password").press("Enter");
+  await phone.sees(`Signed in as ${email}`);
+});
+
+test("a new password signs the other phone out, and this one stays in", async () => {
+  const member = await server.api.register();
+  const other = await openAs(await server.api.logIn(member));
+  const phone = await openAs(member);
+  await phone.tap("Settings");
+  await phone.tap("Change password");
+  await phone.field("Current password").fill("not this one");
+  await phone.field("New password").fill("a brighter fire");
+  await phone.tap("Change password");
+  await phone.sees("Your current password is wrong");
+  await assertAccessible(phone.page);
+  await phone.field("Current password").fill(PASSWORD);
+  await phone.tap("Change password");
+  await phone.sees("Password changed");
+  await member.ask("GET /me");
+
+  await other.sees("You were signed out");
+  await other.tap("Sign in");
+  await submitCredentials(other, "Sign in", {
+    ...member,
+    password: "a brighter fire",
+  });
+  await seesScene(other, "Your meadow");
+  await other.stopsSeeing("You were signed out");
+});
+
+test("signing out revokes the token and keeps the records", async () => {
+  const { owner } = await server.api.campOf(1);
+  const phone = await openWithHistory(owner);
+  await tapAndConfirm(phone, "Sign out");
+  await phone.button("Sign in").waitFor();
+  await eventually(() =>
+    assertRefused(owner.send("GET /me"), 401, "signed_out"),
+  );
+  assert.equal((await storedSessions(phone.page)).length, 3);
+  await phone.tap("Go back");
+  await seesScene(phone, "Your meadow");
+});
+
+test("a deleted account's sessions stay, the running one too, and go to the next account", async () => {
+  const [member, next] = [
+    await server.api.register(),
+    await server.api.register(),
+  ];
+  const phone = await openWithHistory(member);
+  await phone.tap("Go back");
+  await phone.tap("Start");
+  await holdsSessions(member, 4);
+  await phone.tap("Settings");
+  await phone.tap("Delete account");
+  await assertAccessible(phone.page);
+  await phone.tap("Delete account");
+  await phone.sees("Account deleted. Your records are still on this phone.");
+  await assertRefused(
+    server.api.send("POST /auth/login", {
+      email: member.email,
+      password: PASSWORD,
+    }),
+    401,
+    "wrong_credentials",
+  );
+
+  await phone.tap("Go back");
+  await phone.tap("Finish");
+  await phone.stopsSeeing("You were signed out");
+  await eventually(async () => {
+    const sessions = await storedSessions(phone.page);
+    assert.deepEqual(
+      sessions.map(({ userId, syncedAt, events }) => [
+        userId,
+        syncedAt,
+        events.at(-1).kind,
+      ]),
+      Array(4).fill([null, null, "finish"]),
+    );
+  });
+  await phone.tap("Settings");
+  await phone.tap("Sign in");
+  await submitCredentials(phone, "Sign in", next);
+  await holdsSessions(next, 4);
+});
+
+test("deleting an account can erase local data too", async () => {
+  const member = await server.api.register();
+  const phone = await openWithHistory(member);
+  await phone.tap("Delete account");
+  await phone.page
+    .getByRole("switch", { name: "Also erase local data" })
+    .click();
+  await phone.tap("Delete account");
+  await phone.sees("Local data erased");
+  assert.deepEqual(await storedSessions(phone.page), []);
+  await assertRefused(member.send("GET /me"), 401, "signed_out");
+});
+
+test("offline, nothing is deleted or erased", async () => {
+  const member = await server.api.register();
+  const phone = await openWithHistory(member);
+  await phone.context.setOffline(true);
+  await phone.tap("Delete account");
+  await phone.page
+    .getByRole("switch", { name: "Also erase local data" })
+    .click();
+  await phone.tap("Delete account");
+  await phone.sees("The server can’t be reached");
+  await phone.tap("Cancel");
+  await phone.sees(`Signed in as ${member.email}`);
+  assert.equal((await storedSessions(phone.page)).length, 3);
+});
