@@ -42,8 +42,7 @@ function groupedBySession(events) {
 
 // Time alone can't order events that share an instant, so breaks are paired off.
 function inOrder(events) {
-  const timeOf = ({ at }) =>
-    typeof at === "string" ? Date.parse(at.toUpperCase()) : 0;
+  const timeOf = ({ at }) => v.parse(v.fallback(InstantSchema, 0), at);
   const [starts, breakStarts, breakEnds, finishes] = EVENT_KINDS.map((kind) =>
     events
       .filter((event) => event.kind === kind)

@@ -3,7 +3,6 @@ import { test } from "node:test";
 
 import { addDays } from "../../rules/calendar.js";
 import { MINUTE } from "../../rules/time.js";
-import { mossGridFor } from "../../utils/records/mossGrid.js";
 import { longHistory, sessionOf, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
 import { withServerAndPhones } from "./support/member.js";
@@ -83,10 +82,8 @@ test("each chart gives a value on a tap or a key, and has a spoken summary", asy
   await phone.shows("bar-chart-reading", "Wed 6 Jan: 70 / 60 min");
   await tapChart(phone, "line-chart", (width) => ({ x: width * 0.58, y: 80 }));
   await phone.shows("line-chart-reading", "Wed 6 Jan: 10 / 60 min");
-  await tapChart(phone, "moss-chart", (width) => {
-    const { x, y } = mossGridFor(width).cornerOf(50 * 7 + 3);
-    return { x: x + 4, y: y + 4 };
-  });
+  // The last week but one, in the fourth row of the lower band.
+  await tapChart(phone, "moss-chart", (width) => ({ x: width - 19, y: 168 }));
   await phone.shows("moss-chart-reading", "Thu 7 Jan: 90 / 60 min");
   await phone.tap("Open Thu 7 Jan from the moss");
   await phone.shows("bar-chart-reading", "09:00 – 10:00: 60 min");
