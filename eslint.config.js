@@ -141,7 +141,7 @@ export default [
   { files: [...NODE, ...TESTS], languageOptions: { globals: globals.node } },
   {
     files: TESTS,
-    ignores: ["test/{browser,server,install}/**"],
+    ignores: ["test/{browser,native,package,server}/**"],
     languageOptions: { globals: globals.jest },
   },
 ];

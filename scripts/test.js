@@ -22,11 +22,12 @@ function nodeTests(folder, concurrency) {
 const SUITES = {
   app: () => runNode(["node_modules/jest/bin/jest.js"]),
   server: () => nodeTests("server", availableParallelism()),
-  async browser() {
-    await ensureChromium();
-    await nodeTests("browser", Math.ceil(availableParallelism() / 2));
-  },
+  native: () => nodeTests("native", 1),
+  browser: () => nodeTests("browser", Math.ceil(availableParallelism() / 2)),
+  package: () => nodeTests("package", 1),
 };
+// The package suite installs the last commit from the registry up, so it runs only when named.
+const USUAL = ["app", "server", "native", "browser"];
 
 await script(async () => {
   const asked = process.argv.slice(2);
@@ -37,6 +38,6 @@ await script(async () => {
     );
   await ensureInstalled();
   await ensureWebBuild();
-  for (const name of asked.length ? asked : Object.keys(SUITES))
-    await SUITES[name]();
+  await ensureChromium();
+  for (const name of asked.length ? asked : USUAL) await SUITES[name]();
 });

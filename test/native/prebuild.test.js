@@ -1,0 +1,134 @@
+// Checks the native projects that Expo writes. It needs neither platform's SDK.
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { after, before, test } from "node:test";
+
+import { ROOT, runExpo } from "../../scripts/support/run.js";
+
+const project = mkdtempSync(path.join(tmpdir(), "focus-camp-prebuild-"));
+const RESOURCES = "android/app/src/main/res";
+const read = (file) => readFileSync(path.join(project, file), "utf8");
+
+function gradleProperty(key) {
+  return read("android/gradle.properties")
+    .split("\n")
+    .find((line) => line.startsWith(`${key}=`))
+    ?.slice(key.length + 1);
+}
+
+before(async () => {
+  for (const name of ["package.json", "app.json", "assets", "lib"]) {
+    cpSync(path.join(ROOT, name), path.join(project, name), {
+      recursive: true,
+    });
+  }
+  symlinkSync(
+    path.join(ROOT, "node_modules"),
+    path.join(project, "node_modules"),
+    "junction",
+  );
+  await runExpo(["prebuild", "--no-install"], { cwd: project });
+});
+after(() => rmSync(project, { recursive: true }));
+
+test("Android asks for what alerts need, and nothing else", () => {
+  const asked = [
+    ...read("android/app/src/main/AndroidManifest.xml").matchAll(
+      /<uses-permission [^>]*>/g,
+    ),
+  ]
+    .filter(([tag]) => !tag.includes('tools:node="remove"'))
+    .map(([tag]) => tag.match(/permission\.(\w+)/)[1]);
+  assert.deepEqual(asked.sort(), [
+    "INTERNET",
+    "POST_NOTIFICATIONS",
+    "USE_EXACT_ALARM",
+    "VIBRATE",
+  ]);
+});
+
+test("Gradle can find notifee's core, and the notification has its icon", () => {
+  const [{ url }] = JSON.parse(gradleProperty("android.extraMavenRepos"));
+  assert.ok(
+    existsSync(path.join(project, "android/app", url, "app/notifee/core")),
+  );
+  const [, icon] = readFileSync(
+    path.join(ROOT, "device/notifier.js"),
+    "utf8",
+  ).match(/smallIcon: "(\w+)"/);
+  assert.ok(
+    existsSync(path.join(project, RESOURCES, `drawable-xxxhdpi/${icon}.png`)),
+  );
+});
+
+test("Android has room for the records, and backs up them alone", () => {
+  assert.ok(gradleProperty("AsyncStorage_db_size_in_MB") >= 100);
+  const manifest = read("android/app/src/main/AndroidManifest.xml");
+  assert.match(manifest, /android:allowBackup="true"/);
+  for (const attribute of ["fullBackupContent", "dataExtractionRules"]) {
+    const [, name] = manifest.match(
+      new RegExp(`android:${attribute}="@(xml/\\w+)"`),
+    );
+    const domains = [
+      ...read(`${RESOURCES}/${name}.xml`).matchAll(/<include domain="(\w+)"/g),
+    ];
+    assert.deepEqual(
+      [...new Set(domains.map(([, domain]) => domain))],
+      ["database"],
+    );
+  }
+});
+
+test("iOS backs up the records, and doesn't ask for Face ID", () => {
+  const info = read("ios/FocusCamp/Info.plist");
+  assert.match(
+    info,
+    /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
+  );
+  assert.doesNotMatch(info, /NSFaceIDUsageDescription/);
+});
+
+// They are devDependencies, so that installing the server doesn't fetch them.
+test("the native libraries are linked on both platforms", () => {
+  for (const platform of ["android", "ios"]) {
+    const linked = ["resolve", "react-native-config"].map((command) =>
+      execFileSync(
+        process.execPath,
+        [
+          "node_modules/expo/bin/autolinking",
+          command,
+          "--platform",
+          platform,
+          "--json",
+        ],
+        { cwd: project, encoding: "utf8" },
+      ),
+    );
+    const [{ modules }, { dependencies }] = linked.map((text) =>
+      JSON.parse(text),
+    );
+    const names = [
+      ...modules.map(({ packageName }) => packageName),
+      ...Object.keys(dependencies),
+    ];
+    for (const name of [
+      "expo-secure-store",
+      "expo-image",
+      "@notifee/react-native",
+      "@react-native-async-storage/async-storage",
+      "react-native-reanimated",
+    ]) {
+      assert.ok(names.includes(name), `${name} on ${platform}`);
+    }
+  }
+});
