@@ -10,6 +10,7 @@ import { appIcon, iconForeground, notificationIcon } from "./icon.js";
 import { backdrop } from "./landscape/backdrop.js";
 import { SCENERY } from "./landscape/scenery.js";
 import { fringe, meadowTile } from "./landscape/tiles.js";
+import { vignettes } from "./landscape/vignette.js";
 import { litBy, litByFlames } from "./lighting.js";
 import { createPicture, develop, enlarged, sheetOf } from "./picture.js";
 import { clouds, orbs, skyGlow, stars } from "./sky.js";
@@ -45,6 +46,12 @@ function landUnderEachLight(name, canvas, lamps = []) {
   );
 }
 
+function trackSheet(ink) {
+  return sheetOf(
+    ANIMALS.map((animal) => pictureOf(recolored(pawPrints(animal), "B", ink))),
+  );
+}
+
 /** The scene's sheets by name, at one pixel to an art pixel. */
 export function sceneSheets() {
   const firelitCamp = meadowTile("camp", { isFirelit: true });
@@ -70,7 +77,8 @@ export function sceneSheets() {
         [`${animal}-${light}`]: animalSheet(animal, light),
       })),
     ),
-    tracks: sheetOf(ANIMALS.map((animal) => pictureOf(pawPrints(animal)))),
+    tracks: trackSheet("B"),
+    paleTracks: trackSheet("Y"),
     ...each(FIGURE_LIGHTS, (light) => ({ [`ducks-${light}`]: ducks(light) })),
     arrow: arrow(),
     birds: birds(),
@@ -95,14 +103,10 @@ export function pictureSheets() {
       ANIMALS.map((animal) => pictureOf(animalPortrait(animal))),
       4,
     ),
-    pawPrints: sheetOf(
-      ANIMALS.map((animal) =>
-        pictureOf(recolored(pawPrints(animal), "Bb", "Ct")),
-      ),
-      4,
-    ),
+    pawPrints: trackSheet("C"),
     fire: fireSheet("noon"),
     fireBadges: fireBadges(),
+    vignettes: vignettes(),
   };
 }
 

@@ -127,7 +127,7 @@ function hearth(level, frame) {
   placeStones(BACK_STONES, "cC");
   if (level < 2) canvas.stamp(LOGS, -9, -4);
   canvas.fill((x, y) => flameAt(TONGUES[level], x, y, frame), glowing);
-  if (level === 2) canvas.stamp(LOGS.slice(3), -9, -1);
+  if (level === 2) canvas.stamp(LOGS, -9, -3);
   if (level === 3) canvas.stamp(STACK.slice(3), -10, -4);
   placeStones(FRONT_STONES, "cS");
 
@@ -168,9 +168,8 @@ const BADGE_TONGUES = [
     [3, 1.6, 7],
   ],
   [
-    [0, 4.6, 14],
-    [-4, 2, 10],
-    [4, 2, 11],
+    [0, 5, 14],
+    [-3, 3, 9], [3, 3, 10],
   ],
 ];
 const BADGE_BASE = grid(`

@@ -110,7 +110,7 @@ export function litBy(light) {
 }
 
 /** Colours cells by night, with `lamps` at each [x, y] and a fire of this level at the origin. */
-export function litByFlames(lamps, fireLevel = 0) {
+export function litByFlames(lamps, fireLevel = 0, reachShare = 1) {
   const flames = lamps.map(([x, y]) => ({ x, y, ...LAMPLIGHT }));
   if (fireLevel > 0) flames.push({ x: 0, y: 0, ...FIRELIGHT[fireLevel] });
 
@@ -122,7 +122,7 @@ export function litByFlames(lamps, fireLevel = 0) {
         ? Math.hypot(x - flame.x, (foot - flame.y) * 0.9, (foot - y) * 0.9)
         : Math.hypot((x - flame.x) * 1.09, (y - flame.y) * 1.5);
       return (
-        Math.max(0, 1 - distance / flame.reach) *
+        Math.max(0, 1 - distance / (flame.reach * reachShare)) *
         flame.bands *
         (isUpright ? 1.4 : 1)
       );

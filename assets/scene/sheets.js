@@ -94,6 +94,7 @@ import penguinSunset from "./penguin-sunset.png";
 import penguinMoonlit from "./penguin-moonlit.png";
 import penguinFirelit from "./penguin-firelit.png";
 import tracks from "./tracks.png";
+import paleTracks from "./paleTracks.png";
 import ducksNoon from "./ducks-noon.png";
 import ducksSunset from "./ducks-sunset.png";
 import ducksMoonlit from "./ducks-moonlit.png";
@@ -208,6 +209,7 @@ export const SHEETS = {
   "penguin-moonlit": { source: penguinMoonlit, width: 96, height: 125, frameWidth: 24, frameHeight: 25 },
   "penguin-firelit": { source: penguinFirelit, width: 96, height: 125, frameWidth: 24, frameHeight: 25 },
   "tracks": { source: tracks, width: 144, height: 10, frameWidth: 12, frameHeight: 10 },
+  "paleTracks": { source: paleTracks, width: 144, height: 10, frameWidth: 12, frameHeight: 10 },
   "ducks-noon": { source: ducksNoon, width: 19, height: 6, frameWidth: 19, frameHeight: 6 },
   "ducks-sunset": { source: ducksSunset, width: 19, height: 6, frameWidth: 19, frameHeight: 6 },
   "ducks-moonlit": { source: ducksMoonlit, width: 19, height: 6, frameWidth: 19, frameHeight: 6 },

@@ -145,6 +145,23 @@ test("a newcomer walks in from the edge, and can be tapped on the way", async ()
   await sees("Sunny Rabbit");
 });
 
+test("those who leave are out of reach at once, and fade when the connection drops", async () => {
+  const { page, show, counts } = await openWorld(sampleCamp(8));
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await show({ others: [], isOffline: true });
+  await counts(/^animal-/, 1);
+  const visible = () =>
+    page
+      .locator("img[src*=bear]")
+      .evaluateAll((images) =>
+        images.map((image) => image.checkVisibility({ opacityProperty: true })),
+      );
+  await eventually(async () => assert.deepEqual(await visible(), [false]));
+  await page.clock.resume();
+  await eventually(async () => assert.deepEqual(await visible(), []));
+});
+
 test("a camp of 200 mounts few animals, and all of them can be reached", async () => {
   const { page, animals, button, tap, fireX } = await openWorld(
     sampleCamp(200),

@@ -22,6 +22,13 @@ const FRAME_MS = {
 };
 const STATE_WORDS = { focus: "working", break: "on a break", idle: "relaxing" };
 
+// Nobody has chosen to leave when the connection drops, so nobody is seen to walk off.
+const VANISHING = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0 } },
+  animationDuration: 300,
+  animationFillMode: "forwards",
+};
+
 function placement({ x, y, leg }, pixel) {
   if (!leg) return { ...shifted(x, y, pixel), zIndex: depthAt(y) };
   const from = shifted(leg.from.x, leg.from.y, pixel);
@@ -35,7 +42,7 @@ function placement({ x, y, leg }, pixel) {
   };
 }
 
-function Animal({ walker, light, pixel, isStill, onPress, onFocus }) {
+function Animal({ walker, isFaded, light, pixel, isStill, onPress, onFocus }) {
   const { member, pose, facing, temper, isLeaving, isSettled } = walker;
   const sprite = (
     <Sprite
@@ -54,7 +61,12 @@ function Animal({ walker, light, pixel, isStill, onPress, onFocus }) {
   return (
     <Animated.View style={[styles.feet, placement(walker, pixel)]}>
       {isLeaving ? (
-        <Animated.View style={placedAt(ANIMAL_BOX.x, ANIMAL_BOX.y, pixel)}>
+        <Animated.View
+          style={[
+            placedAt(ANIMAL_BOX.x, ANIMAL_BOX.y, pixel),
+            isFaded && VANISHING,
+          ]}
+        >
           {sprite}
         </Animated.View>
       ) : (

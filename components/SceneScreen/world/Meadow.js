@@ -33,6 +33,7 @@ export default function Meadow({
   isFireInviting,
   footprints,
   newLogs,
+  isOffline,
   isPaused,
   isStill,
   onPressAnimal,
@@ -106,6 +107,7 @@ export default function Meadow({
             <PawPrints
               {...figure}
               footprints={laidFootprints}
+              isNight={isNight}
               onPress={pressFootprint}
             />
             <Campfire
@@ -122,6 +124,7 @@ export default function Meadow({
                 {...figure}
                 key={walker.member.key}
                 walker={walker}
+                isFaded={isOffline && walker.isLeaving}
                 light={animalLight(walker, light, shownLevel)}
                 onPress={pressAnimal}
               />

@@ -9,7 +9,7 @@ import { appearing } from "./motion";
 import Target from "./Target";
 
 /** The newest footprints. Each keeps its place until a newer one treads over it. */
-function PawPrints({ footprints, pixel, isStill, onPress, onFocus }) {
+function PawPrints({ footprints, isNight, pixel, isStill, onPress, onFocus }) {
   const { frameWidth: width, frameHeight: height } = SHEETS.tracks;
   return footprints
     .slice(0, PRINT_PLACES.length)
@@ -28,7 +28,7 @@ function PawPrints({ footprints, pixel, isStill, onPress, onFocus }) {
         >
           <Animated.View style={appearing(900, isStill)}>
             <SheetFrames
-              sheet={SHEETS.tracks}
+              sheet={isNight ? SHEETS.paleTracks : SHEETS.tracks}
               pixel={pixel}
               first={ANIMALS.indexOf(animal)}
             />
