@@ -85,7 +85,7 @@ function OwnedCamp({ camp }) {
               camp={camp}
               label="Save"
               isReadOnly={isReadOnly}
-              onSubmit={(fields) => editCamp(id, fields)}
+              onSubmit={(fields) => editCamp(camp, fields)}
             />
             <InviteCode camp={camp} isReadOnly={isReadOnly} />
           </Stack>

@@ -1,14 +1,16 @@
 import { useState } from "react";
 
+import { currentAccountId } from "../../stores/online/callApi";
 import { deleteAccount } from "../../stores/online/credentials";
 import SwitchRow from "../../ui/SwitchRow";
 import RequestDialog from "../shared/RequestDialog";
 
 export default function DeleteAccountDialog({ onDeleted, onClose }) {
+  const [accountId] = useState(currentAccountId);
   const [erasesLocalData, setErasesLocalData] = useState(false);
 
   async function confirm() {
-    await deleteAccount({ erasesLocalData });
+    await deleteAccount({ accountId, erasesLocalData });
     onDeleted(
       erasesLocalData
         ? "Account deleted. Local data erased"

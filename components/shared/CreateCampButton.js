@@ -5,12 +5,14 @@ import { MOST_OWNED_CAMPS } from "../../rules/camp";
 import { useMemberStore } from "../../stores/online/memberStore";
 import { selectHasActiveRight } from "../../stores/online/ownerRights";
 import Button from "../../ui/Button";
-import NoteDialog from "./NoteDialog";
+import Dialog from "../../ui/Dialog";
 
 /** Leads to a new camp's form, or to Owner rights for a member without one. */
 export default function CreateCampButton({ look }) {
   const navigation = useNavigation();
   const [isExplaining, setIsExplaining] = useState(false);
+
+  const close = () => setIsExplaining(false);
 
   function create() {
     const member = useMemberStore.getState();
@@ -24,12 +26,13 @@ export default function CreateCampButton({ look }) {
     <>
       <Button label="Create camp" look={look} onPress={create} />
       {isExplaining && (
-        <NoteDialog
+        <Dialog
           icon="bonfire"
           tone="fire"
           title={`You can own at most ${MOST_OWNED_CAMPS} camps`}
           message="To make room, close one of them in its settings."
-          onClose={() => setIsExplaining(false)}
+          buttons={[<Button key="ok" label="OK" onPress={close} />]}
+          onClose={close}
         />
       )}
     </>

@@ -1,9 +1,16 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/spacing";
 import Button from "../../ui/Button";
-import CardRow from "../../ui/CardRow";
+import Card from "../../ui/Card";
 import Problem from "../../ui/Problem";
+import Words from "../../ui/Words";
 import PortraitTile from "./PortraitTile";
 
-/** A member with one `action`, such as "Ban", which runs a `request` of useRequest or `onPress`. */
+/**
+ * A member with one `action`, such as "Ban", which runs a `request` of useRequest
+ * or `onPress`. The button drops below a name that needs the room.
+ */
 export default function MemberRow({
   member,
   detail,
@@ -13,12 +20,16 @@ export default function MemberRow({
   onPress = request?.run,
 }) {
   return (
-    <CardRow
-      picture={<PortraitTile animal={member.animal} />}
-      title={member.displayName}
-      detail={detail}
-      actions={
-        action && (
+    <Card>
+      <View style={styles.line}>
+        <View style={styles.member}>
+          <PortraitTile animal={member.animal} />
+          <View style={styles.words}>
+            <Words kind="strong">{member.displayName}</Words>
+            {detail && <Words kind="small">{detail}</Words>}
+          </View>
+        </View>
+        {action && (
           <Button
             label={`${action} ${member.displayName}`}
             text={action}
@@ -26,10 +37,22 @@ export default function MemberRow({
             isDisabled={isDisabled}
             onPress={onPress}
           />
-        )
-      }
-    >
+        )}
+      </View>
       <Problem>{request?.problem}</Problem>
-    </CardRow>
+    </Card>
   );
 }
+
+const row = { alignItems: "center", flexDirection: "row" };
+
+const styles = StyleSheet.create({
+  line: {
+    ...row,
+    flexWrap: "wrap",
+    gap: SPACING.small,
+    justifyContent: "flex-end",
+  },
+  member: { ...row, flexGrow: 1, gap: SPACING.medium, maxWidth: "100%" },
+  words: { flexShrink: 1 },
+});

@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useForm } from "../../hooks/shared/useForm";
 import { NOTE_LIMITS, REPORT_REASONS, ReportSchema } from "../../rules/report";
 import { sendReport } from "../../stores/online/safety";
+import Button from "../../ui/Button";
 import Choice from "../../ui/Choice";
-import ConfirmDialog from "../../ui/ConfirmDialog";
+import Dialog from "../../ui/Dialog";
 import Problem from "../../ui/Problem";
 import TextField from "../../ui/TextField";
-import NoteDialog from "./NoteDialog";
 
 const REASON_NAMES = { spam: "Spam", abuse: "Abuse", other: "Other" };
 const REASONS = REPORT_REASONS.map((value) => ({
@@ -25,27 +25,36 @@ export default function ReportDialog({ label, title, target, onClose }) {
     setIsSent(true);
   }
 
+  // Both steps are one Dialog, as iOS can't show a modal while another is leaving.
   if (isSent) {
     return (
-      <NoteDialog
+      <Dialog
         icon="checkmark"
         tone="goal"
         title="Report sent"
         message="Thank you for looking after the camp."
+        buttons={[<Button key="ok" label="OK" onPress={onClose} />]}
         onClose={onClose}
       />
     );
   }
   return (
-    <ConfirmDialog
+    <Dialog
       icon="flag"
-      label={label}
-      text="Report"
+      tone="danger"
       title={title}
       message="A moderator gets a copy of the text. Nobody else learns who reported it."
-      isDangerous
-      isBusy={form.isBusy}
-      onConfirm={() => form.submit(ReportSchema, send)}
+      buttons={[
+        <Button key="cancel" label="Cancel" onPress={onClose} />,
+        <Button
+          key="report"
+          label={label}
+          text="Report"
+          look="danger"
+          isBusy={form.isBusy}
+          onPress={() => form.submit(ReportSchema, send)}
+        />,
+      ]}
       onClose={onClose}
     >
       <Choice
@@ -60,6 +69,6 @@ export default function ReportDialog({ label, title, target, onClose }) {
         {...form.field("note", NOTE_LIMITS)}
       />
       <Problem isCentered>{form.problem}</Problem>
-    </ConfirmDialog>
+    </Dialog>
   );
 }

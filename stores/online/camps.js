@@ -60,8 +60,12 @@ export async function createCamp(fields) {
   enter(await changeCamp("POST /camps", null, { ...fields, timeZone }));
 }
 
-export function editCamp(id, fields) {
-  return manage("PATCH /camps/:id", id, fields);
+/** Sends only what differs, so text that a moderator has masked isn't saved over the real one. */
+export function editCamp(camp, fields) {
+  const changes = Object.entries(fields).filter(
+    ([name, value]) => value !== camp[name],
+  );
+  return manage("PATCH /camps/:id", camp.id, Object.fromEntries(changes));
 }
 
 export function replaceInviteCode(id) {

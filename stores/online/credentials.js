@@ -2,10 +2,18 @@
 import { listMonths, updateShelves } from "../../device/sessionArchive";
 import { useHistoryStore } from "../historyStore";
 import { persist, whenStored } from "../storageStore";
-import { callApi, forgetAccount, ignoreApiError } from "./callApi";
+import {
+  callApi,
+  currentAccountId,
+  forgetAccount,
+  ignoreApiError,
+} from "./callApi";
 import { eraseLocalData } from "./eraseLocalData";
 import { dismissNotice } from "./noticeStore";
 import { syncChanges } from "./syncStore";
+
+const MAY_BE_DELETED =
+  "You are signed out, so the account may be deleted already. Try signing in to check. Your records are still on this phone.";
 
 /** Also signs the account's other devices out. */
 export function changePassword(body) {
@@ -31,11 +39,18 @@ async function releaseSessions(accountId) {
 }
 
 /** Removes the account from the server. This phone's records stay, unless it `erasesLocalData`. */
-export async function deleteAccount({ erasesLocalData }) {
-  const { profile } = await callApi("DELETE /me");
+export async function deleteAccount({ accountId, erasesLocalData }) {
+  try {
+    await callApi("DELETE /me");
+  } catch (error) {
+    if (currentAccountId()) throw error;
+    // A deletion whose reply was lost looks just like a sign-out.
+    await releaseSessions(accountId);
+    throw new Error(MAY_BE_DELETED);
+  }
   await forgetAccount();
   // The socket may have heard first, and taken it for an unasked sign-out.
   dismissNotice();
-  await releaseSessions(profile.id);
+  await releaseSessions(accountId);
   if (erasesLocalData) await eraseLocalData();
 }

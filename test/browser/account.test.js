@@ -5,6 +5,7 @@ import { assertRefused, PASSWORD } from "../server/support/api.js";
 import { longHistory, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
 import {
+  loseNextReply,
   seesScene,
   submitCredentials,
   tapAndConfirm,
@@ -158,6 +159,22 @@ test("a deleted account's sessions stay, the running one too, and go to the next
   await phone.tap("Sign in");
   await submitCredentials(phone, "Sign in", next);
   await holdsSessions(next, 4);
+});
+
+test("a deletion whose reply is lost still frees the sessions", async () => {
+  const phone = await openWithHistory(await server.api.register());
+  await loseNextReply(phone, "DELETE", "/me");
+  await tapAndConfirm(phone, "Delete account");
+  await phone.sees(/can’t be reached|may be deleted already/);
+  await phone.tap("Delete account");
+  await phone.sees("may be deleted already");
+  await eventually(async () => {
+    const sessions = await storedSessions(phone.page);
+    assert.deepEqual(
+      sessions.map(({ userId }) => userId),
+      [null, null, null],
+    );
+  });
 });
 
 test("deleting an account can erase local data too", async () => {
