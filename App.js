@@ -6,7 +6,6 @@ import {
 
 import { COLORS } from "./constants/colors";
 import { useAfterFirstFrame } from "./hooks/shared/useAfterFirstFrame";
-import { useAppFonts } from "./hooks/shared/useAppFonts";
 import SceneScreen from "./screens/SceneScreen";
 import { useLaunchStore } from "./stores/launch";
 
@@ -15,13 +14,12 @@ function loadTheRest() {
 }
 
 export default function App() {
-  const areFontsReady = useAppFonts();
   const isTimerReady = useLaunchStore((launch) => launch.isTimerReady);
   const rest = useAfterFirstFrame(loadTheRest);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.app}>
       <StatusBar barStyle="light-content" />
-      {areFontsReady && isTimerReady && (
+      {isTimerReady && (
         <>
           <SceneScreen laterParts={rest?.sceneParts} />
           {rest && <rest.OverScene />}

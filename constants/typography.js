@@ -1,5 +1,6 @@
 export const TEXT_SIZES = { caption: 12, small: 14, body: 16 };
 
+export const ICON_FONT = "Ionicons";
 export const PIXEL_FONT = "Jersey10_400Regular";
 // The pixel font's em is 18⅔ of its own pixels, so these land on whole or half points.
 export const PIXEL_SIZES = { tag: 18.67, heading: 23.33, title: 28 };

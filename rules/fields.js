@@ -6,7 +6,7 @@ import { isTimeZone } from "./calendar.js";
 export const EARLIEST_INSTANT = Date.UTC(2000, 0);
 export const LATEST_INSTANT = Date.UTC(2200, 0);
 const ISO_TIME =
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/i;
+  /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/i;
 const NOT_A_TIME = "Must be an ISO 8601 time, such as 2027-01-12T09:00:00Z";
 
 function isRealDate(date) {
@@ -26,7 +26,7 @@ export const InstantSchema = v.pipe(
     (text) => ISO_TIME.test(text) && isRealDate(text.slice(0, 10)),
     NOT_A_TIME,
   ),
-  v.transform((text) => Date.parse(text.toUpperCase())),
+  v.transform((text) => Date.parse(text.toUpperCase().replace(" ", "T"))),
   v.check(
     (instant) => instant >= EARLIEST_INSTANT && instant < LATEST_INSTANT,
     "Must be a time in the years 2000–2199",

@@ -84,7 +84,9 @@ export const PREFERENCES = datedDocument(
 export const TIMER = fieldsDocument(
   "timer",
   {
-    lastEnded: v.nullable(v.object({ sessionId: v.string(), at: v.number() })),
+    lastEnded: v.nullable(
+      v.object({ sessionId: v.string(), dayEndsAt: v.number() }),
+    ),
     restEndsAt: v.nullable(v.number()),
     hasAskedForAlerts: v.boolean(),
   },

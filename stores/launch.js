@@ -1,16 +1,16 @@
 // Opens the stores, in the order that gets Start on screen soonest.
 import { create } from "zustand";
 
+import { afterNextFrame } from "../device/appState";
 import {
   eraseDocuments,
   onDamage,
   onDocumentsChanged,
 } from "../device/documents";
+import { loadFonts } from "../device/fonts";
 import { shelvesAmong } from "../device/sessionArchive";
 import { OPEN_SHELF } from "../rules/sessionShelves";
 import { followAlerts } from "./alertsStore";
-import { readClock } from "./clockStore";
-import { loadStoredStores, resetStoredStores } from "./storedStores";
 import {
   forgetHistory,
   loadShelves,
@@ -19,7 +19,9 @@ import {
 } from "./historyStore";
 import { changeStoredProfile } from "./profileStore";
 import { noteSetAsideData, persist, whenStored } from "./storageStore";
+import { loadStoredStores, resetStoredStores } from "./storedStores";
 import { startTicker } from "./ticker";
+import { lookAtClock, openSession } from "./timerStore";
 import { followToday, loadToday } from "./todayStore";
 
 export const useLaunchStore = create(() => ({ isTimerReady: false }));
@@ -60,13 +62,13 @@ function followOtherTabs({ names, wereErased }) {
 async function open() {
   onDamage(() => noteSetAsideData(true));
   onDocumentsChanged(followOtherTabs);
-  const loadingTimer = tryThenPersist(loadTimer);
-  // The first use of Intl is slow, and overlaps with storage here.
-  readClock();
-  await loadingTimer;
-  startTicker();
+  await Promise.all([tryThenPersist(loadTimer), loadFonts()]);
+  // The first reading of the zone is slow, and an idle timer can be drawn without it.
+  if (openSession()) lookAtClock();
   useLaunchStore.setState({ isTimerReady: true });
+  await afterNextFrame();
 
+  startTicker();
   await tryThenPersist(loadToday);
   followToday();
   followAlerts();

@@ -1,5 +1,6 @@
 // The timer's actions. The session itself lives in the history store.
 import { newId } from "../device/ids";
+import { nextMidnight } from "../rules/calendar";
 import {
   beginSession,
   endOf,
@@ -53,7 +54,10 @@ function editOpenSession(edit, { mustMark = false } = {}) {
   if (edited === session) return;
   saveSessions([edited], { areOwn: true });
   if (!isFinished(edited)) return;
-  const lastEnded = { sessionId: edited.id, at: endOf(edited) };
+  const lastEnded = {
+    sessionId: edited.id,
+    dayEndsAt: nextMidnight(endOf(edited), edited.timeZone),
+  };
   change(() => ({ lastEnded, restEndsAt: null }));
 }
 

@@ -26,6 +26,7 @@ export function sessionsNearToday() {
   const { today } = useClockStore.getState();
   const { shelves } = useHistoryStore.getState();
   const { accountId } = useAccountStore.getState();
+  if (!today) return [];
   const inputs = [today, shelves, accountId];
   if (inputs.some((input, index) => input !== nearby.inputs[index])) {
     const { from } = reachOfDates(today);

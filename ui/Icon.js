@@ -1,18 +1,27 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import { View } from "react-native";
+// The package's own component would put its font loader on the way to the first frame.
+import GLYPHS from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json";
+import { StyleSheet, Text } from "react-native";
 
 import { COLORS } from "../constants/colors";
+import { ICON_FONT } from "../constants/typography";
 
 /** An Ionicon as decoration: its neighbour or its button carries the name. */
 export default function Icon({ name, size = 22, color = COLORS.text }) {
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons
-        name={name}
-        size={size}
-        color={color}
-        style={{ lineHeight: size }}
-      />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[
+        styles.icon,
+        { color, fontSize: size, height: size, lineHeight: size, width: size },
+      ]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0, fontFamily: ICON_FONT, includeFontPadding: false },
+});

@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { memo, useCallback, useDeferredValue } from "react";
 
 import { useSky } from "../../hooks/SceneScreen/useSky";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
@@ -8,6 +8,7 @@ import { openSheet, useNavigationStore } from "../../stores/navigationStore";
 import World from "./world/World";
 
 const NONE = [];
+const SettledWorld = memo(World);
 
 function openAnimal(userId) {
   openSheet("Animal", { userId });
@@ -21,6 +22,9 @@ function openFirewood() {
 export default function Scenery({ stage }) {
   const { dayProgress, isNight } = useSky();
   const { fire, footprints, newLogs } = useFire();
+  // The timer's controls answer a tap first, and the animals a frame later.
+  const me = useDeferredValue(useMe());
+  const others = useDeferredValue(useOthers());
   const isInForeground = useClockStore((clock) => clock.isInForeground);
   const isPageOpen = useNavigationStore((navigation) => navigation.isPageOpen);
 
@@ -34,12 +38,12 @@ export default function Scenery({ stage }) {
   );
 
   return (
-    <World
+    <SettledWorld
       stage={stage}
       dayProgress={dayProgress}
       isNight={isNight}
-      me={useMe()}
-      others={useOthers()}
+      me={me}
+      others={others}
       isInCamp={fire !== null}
       fireLevel={fire?.fireLevel ?? 0}
       isFireInviting={useFirewoodState() === "open"}

@@ -1,13 +1,10 @@
-import { dateAt } from "../../rules/calendar";
 import { useClockStore } from "../../stores/clockStore";
 import { useTimerStore } from "../../stores/timerStore";
 
-/** The id of the last session, if it ended today. */
+/** The id of the last session, until the end of the day on which it ended. */
 export function useJustEnded() {
   const lastEnded = useTimerStore((timer) => timer.lastEnded);
-  return useClockStore(({ today, timeZone }) =>
-    lastEnded && dateAt(lastEnded.at, timeZone) === today
-      ? lastEnded.sessionId
-      : null,
+  return useClockStore(({ now }) =>
+    lastEnded?.dayEndsAt > now ? lastEnded.sessionId : null,
   );
 }

@@ -17,9 +17,7 @@ export function useAfterFirstFrame(load) {
         timeout = setTimeout(attempt, RETRY_DELAY);
       });
     }
-    launch().then(() =>
-      requestAnimationFrame(() => (timeout = setTimeout(attempt))),
-    );
+    launch().then(attempt);
     return () => clearTimeout(timeout);
   }, [load]);
 

@@ -93,6 +93,10 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
       steadyNow: () => performance.now(),
     }));
 
+    jest.doMock("../../device/fonts", () => ({ loadFonts: async () => {} }));
+    // Frames come at once, so that opening the app takes no time.
+    global.requestAnimationFrame = (callback) => callback();
+
     const app = {
       ...require("../../stores/timerStore"),
       ...require("../../stores/preferencesStore"),
@@ -111,7 +115,9 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
         ).flat();
       },
     };
-    await require("../../stores/launch").launch();
+    const launching = require("../../stores/launch").launch();
+    await settle();
+    await launching;
     await settle();
     return app;
   };
