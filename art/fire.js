@@ -169,7 +169,8 @@ const BADGE_TONGUES = [
   ],
   [
     [0, 5, 14],
-    [-3, 3, 9], [3, 3, 10],
+    [-3, 3, 9],
+    [3, 3, 10],
   ],
 ];
 const BADGE_BASE = grid(`

@@ -27,7 +27,7 @@ const GRADES = {
   },
   noon: { gain: [1, 1, 1], lift: [0, 0, 0] },
   afternoon: {
-    gain: [1.08, 0.96, 0.76],
+    gain: [1.01, 0.95, 0.77],
     shade: [0.95, 0.92, 0.95],
     lift: [12, 4, 7],
   },

@@ -8,7 +8,7 @@ import { depthAt, placedAt } from "../../../utils/world/layout";
 import { figureLight } from "../../../utils/world/lights";
 import SheetFrames from "../../shared/SheetFrames";
 import Sprite from "../../shared/Sprite";
-import { looping } from "./motion";
+import { fadeMs, looping } from "./motion";
 import Target from "./Target";
 
 const FLAME_HEIGHTS = [8, 14, 25, 38];
@@ -79,6 +79,7 @@ function Campfire({
           pixel={pixel}
           first={shownLevel * FIRE_FRAME.count}
           frameMs={FIRE_FRAME.ms}
+          fadeMs={fadeMs(isStill)}
           isStill={isStill || shownLevel === 0}
           style={centered(FIRE_FRAME.width, -FIRE_FRAME.baseY)}
         />
