@@ -52,18 +52,18 @@ export default function ChartCard({
           />
         )}
       </View>
-      <Touchable
-        label={`${title}. ${summary}`}
-        testID={testID}
-        onPressIn={({ nativeEvent: { locationX, locationY } }) =>
-          (touch.current = { locationX, locationY })
-        }
-        onPress={press}
-      >
-        <View aria-hidden style={styles.drawing}>
-          {children}
-        </View>
-      </Touchable>
+      <View>
+        <View aria-hidden>{children}</View>
+        <Touchable
+          label={`${title}. ${summary}`}
+          testID={testID}
+          onPressIn={({ nativeEvent: { locationX, locationY } }) =>
+            (touch.current = { locationX, locationY })
+          }
+          onPress={press}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       {legend}
     </Card>
   );
@@ -77,5 +77,4 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
   },
   words: { flex: 1 },
-  drawing: { pointerEvents: "none" },
 });

@@ -81,7 +81,7 @@ function SessionRow({ session, heading, onEdit }) {
             <Pill tone={tone}>{word}</Pill>
           </>
         }
-        label={`Edit session: ${times}, ${length}, ${kind}, ${word}`}
+        label={`Edit session: ${kind}, ${times}, ${length}, ${word}`}
         onPress={() => onEdit(session)}
       />
     </>
