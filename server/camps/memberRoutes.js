@@ -7,7 +7,7 @@ import { describeCamp, findCamp, findCampByCode, lockCamp } from "./camps.js";
 import { enterCamp } from "./enterCamp.js";
 import { clearStatus, findStatus } from "./memberships.js";
 import { recountCamp } from "./recount.js";
-import { searchCamps } from "./searchIndex.js";
+import { searchCamps } from "./searchCamps.js";
 
 /** The camp that a request names, with the caller's `status` in it. */
 export async function findStanding({ db, user, params }) {

@@ -5,7 +5,6 @@
 // nothing has to be rewritten at midnight for search to be right.
 import { sql } from "kysely";
 
-import { CAMPS_PER_PAGE, searchWords } from "../../rules/campSearch.js";
 import { HIGHEST_FIRE_LEVEL } from "../../rules/fire.js";
 
 const LONGEST_GRAM = 3;
@@ -22,7 +21,11 @@ function placeOf({ memberCount, serial }, fireLevel) {
   return BigInt(rank * SERIALS + serial);
 }
 
-function presentPlace(now) {
+/** SQL for the serial of the camp that an entry's `place` belongs to. */
+export const SERIAL_OF_PLACE = sql`place % ${sql.lit(SERIALS)}`;
+
+/** SQL for a camp's place at an instant. */
+export function presentPlace(now) {
   const level = sql`case when fire_ends_at > ${now} then fire_level else 0 end`;
   return sql`((${sql.lit(HIGHEST_FIRE_LEVEL)} - ${level}) * ${sql.lit(SIZES)}
     + ${sql.lit(SIZES - 1)} - member_count) * ${sql.lit(SERIALS)} + serial`;
@@ -34,7 +37,7 @@ function placesOf(camp) {
 }
 
 function lettersOf(word) {
-  // SQLite would split at ASCII punctuation, but not at its full-width twins.
+  // ASCII punctuation means something to both databases. Its full-width twins don't.
   const widen = (mark) =>
     String.fromCharCode(mark.charCodeAt(0) + FULL_WIDTH_OFFSET);
   return [...word.replace(/[!-/:-@[-`{-~]/g, widen)];
@@ -56,7 +59,8 @@ function gramsOfText(searchText) {
   return [EVERY_CAMP, ...new Set(grams)].join(" ");
 }
 
-function gramsOfQuery(words) {
+/** Grams that every camp containing these words has. */
+export function gramsOfQuery(words) {
   const grams = words
     .map(lettersOf)
     .flatMap((letters) =>
@@ -65,12 +69,6 @@ function gramsOfQuery(words) {
   return grams.length
     ? [...new Set(grams)].slice(0, MOST_QUERY_GRAMS)
     : [EVERY_CAMP];
-}
-
-function hasGrams(grams, isPostgres) {
-  if (isPostgres)
-    return sql`(string_to_array(grams, ' ') collate "C") @> ${grams}`;
-  return sql`camp_search match ${grams.map((gram) => `"${gram}"`).join(" ")}`;
 }
 
 async function removeEntries(trx, places) {
@@ -99,33 +97,4 @@ export async function indexCamp(trx, camp, before) {
 
 export function unindexCamp(trx, camp) {
   return removeEntries(trx, placesOf(camp));
-}
-
-/** One page of the camps that match, as { camps, nextCursor }. */
-export async function searchCamps(
-  db,
-  { q, cursor, viewerId, now, isPostgres },
-) {
-  const words = searchWords(q);
-  const contains = (word) =>
-    sql`${sql.raw(isPostgres ? "strpos" : "instr")}(search_text, ${word}) > 0`;
-  // A cross join makes SQLite start from the index.
-  const { rows } = await sql`
-    select camps.*, camp_search.rowid as place
-    from camp_search cross join camps
-    where ${sql.join([hasGrams(gramsOfQuery(words), isPostgres), ...words.map(contains)], sql` and `)}
-      and camp_search.rowid > ${BigInt(cursor)}
-      and serial = camp_search.rowid % ${sql.lit(SERIALS)}
-      and ${presentPlace(now)} - camp_search.rowid = 0
-      and is_hidden = 0
-      and not exists (
-        select 1 from memberships
-        where camp_id = camps.id and user_id = ${viewerId ?? ""} and status = 'banned')
-    order by camp_search.rowid
-    limit ${sql.lit(CAMPS_PER_PAGE + 1)}`.execute(db);
-  const camps = rows.slice(0, CAMPS_PER_PAGE);
-  return {
-    camps,
-    nextCursor: rows.length > camps.length ? String(camps.at(-1).place) : null,
-  };
 }

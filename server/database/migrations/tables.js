@@ -141,9 +141,8 @@ const SQLITE_ONLY = [
 ];
 
 const POSTGRES_ONLY = [
-  `create table camp_search (rowid bigint primary key, grams text not null)`,
-  `create index camp_search_by_gram on camp_search
-    using gin ((string_to_array(grams, ' ') collate "C")) with (fastupdate = off)`,
+  `create table camp_search (rowid bigint primary key, grams tsvector not null)`,
+  `create index camp_search_by_gram on camp_search using gin (grams) with (fastupdate = off)`,
   `create unlogged table rate_limits (
     key text primary key,
     points integer not null default 0,

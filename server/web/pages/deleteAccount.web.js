@@ -19,6 +19,7 @@ form.addEventListener("submit", async (event) => {
   outcome.textContent = await deleteAccount().catch(
     () => "The server can't be reached. Please try again.",
   );
+  outcome.scrollIntoView({ block: "nearest" });
   button.disabled = false;
 });
 

@@ -54,7 +54,7 @@ export async function startPostgres() {
     "postgres",
     "-E",
     "UTF8",
-    "--locale=C",
+    "--locale=C.UTF-8",
   );
   await start();
   return {
