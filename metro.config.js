@@ -7,6 +7,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The address is written into cached modules, and the cache doesn't know.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? "";
+
 // Stand-ins are chosen by file (x.demo.js before x.js), so no cache can carry them into another build.
 if (process.env.EXPO_PUBLIC_STAND_INS === "1") {
   config.resolver.sourceExts.unshift("demo.js");
