@@ -1,26 +1,19 @@
 import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
-import { CORNERS } from "../../constants/corners";
-import { LIGHTS } from "../../constants/sky";
 import { SPACING } from "../../constants/spacing";
 import { HIGHEST_FIRE_LEVEL } from "../../rules/fire";
 import Words from "../../ui/Words";
 import { describeNextStep, FIRE_NAMES } from "../../utils/describeCamp";
 import { formatCount } from "../../utils/format";
-import FirePicture from "../shared/FirePicture";
+import FireVignettePicture from "../shared/FireVignettePicture";
 import GoalBar from "../shared/GoalBar";
-
-const PICTURE_SIZE = 120;
 
 /** The fire under a night sky, with `children` beside it. */
 export function FireVignette({ level, children }) {
   return (
     <View style={styles.vignette}>
-      <View style={styles.picture}>
-        <View style={styles.ground} />
-        <FirePicture level={level} size={PICTURE_SIZE} isAnimated />
-      </View>
+      <FireVignettePicture level={level} />
       <View style={styles.words}>{children}</View>
     </View>
   );
@@ -48,17 +41,5 @@ export default function FireSummary({ fire }) {
 
 const styles = StyleSheet.create({
   vignette: { alignItems: "center", flexDirection: "row", gap: SPACING.medium },
-  picture: {
-    backgroundColor: LIGHTS.night.sky,
-    borderRadius: CORNERS.card,
-    overflow: "hidden",
-  },
-  ground: {
-    backgroundColor: LIGHTS.night.grass,
-    bottom: 0,
-    height: 44,
-    position: "absolute",
-    width: "100%",
-  },
   words: { flex: 1, gap: SPACING.tight },
 });

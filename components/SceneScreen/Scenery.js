@@ -3,6 +3,7 @@ import { memo, useCallback, useDeferredValue } from "react";
 import { useSky } from "../../hooks/SceneScreen/useSky";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
+import { useIsOffline } from "../../hooks/shared/useIsOffline";
 import { useClockStore } from "../../stores/clockStore";
 import { openSheet, useNavigationStore } from "../../stores/navigationStore";
 import World from "./world/World";
@@ -49,6 +50,7 @@ export default function Scenery({ stage }) {
       isFireInviting={useFirewoodState() === "open"}
       footprints={footprints ?? NONE}
       newLogs={newLogs}
+      isOffline={useIsOffline()}
       isPaused={!isInForeground || isPageOpen}
       onPressAnimal={openAnimal}
       onPressFire={openFirewood}
