@@ -1,5 +1,9 @@
-/** Whether the browser shows times as 21:05 rather than 9:05 pm. It tells only when asked for an hour. */
+// A browser tells its habit only when it is asked for an hour.
+const { hour12 } = new Intl.DateTimeFormat(undefined, {
+  hour: "numeric",
+}).resolvedOptions();
+
+/** Whether the browser shows times as 21:05 rather than 9:05 pm. */
 export function uses24HourClock() {
-  const clock = new Intl.DateTimeFormat(undefined, { hour: "numeric" });
-  return !clock.resolvedOptions().hour12;
+  return !hour12;
 }

@@ -32,7 +32,7 @@ import { reloadShelves, useHistoryStore } from "./historyStore";
 import { eraseLocalData } from "./online/eraseLocalData";
 import { preferencesDocument, usePreferencesStore } from "./preferencesStore";
 import { profileDocument, useProfileStore } from "./profileStore";
-import { whenStored } from "./storageStore";
+import { useStorageStore, whenStored } from "./storageStore";
 import { loadStoredStores } from "./storedStores";
 
 // Checking the file is about this much of a restore; storing it is the rest.
@@ -150,8 +150,15 @@ async function checkFile(file) {
   }
 }
 
-async function storeBackup(backup) {
+// Waiting behind writes that keep failing would also hold up a backup, when it is needed most.
+async function finishEarlierWrites() {
+  if (useStorageStore.getState().isFailing)
+    throw new Error("Storage is failing");
   await whenStored();
+}
+
+async function storeBackup(backup) {
+  await finishEarlierWrites();
   const { now, timeZone } = readClock();
   const { accountId } = useAccountStore.getState();
   const place = { isSignedIn: Boolean(accountId), timeZone };
@@ -188,7 +195,11 @@ export async function restore() {
 }
 
 export function erase() {
-  return run("erase", () => eraseLocalData().then(() => ({})));
+  return run("erase", async () => {
+    await finishEarlierWrites();
+    await eraseLocalData();
+    return {};
+  });
 }
 
 /** How many sessions no account has a copy of. */

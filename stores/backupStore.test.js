@@ -5,6 +5,7 @@ import { ANIMALS } from "../rules/profile";
 import { endOf } from "../rules/session";
 import { DAY } from "../rules/time";
 import { plainBackup } from "../test/support/backups";
+import { settle } from "../test/support/phone";
 import { anySession, holds } from "../test/support/properties";
 import { createRecordsPhone } from "../test/support/recordsPhone";
 import { sessionOf, tokyo } from "../test/support/sessions";
@@ -218,5 +219,7 @@ test("with storage full, a restore says so and a backup still has the unsaved se
   expect((await app.restore(plainBackup([session]))).hasFailed).toBe(true);
   expect(app.today().minutes).toBe(0);
   app.saveSessions([session]);
+  await settle();
+  expect((await app.erase()).hasFailed).toBe(true);
   expect(await app.backUp()).toMatch(session.id);
 });

@@ -1,7 +1,7 @@
 import Svg, { Path, Rect } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
-import { PLOT_HEIGHT, stepPath } from "../../utils/records/plot";
+import { placeLabels, PLOT_HEIGHT, stepPath } from "../../utils/records/plot";
 import AxisLabel from "./AxisLabel";
 
 export const GOAL_LINE = {
@@ -33,20 +33,17 @@ export default function Plot({ plot, labels, goals, chosenIndex, children }) {
           {String(tick)}
         </AxisLabel>
       ))}
-      {labels.map(
-        (label, index) =>
-          Boolean(label) && (
-            <AxisLabel
-              key={index}
-              x={Math.min(x(index), right - label.length * 3.2)}
-              y={PLOT_HEIGHT - 4}
-              textAnchor="middle"
-              isChosen={index === chosenIndex}
-            >
-              {label}
-            </AxisLabel>
-          ),
-      )}
+      {placeLabels(plot, labels).map(({ index, center }) => (
+        <AxisLabel
+          key={index}
+          x={center}
+          y={PLOT_HEIGHT - 4}
+          textAnchor="middle"
+          isChosen={index === chosenIndex}
+        >
+          {labels[index]}
+        </AxisLabel>
+      ))}
       {children}
       {goals && <Path d={stepPath(plot, goals)} fill="none" {...GOAL_LINE} />}
     </Svg>

@@ -15,9 +15,6 @@ import NoRecords from "./NoRecords";
 import PeriodPicker from "./PeriodPicker";
 import SessionRow from "./SessionRow";
 
-// Far enough that the first rows are ready under the charts.
-const DRAW_DISTANCE = 900;
-
 function SessionsHeading({ count, range }) {
   return (
     <View style={styles.heading}>
@@ -93,7 +90,6 @@ export default function Records() {
         }
         ItemSeparatorComponent={ListGap}
         contentContainerStyle={usePagePadding()}
-        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
       />
       {edited && (

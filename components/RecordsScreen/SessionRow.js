@@ -19,7 +19,8 @@ import Pill from "../../ui/Pill";
 import Words from "../../ui/Words";
 import { formatCount, formatSessionLength } from "../../utils/format";
 
-const NARROWEST_WITH_TILE = 350;
+// The screen widths, at normal text size, that leave room for each part.
+const ROOM_FOR = { tile: 350, twoColumns: 250 };
 const STATUSES = {
   running: { word: "Running", icon: "play", tone: "night" },
   onBreak: { word: "On break", icon: "cafe", tone: "fire" },
@@ -58,6 +59,8 @@ function SessionRow({ session, heading, onEdit }) {
   );
   const times = useSessionTimes(session).range(endOf(session));
   const kind = describeKind(session);
+  const room = width / fontScale;
+  const isStacked = room < ROOM_FOR.twoColumns;
   return (
     <>
       {Boolean(heading) && (
@@ -68,18 +71,16 @@ function SessionRow({ session, heading, onEdit }) {
       <CardRow
         testID="session-row"
         tone={tone}
-        picture={
-          width / fontScale >= NARROWEST_WITH_TILE && (
-            <IconTile icon={icon} tone={tone} />
-          )
-        }
+        picture={room >= ROOM_FOR.tile && <IconTile icon={icon} tone={tone} />}
         title={kind}
-        detail={times}
+        detail={isStacked ? `${times}\n${length} · ${word}` : times}
         trailing={
-          <>
-            <Words kind="strong">{length}</Words>
-            <Pill tone={tone}>{word}</Pill>
-          </>
+          !isStacked && (
+            <>
+              <Words kind="strong">{length}</Words>
+              <Pill tone={tone}>{word}</Pill>
+            </>
+          )
         }
         label={`Edit session: ${kind}, ${times}, ${length}, ${word}`}
         onPress={() => onEdit(session)}

@@ -8,6 +8,7 @@ import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
 import { formatHoursAndMinutes } from "../../utils/format";
 
+// It has a heading's look, but not its role.
 function Figure({ label, testID, children }) {
   return (
     <View style={styles.figure}>

@@ -17,8 +17,9 @@ const TASKS = {
     doing: "Backing up",
     failure: ["Couldn’t back up", FREE_SOME_SPACE],
     done: ({ count }) => [
-      `Backup made, with ${sessions(count)}`,
-      "Keep the file somewhere other than this phone.",
+      `Backup ready, with ${sessions(count)}`,
+      // The share sheet doesn't say whether it was cancelled.
+      "The file is kept only where you saved or sent it.",
     ],
   },
   export: {
@@ -42,7 +43,7 @@ const TASKS = {
   },
   erase: {
     doing: "Erasing",
-    failure: ["Couldn’t erase", "Storage didn’t answer. Try again."],
+    failure: ["Couldn’t erase", FREE_SOME_SPACE],
     done: () => ["Local data erased"],
   },
 };

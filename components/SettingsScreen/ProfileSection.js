@@ -42,7 +42,7 @@ export default function ProfileSection() {
         name="bio"
         label="Bio"
         limits={BIO_LIMITS}
-        placeholder="What are you working on?"
+        placeholder="What you work on"
       />
       <AnimalPicker
         value={animal}

@@ -4,6 +4,7 @@ const MARGIN = { top: 8, bottom: 20, left: 30 };
 const TICK_STEPS = [5, 10, 15, 20, 30, 60, 90, 120, 180, 240, 360, 480, 720];
 const MOST_STEPS = 4;
 const WIDEST_BAR = 28;
+const LETTER_WIDTH = 6.4;
 
 /** Round numbers of minutes from zero to at least `most`. */
 export function ticksUpTo(most) {
@@ -32,6 +33,19 @@ export function plotFor({ width, count, most }) {
     indexAt: (x) =>
       Math.min(count - 1, Math.max(0, Math.floor((x - left) / column))),
   };
+}
+
+/** The { index, center } of each column's label, leaving out any that would touch the one before. */
+export function placeLabels(plot, labels) {
+  let freeFrom = -Infinity;
+  return labels.flatMap((label, index) => {
+    if (!label) return [];
+    const half = (label.length * LETTER_WIDTH) / 2;
+    const center = Math.min(plot.x(index), plot.right - half);
+    if (center - half < freeFrom) return [];
+    freeFrom = center + half + LETTER_WIDTH / 2;
+    return [{ index, center }];
+  });
 }
 
 /** A line through the middle of each column. */
