@@ -105,7 +105,8 @@ const MOON = grid(`
 export function orbs() {
   const moon = develop(canvasOf(MOON), ({ ink }) => inkColor(ink));
   return sheetOf([
-    sun("Y", "y"), sun("Y", "O"),
+    sun("Y", "y"),
+    sun("Y", "O"),
     paste(halo(inkColor("A"), 15), moon, 13, 13),
   ]);
 }

@@ -22,11 +22,17 @@ export default function CommentBubble({
   layout: { origin, pixel, stageTop },
   isStill,
 }) {
-  const top =
-    origin.y +
-    Math.max(stageTop * pixel, CLEARING.top * pixel - HEIGHT + SPACING.small);
+  // It ends just above the back row's ears, unless it needs more room than the dial leaves.
+  const bottom = CLEARING.top * pixel + SPACING.small;
+  const minHeight = Math.min(HEIGHT, bottom - stageTop * pixel);
   return (
-    <Animated.View style={[styles.area, { top }, appearing(220, isStill)]}>
+    <Animated.View
+      style={[
+        styles.area,
+        { top: origin.y + bottom - minHeight, minHeight },
+        appearing(220, isStill),
+      ]}
+    >
       <View testID="log-bubble" role="alert" style={styles.bubble}>
         {name && (
           <Text
@@ -64,7 +70,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: SPACING.tight,
     right: SPACING.tight,
-    minHeight: HEIGHT,
     alignItems: "center",
     justifyContent: "flex-end",
     pointerEvents: "none",
