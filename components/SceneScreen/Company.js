@@ -10,7 +10,7 @@ export default function Company({ campName, style, children }) {
   const count = `${everyone.filter(({ state }) => state === "focus").length} working`;
   return (
     <Touchable
-      label={`${count} in ${campName}`}
+      label={`${campName}, ${count}`}
       onPress={() => openSheet("Campers")}
       style={style}
     >
