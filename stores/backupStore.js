@@ -3,12 +3,7 @@ import { create } from "zustand";
 
 import { pickFile, shareFile } from "../device/files";
 import { newId } from "../device/ids";
-import {
-  listMonths,
-  listUnsyncedMonths,
-  readShelves,
-  updateShelves,
-} from "../device/sessionArchive";
+import { updateShelves } from "../device/sessionArchive";
 import { BackupError, MOST_BACKUP_BYTES } from "../rules/backup/format";
 import { readBackup } from "../rules/backup/read";
 import {
@@ -17,15 +12,8 @@ import {
   restoredSessions,
 } from "../rules/backup/restore";
 import { backupPart, writeBackup } from "../rules/backup/write";
-import { startOf } from "../rules/session";
-import { mergeVersions } from "../rules/sessionMerge";
 import { sessionsAsCsv } from "../rules/sessionsCsv";
-import {
-  countsFor,
-  monthOf,
-  OPEN_SHELF,
-  shelve,
-} from "../rules/sessionShelves";
+import { countsFor, monthOf, shelve } from "../rules/sessionShelves";
 import { useAccountStore } from "./accountStore";
 import { readClock } from "./clockStore";
 import { reloadShelves, useHistoryStore } from "./historyStore";
@@ -34,6 +22,7 @@ import { preferencesDocument, usePreferencesStore } from "./preferencesStore";
 import { profileDocument, useProfileStore } from "./profileStore";
 import { useStorageStore, whenStored } from "./storageStore";
 import { loadStoredStores } from "./storedStores";
+import { mapHistory } from "./wholeHistory";
 
 // Checking the file is about this much of a restore; storing it is the rest.
 const SHARE_OF_CHECKING = 0.8;
@@ -68,42 +57,10 @@ export function dismissOutcome() {
     useBackupStore.setState(useBackupStore.getInitialState(), true);
 }
 
-// Memory is merged in, so that a backup made while storage is full still has everything.
-async function readMonth(month, inMemory) {
-  const stored = (await readShelves([month]))[month];
-  const byId = new Map();
-  for (const session of [...stored, ...(inMemory[month] ?? [])])
-    byId.set(session.id, mergeVersions(byId.get(session.id), session));
-  return [...byId.values()];
-}
-
-/** What `convert` makes of each month's sessions that count for an account, oldest first. */
-async function mapHistory(accountId, convert) {
-  const { shelves } = useHistoryStore.getState();
-  const { [OPEN_SHELF]: running, ...inMemory } = shelves;
-  const months = new Set([...(await listMonths()), ...Object.keys(inMemory)]);
-  const results = [];
-  const add = (sessions) =>
-    results.push(
-      convert(
-        sessions
-          .filter((session) => countsFor(session, accountId))
-          .sort((a, b) => startOf(a) - startOf(b)),
-      ),
-    );
-  for (const month of [...months].sort()) {
-    const filed = await readMonth(month, inMemory);
-    add(filed.filter(({ id }) => !running.some((open) => open.id === id)));
-    showProgress(results.length / (months.size + 1));
-  }
-  add(running);
-  return results;
-}
-
 export function backUp() {
   return run("backUp", async () => {
     const { now, today } = readClock();
-    const parts = await mapHistory(null, backupPart);
+    const parts = await mapHistory(null, backupPart, showProgress);
     await shareFile({
       name: `focus-camp-backup-${today}.json`,
       mimeType: "application/json",
@@ -123,7 +80,8 @@ export function exportCsv() {
   return run("export", async () => {
     const { now, today } = readClock();
     const { accountId } = useAccountStore.getState();
-    const sessions = (await mapHistory(accountId, (month) => month)).flat();
+    const months = await mapHistory(accountId, (month) => month, showProgress);
+    const sessions = months.flat();
     await shareFile({
       name: `focus-camp-sessions-${today}.csv`,
       mimeType: "text/csv",
@@ -200,15 +158,4 @@ export function erase() {
     await eraseLocalData();
     return {};
   });
-}
-
-/** How many sessions no account has a copy of. */
-export async function countUnsyncedSessions() {
-  const shelves = await readShelves([
-    OPEN_SHELF,
-    ...(await listUnsyncedMonths()),
-  ]);
-  return Object.values(shelves)
-    .flat()
-    .filter(({ syncedAt, deletedAt }) => !syncedAt && !deletedAt).length;
 }

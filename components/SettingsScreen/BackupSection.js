@@ -3,11 +3,11 @@ import { Keyboard } from "react-native";
 
 import {
   backUp,
-  countUnsyncedSessions,
   exportCsv,
   restore,
   useBackupStore,
 } from "../../stores/backupStore";
+import { countUnsyncedSessions } from "../../stores/wholeHistory";
 import Button from "../../ui/Button";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";

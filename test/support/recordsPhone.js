@@ -64,7 +64,7 @@ export function createRecordsPhone(options) {
       ...require("../../stores/recordsStore"),
       ...require("../../stores/historyStore"),
       ...require("../../stores/accountStore"),
-      countUnsyncedSessions: backups.countUnsyncedSessions,
+      ...require("../../stores/wholeHistory"),
       erase: () => outcomeOf(backups.erase),
       backUp: () => outcomeOf(backups.backUp).then(() => phone.shared),
       exportCsv: () => outcomeOf(backups.exportCsv).then(() => phone.shared),
