@@ -15,11 +15,3 @@ export function onForegroundChange(listener) {
   });
   return () => subscription.remove();
 }
-
-/** Resolves once what has been rendered is on screen, or at once with no screen to draw on. */
-export async function afterNextFrame() {
-  if (!isInForeground()) return;
-  await new Promise((resolve) =>
-    requestAnimationFrame(() => setTimeout(resolve)),
-  );
-}

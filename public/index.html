@@ -23,12 +23,15 @@
       }
       /* Hidden overflow can still be scrolled by focus, which would shift a sliding sheet. */
       #root > div,
-      #root [role="dialog"] > div {
+      #root [role="dialog"] > div > div {
         overflow: clip !important;
       }
       :focus-visible {
         outline: 2px solid #fffaf0;
         outline-offset: 1px;
+      }
+      [tabindex="-1"]:focus-visible {
+        outline: none;
       }
       * {
         scrollbar-color: #2f7380 transparent;

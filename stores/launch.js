@@ -1,13 +1,14 @@
 // Opens the stores, in the order that gets Start on screen soonest.
 import { create } from "zustand";
 
-import { afterNextFrame } from "../device/appState";
+import { isInForeground } from "../device/appState";
 import {
   eraseDocuments,
   onDamage,
   onDocumentsChanged,
 } from "../device/documents";
 import { loadFonts } from "../device/fonts";
+import { afterNextFrame } from "../device/frames";
 import { shelvesAmong } from "../device/sessionArchive";
 import { OPEN_SHELF } from "../rules/sessionShelves";
 import { followAlerts } from "./alertsStore";
@@ -66,7 +67,7 @@ async function open() {
   // The first reading of the zone is slow, and an idle timer can be drawn without it.
   if (openSession()) lookAtClock();
   useLaunchStore.setState({ isTimerReady: true });
-  await afterNextFrame();
+  if (isInForeground()) await afterNextFrame();
 
   startTicker();
   await tryThenPersist(loadToday);

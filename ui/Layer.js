@@ -1,7 +1,10 @@
 import { Platform, StyleSheet, View } from "react-native";
 
+import { useGivesFocusBack } from "./focus";
+
 /** A full-screen layer. Out of use, it is out of reach of touch, keyboard and screen readers. */
 export default function Layer({ isInUse, children }) {
+  useGivesFocusBack(isInUse);
   return (
     <View
       aria-hidden={!isInUse}

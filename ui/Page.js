@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { COLORS } from "../constants/colors";
 import { READING_WIDTH, SPACING } from "../constants/spacing";
+import { useTakesFocus } from "./focus";
 import GlyphButton from "./GlyphButton";
 import Words from "./Words";
 
@@ -22,7 +23,14 @@ export function usePagePadding() {
 }
 
 /** A page under its header. It scrolls, unless it `hasOwnList`. `notices` stay under the header. */
-export default function Page({ title, notices, hasOwnList, onBack, children }) {
+export default function Page({
+  title,
+  notices,
+  hasOwnList,
+  isInFront,
+  onBack,
+  children,
+}) {
   const { top, left, right } = useSafeAreaInsets();
   const padding = usePagePadding();
   return (
@@ -34,7 +42,12 @@ export default function Page({ title, notices, hasOwnList, onBack, children }) {
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <View style={styles.column}>
+      <View
+        role="region"
+        aria-label={title}
+        style={styles.column}
+        {...useTakesFocus(isInFront)}
+      >
         <View style={styles.header}>
           <GlyphButton label="Go back" icon="arrow-back" onPress={onBack} />
           <Words

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS } from "../constants/colors";
 import { CORNERS } from "../constants/corners";
 import { READING_WIDTH, SPACING } from "../constants/spacing";
+import { useTakesFocus } from "./focus";
 import GlyphButton from "./GlyphButton";
 import { IsInSheet } from "./IsInSheet";
 import { usePagePadding } from "./Page";
@@ -67,46 +68,49 @@ export default function Sheet({ title, hasOwnList, onClose, children }) {
     [title, onClose],
   );
   return (
-    <GestureHandlerRootView
+    <View
       role="dialog"
       aria-label={title}
       accessibilityViewIsModal
       style={StyleSheet.absoluteFill}
+      {...useTakesFocus(true)}
     >
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animationConfigs={SLIDE}
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        containerStyle={{
-          marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2),
-        }}
-        enableDynamicSizing={!hasOwnList}
-        enablePanDownToClose
-        handleComponent={Handle}
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
-        keyboardBlurBehavior="restore"
-        onClose={onClose}
-        snapPoints={hasOwnList ? TALL : undefined}
-        topInset={top + SPACING.large}
-      >
-        <IsInSheet value>
-          {hasOwnList ? (
-            children
-          ) : (
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-            >
-              <View style={[padding, styles.content]}>{children}</View>
-            </BottomSheetScrollView>
-          )}
-        </IsInSheet>
-      </BottomSheet>
-    </GestureHandlerRootView>
+      <GestureHandlerRootView>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={SLIDE}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          containerStyle={{
+            marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2),
+          }}
+          enableDynamicSizing={!hasOwnList}
+          enablePanDownToClose
+          handleComponent={Handle}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          snapPoints={hasOwnList ? TALL : undefined}
+          topInset={top + SPACING.large}
+        >
+          <IsInSheet value>
+            {hasOwnList ? (
+              children
+            ) : (
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                tabIndex={0}
+              >
+                <View style={[padding, styles.content]}>{children}</View>
+              </BottomSheetScrollView>
+            )}
+          </IsInSheet>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -14,6 +14,13 @@ export default function SwitchRow({
   isDisabled,
   onChange,
 }) {
+  // In a browser, only buttons take Space by themselves.
+  function toggleOnSpace(event) {
+    if (event.key !== " ") return;
+    event.preventDefault();
+    onChange(!value);
+  }
+
   return (
     <Touchable
       role="switch"
@@ -22,6 +29,7 @@ export default function SwitchRow({
       aria-checked={value}
       isDisabled={isDisabled}
       onPress={() => onChange(!value)}
+      onKeyDown={toggleOnSpace}
       style={styles.row}
     >
       <View style={styles.words}>

@@ -67,12 +67,12 @@ export default function Controls() {
       <RoundControl
         {...main}
         size={MAIN_SIZE}
-        onPress={() => once("main", mainAction)}
+        onPress={once("main", mainAction)}
       />
       <RoundControl
         {...side}
         size={SIDE_SIZE}
-        onPress={() => once("side", sideAction)}
+        onPress={once("side", sideAction)}
       />
     </View>
   );

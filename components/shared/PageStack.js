@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState } from "react";
 
 import { COLORS } from "../../constants/colors";
+import { useBackButton } from "../../hooks/shared/useBackButton";
 import {
   notePagesChanged,
   noteRequestHandled,
@@ -30,6 +31,11 @@ function WindowOnScene() {
   return null;
 }
 
+function GoesBack({ navigation }) {
+  useBackButton(navigation.goBack);
+  return null;
+}
+
 /** The one native stack. `pages` maps each route to a function that gives its screen. */
 export default function PageStack({ pages }) {
   const navigation = useNavigationContainerRef();
@@ -44,6 +50,7 @@ export default function PageStack({ pages }) {
 
   return (
     <Layer isInUse={isPageOpen && openSheets.length === 0}>
+      {isPageOpen && <GoesBack navigation={navigation} />}
       <NavigationContainer
         ref={navigation}
         theme={THEME}

@@ -1,23 +1,24 @@
 import { useRef } from "react";
 
-import { steadyNow } from "../../device/clock";
-
 const DOUBLE_TAP = 300;
 
 /**
- * A control changes meaning when tapped, so `once(control, action)` drops a
- * second tap that comes too soon. A tap on another control never waits.
+ * A control changes meaning when tapped, so the handler that `once(control,
+ * action)` makes drops a second tap that comes too soon. A tap on another
+ * control never waits.
  */
 export function useSingleTap() {
   const lastTap = useRef(null);
-  return function once(control, action) {
-    const at = steadyNow();
-    if (
-      lastTap.current?.control === control &&
-      at - lastTap.current.at < DOUBLE_TAP
-    )
-      return;
-    lastTap.current = { control, at };
-    action();
-  };
+  // The touch's own time, as a busy phone may handle two quick taps far apart.
+  return (control, action) =>
+    ({ timeStamp }) => {
+      const last = lastTap.current;
+      if (
+        last?.control === control &&
+        Math.abs(timeStamp - last.timeStamp) < DOUBLE_TAP
+      )
+        return;
+      lastTap.current = { control, timeStamp };
+      action();
+    };
 }
