@@ -1,9 +1,12 @@
 import { newId } from "../device/ids";
+import { startOfDate } from "../rules/calendar";
 import { withGoalRetired } from "../rules/goals";
 import { newcomerProfile } from "../rules/profile";
+import { startOf } from "../rules/session";
 import { PROFILE } from "../rules/storedData";
-import { readClock } from "./clockStore";
+import { readClock, useClockStore } from "./clockStore";
 import { createStoredStore } from "./createStoredStore";
+import { useHistoryStore } from "./historyStore";
 
 export const storedProfile = createStoredStore(PROFILE, () => ({
   ...newcomerProfile(Math.random),
@@ -18,12 +21,26 @@ export {
   useStore as useProfileStore,
 };
 
+/** Whether any earlier day was lived under the present goal. */
+function hasPast({ createdAt }, today) {
+  const { timeZone } = useClockStore.getState();
+  const dayStart = startOfDate(today, timeZone);
+  const sessions = Object.values(useHistoryStore.getState().shelves).flat();
+  return (
+    createdAt < dayStart ||
+    sessions.some((session) => startOf(session) < dayStart)
+  );
+}
+
 function withFields(profile, fields, today) {
-  const keepsGoal =
-    (fields.goalMinutes ?? profile.goalMinutes) === profile.goalMinutes;
+  const changesGoal =
+    (fields.goalMinutes ?? profile.goalMinutes) !== profile.goalMinutes;
+  const retiresGoal = changesGoal && hasPast(profile, today);
   return {
     ...fields,
-    pastGoals: keepsGoal ? profile.pastGoals : withGoalRetired(profile, today),
+    pastGoals: retiresGoal
+      ? withGoalRetired(profile, today)
+      : profile.pastGoals,
   };
 }
 
