@@ -95,6 +95,7 @@ export const REPLIES = {
     lastLogDate: textOrNull,
     lastFootprint: v.nullable(Footprint),
   }),
+  existence: v.object({ exists: flag }),
   ownerRight: v.object({ ownerRight: OwnerRight }),
   camp: v.object({ camp: v.nullable(Camp) }),
   camps: v.object({ camps: v.array(Camp), nextCursor: textOrNull }),
@@ -136,6 +137,7 @@ export const REPLIES = {
     rejected: v.array(v.object({ id: textOrNull, error: text, message: text })),
     hasMore: flag,
     remaining: number,
+    hasLostSessions: v.optional(flag),
   }),
 };
 

@@ -50,6 +50,7 @@ export const ROUTES = {
   "PATCH /me": { body: ProfileChangeSchema, reply: REPLIES.profile },
   "DELETE /me": { access: "evenSuspended", reply: REPLIES.profile },
   "POST /me/password": { body: PasswordChangeSchema, reply: REPLIES.nothing },
+  "GET /accounts/:userId": { reply: REPLIES.existence },
   "GET /owner-rights": { reply: REPLIES.ownerRight },
   "POST /owner-rights": { body: ReceiptSchema, reply: REPLIES.ownerRight },
   "GET /camps": {

@@ -18,6 +18,7 @@ import { useAccountStore } from "./accountStore";
 import { readClock } from "./clockStore";
 import { reloadShelves, useHistoryStore } from "./historyStore";
 import { eraseLocalData } from "./online/eraseLocalData";
+import { adoptFromDeletedAccounts } from "./online/formerAccounts";
 import { preferencesDocument, usePreferencesStore } from "./preferencesStore";
 import { profileDocument, useProfileStore } from "./profileStore";
 import { useStorageStore, whenStored } from "./storageStore";
@@ -135,12 +136,15 @@ async function storeBackup(backup) {
   );
   await loadStoredStores();
   await reloadShelves([...useHistoryStore.getState().loadedShelves]);
+  const foreign = added.filter((session) => !countsFor(session, accountId));
+  const deletedIds = foreign.length ? await adoptFromDeletedAccounts() : [];
   return {
     count: added.length,
     updatedCount: updated.length,
     unchangedCount: backup.sessions.length - added.length - updated.length,
-    otherAccountCount: added.filter((session) => !countsFor(session, accountId))
-      .length,
+    otherAccountCount: foreign.filter(
+      ({ userId }) => !deletedIds.includes(userId),
+    ).length,
   };
 }
 

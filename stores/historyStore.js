@@ -2,9 +2,11 @@
 import { create } from "zustand";
 
 import {
+  listMonths,
   readShelves,
   storeNewSession,
   storeSessions,
+  updateShelves,
 } from "../device/sessionArchive";
 import { startsTouching } from "../rules/days";
 import { monthsBetween, OPEN_SHELF, shelve } from "../rules/sessionShelves";
@@ -74,4 +76,14 @@ export function saveNewSession(session) {
 
 export function forgetHistory() {
   useHistoryStore.setState(emptyHistory(), true);
+}
+
+/** Edits every session in place, for the marks that a merge would undo: its account and `syncedAt`. */
+export async function rewriteSessions(edit) {
+  const rewritten = (shelves) =>
+    Object.fromEntries(
+      Object.entries(shelves).map(([name, held]) => [name, held.map(edit)]),
+    );
+  await persist(async () => updateShelves(await listMonths(), rewritten));
+  useHistoryStore.setState(({ shelves }) => ({ shelves: rewritten(shelves) }));
 }

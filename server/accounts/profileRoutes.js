@@ -4,7 +4,7 @@ import { describeCamp, findCampOf, findOwnedCamps } from "../camps/camps.js";
 import { findOwnFootprint } from "../firewood/footprints.js";
 import { findRight } from "../rights/rights.js";
 import { deleteAccount } from "./deleteAccount.js";
-import { updateUser } from "./users.js";
+import { accountExists, updateUser } from "./users.js";
 
 async function readAccount({ db, user, now }) {
   const { id, email, timeZone, lastLogDate } = user;
@@ -40,4 +40,7 @@ export const profileRoutes = {
   "GET /me": readAccount,
   "PATCH /me": changeProfile,
   "DELETE /me": deleteOwnAccount,
+  "GET /accounts/:userId": async ({ db, params }) => ({
+    exists: await accountExists(db, params.userId),
+  }),
 };

@@ -7,6 +7,10 @@ export function findUserByEmail(db, email) {
   return selectUsers(db).where("email", "=", email).executeTakeFirst();
 }
 
+export async function accountExists(db, id) {
+  return Boolean(await selectUsers(db).where("id", "=", id).executeTakeFirst());
+}
+
 /** Another member's account, or a refusal. */
 export function getMember(db, id) {
   return selectUsers(db)

@@ -78,7 +78,8 @@ async function download(db, userId, after, merged) {
   };
 }
 
-async function sync({ db, user: { id: userId }, body, write, live, now }) {
+async function sync({ db, user, body, write, live, now }) {
+  const userId = user.id;
   const { accepted, rejected } = readUpload(body.sessions, {
     userId,
     now: now(),
@@ -105,6 +106,8 @@ async function sync({ db, user: { id: userId }, body, write, live, now }) {
     rejected: [...rejected, ...turnedAway],
     hasMore: remaining > 0,
     remaining,
+    // Only a database restored from a backup can be behind a cursor that it gave out.
+    hasLostSessions: after > user.sessionVersion,
   };
 }
 

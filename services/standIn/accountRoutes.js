@@ -112,6 +112,9 @@ export const ACCOUNT_ROUTES = {
   "PATCH /me": changeProfile,
   "DELETE /me": deleteAccount,
   "POST /me/password": changePassword,
+  "GET /accounts/:userId": ({ world, params }) => ({
+    exists: world.accounts.some(({ id }) => id === params.userId),
+  }),
   "GET /owner-rights": readRight,
   "POST /owner-rights": redeemReceipt,
 };

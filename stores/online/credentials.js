@@ -1,7 +1,4 @@
 // Changing the password, and ending the account.
-import { listMonths, updateShelves } from "../../device/sessionArchive";
-import { useHistoryStore } from "../historyStore";
-import { persist, whenStored } from "../storageStore";
 import {
   callApi,
   currentAccountId,
@@ -9,6 +6,7 @@ import {
   ignoreApiError,
 } from "./callApi";
 import { eraseLocalData } from "./eraseLocalData";
+import { releaseSessions } from "./formerAccounts";
 import { dismissNotice } from "./noticeStore";
 import { syncChanges } from "./syncStore";
 
@@ -20,24 +18,6 @@ export function changePassword(body) {
   return callApi("POST /me/password", { body });
 }
 
-/** Leaves an account's sessions with none, and unsynced, for the next account to adopt. */
-async function releaseSessions(accountId) {
-  function release(session) {
-    if (session.userId !== accountId) return session;
-    return { ...session, userId: null, syncedAt: null };
-  }
-  function released(shelves) {
-    return Object.fromEntries(
-      Object.entries(shelves).map(([name, held]) => [name, held.map(release)]),
-    );
-  }
-  // A merge keeps whichever version has an account, so none may be under way.
-  await syncChanges().catch(ignoreApiError);
-  await whenStored();
-  useHistoryStore.setState(({ shelves }) => ({ shelves: released(shelves) }));
-  await persist(async () => updateShelves(await listMonths(), released));
-}
-
 /** Removes the account from the server. This phone's records stay, unless it `erasesLocalData`. */
 export async function deleteAccount({ accountId, erasesLocalData }) {
   try {
@@ -45,12 +25,13 @@ export async function deleteAccount({ accountId, erasesLocalData }) {
   } catch (error) {
     if (currentAccountId()) throw error;
     // A deletion whose reply was lost looks just like a sign-out.
-    await releaseSessions(accountId);
     throw new Error(MAY_BE_DELETED);
   }
   await forgetAccount();
   // The socket may have heard first, and taken it for an unasked sign-out.
   dismissNotice();
+  // A merge keeps whichever version has an account, so none may be under way.
+  await syncChanges().catch(ignoreApiError);
   await releaseSessions(accountId);
   if (erasesLocalData) await eraseLocalData();
 }

@@ -5,6 +5,7 @@ import { changeAccount } from "../accountStore";
 import { readClock } from "../clockStore";
 import { takeServerProfile, useProfileStore } from "../profileStore";
 import { callApi, forgetAccount, ignoreApiError } from "./callApi";
+import { adoptFromDeletedAccounts } from "./formerAccounts";
 import { profileFieldsOf, refreshMember } from "./memberStore";
 import { dismissNotice } from "./noticeStore";
 
@@ -13,6 +14,7 @@ async function enter({ token, profile }, email) {
   dismissNotice();
   takeServerProfile(profileFieldsOf(profile), { replaceUnsent: true });
   changeAccount(() => ({ ...ACCOUNT.defaults, accountId: profile.id, email }));
+  adoptFromDeletedAccounts();
   await refreshMember().catch(ignoreApiError);
 }
 

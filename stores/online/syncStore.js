@@ -15,7 +15,7 @@ import { OPEN_SHELF } from "../../rules/sessionShelves";
 import { takeBatch } from "../../rules/sessionSync";
 import { changeAccount, useAccountStore } from "../accountStore";
 import { readClock } from "../clockStore";
-import { absorbSessions } from "../historyStore";
+import { absorbSessions, rewriteSessions } from "../historyStore";
 import { whenStored } from "../storageStore";
 import { callApi, currentAccountId } from "./callApi";
 import { oneAtATime } from "./oneAtATime";
@@ -78,6 +78,12 @@ function readDownload(sessions) {
     }));
 }
 
+function markAllUnsynced(accountId) {
+  return rewriteSessions((session) =>
+    session.userId === accountId ? { ...session, syncedAt: null } : session,
+  );
+}
+
 async function exchange(accountId, unsynced) {
   const rejected = [];
   let waiting = unsynced;
@@ -92,9 +98,11 @@ async function exchange(accountId, unsynced) {
       },
     });
     await takeIn(readDownload(reply.sessions));
+    const cursor = reply.hasLostSessions ? null : reply.cursor;
+    if (reply.hasLostSessions) await markAllUnsynced(accountId);
     // The cursor follows the sessions, so a kill between them only repeats a page.
     await changeAccount((account) =>
-      account.accountId === accountId ? { syncCursor: reply.cursor } : {},
+      account.accountId === accountId ? { syncCursor: cursor } : {},
     );
     waiting = waiting.slice(batch.length);
     hasMore = reply.hasMore;

@@ -5,7 +5,7 @@ import { HOUR, MINUTE } from "../../rules/time.js";
 import { longHistory, sessionOf, tokyo } from "../support/sessions.js";
 import { withServerAndPhones } from "./support/member.js";
 import { eventually } from "./support/phone.js";
-import { storedSessions } from "./support/storage.js";
+import { exchangeTexts, storedSessions } from "./support/storage.js";
 
 const { server, openAs } = withServerAndPhones();
 beforeEach(() => server.clock.set(tokyo("12:00")));
@@ -138,4 +138,23 @@ test("a running session stays on its own phone, and another can end it", async (
   await first.setInForeground(false);
   await first.setInForeground(true);
   await first.sees("Ready");
+});
+
+test("a server restored from an older backup gets the lost sessions again", async () => {
+  const member = await server.api.register();
+  const phone = await phoneOf(member, [
+    sessionOf({ start: tokyo("09:00"), end: tokyo("09:25") }),
+  ]);
+  await eventually(async () =>
+    assert.match(
+      (await exchangeTexts(phone.page))["focus-camp/account"],
+      /"syncCursor":"[^"]+:[1-9]/,
+    ),
+  );
+  await server.sql(`delete from sessions where user_id = '${member.id}'`);
+  await server.sql(
+    `update users set session_version = 0, session_count = 0 where id = '${member.id}'`,
+  );
+  await phone.page.reload();
+  await serverHolds(member, [["start", "finish"]]);
 });

@@ -61,6 +61,7 @@ const EXPECTED = {
   "PATCH /me": SIGNED_IN,
   "DELETE /me": ANY_ACCOUNT,
   "POST /me/password": SIGNED_IN,
+  "GET /accounts/:userId": SIGNED_IN,
   "GET /owner-rights": SIGNED_IN,
   "POST /owner-rights": SIGNED_IN,
   "GET /camps": "ok ok ok ok ok suspended ok",

@@ -43,6 +43,14 @@ const CONTRACT = {
     );
   },
 
+  async "tells whether an account still exists"({ register }) {
+    const [member, other] = [await register(), await register()];
+    const ask = () => member.ask("GET /accounts/:userId", { userId: other.id });
+    assert.deepEqual(await ask(), { exists: true });
+    await other.ask("DELETE /me");
+    assert.deepEqual(await ask(), { exists: false });
+  },
+
   async "checks a profile's fields"({ register }) {
     const member = await register();
     await member.ask("PATCH /me", { bio: "<b>Law</b>" });
