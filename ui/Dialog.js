@@ -11,6 +11,7 @@ import { CORNERS } from "../constants/corners";
 import { SPACING } from "../constants/spacing";
 import IconTile from "./IconTile";
 import { IsInSheet } from "./IsInSheet";
+import TapShield from "./TapShield";
 import Words from "./Words";
 
 /** A centred question, shown while it is mounted. `buttons` share a row equally. */
@@ -58,6 +59,7 @@ export default function Dialog({
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -7,6 +7,8 @@ export default function Layer({ isInUse, children }) {
   useGivesFocusBack(isInUse);
   return (
     <View
+      // Flattened only while in use, its native children would be remounted at each change.
+      collapsable={false}
       aria-hidden={!isInUse}
       {...(Platform.OS === "web" && { inert: !isInUse })}
       style={[StyleSheet.absoluteFill, !isInUse && styles.unreachable]}

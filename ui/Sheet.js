@@ -14,6 +14,7 @@ import { useTakesFocus } from "./focus";
 import GlyphButton from "./GlyphButton";
 import { IsInSheet } from "./IsInSheet";
 import { usePagePadding } from "./Page";
+import TapShield from "./TapShield";
 import Words from "./Words";
 
 const TALL = ["100%"];
@@ -110,6 +111,7 @@ export default function Sheet({ title, hasOwnList, onClose, children }) {
           </IsInSheet>
         </BottomSheet>
       </GestureHandlerRootView>
+      <TapShield />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef } from "react";
 
-const DOUBLE_TAP = 300;
+import { DOUBLE_TAP } from "../../constants/touch";
 
 /**
  * A control changes meaning when tapped, so the handler that `once(control,

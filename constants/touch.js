@@ -1,0 +1,2 @@
+/** Two taps within this many milliseconds are meant as one. */
+export const DOUBLE_TAP = 300;
