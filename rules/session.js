@@ -159,6 +159,14 @@ export function withEnd(session, endAt, { now, newId }) {
   return withEvents(session, [start, ...kept, finish], now);
 }
 
+/** The milliseconds of focus that the session would have with this end. */
+export function focusTimeWithEnd(session, endAt) {
+  return focusTime(
+    withEnd(session, endAt, { now: endAt, newId: () => "" }),
+    endAt,
+  );
+}
+
 /** A countdown whose zero has passed, finished at that instant; else the same session. */
 export function settledAtZero(session, { now, newId }) {
   const zero = zeroOf(session);

@@ -1,13 +1,16 @@
 import { SPACING, TOUCH_TARGET } from "../constants/spacing";
 
 const CONTROLS_HEIGHT = 84;
+/** In less room than this, as in a zoomed browser, the Scene scrolls. */
+export const SMALLEST_STAGE = { width: 300, height: 500 };
 
 /**
  * How the Scene shares out a window: the dial's size, and the points at the
  * `top` and `bottom` that the fire and the animals must keep clear of.
  */
 export function stageFor({ width, height }, insets) {
-  const free = height - insets.top - insets.bottom;
+  const free =
+    Math.max(height, SMALLEST_STAGE.height) - insets.top - insets.bottom;
   const isShort = free < 640;
   const dialSize =
     2 *

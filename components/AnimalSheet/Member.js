@@ -4,6 +4,7 @@ import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { PIXEL_SIZES } from "../../constants/typography";
 import { useMember } from "../../hooks/AnimalSheet/useMember";
+import { useFire } from "../../hooks/shared/useFire";
 import { useMemberMinutes } from "../../hooks/shared/useMemberMinutes";
 import { animalName } from "../../rules/profile";
 import { closeSheet, openPage } from "../../stores/navigationStore";
@@ -50,8 +51,14 @@ function Progress({ member }) {
   );
 }
 
-export default function Member({ userId, footprint }) {
-  const member = useMember(userId, footprint);
+export default function Member({ userId, footprint: tapped }) {
+  const { fire, footprints } = useFire();
+  // Today's list is live, so a footprint that is hidden meanwhile goes from here too.
+  const isLive = footprints && tapped?.campDate === fire.fireDate;
+  const footprint = isLive
+    ? footprints.find(({ id }) => id === tapped.id)
+    : tapped;
+  const member = useMember(userId, tapped);
   if (!member)
     return <EmptyState icon="footsteps" title="They have just left" />;
   const { displayName, animal, bio, state, isMe } = member;

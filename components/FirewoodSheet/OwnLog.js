@@ -70,7 +70,7 @@ function Offline() {
       icon="cloud-offline"
       tone="night"
       title={OFFLINE_MESSAGE}
-      detail="Your minutes still count. Reconnect before midnight to add today’s log."
+      detail="Your minutes still count. The fire is here again once you reconnect."
     />
   );
 }

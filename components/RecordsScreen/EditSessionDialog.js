@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useEndDraft } from "../../hooks/RecordsScreen/useEndDraft";
 import { useSessionTimes } from "../../hooks/RecordsScreen/useSessionTimes";
 import { dateAt } from "../../rules/calendar";
-import { endOf, focusTime, startOf, withEnd } from "../../rules/session";
+import { endOf, focusTimeWithEnd, startOf } from "../../rules/session";
 import { useClockStore } from "../../stores/clockStore";
 import { useHistoryStore } from "../../stores/historyStore";
 import {
@@ -19,11 +19,6 @@ import Words from "../../ui/Words";
 import { formatSessionLength } from "../../utils/format";
 import { formatDay } from "../../utils/records/words";
 import Pager from "./Pager";
-
-function focusUntil(session, endAt) {
-  const ended = withEnd(session, endAt, { now: endAt, newId: () => "" });
-  return formatSessionLength(focusTime(ended, endAt));
-}
 
 export default function EditSessionDialog({ session: opened, onClose }) {
   const session = useHistoryStore((history) =>
@@ -85,7 +80,7 @@ export default function EditSessionDialog({ session: opened, onClose }) {
         <Words kind="small" isCentered aria-live="polite" testID="end-preview">
           {endAt === null
             ? draft.problem
-            : `${range(endAt)}: ${focusUntil(session, endAt)} of focus`}
+            : `${range(endAt)}: ${formatSessionLength(focusTimeWithEnd(session, endAt))} of focus`}
         </Words>
       )}
       <Button

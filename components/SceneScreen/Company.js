@@ -19,6 +19,7 @@ export default function Company({ campName, style, children }) {
         kind="tag"
         testID="working-count"
         color={COLORS.goal}
+        numberOfLines={1}
         allowFontScaling={false}
       >
         {count}

@@ -7,7 +7,7 @@ import {
 
 import { SPACING } from "../../constants/spacing";
 import { useScreenAwake } from "../../hooks/SceneScreen/useScreenAwake";
-import { stageFor } from "../../utils/stage";
+import { SMALLEST_STAGE, stageFor } from "../../utils/stage";
 import StorageNotice from "../shared/StorageNotice";
 import Controls from "./Controls";
 import Dial from "./Dial";
@@ -25,29 +25,33 @@ export default function Scene({ Scenery, Company, Notices = StorageNotice }) {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const stage = useMemo(() => stageFor(frame, insets), [frame, insets]);
+  const isCramped =
+    frame.width < SMALLEST_STAGE.width || frame.height < SMALLEST_STAGE.height;
   const sides = {
     paddingLeft: insets.left + SPACING.small,
     paddingRight: insets.right + SPACING.small,
   };
   return (
-    <View role="main" style={styles.scene}>
-      <PlainGround horizon={stage.top} />
-      <View style={[styles.top, sides, { paddingTop: stage.headerTop }]}>
-        <SceneHeader Company={Company} />
-        <View style={[styles.notices, { minHeight: stage.dialGap }]}>
-          <Notices />
+    <View role="main" style={[styles.window, isCramped && styles.scrolling]}>
+      <View style={styles.scene}>
+        <PlainGround horizon={stage.top} />
+        <View style={[styles.top, sides, { paddingTop: stage.headerTop }]}>
+          <SceneHeader Company={Company} />
+          <View style={[styles.notices, { minHeight: stage.dialGap }]}>
+            <Notices />
+          </View>
+          <View style={styles.centred}>
+            <Dial size={stage.dialSize} />
+          </View>
         </View>
-        <View style={styles.centred}>
-          <Dial size={stage.dialSize} />
+        <View style={[styles.bottom, { paddingBottom: stage.controlsBottom }]}>
+          <TimerNote />
+          <Controls />
         </View>
+        {/* Last, so that the keyboard and screen readers reach the timer first. */}
+        {Scenery && <Scenery stage={stage} />}
+        <ScreenAwake />
       </View>
-      <View style={[styles.bottom, { paddingBottom: stage.controlsBottom }]}>
-        <TimerNote />
-        <Controls />
-      </View>
-      {/* Last, so that the keyboard and screen readers reach the timer first. */}
-      {Scenery && <Scenery stage={stage} />}
-      <ScreenAwake />
     </View>
   );
 }
@@ -55,7 +59,15 @@ export default function Scene({ Scenery, Company, Notices = StorageNotice }) {
 const overlay = { pointerEvents: "box-none", zIndex: 1 };
 
 const styles = StyleSheet.create({
-  scene: { flex: 1, justifyContent: "space-between", overflow: "hidden" },
+  window: { flex: 1 },
+  scrolling: { overflow: "scroll" },
+  scene: {
+    flex: 1,
+    minHeight: SMALLEST_STAGE.height,
+    minWidth: SMALLEST_STAGE.width,
+    justifyContent: "space-between",
+    overflow: "hidden",
+  },
   top: overlay,
   centred: { alignItems: "center", pointerEvents: "box-none" },
   bottom: { ...overlay, alignItems: "center" },

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
 import { dateAt, wallClockAt } from "../../rules/calendar";
-import { focusTime, startOf, withEnd } from "../../rules/session";
+import { focusTimeWithEnd, startOf } from "../../rules/session";
 import { endChoices, reasonToAskForEnd } from "../../rules/sessionClock";
 import { MINUTE, wholeMinutes } from "../../rules/time";
 import { useClockStore } from "../../stores/clockStore";
@@ -34,8 +34,9 @@ function Question({ session, reason }) {
   }
 
   function focusUntil(instant) {
-    const ended = withEnd(session, instant, { now: instant, newId: () => "" });
-    return formatHoursAndMinutes(wholeMinutes(focusTime(ended, instant)));
+    return formatHoursAndMinutes(
+      wholeMinutes(focusTimeWithEnd(session, instant)),
+    );
   }
 
   const isTooLong = reason === "tooLong";
