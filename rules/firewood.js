@@ -2,8 +2,14 @@ import * as v from "valibot";
 
 import { dateAt } from "./calendar.js";
 import { focusOnDate } from "./days.js";
-import { DateSchema, IdSchema, TimeZoneSchema } from "./fields.js";
+import {
+  DateSchema,
+  IdSchema,
+  InstantSchema,
+  TimeZoneSchema,
+} from "./fields.js";
 import { Refusal } from "./refusals.js";
+import { CLOCK_TOLERANCE } from "./sessionSync.js";
 import { textSchema } from "./text.js";
 import { wholeMinutes } from "./time.js";
 
@@ -17,6 +23,7 @@ export const FirewoodSchema = v.object({
   comment: CommentSchema,
   timeZone: v.nullish(TimeZoneSchema),
   id: v.nullish(IdSchema),
+  sentAt: v.nullish(InstantSchema),
 });
 
 export const FootprintsQuerySchema = v.object({
@@ -37,6 +44,7 @@ export function decideLog({
   goalMinutes,
   lastLogDate,
   timeZone,
+  sentAt,
   now,
 }) {
   const date = dateAt(now, timeZone);
@@ -45,7 +53,11 @@ export function decideLog({
     ...session,
     timeZone: session.timeZone ?? timeZone,
   }));
-  const minutesThatDay = wholeMinutes(focusOnDate(zoned, date, now));
+  // A running session began on the phone's clock, so it is read on that clock too.
+  const isPlausible = sentAt && Math.abs(sentAt - now) <= CLOCK_TOLERANCE;
+  const minutesThatDay = wholeMinutes(
+    focusOnDate(zoned, date, isPlausible ? sentAt : now),
+  );
   if (minutesThatDay < goalMinutes) {
     throw new Refusal("daytime", { minutesLeft: goalMinutes - minutesThatDay });
   }

@@ -1,6 +1,7 @@
 import {
   breakEndOf,
-  focusSpans,
+  LONGEST_OPEN,
+  startOf,
   sessionTime,
   stateOf,
   zeroOf,
@@ -13,11 +14,10 @@ export function presenceStateOf(session) {
   return stateOf(session) === "onBreak" ? "break" : "focus";
 }
 
-/** Whether a session is being focused on at this moment. */
+/** Whether a session is being focused on at this moment, or is within a break's length. */
 export function isUnderWay(session, now) {
-  return (
-    stateOf(session) === "running" && focusSpans(session, now).at(-1)?.to >= now
-  );
+  if (stateOf(session) !== "running") return breakEndOf(session) > now;
+  return now < (zeroOf(session) ?? startOf(session) + LONGEST_OPEN);
 }
 
 /**

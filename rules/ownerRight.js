@@ -1,17 +1,22 @@
 // A right is { userId, productId, expiresAt, isRefunded }, or null for none.
 import * as v from "valibot";
 
-import { IdSchema, LATEST_INSTANT } from "./fields.js";
+import { LATEST_INSTANT } from "./fields.js";
 import { Refusal } from "./refusals.js";
 import { DAY, toIsoTime } from "./time.js";
 
 export const PRODUCT_DAYS = { owner_1m: 30, owner_1y: 365 };
 export const PRODUCT_IDS = Object.keys(PRODUCT_DAYS);
 
+const NOT_A_TRANSACTION = "Must be 1–256 printable ASCII characters";
+
 export const ReceiptSchema = v.object({
   store: v.literal("local", "Must be local"),
   productId: v.picklist(PRODUCT_IDS, "Must be owner_1m or owner_1y"),
-  transactionId: IdSchema,
+  transactionId: v.pipe(
+    v.string(NOT_A_TRANSACTION),
+    v.regex(/^[ -~]{1,256}$/, NOT_A_TRANSACTION),
+  ),
 });
 
 function statusOf({ expiresAt, isRefunded }, now) {

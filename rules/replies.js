@@ -163,6 +163,7 @@ export const SOCKET_MESSAGES = {
     footprint: v.optional(Footprint),
     isListStale: v.optional(flag),
   }),
+  "sessions:changed": v.object({ cursor: text }),
   "account:changed": v.object({
     reason: v.picklist(ACCOUNT_CHANGE_REASONS),
     message: text,

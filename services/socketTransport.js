@@ -3,13 +3,13 @@ import { io } from "socket.io-client";
 import { SERVER_ADDRESS } from "../device/network";
 import { SECOND } from "../rules/time";
 
-const FINAL_REFUSALS = ["signed_out", "suspended"];
+const ACCOUNT_REFUSALS = ["signed_out", "suspended"];
 const BACKOFF = { reconnectionDelay: 500, reconnectionDelayMax: 5 * SECOND };
 
 /**
  * Keeps a socket open, reconnecting with backoff, and gives { send, close }.
  * It tells `onConnect()`, `onDrop()`, `onUnreachable()`, `onMessage(event,
- * message)`, and `onRefused(refusal)` when the token will never do.
+ * message)`, and `onRefused(refusal)` when the account is signed out or suspended.
  */
 export function openSocket(
   { token, onConnect, onDrop, onUnreachable, onRefused, onMessage },
@@ -44,9 +44,10 @@ export function openSocket(
     retryIfStopped();
   });
   socket.on("connect_error", ({ data: refusal }) => {
-    if (FINAL_REFUSALS.includes(refusal?.error)) return onRefused(refusal);
-    onUnreachable();
-    retryIfStopped();
+    // A suspension may be lifted, but a revoked token stays revoked.
+    if (refusal?.error !== "signed_out") retryIfStopped();
+    if (ACCOUNT_REFUSALS.includes(refusal?.error)) onRefused(refusal);
+    else onUnreachable();
   });
 
   return {

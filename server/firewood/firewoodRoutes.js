@@ -33,7 +33,12 @@ async function lockOwnCamp(trx, userId) {
   return camp;
 }
 
-async function storeLog(trx, user, { comment, id = null, ...body }, clock) {
+async function storeLog(
+  trx,
+  user,
+  { comment, id = null, sentAt, ...body },
+  clock,
+) {
   const camp = await lockOwnCamp(trx, user.id);
   const now = clock();
   const timeZone = body.timeZone ?? user.timeZone;
@@ -44,7 +49,7 @@ async function storeLog(trx, user, { comment, id = null, ...body }, clock) {
   );
   const { goalMinutes, lastLogDate } = user;
   const footprint = {
-    ...decideLog({ sessions, goalMinutes, lastLogDate, timeZone, now }),
+    ...decideLog({ sessions, goalMinutes, lastLogDate, timeZone, sentAt, now }),
     id: newId(),
     campId: camp.id,
     userId: user.id,

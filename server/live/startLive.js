@@ -76,7 +76,13 @@ export async function startLive(services, { reviewEvery }) {
     return takeReport(userId, report);
   }
 
-  function applyChange({ userIds = [], campIds = [], footprint }) {
+  function tellOfSync({ userId, cursor }) {
+    for (const socket of people.byId.get(userId)?.sockets ?? [])
+      socket.emit("sessions:changed", { cursor });
+  }
+
+  function applyChange({ userIds = [], campIds = [], footprint, synced }) {
+    if (synced) return Promise.resolve(tellOfSync(synced));
     return inTurn(async () => {
       await refreshPeople(live, userIds);
       await refreshCamps(live, campIds, footprint);
@@ -134,7 +140,7 @@ export async function startLive(services, { reviewEvery }) {
     leaveScene: (userId) =>
       update(userId, { state: "idle", todayMinutes: 0, isLeaving: true }),
 
-    /** Tells every server that { userIds, campIds } changed in the database, or of a new `footprint`. */
+    /** Tells every server that { userIds, campIds } changed in the database, of a new `footprint`, or that a member `synced`. */
     announce(change) {
       peers.shareChange(change);
       return applyChange(change);

@@ -91,6 +91,14 @@ async function sync({ db, user, body, write, live, now }) {
     const newest = await findNewestSession(db, userId);
     if (changed.has(newest?.id)) live.noteSyncedSession(userId, newest);
   }
+  if (changed.size > 0) {
+    const newest = Math.max(
+      ...[...changed.values()].map(({ version }) => version),
+    );
+    await live.announce({
+      synced: { userId, cursor: cursorAt(userId, newest) },
+    });
+  }
   const after = versionOfCursor(userId, body.cursor);
   const { page, version, remaining } = await download(
     db,

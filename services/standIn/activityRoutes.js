@@ -60,10 +60,20 @@ function readMember(call) {
   return { member: memberCard(member, camp.id, now) };
 }
 
-function addLog({ world, account, body: { id, comment, timeZone }, now }) {
+function addLog({
+  world,
+  account,
+  body: { id, comment, timeZone, sentAt },
+  now,
+}) {
   if (!account.campId) throw new Refusal("no_camp");
   const zone = { timeZone: timeZone ?? account.timeZone };
-  const log = decideLog({ ...account, ...zone, now });
+  const log = decideLog({
+    sentAt,
+    ...account,
+    ...zone,
+    now,
+  });
   Object.assign(account, zone);
   return addFootprint(world, account, { ...log, comment, requestId: id }, now);
 }

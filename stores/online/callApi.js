@@ -4,7 +4,7 @@ import { ACCOUNT } from "../../rules/storedData";
 import { ApiError, request } from "../../services/api";
 import { changeAccount, useAccountStore } from "../accountStore";
 import { noteReachable, useConnectionStore } from "./connectionStore";
-import { showNotice } from "./noticeStore";
+import { noteSuspension, showNotice } from "./noticeStore";
 
 export function currentAccountId() {
   return useAccountStore.getState().accountId;
@@ -29,7 +29,7 @@ export function heedRefusal({ error, message }) {
   }
   if (error === "suspended") {
     changeAccount(() => ({ camp: null }));
-    showNotice({ message: `${message}. Your timer and records still work.` });
+    noteSuspension(`${message}. Your timer and records still work.`);
   }
 }
 

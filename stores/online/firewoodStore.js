@@ -2,6 +2,7 @@
 import { create } from "zustand";
 
 import { newId } from "../../device/ids";
+import { toIsoTime } from "../../rules/time";
 import { readClock } from "../clockStore";
 import { callApi, ignoreApiError } from "./callApi";
 import { takeFireLevel, takeFootprint, useFireStore } from "./fireStore";
@@ -42,9 +43,9 @@ export async function addFirewood(comment) {
     // The server works out night from the goal and the sessions that it has.
     await Promise.all([sendProfile(), syncChanges()]);
     const fireBefore = useFireStore.getState().fire;
-    const { timeZone } = readClock({ rereadZone: true });
+    const { now, timeZone } = readClock({ rereadZone: true });
     const { footprint, ...fire } = await callApi("POST /firewood", {
-      body: { id, comment, timeZone },
+      body: { id, comment, timeZone, sentAt: toIsoTime(now) },
     });
     noteOwnLog(footprint);
     // If the socket has spoken since, its count is the newer.

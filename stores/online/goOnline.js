@@ -10,6 +10,7 @@ import { useAccountStore } from "../accountStore";
 import { useClockStore } from "../clockStore";
 import { useHistoryStore } from "../historyStore";
 import { useProfileStore } from "../profileStore";
+import { openSession } from "../timerStore";
 import {
   callApi,
   currentAccountId,
@@ -25,6 +26,7 @@ import {
   sendTimeZone,
   useMemberStore,
 } from "./memberStore";
+import { noteSuspension } from "./noticeStore";
 import {
   clearPresence,
   followPresence,
@@ -35,6 +37,7 @@ import {
   isChangeFromSync,
   syncChanges,
   syncSessions,
+  syncUpTo,
   useSyncStore,
 } from "./syncStore";
 
@@ -64,7 +67,8 @@ async function catchUp() {
       if (!connection) connect();
       await Promise.all([
         sendProfile().then(refreshMember).then(sendTimeZone),
-        syncSessions(),
+        // An idle phone first learns whether another one is running a session.
+        syncSessions().finally(() => openSession() || reportPresence()),
       ]);
     } else if (!useConnectionStore.getState().isServerReachable) {
       await callApi("GET /health");
@@ -84,6 +88,9 @@ const LISTENERS = {
     takeFireLevel(message);
     if (message.footprint?.userId === currentAccountId())
       noteOwnLog(message.footprint);
+  },
+  "sessions:changed"({ cursor }) {
+    syncUpTo(cursor).catch(retryLater);
   },
   "account:changed"({ reason, message }) {
     if (["signed_out", "suspended"].includes(reason))
@@ -124,7 +131,8 @@ async function connect() {
         socket: connection,
         isServerReachable: true,
       });
-      reportPresence();
+      noteSuspension(null);
+      if (openSession()) reportPresence();
       catchUp();
     },
     onDrop: noteDrop,

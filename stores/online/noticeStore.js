@@ -1,7 +1,10 @@
 import { create } from "zustand";
 
 /** A word about the account for the Scene to show: { message, asksForSignIn? }. */
-export const useNoticeStore = create(() => ({ notice: null }));
+export const useNoticeStore = create(() => ({
+  notice: null,
+  isSuspended: false,
+}));
 
 export function showNotice(notice) {
   useNoticeStore.setState({ notice });
@@ -9,4 +12,14 @@ export function showNotice(notice) {
 
 export function dismissNotice() {
   showNotice(null);
+}
+
+/** Tells once of a suspension, however often the server repeats it. Null ends it. */
+export function noteSuspension(message) {
+  const isSuspended = message !== null;
+  if (isSuspended === useNoticeStore.getState().isSuspended) return;
+  useNoticeStore.setState({
+    isSuspended,
+    notice: isSuspended ? { message } : null,
+  });
 }

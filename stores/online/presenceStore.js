@@ -17,7 +17,7 @@ import {
   todayFocusTime,
   useTodayStore,
 } from "../todayStore";
-import { callApi, ignoreApiError } from "./callApi";
+import { callApi, currentAccountId, ignoreApiError } from "./callApi";
 import { useConnectionStore } from "./connectionStore";
 
 /** `members` is by userId, for the camp `campId`. */
@@ -28,6 +28,11 @@ export function takePresenceList(message) {
     campId: message.isFull ? message.campId : campId,
     members: foldPresenceList(members, message, Date.now()),
   }));
+  // Another of the account's phones may have spoken just before it learned of this session.
+  const own = message.members?.find(
+    ({ userId }) => userId === currentAccountId(),
+  );
+  if (own?.state === "idle" && openSession()) reportPresence();
 }
 
 export function clearPresence() {
@@ -78,8 +83,9 @@ export function followPresence() {
       if (minutes !== last.minutes && !ranOn) reportPresence();
     }),
     useClockStore.subscribe(({ isInForeground }, last) => {
-      if (isInForeground !== last.isInForeground)
-        reportPresence({ overHttp: false });
+      if (isInForeground === last.isInForeground) return;
+      // Returning idle is reported by the catch-up.
+      if (!isInForeground || openSession()) reportPresence({ overHttp: false });
     }),
   ];
   return () => stops.forEach((stop) => stop());

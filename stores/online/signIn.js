@@ -4,6 +4,7 @@ import { request } from "../../services/api";
 import { changeAccount } from "../accountStore";
 import { readClock } from "../clockStore";
 import { takeServerProfile, useProfileStore } from "../profileStore";
+import { finish, openSession } from "../timerStore";
 import { callApi, forgetAccount, ignoreApiError } from "./callApi";
 import { adoptFromDeletedAccounts } from "./formerAccounts";
 import { profileFieldsOf, refreshMember } from "./memberStore";
@@ -12,6 +13,8 @@ import { dismissNotice } from "./noticeStore";
 async function enter({ token, profile }, email) {
   await writeToken(token);
   dismissNotice();
+  // More time on another account's session would count for nobody who can see it.
+  if ((openSession()?.userId ?? profile.id) !== profile.id) finish();
   takeServerProfile(profileFieldsOf(profile), { replaceUnsent: true });
   changeAccount(() => ({ ...ACCOUNT.defaults, accountId: profile.id, email }));
   adoptFromDeletedAccounts();

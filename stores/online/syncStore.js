@@ -116,11 +116,16 @@ async function exchange(accountId, unsynced) {
 }
 
 let wantsDownload = false;
+let announcedCursor = null;
 
 const runSync = oneAtATime(async () => {
   const accountId = currentAccountId();
-  const mustAsk = wantsDownload;
+  const isBehind =
+    announcedCursor &&
+    announcedCursor !== useAccountStore.getState().syncCursor;
+  const mustAsk = wantsDownload || isBehind;
   wantsDownload = false;
+  announcedCursor = null;
   if (!accountId) return;
   try {
     const unsynced = await collectUnsynced(accountId);
@@ -142,6 +147,12 @@ const runSync = oneAtATime(async () => {
 /** Syncs both ways. */
 export function syncSessions() {
   wantsDownload = true;
+  return runSync();
+}
+
+/** Syncs, unless the change that the server has announced was this phone's own. */
+export function syncUpTo(cursor) {
+  announcedCursor = cursor;
   return runSync();
 }
 

@@ -180,3 +180,18 @@ test("the fire goes out at the camp's midnight, and earlier days stay, with your
   await phone.tap("Close");
   await phone.shows("footprint", /Before midnight/);
 });
+
+test("a phone whose clock is four minutes ahead can add its log mid-session", async () => {
+  const { camp, owner } = await server.api.campOf(1);
+  await owner.ask("PATCH /me", { goalMinutes: 10 });
+  const phone = await openAs(owner, { time: server.clock.now() + 4 * MINUTE });
+  await phone.tap("Start");
+  server.clock.advance(11 * MINUTE);
+  await phone.page.clock.fastForward(11 * MINUTE);
+  await openFire(phone);
+  await phone.field("Comment").fill("Ahead of time");
+  await phone.tap("Add firewood");
+  await eventually(async () =>
+    assert.deepEqual(await commentsIn(camp, owner), ["Ahead of time"]),
+  );
+});

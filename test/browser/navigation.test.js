@@ -66,3 +66,33 @@ test("the app opens whole without waiting for any timer", async () => {
   await phone.shows("timer-digits", "15:00");
   await phone.shows("today-minutes", "10 / 60 min");
 });
+
+test("the second half of a double tap can't answer the dialog that the first opened", async () => {
+  const { page, ...phone } = await open();
+  // With animations held, a slow machine can't stretch the double tap.
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Animation.setPlaybackRate", { playbackRate: 0 });
+  await phone.tap("Settings");
+  await phone.tap("Erase local data");
+  const { x, y } = await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Erase local data" })
+    .boundingBox();
+  await page.mouse.click(x + 20, y + 20);
+  await devTools.send("Animation.setPlaybackRate", { playbackRate: 1 });
+  await phone.tap("Cancel");
+  assert.equal(await page.getByText("Local data erased").count(), 0);
+});
+
+test("in a window too small for it, the Scene scrolls", async () => {
+  for (const viewport of [
+    { width: 568, height: 320 },
+    { width: 195, height: 422 },
+  ]) {
+    const phone = await open({ viewport });
+    await phone.tap("Start");
+    await phone.tap("Finish");
+    await phone.page.getByTestId("fire").click();
+    await phone.sees("min until night");
+  }
+});

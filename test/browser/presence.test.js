@@ -6,6 +6,8 @@ import { MINUTE, SECOND } from "../../rules/time.js";
 import { tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
 import { withServerAndPhones } from "./support/member.js";
+import { eventually } from "./support/phone.js";
+import { storedSessions } from "./support/storage.js";
 
 const OFFLINE = "Offline – camp features paused";
 const { server, openAs } = withServerAndPhones();
@@ -139,4 +141,34 @@ test("a revoked token asks for sign-in, and isn't called offline", async () => {
   assert.equal(await worker.page.getByText(OFFLINE).count(), 0);
   await worker.tap("Sign in");
   await worker.field("Email").waitFor();
+});
+
+test("an idle phone doesn't speak over the account's working one", async () => {
+  const { watcher, worker, member, animal } = await twoPhones();
+  const idle = await openAs(await server.api.logIn(member), {
+    time: server.clock.now(),
+  });
+  await idle.shows("working-count", "0 working");
+  await worker.tap("Start");
+  await eventually(async () =>
+    assert.equal((await storedSessions(idle.page)).length, 1),
+  );
+  for (const isInForeground of [false, true]) {
+    await idle.setInForeground(isInForeground);
+    await sleep(SECOND);
+    await watcher.isNamed(animal, /working/);
+  }
+});
+
+test("a lifted suspension brings the camp back by itself", async () => {
+  const { worker, member } = await twoPhones();
+  await server.sql(
+    `update users set is_suspended = 1 where id = '${member.id}'`,
+  );
+  await worker.sees("This account is suspended");
+  await server.sql(
+    `update users set is_suspended = 0 where id = '${member.id}'`,
+  );
+  await worker.shows("working-count", "0 working");
+  await worker.stopsSeeing("This account is suspended");
 });
