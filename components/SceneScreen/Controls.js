@@ -42,6 +42,17 @@ const SKIP_REST = {
   action: stopRest,
 };
 
+// Made once, so that Start doesn't wait for it to be drawn again.
+const SETUP_CONTROL = (
+  <RoundControl
+    label="Timer setup"
+    word="Setup"
+    icon="options"
+    size={SIDE_SIZE}
+    onPress={() => openSheet("TimerSetup")}
+  />
+);
+
 function controlsFor(phase, hasJustEnded) {
   if (phase === "focus") return [BREAK, FINISH];
   if (phase === "rest") return [START_AGAIN, SKIP_REST];
@@ -57,13 +68,7 @@ export default function Controls() {
     controlsFor(useDialPhase(), useJustEnded());
   return (
     <View style={styles.row}>
-      <RoundControl
-        label="Timer setup"
-        word="Setup"
-        icon="options"
-        size={SIDE_SIZE}
-        onPress={() => openSheet("TimerSetup")}
-      />
+      {SETUP_CONTROL}
       <RoundControl
         {...main}
         size={MAIN_SIZE}

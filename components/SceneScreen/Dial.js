@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
@@ -18,7 +19,7 @@ const PHASES = {
   rest: { title: "Resting", color: COLORS.fire },
 };
 
-function TodayMinutes({ style }) {
+const TodayMinutes = memo(function TodayMinutes({ style }) {
   const { isKnown, minutes, isNight } = useTodayStore();
   const goalMinutes = useProfileStore((profile) => profile.goalMinutes);
   return (
@@ -33,7 +34,7 @@ function TodayMinutes({ style }) {
       {isKnown ? `${minutes} / ${goalMinutes} min` : " "}
     </Words>
   );
-}
+});
 
 export default function Dial({ size }) {
   const { title, color } = PHASES[useDialPhase()];

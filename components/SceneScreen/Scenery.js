@@ -1,5 +1,6 @@
 import { memo, useCallback, useDeferredValue } from "react";
 
+import { useAfterTap } from "../../hooks/SceneScreen/useAfterTap";
 import { useSky } from "../../hooks/SceneScreen/useSky";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
@@ -23,8 +24,7 @@ function openFirewood() {
 export default function Scenery({ stage }) {
   const { dayProgress, isNight } = useSky();
   const { fire, footprints, newLogs } = useFire();
-  // The timer's controls answer a tap first, and the animals a frame later.
-  const me = useDeferredValue(useMe());
+  const me = useAfterTap(useMe());
   const others = useDeferredValue(useOthers());
   const isInForeground = useClockStore((clock) => clock.isInForeground);
   const isPageOpen = useNavigationStore((navigation) => navigation.isPageOpen);

@@ -4,6 +4,7 @@ import { setScreenAwake } from "../../device/screenAwake";
 import { useClockStore } from "../../stores/clockStore";
 import { selectOpenSession, useHistoryStore } from "../../stores/historyStore";
 import { usePreferencesStore } from "../../stores/preferencesStore";
+import { useAfterTap } from "./useAfterTap";
 
 export function useScreenAwake() {
   const hasSession = useHistoryStore((history) =>
@@ -14,7 +15,7 @@ export function useScreenAwake() {
   );
   // A browser lets go of the screen in the background, so it is asked again on return.
   const isInForeground = useClockStore((clock) => clock.isInForeground);
-  const isAwake = hasSession && isWanted && isInForeground;
+  const isAwake = useAfterTap(hasSession) && isWanted && isInForeground;
 
   useEffect(() => {
     if (!isAwake) return;
