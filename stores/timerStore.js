@@ -18,7 +18,7 @@ import { TIMER } from "../rules/storedData";
 import { MINUTE } from "../rules/time";
 import { useAccountStore } from "./accountStore";
 import { takeClockLag } from "./clockLag";
-import { readClock } from "./clockStore";
+import { readClock, useClockStore } from "./clockStore";
 import { createStoredStore } from "./createStoredStore";
 import {
   saveNewSession,
@@ -77,7 +77,7 @@ function addEvent(kind) {
 export function start() {
   lookAtClock();
   if (openSession()) return;
-  const { now, timeZone } = readClock();
+  const { now, timeZone } = useClockStore.getState();
   const { setup } = usePreferencesStore.getState();
   const userId = useAccountStore.getState().accountId;
   const session = beginSession({ setup, userId, timeZone, now, newId });

@@ -19,26 +19,36 @@ export const useTodayStore = create(() => ({
   finishedCount: 0,
 }));
 
-let nearby = { inputs: [], sessions: [] };
+let reach = { today: null };
+const nearbyByShelf = new WeakMap();
 
-/** The sessions that can touch today. They are sifted again only when something changes. */
+// Start changes only the open shelf, so the months aren't sifted again for it.
+function nearbyOn(shelf) {
+  if (nearbyByShelf.get(shelf)?.reach !== reach) {
+    const sessions = shelf.filter(
+      (session) => (endOf(session) ?? reach.from) >= reach.from,
+    );
+    nearbyByShelf.set(shelf, { reach, sessions });
+  }
+  return nearbyByShelf.get(shelf).sessions;
+}
+
+/** The sessions that can touch today. */
 export function sessionsNearToday() {
   const { today } = useClockStore.getState();
+  if (!today) return [];
+  if (today !== reach.today) {
+    reach = {
+      today,
+      ...reachOfDates(today),
+      names: [OPEN_SHELF, ...monthsForDates(today)],
+    };
+  }
   const { shelves } = useHistoryStore.getState();
   const { accountId } = useAccountStore.getState();
-  if (!today) return [];
-  const inputs = [today, shelves, accountId];
-  if (inputs.some((input, index) => input !== nearby.inputs[index])) {
-    const { from } = reachOfDates(today);
-    const sessions = [OPEN_SHELF, ...monthsForDates(today)]
-      .flatMap((name) => shelves[name] ?? [])
-      .filter(
-        (session) =>
-          (endOf(session) ?? from) >= from && countsFor(session, accountId),
-      );
-    nearby = { inputs, sessions };
-  }
-  return nearby.sessions;
+  return reach.names
+    .flatMap((name) => (shelves[name] ? nearbyOn(shelves[name]) : []))
+    .filter((session) => countsFor(session, accountId));
 }
 
 /** Milliseconds of focus today, as of the clock's last reading. */

@@ -6,12 +6,12 @@ import path from "node:path";
 export const ROOT = path.resolve(import.meta.dirname, "../..");
 const PROGRESS_INTERVAL = 10_000;
 
-/** Runs a program in the project, with its output shown. Rejects if it fails. */
-export async function run(command, args, { env, cwd = ROOT } = {}) {
+/** Runs a program in the project, showing its output, or only its errors if it `isQuiet`. Rejects if it fails. */
+export async function run(command, args, { env, cwd = ROOT, isQuiet } = {}) {
   const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: "inherit",
+    stdio: ["inherit", isQuiet ? "ignore" : "inherit", "inherit"],
     // npm is a batch file on Windows.
     shell: process.platform === "win32" && command === "npm",
   });
@@ -28,6 +28,7 @@ export function runNode(args, options) {
 
 export function runExpo(args, { env, ...options } = {}) {
   return runNode([path.join(ROOT, "node_modules/expo/bin/cli"), ...args], {
+    isQuiet: true,
     ...options,
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1", ...env },
   });
