@@ -104,7 +104,6 @@ export function pictureSheets() {
       ANIMALS.map((animal) => pictureOf(animalPortrait(animal))),
       4,
     ),
-    pawPrints: trackSheet("C"),
     fire: fireSheet("noon"),
     fireBadges: fireBadges(),
     vignettes: vignettes(),

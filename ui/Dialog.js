@@ -9,10 +9,9 @@ import {
 import { COLORS } from "../constants/colors";
 import { CORNERS } from "../constants/corners";
 import { SPACING } from "../constants/spacing";
-import IconTile from "./IconTile";
+import Headline from "./Headline";
 import { IsInSheet } from "./IsInSheet";
 import TapShield from "./TapShield";
-import Words from "./Words";
 
 /** A centred question, shown while it is mounted. `buttons` share a row equally. */
 export default function Dialog({
@@ -38,15 +37,13 @@ export default function Dialog({
         >
           <View style={styles.panel}>
             <View style={styles.question}>
-              <IconTile icon={icon} tone={tone} />
-              <Words kind="heading" isCentered>
-                {title}
-              </Words>
-              {Boolean(message) && (
-                <Words kind="small" isCentered>
-                  {message}
-                </Words>
-              )}
+              <Headline
+                kind="heading"
+                icon={icon}
+                tone={tone}
+                title={title}
+                message={message}
+              />
             </View>
             <IsInSheet value={false}>{children}</IsInSheet>
             <View style={styles.buttons}>

@@ -1,22 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../constants/spacing";
-import IconTile from "./IconTile";
-import Words from "./Words";
+import Headline from "./Headline";
 
 /** Says why there is nothing here; `children` say what to do next. */
-export default function EmptyState({ icon, tone, title, message, children }) {
+export default function EmptyState({ children, ...headline }) {
   return (
     <View style={styles.state}>
-      <IconTile icon={icon} tone={tone} />
-      <Words kind="strong" isCentered>
-        {title}
-      </Words>
-      {Boolean(message) && (
-        <Words kind="small" isCentered>
-          {message}
-        </Words>
-      )}
+      <Headline kind="strong" {...headline} />
       {children}
     </View>
   );

@@ -1,6 +1,5 @@
 // Written by `npm run art`. Sizes are in art pixels.
 import portraits from "./portraits.png";
-import pawPrints from "./pawPrints.png";
 import fire from "./fire.png";
 import fireBadges from "./fireBadges.png";
 import vignettes from "./vignettes.png";
@@ -8,7 +7,6 @@ import vignettes from "./vignettes.png";
 // prettier-ignore
 export const SHEETS = {
   "portraits": { source: portraits, width: 96, height: 72, frameWidth: 24, frameHeight: 24 },
-  "pawPrints": { source: pawPrints, width: 144, height: 10, frameWidth: 12, frameHeight: 10 },
   "fire": { source: fire, width: 320, height: 240, frameWidth: 40, frameHeight: 60 },
   "fireBadges": { source: fireBadges, width: 128, height: 64, frameWidth: 16, frameHeight: 16 },
   "vignettes": { source: vignettes, width: 240, height: 60, frameWidth: 60, frameHeight: 60 },

@@ -79,7 +79,7 @@ function Question({ session, reason }) {
       />
       <Words
         isCentered
-      >{`Ends at ${moment(endAt)}, with ${focusUntil(endAt)} of focus.`}</Words>
+      >{`Ends at ${moment(endAt)}\n${focusUntil(endAt)} of focus`}</Words>
     </Dialog>
   );
 }

@@ -1,6 +1,19 @@
 import { SHEETS } from "../../assets/pictures/sheets";
-import AnimalPicture from "./AnimalPicture";
+import { ANIMALS } from "../../rules/profile";
+import PictureBox from "./PictureBox";
+import SheetFrames from "./SheetFrames";
 
 export default function AnimalPortrait({ animal, size }) {
-  return <AnimalPicture sheet={SHEETS.portraits} animal={animal} size={size} />;
+  const sheet = SHEETS.portraits;
+  return (
+    <PictureBox size={size} across={sheet.frameWidth}>
+      {(pixel) => (
+        <SheetFrames
+          sheet={sheet}
+          pixel={pixel}
+          first={ANIMALS.indexOf(animal)}
+        />
+      )}
+    </PictureBox>
+  );
 }
