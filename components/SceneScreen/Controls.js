@@ -14,6 +14,7 @@ import {
   stopRest,
   takeBreak,
 } from "../../stores/timerStore";
+import { pressOnRelease } from "../../ui/pressOnRelease";
 import RoundControl from "./RoundControl";
 
 const MAIN_SIZE = 84;
@@ -72,7 +73,7 @@ export default function Controls() {
       <RoundControl
         {...main}
         size={MAIN_SIZE}
-        onPress={once("main", mainAction)}
+        {...pressOnRelease(once("main", mainAction))}
       />
       <RoundControl
         {...side}

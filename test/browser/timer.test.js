@@ -225,3 +225,22 @@ for (const [width, height] of [
     await phone.sees("714 min · 1st today");
   });
 }
+
+test("a touch acts once, and not at all if the finger slides off", async () => {
+  const phone = await open({ hasTouch: true });
+  const devTools = await phone.context.newCDPSession(phone.page);
+  const touch = (type, touchPoints) =>
+    devTools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const { x, y } = await phone.button("Start").boundingBox();
+  await touch("touchStart", [{ x: x + 40, y: y + 40 }]);
+  await touch("touchMove", [{ x: x + 40, y: y - 120 }]);
+  await touch("touchEnd", []);
+  await sleep(500);
+  assert.deepEqual(await storedEventKinds(phone.page), []);
+
+  await phone.button("Start").tap();
+  await sleep(500);
+  assert.deepEqual(await storedEventKinds(phone.page), [["start"]]);
+  await phone.button("Break").tap();
+  await phone.sees("On a break");
+});

@@ -1,0 +1,4 @@
+/** A phone already presses as the finger lifts. */
+export function pressOnRelease(onPress) {
+  return { onPress };
+}
