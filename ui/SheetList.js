@@ -1,19 +1,26 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import ListGap from "./ListGap";
 import { usePagePadding } from "./Page";
 
 /** A FlashList that scrolls within a Sheet. */
 export default function SheetList(props) {
+  // The sheet has no height until it has measured itself, and an unbounded list mounts every row.
+  const { height } = useWindowDimensions();
   return (
-    <FlashList
-      renderScrollComponent={useBottomSheetScrollableCreator()}
-      contentContainerStyle={usePagePadding()}
-      ItemSeparatorComponent={ListGap}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...props}
-    />
+    <View style={[styles.bounds, { maxHeight: height }]}>
+      <FlashList
+        renderScrollComponent={useBottomSheetScrollableCreator()}
+        contentContainerStyle={usePagePadding()}
+        ItemSeparatorComponent={ListGap}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ bounds: { flex: 1 } });

@@ -195,3 +195,17 @@ test("a phone whose clock is four minutes ahead can add its log mid-session", as
     assert.deepEqual(await commentsIn(camp, owner), ["Ahead of time"]),
   );
 });
+
+test("of many footprints, only those near the screen are mounted, and all can be reached", async () => {
+  const { owner, members } = await server.api.campOf(61);
+  for (const [index, member] of members.entries())
+    await member.addLog(`Log ${index} of many`);
+  const phone = await openAs(owner, { time: server.clock.now() });
+  await openFire(phone);
+  await phone.page.getByText("Log 59 of many").hover();
+  assert.ok((await phone.page.getByTestId("footprint").count()) < 30);
+  await eventually(async () => {
+    await phone.page.mouse.wheel(0, 1000);
+    assert.equal(await phone.page.getByText("Log 0 of many").count(), 1);
+  });
+});
