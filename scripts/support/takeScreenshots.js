@@ -50,6 +50,22 @@ async function pitchCamp({ api }) {
   return { me, others, report };
 }
 
+// A walking animal's tag is hidden.
+function everyoneIsSeated(page) {
+  const areTagsShown = (names) =>
+    names.every((name) =>
+      [...document.querySelectorAll("div")].some(
+        (node) =>
+          !node.firstElementChild &&
+          node.textContent === name &&
+          node.checkVisibility({ opacityProperty: true }),
+      ),
+    );
+  return page.waitForFunction(areTagsShown, NAMES.slice(0, STATES.length + 1), {
+    timeout: 60_000,
+  });
+}
+
 export async function takeScreenshots() {
   const server = await startTestServer({ at: tokyo("19:00") });
   const browser = await launchChromium();
@@ -84,7 +100,10 @@ export async function takeScreenshots() {
 
     await phone.tap("Start");
     await pass(7);
-    await photograph("1-day", WALKING_IN);
+    await report();
+    await sleep(WALKING_IN);
+    await everyoneIsSeated(phone.page);
+    await photograph("1-day", 200);
     await pass(19);
     await phone.tap("Start again");
     await pass(26);
