@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import * as v from "valibot";
 
 import { SearchSchema } from "../../rules/campSearch";
@@ -8,17 +8,9 @@ import { searchCamps } from "../../stores/online/camps";
 import { useMemberStore } from "../../stores/online/memberStore";
 import { queryClient } from "../../stores/online/queryClient";
 import { useIsOffline } from "../shared/useIsOffline";
+import { useSettled } from "../shared/useSettled";
 
 const TYPING_PAUSE = 200;
-
-function useSettled(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timeout = setTimeout(() => setSettled(text), TYPING_PAUSE);
-    return () => clearTimeout(timeout);
-  }, [text]);
-  return settled;
-}
 
 // A camp whose fire changes between two pages can be on both.
 function campsIn(pages = []) {
@@ -29,7 +21,7 @@ function campsIn(pages = []) {
 /** The `camps` that match typed text, a page at a time. `query` is react-query's, for its state. */
 export function useCampSearch(typed) {
   const { output, issues } = v.safeParse(SearchSchema, {
-    q: useSettled(typed),
+    q: useSettled(typed, TYPING_PAUSE),
   });
   const accountId = useAccountStore((account) => account.accountId);
   const currentCampId = useAccountStore(({ camp }) => camp?.id);
