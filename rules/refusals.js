@@ -40,6 +40,9 @@ export const REFUSALS = {
   busy: [503, "The server is busy. Please try again in a moment"],
 };
 
+/** The refusals that concern the whole account, and not one request. */
+export const ACCOUNT_REFUSALS = ["signed_out", "suspended"];
+
 /** A refusal, thrown by a rule. `details` join its `body`, and may reword it. */
 export class Refusal extends Error {
   constructor(code, details) {

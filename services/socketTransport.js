@@ -1,9 +1,9 @@
 import { io } from "socket.io-client";
 
 import { SERVER_ADDRESS } from "../device/network";
+import { ACCOUNT_REFUSALS } from "../rules/refusals";
 import { SECOND } from "../rules/time";
 
-const ACCOUNT_REFUSALS = ["signed_out", "suspended"];
 const BACKOFF = { reconnectionDelay: 500, reconnectionDelayMax: 5 * SECOND };
 
 /**

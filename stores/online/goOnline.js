@@ -2,6 +2,7 @@
 // account, and every way back online ends in the same catch-up.
 import { onNetworkChange, SERVER_ADDRESS } from "../../device/network";
 import { readToken, writeToken } from "../../device/token";
+import { ACCOUNT_REFUSALS } from "../../rules/refusals";
 import { SECOND } from "../../rules/time";
 import { ApiError } from "../../services/api";
 import { IS_DEMO } from "../../services/backend";
@@ -51,7 +52,7 @@ let failureCount = 0;
 
 function retryLater(error) {
   ignoreApiError(error);
-  if (retry || ["signed_out", "suspended"].includes(error.code)) return;
+  if (retry || ACCOUNT_REFUSALS.includes(error.code)) return;
   const delay =
     Math.min(LONGEST_WAIT, 2 * SECOND * 2 ** failureCount++) *
     (0.5 + Math.random() / 2);
@@ -93,7 +94,7 @@ const LISTENERS = {
     syncUpTo(cursor).catch(retryLater);
   },
   "account:changed"({ reason, message }) {
-    if (["signed_out", "suspended"].includes(reason))
+    if (ACCOUNT_REFUSALS.includes(reason))
       heedRefusal({ error: reason, message });
     else refreshMember().catch(retryLater);
   },
