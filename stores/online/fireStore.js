@@ -97,6 +97,8 @@ export function takeFireLevel({ campId, footprint, isListStale, ...fire }) {
   const { accountId, blocked } = useAccountStore.getState();
   if (blocked.some(({ userId }) => userId === footprint.userId)) return;
   takeFootprint(footprint);
-  const wasCold = isNewDay || last.fire.fireLevel === 0;
+  // The server's periodic review can tell of the new level just before the log that made it.
+  const isOnlyLog = fire.logCount === 1;
+  const wasCold = isNewDay || last.fire.fireLevel === 0 || isOnlyLog;
   if (wasCold && footprint.userId !== accountId) announceLighting(footprint);
 }
