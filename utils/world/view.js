@@ -22,13 +22,22 @@ export function cameraRange(seats, halfWidth) {
   return { least: 0 - reach(-Math.min(...xs)), most: reach(Math.max(...xs)) };
 }
 
+function isWithin(margin, { left, right }, walker) {
+  return [walker, walker.leg?.from].some(
+    (place) => place && place.x >= left - margin && place.x <= right + margin,
+  );
+}
+
+/** Whether a walker shows. Those waiting beyond the screen's edge needn't move. */
+export function isInSight(walker, view) {
+  return Boolean(walker.leg) || isWithin(ANIMAL_BOX.width / 2, view, walker);
+}
+
 /** The walkers worth mounting, in a steady order. */
-export function walkersInView(walkers, { left, right }) {
-  const offCenter = ({ x }) => Math.abs(x - (left + right) / 2);
-  const isNear = (place) =>
-    place && place.x >= left - OFFSTAGE && place.x <= right + OFFSTAGE;
+export function walkersInView(walkers, view) {
+  const offCenter = ({ x }) => Math.abs(x - (view.left + view.right) / 2);
   return [...walkers.values()]
-    .filter((walker) => isNear(walker) || isNear(walker.leg?.from))
+    .filter((walker) => isWithin(OFFSTAGE, view, walker))
     .sort((one, other) => offCenter(one) - offCenter(other))
     .slice(0, MOST_MOUNTED)
     .sort((one, other) => (one.member.key < other.member.key ? -1 : 1));

@@ -12,6 +12,7 @@ import { animalLight } from "../../../utils/world/lights";
 import {
   cameraRange,
   countBeyond,
+  isInSight,
   viewAround,
   walkersInView,
 } from "../../../utils/world/view";
@@ -124,6 +125,7 @@ export default function Meadow({
                 {...figure}
                 key={walker.member.key}
                 walker={walker}
+                isStill={isStill || !isInSight(walker, view)}
                 isFaded={isOffline && walker.isLeaving}
                 light={animalLight(walker, light, shownLevel)}
                 onPress={pressAnimal}
