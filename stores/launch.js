@@ -11,6 +11,7 @@ import { loadFonts } from "../device/fonts";
 import { afterNextFrame } from "../device/frames";
 import { shelvesAmong } from "../device/sessionArchive";
 import { OPEN_SHELF } from "../rules/sessionShelves";
+import { followActivity } from "./activityStore";
 import { followAlerts } from "./alertsStore";
 import {
   forgetHistory,
@@ -66,6 +67,7 @@ async function open() {
   await Promise.all([tryThenPersist(loadTimer), loadFonts()]);
   // The first reading of the zone is slow, and an idle timer can be drawn without it.
   if (openSession()) lookAtClock();
+  followActivity();
   useLaunchStore.setState({ isTimerReady: true });
   if (isInForeground()) await afterNextFrame();
 

@@ -16,6 +16,17 @@ export function currentDial() {
   });
 }
 
+/** Tells when the dial may have changed; returns a function that stops it. */
+export function onDialChange(listener) {
+  const stops = [
+    useHistoryStore,
+    useTimerStore,
+    usePreferencesStore,
+    useClockStore,
+  ].map((store) => store.subscribe(listener));
+  return () => stops.forEach((stop) => stop());
+}
+
 export function startTicker() {
   let timeout;
 

@@ -1,14 +1,31 @@
-/** Props that press as the finger lifts, without waiting for the browser to act out a mouse click. */
+let hasFingerMoved = false;
+
+function refuse(event) {
+  if (event.cancelable) event.preventDefault();
+}
+
+// Left to itself, a browser works out hover, long press and a mouse click for each touch.
+function takeTouches(button) {
+  button?.addEventListener("touchstart", refuse, { passive: false });
+}
+
+function isOnButton({ currentTarget, nativeEvent }) {
+  const { width, height } = currentTarget.getBoundingClientRect();
+  const { locationX: x, locationY: y } = nativeEvent;
+  return x >= 0 && x <= width && y >= 0 && y <= height;
+}
+
+/** Props that show a press as the finger lands, and act as it lifts. */
 export function pressOnRelease(onPress) {
-  function onTouchEnd(event) {
-    const { clientX, clientY } = event.nativeEvent.changedTouches[0];
-    const isOnButton = event.currentTarget.contains(
-      document.elementFromPoint(clientX, clientY),
-    );
-    // A touch that has become a scroll can't be cancelled.
-    if (!isOnButton || !event.cancelable) return;
-    event.preventDefault();
-    onPress(event);
-  }
-  return { onPress, onTouchEnd };
+  return {
+    onPress,
+    ref: takeTouches,
+    delayPressIn: 0,
+    onPressIn: () => (hasFingerMoved = false),
+    onPressMove: () => (hasFingerMoved = true),
+    onPressOut(event) {
+      if (event.nativeEvent?.type !== "touchend") return;
+      if (!hasFingerMoved || isOnButton(event)) onPress(event);
+    },
+  };
 }

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
@@ -19,7 +18,7 @@ const PHASES = {
   rest: { title: "Resting", color: COLORS.fire },
 };
 
-const TodayMinutes = memo(function TodayMinutes({ style }) {
+function TodayMinutes({ style }) {
   const { isKnown, minutes, isNight } = useTodayStore();
   const goalMinutes = useProfileStore((profile) => profile.goalMinutes);
   return (
@@ -34,23 +33,34 @@ const TodayMinutes = memo(function TodayMinutes({ style }) {
       {isKnown ? `${minutes} / ${goalMinutes} min` : " "}
     </Words>
   );
-});
+}
 
-export default function Dial({ size }) {
+function Title({ style }) {
   const { title, color } = PHASES[useDialPhase()];
+  return (
+    <Words
+      kind="tag"
+      aria-live="polite"
+      color={color}
+      maxFontSizeMultiplier={1.1}
+      style={style}
+    >
+      {title}
+    </Words>
+  );
+}
+
+function Ring({ size }) {
+  return <DialRing size={size} color={PHASES[useDialPhase()].color} />;
+}
+
+/** Each part follows the timer by itself, so a tap redraws only those that change. */
+export default function Dial({ size }) {
   const lineStyle = size > 190 && styles.largerLine;
   return (
     <View style={[styles.dial, { width: size, height: size }]}>
-      <DialRing size={size} color={color} />
-      <Words
-        kind="tag"
-        aria-live="polite"
-        color={color}
-        maxFontSizeMultiplier={1.1}
-        style={lineStyle}
-      >
-        {title}
-      </Words>
+      <Ring size={size} />
+      <Title style={lineStyle} />
       <Digits dialSize={size} />
       <TodayMinutes style={lineStyle} />
     </View>

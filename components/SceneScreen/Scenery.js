@@ -1,6 +1,5 @@
 import { memo, useCallback, useDeferredValue } from "react";
 
-import { useAfterTap } from "../../hooks/SceneScreen/useAfterTap";
 import { useSky } from "../../hooks/SceneScreen/useSky";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
@@ -24,7 +23,7 @@ function openFirewood() {
 export default function Scenery({ stage }) {
   const { dayProgress, isNight } = useSky();
   const { fire, footprints, newLogs } = useFire();
-  const me = useAfterTap(useMe());
+  const me = useDeferredValue(useMe());
   const others = useDeferredValue(useOthers());
   const isInForeground = useClockStore((clock) => clock.isInForeground);
   const isPageOpen = useNavigationStore((navigation) => navigation.isPageOpen);

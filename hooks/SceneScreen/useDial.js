@@ -1,17 +1,10 @@
-import { readDial } from "../../rules/dial";
-import { useClockStore } from "../../stores/clockStore";
-import { selectOpenSession, useHistoryStore } from "../../stores/historyStore";
-import { usePreferencesStore } from "../../stores/preferencesStore";
-import { useTimerStore } from "../../stores/timerStore";
+import { useSyncExternalStore } from "react";
+
+import { currentDial, onDialChange } from "../../stores/ticker";
 
 /** One value of the dial's reading. Its component renders only when that changes. */
 export function useDial(select) {
-  const session = useHistoryStore(selectOpenSession);
-  const restEndsAt = useTimerStore((timer) => timer.restEndsAt);
-  const setup = usePreferencesStore((preferences) => preferences.setup);
-  return useClockStore(({ now }) =>
-    select(readDial({ session, restEndsAt, setup, now })),
-  );
+  return useSyncExternalStore(onDialChange, () => select(currentDial()));
 }
 
 export function useDialPhase() {

@@ -1,8 +1,7 @@
 import { useMemo } from "react";
 
-import { presenceStateOf } from "../../rules/ownPresence";
 import { useAccountStore } from "../../stores/accountStore";
-import { selectOpenSession, useHistoryStore } from "../../stores/historyStore";
+import { useActivityStore } from "../../stores/activityStore";
 import { usePresenceStore } from "../../stores/online/presenceStore";
 import { useProfileStore } from "../../stores/profileStore";
 import { useIsOffline } from "./useIsOffline";
@@ -13,9 +12,7 @@ const NOBODY = [];
 export function useMe() {
   const { id, displayName, animal, bio, goalMinutes } = useProfileStore();
   const userId = useAccountStore(({ accountId }) => accountId) ?? id;
-  const state = useHistoryStore((history) =>
-    presenceStateOf(selectOpenSession(history)),
-  );
+  const state = useActivityStore((activity) => activity.state);
   return useMemo(
     () => ({
       isMe: true,

@@ -9,8 +9,8 @@ import {
 import { REPORT_EVERY } from "../../rules/presence";
 import { foldPresenceList } from "../../rules/presenceList";
 import { useAccountStore } from "../accountStore";
+import { useActivityStore } from "../activityStore";
 import { readClock, useClockStore } from "../clockStore";
-import { useHistoryStore } from "../historyStore";
 import { openSession } from "../timerStore";
 import {
   sessionsNearToday,
@@ -64,22 +64,18 @@ export async function reportPresence({
 
 /** Reports on each change and at intervals; returns a function that stops it. */
 export function followPresence() {
-  let lastState = presenceStateOf(openSession());
   const interval = setInterval(() => {
     if (useClockStore.getState().isInForeground || openSession())
       reportPresence();
   }, REPORT_EVERY);
   const stops = [
     () => clearInterval(interval),
-    useHistoryStore.subscribe(() => {
-      const state = presenceStateOf(openSession());
-      if (state === lastState) return;
-      lastState = state;
-      reportPresence();
-    }),
+    useActivityStore.subscribe(() => reportPresence()),
     // The others count a running minute on by themselves, but not an edit or a midnight.
     useTodayStore.subscribe(({ minutes }, last) => {
-      const ranOn = lastState === "focus" && minutes === last.minutes + 1;
+      const ranOn =
+        presenceStateOf(openSession()) === "focus" &&
+        minutes === last.minutes + 1;
       if (minutes !== last.minutes && !ranOn) reportPresence();
     }),
     useClockStore.subscribe(({ isInForeground }, last) => {

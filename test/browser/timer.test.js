@@ -226,7 +226,7 @@ for (const [width, height] of [
   });
 }
 
-test("a touch acts once, and not at all if the finger slides off", async () => {
+test("a touch acts once, even if the finger slips, and not at all if it slides off", async () => {
   const phone = await open({ hasTouch: true });
   const devTools = await phone.context.newCDPSession(phone.page);
   const touch = (type, touchPoints) =>
@@ -243,4 +243,14 @@ test("a touch acts once, and not at all if the finger slides off", async () => {
   assert.deepEqual(await storedEventKinds(phone.page), [["start"]]);
   await phone.button("Break").tap();
   await phone.sees("On a break");
+
+  await sleep(500);
+  await touch("touchStart", [{ x: x + 20, y: y + 40 }]);
+  await touch("touchMove", [{ x: x + 60, y: y + 50 }]);
+  await touch("touchEnd", []);
+  await phone.sees("Focusing");
+  await sleep(500);
+  assert.deepEqual(await storedEventKinds(phone.page), [
+    ["start", "breakStart", "breakEnd"],
+  ]);
 });
