@@ -36,6 +36,18 @@ export function absorbSessions(sessions, options) {
   }));
 }
 
+// A merge never takes an account off a session, but another tab may have.
+function withAccountsOf(stored, held) {
+  const freed = new Set(
+    stored.filter(({ userId }) => !userId).map(({ id }) => id),
+  );
+  return held.map((session) =>
+    session.userId && freed.has(session.id)
+      ? { ...session, userId: null }
+      : session,
+  );
+}
+
 /** Reads shelves from storage, whether or not they were read before. */
 export async function reloadShelves(names) {
   if (names.length === 0) return;
@@ -43,6 +55,7 @@ export async function reloadShelves(names) {
   useHistoryStore.setState((state) => {
     const shelves = { ...state.shelves };
     for (const name of names) {
+      shelves[name] &&= withAccountsOf(stored[name], shelves[name]);
       const { changed } = shelve(shelves, stored[name], {
         areOwn: name === OPEN_SHELF,
       });

@@ -11,7 +11,7 @@ import {
   tapAndConfirm,
 } from "./support/camps.js";
 import { withServerAndPhones } from "./support/member.js";
-import { eventually } from "./support/phone.js";
+import { eventually, handsOn } from "./support/phone.js";
 import { storedSessions } from "./support/storage.js";
 
 const { server, open, openAs } = withServerAndPhones({
@@ -187,6 +187,23 @@ test("an account deleted elsewhere leaves its sessions to the next one", async (
   await phone.button("Sign in").waitFor();
   await phone.page.reload();
   await signInAsAnother(phone);
+});
+
+test("a second tab counts a deleted account's sessions for the next account", async () => {
+  const first = await openWithHistory(await server.api.register());
+  const second = handsOn(await first.context.newPage());
+  await second.page.goto(server.address);
+  await second.shows("today-minutes", "17 / 60 min");
+  await tapAndConfirm(first, "Delete account");
+  await first.button("Sign in").waitFor();
+
+  const next = await server.api.register({ goalMinutes: 30 });
+  await second.tap("Settings");
+  await second.tap("Sign in");
+  await submitCredentials(second, "Sign in", next);
+  await holdsSessions(next, 3);
+  await second.tap("Go back");
+  await second.shows("today-minutes", "17 / 30 min");
 });
 
 test("deleting an account can erase local data too", async () => {
