@@ -1,6 +1,8 @@
 import * as v from "valibot";
 
-import { TimeZoneSchema } from "./fields.js";
+import { DateSchema, TimeZoneSchema } from "./fields.js";
+import { pastGoalsSchema } from "./goals.js";
+import { MOST_SYNCED_GOALS } from "./goalSync.js";
 import { ProfileFieldsSchema } from "./profile.js";
 import { cleanText } from "./text.js";
 
@@ -51,7 +53,12 @@ export const RegistrationSchema = v.object({
 });
 
 export const ProfileChangeSchema = v.partial(
-  v.object({ ...ProfileFieldsSchema.entries, timeZone: TimeZoneSchema }),
+  v.object({
+    ...ProfileFieldsSchema.entries,
+    timeZone: TimeZoneSchema,
+    pastGoals: pastGoalsSchema(MOST_SYNCED_GOALS),
+    pastGoalsFrom: DateSchema,
+  }),
 );
 
 export const PasswordChangeSchema = v.object({

@@ -1,7 +1,7 @@
 // A `status` is the member's standing in a camp: "active", "banned" or none.
 import * as v from "valibot";
 
-import { TimeZoneSchema, wholeNumberSchema } from "./fields.js";
+import { IdSchema, TimeZoneSchema, wholeNumberSchema } from "./fields.js";
 import { requireActiveRight } from "./ownerRight.js";
 import { Refusal } from "./refusals.js";
 import { textSchema } from "./text.js";
@@ -38,6 +38,7 @@ export const NewCampSchema = v.pipe(
     ...CampChangeSchema.entries,
     name: CampFieldsSchema.entries.name,
     timeZone: v.nullish(TimeZoneSchema),
+    id: v.nullish(IdSchema),
   }),
   v.transform((fields) => ({ ...CAMP_DEFAULTS, ...fields })),
 );

@@ -7,6 +7,7 @@ export const EARLIEST_INSTANT = Date.UTC(2000, 0);
 export const LATEST_INSTANT = Date.UTC(2200, 0);
 const ISO_TIME =
   /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/i;
+export const NOT_A_LIST = "Must be a list";
 const NOT_A_TIME = "Must be an ISO 8601 time, such as 2027-01-12T09:00:00Z";
 
 function isRealDate(date) {
@@ -56,6 +57,15 @@ export function wholeNumberSchema(label, { min, max }) {
   return v.pipe(
     v.number(message),
     v.check((n) => Number.isInteger(n) && n >= min && n <= max, message),
+  );
+}
+
+/** A schema for a list, which refuses one of over `most` entries without reading them. */
+export function listSchema(schema, most) {
+  return v.pipe(
+    v.custom(Array.isArray, NOT_A_LIST),
+    v.maxLength(most, `Can have at most ${most} entries`),
+    v.array(schema),
   );
 }
 

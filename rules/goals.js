@@ -1,5 +1,22 @@
 // Past goals are a list of { until, goalMinutes } in date order: each held on
 // the days before `until`. Later days have the profile's present goal.
+import * as v from "valibot";
+
+import { addDays } from "./calendar.js";
+import { DateSchema, listSchema } from "./fields.js";
+import { ProfileFieldsSchema } from "./profile.js";
+
+/** Sorts before every date. */
+export const ALL_DAYS = "";
+
+/** Reads up to `most` past goals, in any order. */
+export function pastGoalsSchema(most) {
+  const { goalMinutes } = ProfileFieldsSchema.entries;
+  return v.pipe(
+    listSchema(v.object({ until: DateSchema, goalMinutes }), most),
+    v.sortItems((a, b) => Date.parse(a.until) - Date.parse(b.until)),
+  );
+}
 
 /** The goal that a date had. Today and later always have the present one. */
 export function goalOn(date, { pastGoals, goalMinutes }, today) {
@@ -13,4 +30,14 @@ export function goalOn(date, { pastGoals, goalMinutes }, today) {
 export function withGoalRetired({ pastGoals, goalMinutes }, today) {
   if (pastGoals.some(({ until }) => until >= today)) return pastGoals;
   return [...pastGoals, { until: today, goalMinutes }];
+}
+
+/** Past goals as `earlier` has them before a date, and as `later` has them from it on. */
+export function goalsJoinedAt(date, earlier, later) {
+  if (date === ALL_DAYS) return later.pastGoals;
+  return [
+    ...earlier.pastGoals.filter(({ until }) => until < date),
+    { until: date, goalMinutes: goalOn(addDays(date, -1), earlier, date) },
+    ...later.pastGoals.filter(({ until }) => until > date),
+  ];
 }

@@ -8,6 +8,8 @@ export const RATE_LIMITS = {
 };
 export const SOCKET_RATE = { count: 30, seconds: 10 };
 export const MOST_BODY_BYTES = 32 * 1024;
+/** Room for ten years of past goals. */
+export const MOST_PROFILE_BYTES = 192 * 1024;
 export const MOST_SOCKET_MESSAGE_BYTES = 4 * 1024;
 export const MOST_SOCKETS_PER_ACCOUNT = 10;
 /** Signing in once more signs the oldest device out. */

@@ -30,6 +30,7 @@ const Profile = v.object({
   appearMode: text,
   createdAt: text,
 });
+const pastGoals = v.array(v.object({ until: text, goalMinutes: number }));
 const OwnerRight = v.nullable(
   v.object({ userId: text, productId: text, expiresAt: text, status: text }),
 );
@@ -83,10 +84,12 @@ export const REPLIES = {
     acceptsLocalReceipts: flag,
     operatorContact: textOrNull,
   }),
-  signedIn: v.object({ token: text, profile: Profile }),
+  signedIn: v.object({ token: text, profile: Profile, pastGoals }),
   profile: v.object({ profile: Profile }),
+  changedProfile: v.object({ profile: Profile, pastGoals }),
   me: v.object({
     profile: Profile,
+    pastGoals,
     email: text,
     timeZone: text,
     camp: v.nullable(Camp),

@@ -17,6 +17,7 @@ import {
 import { SearchSchema } from "./campSearch.js";
 import { IdSchema } from "./fields.js";
 import { FirewoodSchema, FootprintsQuerySchema } from "./firewood.js";
+import { MOST_PROFILE_BYTES } from "./limits.js";
 import { ReceiptSchema } from "./ownerRight.js";
 import { PresenceSchema } from "./presence.js";
 import { REPLIES } from "./replies.js";
@@ -47,7 +48,11 @@ export const ROUTES = {
     reply: REPLIES.nothing,
   },
   "GET /me": { reply: REPLIES.me },
-  "PATCH /me": { body: ProfileChangeSchema, reply: REPLIES.profile },
+  "PATCH /me": {
+    body: ProfileChangeSchema,
+    mostBytes: MOST_PROFILE_BYTES,
+    reply: REPLIES.changedProfile,
+  },
   "DELETE /me": { access: "evenSuspended", reply: REPLIES.profile },
   "POST /me/password": { body: PasswordChangeSchema, reply: REPLIES.nothing },
   "GET /accounts/:userId": { reply: REPLIES.existence },

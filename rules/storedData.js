@@ -3,6 +3,7 @@
 import * as v from "valibot";
 
 import { DateSchema } from "./fields.js";
+import { ALL_DAYS } from "./goals.js";
 import { ProfileFieldsSchema } from "./profile.js";
 import { fromStoredRow, toStoredRow } from "./storedSessions.js";
 import { DEFAULT_SETUP, PresetSchema, SetupSchema } from "./timerSetup.js";
@@ -55,9 +56,13 @@ export const PROFILE = datedDocument(
     pastGoals: v.array(
       v.object({ until: DateSchema, goalMinutes: v.number() }),
     ),
+    goalsUnsentFrom: v.optional(
+      v.nullable(v.union([v.literal(ALL_DAYS), DateSchema])),
+      ALL_DAYS,
+    ),
     unsentFields: v.array(v.picklist(Object.keys(ProfileFieldsSchema.entries))),
   },
-  { pastGoals: [], unsentFields: [] },
+  { pastGoals: [], goalsUnsentFrom: null, unsentFields: [] },
 );
 
 export const SETTINGS_ENTRIES = {

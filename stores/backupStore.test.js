@@ -21,7 +21,7 @@ const goalsOn = (...days) =>
 const waitDays = (days) => phone.jumpTo(Date.now() + days * DAY);
 
 async function everything() {
-  const { unsentFields, editedAt, ...fields } = profile();
+  const { unsentFields, goalsUnsentFrom, editedAt, ...fields } = profile();
   const sessions = (await app.storedSessions())
     .map(({ restoredAt, syncedAt, ...kept }) => kept)
     .sort((a, b) => a.id.localeCompare(b.id));

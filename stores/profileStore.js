@@ -1,6 +1,7 @@
 import { newId } from "../device/ids";
 import { startOfDate } from "../rules/calendar";
-import { withGoalRetired } from "../rules/goals";
+import { ALL_DAYS, withGoalRetired } from "../rules/goals";
+import { goalsOnSigningIn } from "../rules/goalSync";
 import { newcomerProfile } from "../rules/profile";
 import { startOf } from "../rules/session";
 import { PROFILE } from "../rules/storedData";
@@ -22,25 +23,23 @@ export {
 };
 
 /** Whether any earlier day was lived under the present goal. */
-function hasPast({ createdAt }, today) {
+function hasPast({ createdAt, pastGoals }, today) {
   const { timeZone } = useClockStore.getState();
   const dayStart = startOfDate(today, timeZone);
   const sessions = Object.values(useHistoryStore.getState().shelves).flat();
   return (
     createdAt < dayStart ||
+    pastGoals.length > 0 ||
     sessions.some((session) => startOf(session) < dayStart)
   );
 }
 
-function withFields(profile, fields, today) {
-  const changesGoal =
-    (fields.goalMinutes ?? profile.goalMinutes) !== profile.goalMinutes;
-  const retiresGoal = changesGoal && hasPast(profile, today);
+function goalsAfterEdit(profile, { goalMinutes = profile.goalMinutes }, today) {
+  if (goalMinutes === profile.goalMinutes) return {};
+  if (!hasPast(profile, today)) return { goalsUnsentFrom: ALL_DAYS };
   return {
-    ...fields,
-    pastGoals: retiresGoal
-      ? withGoalRetired(profile, today)
-      : profile.pastGoals,
+    pastGoals: withGoalRetired(profile, today),
+    goalsUnsentFrom: profile.goalsUnsentFrom ?? today,
   };
 }
 
@@ -48,32 +47,51 @@ function withFields(profile, fields, today) {
 export function editProfile(fields) {
   const { today } = readClock();
   return change((profile) => ({
-    ...withFields(profile, fields, today),
+    ...fields,
+    ...goalsAfterEdit(profile, fields, today),
     unsentFields: [
       ...new Set([...profile.unsentFields, ...Object.keys(fields)]),
     ],
   }));
 }
 
+function hasSameGoals(one, other) {
+  const goalsOf = ({ goalMinutes, pastGoals }) =>
+    JSON.stringify([goalMinutes, pastGoals]);
+  return goalsOf(one) === goalsOf(other);
+}
+
 /**
- * Takes the server's profile fields, except those changed here since. With
- * `replaceUnsent`, as on signing in, it takes them all.
+ * Takes the server's profile fields and past goals, except what has changed
+ * here since. `sent` is the profile whose unsent goals the server has just taken.
  */
-export function takeServerProfile(fields, { replaceUnsent = false } = {}) {
-  const { today } = readClock();
+export function takeServerProfile({ pastGoals, ...fields }, sent) {
   return change((profile) => {
-    const unsentFields = replaceUnsent
-      ? []
-      : profile.unsentFields.filter((name) => profile[name] !== fields[name]);
+    const unsentFields = profile.unsentFields.filter(
+      (name) => profile[name] !== fields[name],
+    );
     const taken = Object.entries(fields).filter(
       ([name]) => !unsentFields.includes(name),
     );
+    const areGoalsSent =
+      profile.goalsUnsentFrom === null || (sent && hasSameGoals(sent, profile));
     return {
-      ...withFields(profile, Object.fromEntries(taken), today),
-      // A default that nobody chose mustn't judge the account's past days.
-      ...(replaceUnsent &&
-        !profile.editedAt.goalMinutes && { pastGoals: profile.pastGoals }),
+      ...Object.fromEntries(taken),
+      ...(areGoalsSent && { pastGoals, goalsUnsentFrom: null }),
       unsentFields,
     };
   });
+}
+
+/** Takes an account's fields in place of the phone's. A new account gets the phone's past goals. */
+export function takeAccountProfile(account, { createdAt, isNew }) {
+  const clock = readClock();
+  return change((profile) => ({
+    ...account,
+    ...(isNew
+      ? { pastGoals: profile.pastGoals, goalsUnsentFrom: ALL_DAYS }
+      : goalsOnSigningIn(profile, account, clock)),
+    createdAt: Math.min(createdAt, profile.createdAt),
+    unsentFields: [],
+  }));
 }

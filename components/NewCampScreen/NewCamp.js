@@ -1,7 +1,9 @@
+import { useState } from "react";
+
 import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
 import { CAMP_DEFAULTS } from "../../rules/camp";
 import { useAccountStore } from "../../stores/accountStore";
-import { createCamp } from "../../stores/online/camps";
+import { campCreator } from "../../stores/online/camps";
 import Words from "../../ui/Words";
 import CampForm from "../shared/CampForm";
 import Stack from "../shared/Stack";
@@ -11,6 +13,7 @@ const BLANK_CAMP = { ...CAMP_DEFAULTS, name: "" };
 export default function NewCamp() {
   const returnToScene = useReturnToScene();
   const currentName = useAccountStore(({ camp }) => camp?.name);
+  const [createCamp] = useState(campCreator);
 
   async function create(fields) {
     await createCamp(fields);

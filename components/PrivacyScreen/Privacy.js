@@ -6,7 +6,7 @@ const SECTIONS = {
     "Your records and settings stay on this phone, and in its own backups. If you search for camps, the server gets the words that you type. There are no adverts and no trackers.",
   ],
   "With an account": [
-    "The server keeps your email, a hash of your password, your profile and time zone, your sessions, camps, firewood, blocks and reports, and your owner right.",
+    "The server keeps your email, a hash of your password, your profile, past goals and time zone, your sessions, camps, firewood, blocks and reports, and your owner right.",
     "It sees your network address, and uses it to limit floods of requests.",
   ],
   "What others see": [

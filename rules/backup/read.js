@@ -1,11 +1,13 @@
 import * as v from "valibot";
 
 import {
-  DateSchema,
   describeIssues,
   IdSchema,
   InstantSchema,
+  listSchema,
+  NOT_A_LIST,
 } from "../fields.js";
+import { pastGoalsSchema } from "../goals.js";
 import { ProfileFieldsSchema } from "../profile.js";
 import { SETTINGS_ENTRIES } from "../storedData.js";
 import { PresetSchema } from "../timerSetup.js";
@@ -17,40 +19,20 @@ import {
 } from "./format.js";
 import { readSessions } from "./readSessions.js";
 
-const NOT_A_LIST = "Must be a list";
 const EditTimesSchema = v.nullish(v.record(v.string(), InstantSchema), {});
-
-function listOf(schema, most) {
-  return v.pipe(
-    v.custom(Array.isArray, NOT_A_LIST),
-    v.maxLength(most, `Can have at most ${most} entries`),
-    v.array(schema),
-  );
-}
-
-const PastGoalsSchema = v.pipe(
-  listOf(
-    v.object({
-      until: DateSchema,
-      goalMinutes: ProfileFieldsSchema.entries.goalMinutes,
-    }),
-    20_000,
-  ),
-  v.sortItems((a, b) => Date.parse(a.until) - Date.parse(b.until)),
-);
 
 const ProfileSchema = v.object({
   ...ProfileFieldsSchema.entries,
   id: IdSchema,
   createdAt: InstantSchema,
-  pastGoals: v.nullish(PastGoalsSchema, []),
+  pastGoals: v.nullish(pastGoalsSchema(20_000), []),
   editedAt: EditTimesSchema,
 });
 
 const BackupSchema = v.object({
   exportedAt: InstantSchema,
-  profiles: listOf(ProfileSchema, 100),
-  presets: listOf(PresetSchema, 1000),
+  profiles: listSchema(ProfileSchema, 100),
+  presets: listSchema(PresetSchema, 1000),
   settings: v.nullish(
     v.object({
       ...v.partial(v.object(SETTINGS_ENTRIES)).entries,

@@ -1,7 +1,7 @@
 // Merges a backup, as read.js gives it, with what the phone holds. Nothing is
 // removed, newer edits stay, and a second merge changes nothing.
-import { addDays, dateAt } from "../calendar.js";
-import { goalOn } from "../goals.js";
+import { dateAt } from "../calendar.js";
+import { ALL_DAYS, goalsJoinedAt } from "../goals.js";
 import { ProfileFieldsSchema } from "../profile.js";
 import {
   asRestored,
@@ -66,12 +66,7 @@ function withNewerFields(held, saved, names) {
 // The days before a profile was made keep the goals that an older one gave them.
 function pastGoalsOf(profile, other, timeZone) {
   if (other.createdAt >= profile.createdAt) return profile.pastGoals;
-  const since = dateAt(profile.createdAt, timeZone);
-  return [
-    ...other.pastGoals.filter(({ until }) => until < since),
-    { until: since, goalMinutes: goalOn(addDays(since, -1), other, since) },
-    ...profile.pastGoals.filter(({ until }) => until > since),
-  ];
+  return goalsJoinedAt(dateAt(profile.createdAt, timeZone), other, profile);
 }
 
 /** The profile to store. While signed in it is the account's, and takes only past goals. */
@@ -86,6 +81,8 @@ export function restoredProfile(held, backup, { isSignedIn, timeZone }) {
     id,
     createdAt,
     pastGoals: takesGoal ? saved.pastGoals : pastGoalsOf(held, saved, timeZone),
+    ...(isSignedIn &&
+      saved.createdAt < held.createdAt && { goalsUnsentFrom: ALL_DAYS }),
   };
 }
 

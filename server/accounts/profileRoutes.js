@@ -1,10 +1,11 @@
+import { goalsAfterChange } from "../../rules/goalSync.js";
 import { describeRight } from "../../rules/ownerRight.js";
 import { requireKindWords } from "../../rules/wordFilter.js";
 import { describeCamp, findCampOf, findOwnedCamps } from "../camps/camps.js";
 import { findOwnFootprint } from "../firewood/footprints.js";
 import { findRight } from "../rights/rights.js";
 import { deleteAccount } from "./deleteAccount.js";
-import { accountExists, updateUser } from "./users.js";
+import { accountExists, lockUser, pastGoalsOf, updateUser } from "./users.js";
 
 async function readAccount({ db, user, now }) {
   const { id, email, timeZone, lastLogDate } = user;
@@ -12,6 +13,7 @@ async function readAccount({ db, user, now }) {
   const ownedCamps = await findOwnedCamps(db, id);
   return {
     profile: user,
+    pastGoals: pastGoalsOf(user),
     email,
     timeZone,
     camp: describeCamp(camp, id, now()),
@@ -22,13 +24,21 @@ async function readAccount({ db, user, now }) {
   };
 }
 
-async function changeProfile({ user, body, write, live }) {
+async function changeProfile({ user: { id }, body, write, live, now }) {
   requireKindWords(body);
-  if (Object.keys(body).length > 0) {
-    await write((trx) => updateUser(trx, user.id, body));
-    await live.announce({ userIds: [user.id] });
-  }
-  return { profile: { ...user, ...body } };
+  const { pastGoalsFrom, ...fields } = body;
+  const changed = await write(async (trx) => {
+    const user = await lockUser(trx, id);
+    const held = { ...user, pastGoals: pastGoalsOf(user) };
+    const pastGoals = goalsAfterChange(held, body, now());
+    await updateUser(trx, id, {
+      ...fields,
+      pastGoals: JSON.stringify(pastGoals),
+    });
+    return { profile: { ...user, ...fields }, pastGoals };
+  });
+  await live.announce({ userIds: [id] });
+  return changed;
 }
 
 async function deleteOwnAccount(call) {

@@ -5,7 +5,7 @@ import { requireKindWords } from "../../rules/wordFilter.js";
 import { newId } from "../newId.js";
 import { deleteAccount } from "./deleteAccount.js";
 import { issueToken, replacePassword, revokeToken } from "./tokens.js";
-import { findUserByEmail, lockUser } from "./users.js";
+import { findUserByEmail, lockUser, pastGoalsOf } from "./users.js";
 
 /** The account with these credentials. Each try counts as a guess until it succeeds. */
 async function verifyCredentials(
@@ -49,7 +49,11 @@ async function register({ body, address, limits, passwords, write, now }) {
       .executeTakeFirstOrThrow(
         () => new Refusal("email_taken", { field: "email" }),
       );
-    return { token: await issueToken(trx, profile.id, now()), profile };
+    return {
+      token: await issueToken(trx, profile.id, now()),
+      profile,
+      pastGoals: [],
+    };
   });
 }
 
@@ -61,7 +65,11 @@ async function logIn(call) {
     if (user.passwordHash !== passwordHash)
       throw new Refusal("wrong_credentials");
     if (user.isSuspended) throw new Refusal("suspended");
-    return { token: await issueToken(trx, id, call.now()), profile: user };
+    return {
+      token: await issueToken(trx, id, call.now()),
+      profile: user,
+      pastGoals: pastGoalsOf(user),
+    };
   });
 }
 

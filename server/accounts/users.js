@@ -30,6 +30,10 @@ export function updateUser(trx, id, changes) {
   return trx.updateTable("users").set(changes).where("id", "=", id).execute();
 }
 
+export function pastGoalsOf(user) {
+  return JSON.parse(user.pastGoals);
+}
+
 /** The name that others see. */
 export function publicName({ displayName, animal, isNameHidden }) {
   return isNameHidden ? animalName(animal) : displayName;

@@ -42,6 +42,10 @@ async function createCamp({ user, body, write, live, now }) {
   const { camp, campIds } = await write(async (trx) => {
     await lockUser(trx, userId);
     const owned = await findOwnedCamps(trx, userId);
+    const earlier = owned.find(
+      ({ requestId }) => body.id && requestId === body.id,
+    );
+    if (earlier) return enterCamp(trx, { campId: earlier.id, userId, now });
     requireMayCreate({
       right: await findRight(trx, userId),
       ownedCount: owned.length,
@@ -53,6 +57,7 @@ async function createCamp({ user, body, write, live, now }) {
       .values({
         ...toColumns(body),
         id: newId(),
+        requestId: body.id,
         ownerId: userId,
         timeZone: body.timeZone ?? user.timeZone,
         inviteCode: newInviteCode(randomInt),

@@ -3,7 +3,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { CamelCasePlugin, Kysely, Migrator, sql } from "kysely";
 
 import { OperatorError } from "../OperatorError.js";
+import { addCampRequests } from "./migrations/campRequests.js";
 import { createModerationAids } from "./migrations/moderationAids.js";
+import { addPastGoals } from "./migrations/pastGoals.js";
 import { createTables } from "./migrations/tables.js";
 import { connectPostgres } from "./postgres.js";
 import { connectSqlite } from "./sqlite.js";
@@ -11,6 +13,8 @@ import { connectSqlite } from "./sqlite.js";
 const MIGRATIONS = {
   "001-tables": createTables,
   "002-moderation-aids": createModerationAids,
+  "003-past-goals": addPastGoals,
+  "004-camp-requests": addCampRequests,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;

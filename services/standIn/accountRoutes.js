@@ -1,3 +1,4 @@
+import { goalsAfterChange } from "../../rules/goalSync.js";
 import {
   describeRight,
   extendRight,
@@ -15,7 +16,7 @@ function findByEmail(world, email) {
 
 function admit(account) {
   account.token = `stand-in:${account.email}`;
-  return { token: account.token, profile: account };
+  return { ...account, profile: account };
 }
 
 function register({ world, body: { email, profile, timeZone }, now }) {
@@ -53,9 +54,10 @@ function readAccount(call) {
   };
 }
 
-function changeProfile({ account, body }) {
+function changeProfile({ account, body, now }) {
   requireKindWords(body);
-  return { profile: Object.assign(account, body) };
+  const pastGoals = goalsAfterChange(account, body, now);
+  return { profile: Object.assign(account, body, { pastGoals }), pastGoals };
 }
 
 function changePassword({ body }) {

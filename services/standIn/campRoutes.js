@@ -83,10 +83,19 @@ function leave(call) {
 function create(call) {
   const { world, account, body, now } = call;
   const owned = world.camps.filter(({ ownerId }) => ownerId === account.id);
+  const requestId = body.id;
+  const earlier =
+    requestId && owned.find((camp) => camp.requestId === requestId);
+  if (earlier) return join(call, earlier.id);
   requireMayCreate({ right: account.right, ownedCount: owned.length, now });
   requireKindWords(body);
   const timeZone = body.timeZone ?? account.timeZone;
-  const camp = addCamp(world, { ...body, timeZone, ownerId: account.id });
+  const camp = addCamp(world, {
+    ...body,
+    requestId,
+    timeZone,
+    ownerId: account.id,
+  });
   return join(call, camp.id);
 }
 

@@ -45,6 +45,7 @@ export function addAccount(world, fields, now) {
     id: nextId(world),
     createdAt: toIsoTime(now),
     timeZone: "UTC",
+    pastGoals: [],
     campId: null,
     right: null,
     lastLogDate: null,

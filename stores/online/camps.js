@@ -1,4 +1,5 @@
 // Finding, joining and running camps. Each function throws an ApiError if refused.
+import { newId } from "../../device/ids";
 import { useAccountStore } from "../accountStore";
 import { readClock } from "../clockStore";
 import { callApi, ignoreApiError } from "./callApi";
@@ -54,18 +55,32 @@ export async function leaveCamp(id) {
   if (isCurrentCamp(id)) setCamp(null);
 }
 
-/** Creates a camp whose days are in this phone's zone, and joins it. */
-export async function createCamp(fields) {
+function changesTo(camp, fields) {
+  return Object.entries(fields).filter(([name, value]) => value !== camp[name]);
+}
+
+/** Gives a function that creates one camp, however often it is retried, and joins it. Its days are in this phone's zone. */
+export function campCreator() {
+  const id = newId();
+  return (fields) => createCamp(id, fields);
+}
+
+async function createCamp(id, fields) {
   const { timeZone } = readClock();
-  enter(await changeCamp("POST /camps", null, { ...fields, timeZone }));
+  const camp = await changeCamp("POST /camps", null, {
+    ...fields,
+    id,
+    timeZone,
+  });
+  enter(camp);
+  // The form may have been edited since a try whose reply was lost.
+  if (changesTo(camp, fields).length > 0) await editCamp(camp, fields);
 }
 
 /** Sends only what differs, so text that a moderator has masked isn't saved over the real one. */
 export function editCamp(camp, fields) {
-  const changes = Object.entries(fields).filter(
-    ([name, value]) => value !== camp[name],
-  );
-  return manage("PATCH /camps/:id", camp.id, Object.fromEntries(changes));
+  const changes = Object.fromEntries(changesTo(camp, fields));
+  return manage("PATCH /camps/:id", camp.id, changes);
 }
 
 export function replaceInviteCode(id) {

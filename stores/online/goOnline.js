@@ -192,7 +192,9 @@ export function goOnline() {
     useAccountStore.subscribe(onAccountChange),
     useHistoryStore.subscribe(() => isChangeFromSync() || syncSoon()),
     useProfileStore.subscribe(
-      ({ unsentFields }) => unsentFields.length > 0 && sendProfileSoon(),
+      ({ unsentFields, goalsUnsentFrom }) =>
+        (unsentFields.length > 0 || goalsUnsentFrom !== null) &&
+        sendProfileSoon(),
     ),
     followPresence(),
     disconnect,

@@ -2,6 +2,7 @@
 // in the account store, which keeps them for use offline.
 import { create } from "zustand";
 
+import { unsentGoals } from "../../rules/goalSync";
 import { ProfileFieldsSchema } from "../../rules/profile";
 import { changeAccount, useAccountStore } from "../accountStore";
 import { readClock } from "../clockStore";
@@ -27,6 +28,11 @@ export function profileFieldsOf(profile, names = PROFILE_FIELDS) {
   return Object.fromEntries(names.map((name) => [name, profile[name]]));
 }
 
+/** What the phone keeps of a reply that has the account's profile. */
+export function accountProfileIn({ profile, pastGoals }) {
+  return { ...profileFieldsOf(profile), pastGoals };
+}
+
 /** Takes the camp that the server has just put the member in, or null. */
 export function setCamp(camp) {
   changeAccount(() => ({ camp }));
@@ -44,12 +50,11 @@ export const sendProfile = oneAtATime(async function send() {
   const names = profile.unsentFields.filter(
     (name) => refusedFields[name]?.value !== profile[name],
   );
-  if (!currentAccountId() || names.length === 0) return;
+  const body = { ...profileFieldsOf(profile, names), ...unsentGoals(profile) };
+  if (!currentAccountId() || Object.keys(body).length === 0) return;
   try {
-    const reply = await callApi("PATCH /me", {
-      body: profileFieldsOf(profile, names),
-    });
-    takeServerProfile(profileFieldsOf(reply.profile));
+    const reply = await callApi("PATCH /me", { body });
+    takeServerProfile(accountProfileIn(reply), profile);
   } catch (error) {
     const field = error.details?.field;
     if (!names.includes(field)) throw error;
@@ -93,11 +98,11 @@ export const refreshMember = oneAtATime(async function refresh() {
   ) {
     return refresh();
   }
-  const { profile, email, camp, ...rest } = me;
+  const { profile, pastGoals, email, camp, ...rest } = me;
   useMemberStore.setState({ ...rest, isKnown: true });
   changeAccount(() => ({ email, camp, blocked: blocks }));
   if (profileBefore === useProfileStore.getState())
-    takeServerProfile(profileFieldsOf(profile));
+    takeServerProfile(accountProfileIn(me));
   if (before.camp && !camp) await explainLostCamp(before.camp);
 });
 

@@ -3,19 +3,27 @@ import { ACCOUNT } from "../../rules/storedData";
 import { request } from "../../services/api";
 import { changeAccount } from "../accountStore";
 import { readClock } from "../clockStore";
-import { takeServerProfile, useProfileStore } from "../profileStore";
+import { takeAccountProfile, useProfileStore } from "../profileStore";
 import { finish, openSession } from "../timerStore";
 import { callApi, forgetAccount, ignoreApiError } from "./callApi";
 import { adoptFromDeletedAccounts } from "./formerAccounts";
-import { profileFieldsOf, refreshMember } from "./memberStore";
+import {
+  accountProfileIn,
+  profileFieldsOf,
+  refreshMember,
+} from "./memberStore";
 import { dismissNotice } from "./noticeStore";
 
-async function enter({ token, profile }, email) {
+async function enter(reply, { email, isNew }) {
+  const { token, profile } = reply;
   await writeToken(token);
   dismissNotice();
   // More time on another account's session would count for nobody who can see it.
   if ((openSession()?.userId ?? profile.id) !== profile.id) finish();
-  takeServerProfile(profileFieldsOf(profile), { replaceUnsent: true });
+  takeAccountProfile(accountProfileIn(reply), {
+    createdAt: Date.parse(profile.createdAt),
+    isNew,
+  });
   changeAccount(() => ({ ...ACCOUNT.defaults, accountId: profile.id, email }));
   adoptFromDeletedAccounts();
   await refreshMember().catch(ignoreApiError);
@@ -25,7 +33,7 @@ async function enter({ token, profile }, email) {
 export async function signIn({ email, password }) {
   await enter(
     await callApi("POST /auth/login", { body: { email, password } }),
-    email,
+    { email },
   );
 }
 
@@ -33,7 +41,10 @@ export async function signIn({ email, password }) {
 export async function createAccount({ email, password }) {
   const profile = profileFieldsOf(useProfileStore.getState());
   const body = { email, password, profile, timeZone: readClock().timeZone };
-  await enter(await callApi("POST /auth/register", { body }), email);
+  await enter(await callApi("POST /auth/register", { body }), {
+    email,
+    isNew: true,
+  });
 }
 
 /** Signs out at once, offline too, and revokes the token if the server can be reached. */

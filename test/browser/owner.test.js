@@ -80,6 +80,26 @@ test("a newcomer signs up, buys a right and creates a camp", async () => {
   );
 });
 
+test("Create camp after a lost reply makes one camp, as last typed", async () => {
+  const member = await server.api.register();
+  await member.buyRight();
+  const phone = await openAs(member);
+  await phone.tap("Camps");
+  await phone.tap("Create camp");
+  await phone.field("Name").fill("Ferns");
+  await loseNextReply(phone, "POST", "/camps");
+  await phone.tap("Create camp");
+  await phone.sees("The server can’t be reached");
+  await phone.field("Name").fill("Birches");
+  await phone.tap("Create camp");
+  await seesScene(phone, "Birches");
+  const { ownedCamps } = await member.ask("GET /me");
+  assert.deepEqual(
+    ownedCamps.map(({ name }) => name),
+    ["Birches"],
+  );
+});
+
 test("a cancelled purchase changes nothing, and a retried one counts once", async () => {
   const member = await server.api.register();
   const phone = await openAs(member);

@@ -3,11 +3,12 @@ import { beforeEach, test } from "node:test";
 
 import { HOUR, MINUTE } from "../../rules/time.js";
 import { longHistory, sessionOf, tokyo } from "../support/sessions.js";
+import { submitCredentials } from "./support/camps.js";
 import { withServerAndPhones } from "./support/member.js";
 import { eventually } from "./support/phone.js";
-import { exchangeTexts, storedSessions } from "./support/storage.js";
+import { exchangeTexts, storedSessions, storing } from "./support/storage.js";
 
-const { server, openAs } = withServerAndPhones();
+const { server, open, openAs } = withServerAndPhones();
 beforeEach(() => server.clock.set(tokyo("12:00")));
 
 function phoneOf(member, sessions) {
@@ -87,6 +88,36 @@ test("a new phone gets the whole history, and overlapping time counts once", asy
   await eventually(async () =>
     assert.equal((await storedSessions(second.page)).length, 1202),
   );
+});
+
+test("a past day keeps its goal on a new phone", async () => {
+  const yesterday = (time) => tokyo(`2027-01-11T${time}`);
+  const email = "mover@example.com";
+  const first = await open({
+    time: server.clock.now(),
+    prepare: storing(server.address, {
+      sessions: [
+        sessionOf({ start: yesterday("09:00"), end: yesterday("10:10") }),
+      ],
+    }),
+  });
+  await first.tap("Settings");
+  await first.field("Daily goal minutes").fill("90");
+  await first.tap("Sign in");
+  await submitCredentials(first, "Create account", { email });
+  await first.sees(`Signed in as ${email}`);
+
+  const second = await open({ time: server.clock.now() });
+  await second.tap("Settings");
+  await second.field("Daily goal minutes").fill("20");
+  await second.tap("Sign in");
+  await submitCredentials(second, "Sign in", { email });
+  await second.sees(`Signed in as ${email}`);
+  await second.tap("Go back");
+  await second.shows("today-minutes", "0 / 90 min");
+  await second.tap("Records");
+  await second.tap("Week");
+  await second.shows("week-status", "Not reached: 6 h 20 min short");
 });
 
 test("a refused session holds up nothing, and another account's is never sent or counted", async () => {

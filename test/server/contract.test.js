@@ -2,6 +2,8 @@
 import assert from "node:assert/strict";
 import { afterEach, beforeEach, describe, it } from "node:test";
 
+import { addDays, dateAt } from "../../rules/calendar.js";
+import { MOST_SYNCED_GOALS } from "../../rules/goalSync.js";
 import { ROUTES } from "../../rules/routes.js";
 import { DAY, MINUTE } from "../../rules/time.js";
 import { PASSWORD } from "./support/api.js";
@@ -60,6 +62,61 @@ const CONTRACT = {
     assert.equal(tooLow.field, "goalMinutes");
     await member.isRefused("blocked_words", "PATCH /me", { bio: "fuck" });
     assert.equal((await member.ask("GET /me")).profile.bio, "<b>Law</b>");
+  },
+
+  async "keeps the goals of past days"({ register, stranger, clock }) {
+    const member = await register({ goalMinutes: 20 });
+    const change = async (body) =>
+      (await member.ask("PATCH /me", body)).pastGoals;
+    assert.deepEqual(await change({ goalMinutes: 30 }), []);
+    clock.advance(2 * DAY);
+    const today = dateAt(clock.now(), "Asia/Tokyo");
+    const retired = [{ until: today, goalMinutes: 30 }];
+    assert.deepEqual(await change({ goalMinutes: 40 }), retired);
+    assert.deepEqual(await change({ goalMinutes: 50, bio: "Hi" }), retired);
+
+    const [from, until] = [addDays(today, 2), addDays(today, 4)];
+    const offline = {
+      pastGoals: [{ until, goalMinutes: 70 }],
+      pastGoalsFrom: from,
+    };
+    const joined = [
+      ...retired,
+      { until: from, goalMinutes: 50 },
+      ...offline.pastGoals,
+    ];
+    for (let tries = 0; tries < 2; tries++)
+      assert.deepEqual(await change({ ...offline, goalMinutes: 80 }), joined);
+    await member.isRefused("invalid", "PATCH /me", {
+      pastGoals: [{ until: "2027-02-30", goalMinutes: 60 }],
+    });
+    const { email } = member;
+    const signedIn = await stranger.ask("POST /auth/login", {
+      email,
+      password: PASSWORD,
+    });
+    assert.deepEqual(signedIn.pastGoals, joined);
+
+    const tenYears = Array.from({ length: MOST_SYNCED_GOALS }, (_, day) => ({
+      until: addDays("2017-01-01", day),
+      goalMinutes: 960,
+    }));
+    await change({ pastGoals: tenYears });
+    assert.deepEqual((await member.ask("GET /me")).pastGoals, tenYears);
+  },
+
+  async "makes one camp of a retried request"({ register }) {
+    const [owner, other] = [await register(), await register()];
+    for (const member of [owner, other]) await member.buyRight(member.id);
+    const create = async (member, id) =>
+      (await member.ask("POST /camps", { id, name: "Pines" })).camp.id;
+    const ids = [];
+    for (const id of ["a", "b", "c", "a"]) ids.push(await create(owner, id));
+    assert.equal(ids[3], ids[0]);
+    const { camp, ownedCamps } = await owner.ask("GET /me");
+    assert.deepEqual(pluck(ownedCamps, "id"), ids.slice(0, 3));
+    assert.equal(camp.id, ids[0]);
+    assert.ok(!ids.includes(await create(other, "a")));
   },
 
   async "counts a receipt once, and lets a right lapse"({ register, clock }) {

@@ -26,6 +26,7 @@ export function signedInAs(address, member, { documents, ...contents } = {}) {
           ...profile,
           createdAt: Date.parse(profile.createdAt),
           pastGoals: [],
+          goalsUnsentFrom: null,
           unsentFields: [],
         },
         ...documents,
