@@ -15,6 +15,8 @@ export const REPORT_EVERY = 45 * SECOND;
 /** The furthest ahead that `until` is honoured. */
 export const LONGEST_HOLD = 180 * MINUTE;
 
+// Whole-minute reports are up to a minute behind the true count.
+const MINUTES_OF_SLACK = 1.5;
 // Sessions from several zones can put two days' worth of minutes on one date.
 const MOST_MINUTES = 3000;
 const NOT_MINUTES = `Must be a number from 0 to ${MOST_MINUTES}`;
@@ -62,6 +64,23 @@ export function isShown(report, appearMode, now) {
 /** Minutes counted on from a state and its minutes, after that many milliseconds. */
 export function countOn({ state, todayMinutes }, elapsed) {
   return todayMinutes + (state === "focus" ? Math.max(0, elapsed) / MINUTE : 0);
+}
+
+/** Whether a state and its minutes say more than counting on from `known` for `elapsed` milliseconds would. */
+export function isNews({ state, todayMinutes }, known, elapsed) {
+  const drift = Math.abs(countOn(known, elapsed) - todayMinutes);
+  return state !== known.state || drift > MINUTES_OF_SLACK;
+}
+
+/** Whether a report changes nothing that anyone sees until `before`, which may be missing, runs out. */
+export function onlyRenews(report, before) {
+  return (
+    before?.expiresAt > report.reportedAt &&
+    report.expiresAt >= before.expiresAt &&
+    !isHeld(report) &&
+    !isHeld(before) &&
+    !isNews(report, before, report.reportedAt - before.reportedAt)
+  );
 }
 
 /** A report's minutes by now. A held one starts again at its member's midnight. */

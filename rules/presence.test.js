@@ -2,6 +2,7 @@ import { sessionOf, tokyo } from "../test/support/sessions.js";
 import {
   isShown,
   minutesOfReport,
+  onlyRenews,
   reportAfterSync,
   toReport,
 } from "./presence.js";
@@ -73,4 +74,18 @@ describe("a synced session", () => {
     ).toBeNull();
     expect(reportAfterSync(held, earlier, later)).toBeNull();
   });
+});
+
+test.each([
+  ["the same, counted on", {}, 1, true],
+  ["another state", { state: "break" }, 1, false],
+  ["edited minutes", { todayMinutes: 30 }, 1, false],
+  ["a hold", { until: now + HOUR }, 1, false],
+  ["a leaving", { isLeaving: true }, 1, false],
+  ["a return", {}, 2, false],
+])("whether %s only renews a report", (_, more, minutesLater, expected) => {
+  const update = { ...focus, todayMinutes: 10 + minutesLater, ...more };
+  const report = toReport(update, now + minutesLater * MINUTE);
+  expect(onlyRenews(report, toReport(focus, now))).toBe(expected);
+  expect(onlyRenews(report, undefined)).toBe(false);
 });

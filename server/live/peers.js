@@ -3,10 +3,13 @@
 import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
 
+import { onlyRenews } from "../../rules/presence.js";
+import { SECOND } from "../../rules/time.js";
 import { chunksOf } from "../database/chunks.js";
 import { logError } from "../http/toRefusal.js";
 
-const GATHER_FOR = 50;
+// Each sending is a query, and most reports only renew one that is still fresh.
+const GATHER_FOR = { news: 50, renewals: 5 * SECOND };
 // The adapter starts listening just after it connects, and doesn't say when.
 const SETTLE_FOR = 500;
 
@@ -24,7 +27,8 @@ export function joinPeers(
 ) {
   const unsent = new Map();
   const queries = new Set();
-  let listener, gatherTimer, settleTimer;
+  let listener, settleTimer;
+  let gatherTimers = {};
   let isClosed = false;
 
   function sendReports(reports) {
@@ -32,7 +36,8 @@ export function joinPeers(
   }
 
   function sendUnsent() {
-    gatherTimer = null;
+    Object.values(gatherTimers).forEach(clearTimeout);
+    gatherTimers = {};
     sendReports([...unsent]);
     unsent.clear();
   }
@@ -78,14 +83,17 @@ export function joinPeers(
   io.on("change", onChange);
 
   return {
-    shareReport(userId, report) {
+    shareReport(userId, report, before) {
+      const canWait =
+        onlyRenews(report, before) &&
+        before.expiresAt - report.reportedAt > 2 * GATHER_FOR.renewals;
+      const kind = canWait ? "renewals" : "news";
       unsent.set(userId, report);
-      gatherTimer ??= setTimeout(sendUnsent, GATHER_FOR);
+      gatherTimers[kind] ??= setTimeout(sendUnsent, GATHER_FOR[kind]);
     },
     shareChange: (change) => io.serverSideEmit("change", change),
     async close() {
       isClosed = true;
-      clearTimeout(gatherTimer);
       clearTimeout(settleTimer);
       sendUnsent();
       listener.removeAllListeners("end");

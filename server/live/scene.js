@@ -1,11 +1,14 @@
 // Who each camp sees. Phones count the minutes on by themselves, so a report
 // that only confirms what they already show goes nowhere.
-import { countOn, isShown, minutesOfReport } from "../../rules/presence.js";
+import {
+  countOn,
+  isNews,
+  isShown,
+  minutesOfReport,
+} from "../../rules/presence.js";
 import { send } from "./rooms.js";
 
 const GATHER_FOR = 150;
-// Whole-minute reports are up to a minute behind the true count.
-const MINUTES_OF_SLACK = 1.5;
 const NOT_PRESENT = { state: null, todayMinutes: null };
 
 export function createScene({ rooms, now }) {
@@ -68,11 +71,8 @@ export function createScene({ rooms, now }) {
     const todayMinutes = minutesOfReport(report, account.timeZone, at);
     const shown = room.shown.get(id);
     const withCard = shown?.card !== card;
-    const isNews =
-      withCard ||
-      shown.state !== state ||
-      Math.abs(countOn(shown, at - shown.at) - todayMinutes) > MINUTES_OF_SLACK;
-    if (!isNews) return;
+    if (!withCard && !isNews({ state, todayMinutes }, shown, at - shown.at))
+      return;
     room.shown.set(id, { card, state, todayMinutes, at });
     noteChange(room, id, withCard);
   }

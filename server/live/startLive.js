@@ -72,7 +72,7 @@ export async function startLive(services, { reviewEvery }) {
   }
 
   function publishReport(userId, report) {
-    peers.shareReport(userId, report);
+    peers.shareReport(userId, report, people.byId.get(userId)?.report);
     return takeReport(userId, report);
   }
 
