@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { DAY } from "../../rules/time.js";
 import { MOVED_TABLES } from "../../server/database/moveToPostgres.js";
 import { assertRefused, PASSWORD } from "./support/api.js";
-import { eventually } from "./support/eventually.js";
+import { waitUntil } from "./support/waitUntil.js";
 import { sharedServer } from "./support/suite.js";
 
 const server = sharedServer({
@@ -114,7 +114,7 @@ test("signing out ends one phone's token and socket, and no other's", async () =
   ];
   await phone.ask("POST /auth/logout");
   await phoneSocket.hearsReason("signed_out");
-  await eventually(() => phoneSocket.socket.disconnected);
+  await waitUntil(() => phoneSocket.socket.disconnected);
   await assertRefused(phone.send("GET /me"), 401, "signed_out");
   await assert.rejects(
     phone.connect(),
@@ -186,7 +186,7 @@ test("deleting an account leaves no trace of it, and its camp runs on until empt
     until: new Date(server.clock.now() + DAY),
   });
   const watcher = await member.connect();
-  await eventually(
+  await waitUntil(
     async () => (await server.sql("select * from held_reports")).length,
   );
 
@@ -196,7 +196,7 @@ test("deleting an account leaves no trace of it, and its camp runs on until empt
     "fire:level",
     (fire) => fire.fireLevel === 0 && fire.isListStale,
   );
-  await eventually(async () => !(await dumpDatabase()).includes(owner.id));
+  await waitUntil(async () => !(await dumpDatabase()).includes(owner.id));
   await assertRefused(owner.send("GET /me"), 401, "signed_out");
   const remaining = (await member.ask("GET /me")).camp;
   assert.deepEqual(

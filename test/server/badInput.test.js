@@ -9,7 +9,7 @@ import {
 } from "../../rules/limits.js";
 import { ROUTES } from "../../rules/routes.js";
 import { assertRefused } from "./support/api.js";
-import { eventually } from "./support/eventually.js";
+import { waitUntil } from "./support/waitUntil.js";
 import { sampleRequest } from "./support/sampleRequests.js";
 import { sharedServer } from "./support/suite.js";
 
@@ -181,7 +181,7 @@ test("unknown events and missing callbacks are refused too", async () => {
   ]) {
     client.socket.emit(...parts);
   }
-  await eventually(
+  await waitUntil(
     () =>
       client.all("refusal").filter(({ error }) => error === "invalid")
         .length === 5,
@@ -202,7 +202,7 @@ test("a broken or oversized frame closes only its own socket", async () => {
   for (const frame of frames) {
     const { socket } = await member.connect();
     socket.io.engine.write(frame);
-    await eventually(() => socket.disconnected);
+    await waitUntil(() => socket.disconnected);
   }
   bystander.socket.io.engine.write(`2["presence:update",${nested(2000)}]`);
   await bystander.hears("refusal");

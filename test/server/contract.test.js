@@ -9,7 +9,7 @@ import { DAY, MINUTE } from "../../rules/time.js";
 import { PASSWORD } from "./support/api.js";
 import { BACKENDS } from "./support/backends.js";
 import { createContractClient } from "./support/contractClient.js";
-import { eventually } from "./support/eventually.js";
+import { waitUntil } from "./support/waitUntil.js";
 import { finishedSession } from "./support/sessions.js";
 import { NOON } from "./support/suite.js";
 
@@ -39,10 +39,7 @@ const CONTRACT = {
     await member.ask("POST /auth/logout");
     await member.isRefused("signed_out", "GET /me");
     const listener = member.listen();
-    assert.equal(
-      (await eventually(() => listener.refusal)).error,
-      "signed_out",
-    );
+    assert.equal((await waitUntil(() => listener.refusal)).error, "signed_out");
   },
 
   async "tells whether an account still exists"({ register }) {
@@ -310,7 +307,7 @@ const CONTRACT = {
     } = await campOf(2);
     const [listener, own] = [owner.listen(), member.listen()];
     const seesState = (state) =>
-      eventually(() => listener.members[member.id]?.state === state);
+      waitUntil(() => listener.members[member.id]?.state === state);
     await own.hears(({ isFull }) => isFull);
     own.send("presence:update", { state: "break", todayMinutes: 5 });
     await seesState("break");
@@ -342,16 +339,16 @@ const CONTRACT = {
     const { footprint } = await member.ask("POST /firewood", { comment: "Hi" });
     await member.ask("PUT /presence", { state: "focus", todayMinutes: 60 });
     const listener = owner.listen();
-    await eventually(() => listener.members[userId]);
+    await waitUntil(() => listener.members[userId]);
     await owner.ask("POST /blocks", { userId });
-    await eventually(() => !listener.members[userId]);
+    await waitUntil(() => !listener.members[userId]);
     const day = await owner.ask("GET /camps/:id/footprints", { id });
     assert.deepEqual([day.footprints, day.fireLevel], [[], 3]);
     assert.deepEqual(pluck((await owner.ask("GET /blocks")).blocks, "userId"), [
       userId,
     ]);
     await owner.ask("DELETE /blocks/:userId", { userId });
-    await eventually(() => listener.members[userId]);
+    await waitUntil(() => listener.members[userId]);
 
     const report = {
       targetType: "firewood",

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { populateDemo } from "../../scripts/demo/populateDemo.js";
-import { eventually } from "./support/eventually.js";
+import { waitUntil } from "./support/waitUntil.js";
 import { startTestServer } from "./support/testServer.js";
 
 test("the demo has a fire of each level, footprints and all twelve animals", async (t) => {
@@ -18,7 +18,7 @@ test("the demo has a fire of each level, footprints and all twelve animals", asy
   const visitor = await server.api.register();
   await visitor.join(camps[0]);
   const watcher = await visitor.connect();
-  await eventually(
+  await waitUntil(
     () =>
       new Set(Object.values(watcher.members).map(({ animal }) => animal))
         .size === 12,

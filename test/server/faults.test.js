@@ -6,7 +6,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { noonZone } from "../../scripts/demo/sampleMember.js";
 import { assertRefused } from "./support/api.js";
-import { eventually } from "./support/eventually.js";
+import { waitUntil } from "./support/waitUntil.js";
 import { startServerProcess } from "./support/serverProcess.js";
 import { finishedSession } from "./support/sessions.js";
 import { createStorage } from "./support/storage.js";
@@ -58,7 +58,7 @@ test("nothing acknowledged is lost in twenty kills under writes", async (t) => {
         );
       }),
     ]);
-    await eventually(() =>
+    await waitUntil(() =>
       Object.values(acknowledged).every(
         (ids, index) => ids.length > countsBefore[index],
       ),

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { DAY, MINUTE, SECOND } from "../../rules/time.js";
 import { assertRefused, TOKYO } from "./support/api.js";
-import { finishedSession, sessionOf } from "./support/sessions.js";
+import { finishedSession, sentSession } from "./support/sessions.js";
 import { sharedServer } from "./support/suite.js";
 
 const server = sharedServer();
@@ -30,7 +30,7 @@ test("a day's milliseconds are summed before they are rounded", async () => {
   );
   await owner.sync(
     ends.map((end) =>
-      sessionOf([
+      sentSession([
         ["start", end - 1190 * SECOND],
         ["finish", end],
       ]),
@@ -47,9 +47,9 @@ test("a running session counts, but for no longer than its countdown", async () 
     members: [member],
   } = await server.api.campOf(2);
   const events = [["start", server.clock.now() - 70 * MINUTE]];
-  await owner.sync([sessionOf(events)]);
+  await owner.sync([sentSession(events)]);
   await member.sync([
-    sessionOf(events, { mode: "remaining", plannedMinutes: 25 }),
+    sentSession(events, { mode: "remaining", plannedMinutes: 25 }),
   ]);
   assert.equal((await post(owner)).body.footprint.minutesThatDay, 70);
   assert.equal((await post(member)).body.minutesLeft, 35);

@@ -8,7 +8,7 @@ import {
   SOCKET_RATE,
 } from "../../rules/limits.js";
 import { assertRefused, PASSWORD } from "./support/api.js";
-import { eventually } from "./support/eventually.js";
+import { waitUntil } from "./support/waitUntil.js";
 import { startServerProcess } from "./support/serverProcess.js";
 import { createStorage } from "./support/storage.js";
 import { sharedServer } from "./support/suite.js";
@@ -82,7 +82,7 @@ test("other requests are answered while a flood of logins is being checked", asy
     ),
   );
   flood.catch(() => {});
-  await eventually(() => checked > 0);
+  await waitUntil(() => checked > 0);
   await member.ask("PATCH /me", { bio: "Undisturbed" });
   assert.ok(checked < 50);
   await kill();
@@ -108,7 +108,7 @@ test("a noisy socket is cut off, and others in its camp carry on", async () => {
       todayMinutes: 1,
     });
   await noisy.hears("refusal", ({ error }) => error === "too_many_requests");
-  await eventually(() => noisy.socket.disconnected);
+  await waitUntil(() => noisy.socket.disconnected);
   await quiet.sees(member);
   assert.deepEqual(await quiet.report("focus"), {});
   assert.ok(quiet.heard.length <= SOCKET_RATE.count);
@@ -124,7 +124,7 @@ test("an account's sockets are limited, even when they connect at once", async (
     5,
   );
   outcomes.find(({ socket }) => socket).socket.close();
-  await eventually(() => member.connect().catch(() => false));
+  await waitUntil(() => member.connect().catch(() => false));
 });
 
 test("one sign-in too many signs the oldest phone out", async () => {

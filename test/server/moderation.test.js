@@ -5,7 +5,7 @@ import { after, test } from "node:test";
 
 import { animalName } from "../../rules/profile.js";
 import { assertRefused } from "./support/api.js";
-import { eventually } from "./support/eventually.js";
+import { waitUntil } from "./support/waitUntil.js";
 import { runCommand } from "./support/serverProcess.js";
 import { sharedServer } from "./support/suite.js";
 
@@ -67,13 +67,13 @@ test("a hidden comment leaves the list and the fire, and can come back", async (
   await watcher.hears("fire:level", ({ isListStale }) => isListStale);
   assert.deepEqual(await footprints(), []);
   await moderate("Hide a comment", footprint.id, { isUndo: true });
-  await eventually(() => watcher.all("fire:level").at(-1).fireLevel === 3);
+  await waitUntil(() => watcher.all("fire:level").at(-1).fireLevel === 3);
 });
 
 test("hiding a comment lowers the fire in search while nobody is online", async () => {
   const { owner } = await server.api.campOf(1, { name: "Deserted" });
   await moderate("Hide a comment", (await owner.addLog()).footprint.id);
-  await eventually(
+  await waitUntil(
     async () =>
       (await owner.ask("GET /camps?q=deserted")).camps[0].fireLevel === 0,
   );
@@ -111,7 +111,7 @@ test("a suspended account loses its socket, animal and footprints", async () => 
   const { offender, watcher, socket, footprints } = await campWithOffender();
   await moderate("Suspend an account", offender.id);
   await socket.hearsReason("suspended");
-  await eventually(() => socket.socket.disconnected);
+  await waitUntil(() => socket.socket.disconnected);
   await watcher.losesSightOf(offender);
   await watcher.hears("fire:level", ({ fireLevel }) => fireLevel === 0);
   assert.deepEqual(await footprints(), []);

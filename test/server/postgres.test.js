@@ -6,7 +6,7 @@ import { HOUR } from "../../rules/time.js";
 import { noonZone } from "../../scripts/demo/sampleMember.js";
 import { MOVED_TABLES } from "../../server/database/moveToPostgres.js";
 import { assertRefused, createApi } from "./support/api.js";
-import { eventually } from "./support/eventually.js";
+import { waitUntil } from "./support/waitUntil.js";
 import { startPostgres, WITHOUT_POSTGRES } from "./support/postgres.js";
 import { runCommand, startServerProcess } from "./support/serverProcess.js";
 import { createStorage } from "./support/storage.js";
@@ -109,7 +109,7 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
       await postgres.start();
     }
     await watcher.sees(member, ({ state }) => state === "break");
-    await eventually(async () => (await member.send("GET /me")).status === 200);
+    await waitUntil(async () => (await member.send("GET /me")).status === 200);
     await member.addLog();
     await watcher.hears("fire:level", ({ fireLevel }) => fireLevel === 3);
     for (const server of [east, west])

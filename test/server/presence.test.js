@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { HOUR, MINUTE, SECOND } from "../../rules/time.js";
 import { assertRefused } from "./support/api.js";
-import { sessionOf } from "./support/sessions.js";
+import { sentSession } from "./support/sessions.js";
 import { sharedServer } from "./support/suite.js";
 
 const server = sharedServer();
@@ -126,11 +126,11 @@ test("a later report ends a hold, and so does a synced finish", async () => {
 
   const start = ["start", server.clock.now()];
   await put(member, "focus", { until: fromNow(HOUR) });
-  await member.sync([sessionOf([start], { id: "held" })]);
+  await member.sync([sentSession([start], { id: "held" })]);
   await advance(10 * MINUTE);
   await watcher.sees(member);
   await member.sync([
-    sessionOf([start, ["finish", server.clock.now()]], { id: "held" }),
+    sentSession([start, ["finish", server.clock.now()]], { id: "held" }),
   ]);
   await watcher.losesSightOf(member);
 });

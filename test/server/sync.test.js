@@ -11,7 +11,7 @@ import {
 import { isSameVersion, mergeVersions } from "../../rules/sessionMerge.js";
 import { HOUR, MINUTE } from "../../rules/time.js";
 import { assertRefused, TOKYO } from "./support/api.js";
-import { finishedSession, sessionOf } from "./support/sessions.js";
+import { finishedSession, sentSession } from "./support/sessions.js";
 import { sharedServer } from "./support/suite.js";
 
 const server = sharedServer();
@@ -79,14 +79,14 @@ test("each bad session is reported, and doesn't hold up the rest", async () => {
   const { sessions, rejected } = await member.sync([
     finishedSession(now + 4 * MINUTE, 25, { id: "fast-clock" }),
     finishedSession(now + HOUR, 25, { id: "future" }),
-    sessionOf(
+    sentSession(
       [
         ["start", now],
         ["finish", now - MINUTE],
       ],
       { id: "backwards" },
     ),
-    sessionOf(
+    sentSession(
       [
         ["start", now],
         ["breakEnd", now],
@@ -217,7 +217,7 @@ test("any order of changes and syncs between phones ends the same everywhere", a
     ];
     const stamp = change.endsWith("At") ? change : "updatedAt";
     return read(
-      sessionOf(events.slice(0, change === "running" ? 1 : 2), {
+      sentSession(events.slice(0, change === "running" ? 1 : 2), {
         id,
         [stamp]: at(`10:${when}`),
       }),

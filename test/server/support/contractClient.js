@@ -7,7 +7,7 @@ import { foldPresenceList } from "../../../rules/presenceList.js";
 import { REFUSALS } from "../../../rules/refusals.js";
 import { ROUTES } from "../../../rules/routes.js";
 import { assertRefused, PASSWORD, TOKYO } from "./api.js";
-import { eventually } from "./eventually.js";
+import { waitUntil } from "./waitUntil.js";
 import { finishedSession } from "./sessions.js";
 
 /** A client of one of BACKENDS that calls routes by name, and adds those that succeed to `answered`. */
@@ -30,7 +30,7 @@ export function createContractClient(backend, answered) {
     sockets.push(socket);
     return Object.assign(listener, {
       send: socket.send,
-      hears: (fits) => eventually(() => heard.findLast(fits)),
+      hears: (fits) => waitUntil(() => heard.findLast(fits)),
     });
   }
 

@@ -5,7 +5,7 @@ import { MINUTE } from "../../../rules/time.js";
 const toIso = (time) => new Date(time).toISOString();
 
 /** A session as a client sends it, from [kind, time] pairs. */
-export function sessionOf(events, fields) {
+export function sentSession(events, fields) {
   return {
     id: randomUUID(),
     mode: "countUp",
@@ -22,7 +22,7 @@ export function sessionOf(events, fields) {
 /** A session of so many minutes that ended at `end`. */
 export function finishedSession(end, minutes, fields) {
   const start = new Date(end).getTime() - minutes * MINUTE;
-  return sessionOf(
+  return sentSession(
     [
       ["start", start],
       ["finish", end],

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { io } from "socket.io-client";
 
 import { foldPresenceList } from "../../../rules/presenceList.js";
-import { eventually } from "./eventually.js";
+import { waitUntil } from "./waitUntil.js";
 
 /** A connecting socket that keeps all it hears. */
 export function createSocket(address, token, options) {
@@ -26,15 +26,15 @@ export function createSocket(address, token, options) {
         .map(([, message]) => message),
     /** Waits for a message that fits, which may have come already. */
     hears: (event, fits = () => true) =>
-      eventually(() => client.all(event).findLast(fits)),
+      waitUntil(() => client.all(event).findLast(fits)),
     hearsReason: (reason) =>
       client.hears("account:changed", (change) => change.reason === reason),
     sees: ({ id }, fits = () => true) =>
-      eventually(
+      waitUntil(
         () =>
           client.members[id] && fits(client.members[id]) && client.members[id],
       ),
-    losesSightOf: ({ id }) => eventually(() => !client.members[id]),
+    losesSightOf: ({ id }) => waitUntil(() => !client.members[id]),
     report: (state, todayMinutes = 0, more) =>
       socket
         .timeout(15000)

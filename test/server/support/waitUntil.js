@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 /** Waits until `check` gives something truthy, and gives that. */
-export async function eventually(check, { timeout = 15000 } = {}) {
+export async function waitUntil(check, { timeout = 15000 } = {}) {
   const giveUpAt = performance.now() + timeout;
   for (;;) {
     const result = await check();
