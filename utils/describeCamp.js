@@ -1,4 +1,3 @@
-import { addDays, calendarDay } from "../rules/calendar";
 import { nextFireStep } from "../rules/fire";
 import { formatCount } from "./format";
 
@@ -23,13 +22,4 @@ export function describeNextStep(fire) {
   if (fire.logCount === 0) return "The first log lights it.";
   const logs = formatCount(step.logs, "more log");
   return `${logs} ${step.logs === 1 ? "raises" : "raise"} it to level ${step.level}.`;
-}
-
-/** Today, Yesterday, Tomorrow or Tue 12 Jan. */
-export function describeDate(date, today) {
-  if (date === today) return "Today";
-  if (date === addDays(today, -1)) return "Yesterday";
-  if (date === addDays(today, 1)) return "Tomorrow";
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return calendarDay(date).format(isThisYear ? "ddd D MMM" : "D MMM YYYY");
 }

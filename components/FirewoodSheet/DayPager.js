@@ -7,7 +7,7 @@ import { addDays, calendarDay } from "../../rules/calendar";
 import GlyphButton from "../../ui/GlyphButton";
 import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
-import { describeDate } from "../../utils/describeCamp";
+import { formatDay } from "../../utils/dayNames";
 
 const WEEK = [-6, -5, -4, -3, -2, -1, 0];
 
@@ -19,7 +19,7 @@ function OwnWeek({ date, today, myDates }) {
   const days = WEEK.map((offset) => addDays(today, offset - weeksBack * 7));
   const own = days.filter((day) => myDates.includes(day));
   const spoken =
-    own.map((day) => describeDate(day, today)).join(", ") ||
+    own.map((day) => formatDay(day, today)).join(", ") ||
     "none of these seven days";
   return (
     <View
@@ -63,7 +63,7 @@ export default function DayPager({
     <View style={styles.pager}>
       <View style={styles.line}>
         <Words kind="heading" aria-live="polite" style={styles.title}>
-          {`Footprints · ${describeDate(date, today)}`}
+          {`Footprints · ${formatDay(date, today)}`}
         </Words>
         <GlyphButton
           label="Earlier footprints"

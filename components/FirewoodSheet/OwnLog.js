@@ -13,7 +13,7 @@ import { useTodayStore } from "../../stores/todayStore";
 import Button from "../../ui/Button";
 import CardRow from "../../ui/CardRow";
 import IconTile from "../../ui/IconTile";
-import { describeDate } from "../../utils/describeCamp";
+import { formatDay } from "../../utils/dayNames";
 import FootprintCard from "../shared/FootprintCard";
 import GoalBar from "../shared/GoalBar";
 import CommentForm from "./CommentForm";
@@ -50,7 +50,7 @@ function AlreadyAdded() {
   const when =
     nextDate === addDays(today, 1)
       ? "tomorrow"
-      : `on ${describeDate(nextDate, today)}`;
+      : `on ${formatDay(nextDate, today)}`;
   return (
     <>
       <Reason

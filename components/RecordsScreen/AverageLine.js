@@ -1,11 +1,12 @@
 import { Circle, Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
-import { useChartWidth } from "../../hooks/RecordsScreen/useChartWidth";
 import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
+import { usePlot } from "../../hooks/RecordsScreen/usePlot";
 import { lastLivedIndex } from "../../rules/records";
-import { areaPath, linePath, plotFor } from "../../utils/records/plot";
-import { dayLabels, describeDay, formatDay } from "../../utils/records/words";
+import { formatDay } from "../../utils/dayNames";
+import { areaPath, linePath } from "../../utils/records/plot";
+import { dayLabels, describeDay } from "../../utils/records/words";
 import ChartCard from "./ChartCard";
 import Legend from "./Legend";
 import Plot, { GOAL_LINE } from "./Plot";
@@ -22,8 +23,7 @@ export default function AverageLine({ days, today }) {
   const { index, choose, step } = useChosenIndex(lastIndex);
   const goals = days.map(({ goalMinutes }) => goalMinutes);
   const averages = days.slice(0, lastIndex + 1).map((day) => day.focusMinutes);
-  const plot = plotFor({
-    width: useChartWidth(),
+  const plot = usePlot({
     count: days.length,
     most: Math.max(...goals, ...averages),
   });

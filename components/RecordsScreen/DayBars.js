@@ -1,15 +1,15 @@
 import { Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
-import { useChartWidth } from "../../hooks/RecordsScreen/useChartWidth";
 import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
+import { usePlot } from "../../hooks/RecordsScreen/usePlot";
 import { lastLivedIndex } from "../../rules/records";
-import { barPath, plotFor } from "../../utils/records/plot";
+import { formatDay } from "../../utils/dayNames";
+import { barPath } from "../../utils/records/plot";
 import {
   dayLabels,
   describeDay,
   describeDays,
-  formatDay,
 } from "../../utils/records/words";
 import ChartCard from "./ChartCard";
 import Legend from "./Legend";
@@ -25,8 +25,7 @@ const KEYS = [
 export default function DayBars({ days, today, onShowDay }) {
   const { index, choose, step } = useChosenIndex(lastLivedIndex(days));
   const goals = days.map(({ goalMinutes }) => goalMinutes);
-  const plot = plotFor({
-    width: useChartWidth(),
+  const plot = usePlot({
     count: days.length,
     most: Math.max(...goals, ...days.map(({ focusMinutes }) => focusMinutes)),
   });

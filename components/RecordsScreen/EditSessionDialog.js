@@ -16,8 +16,8 @@ import Button from "../../ui/Button";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import TextField from "../../ui/TextField";
 import Words from "../../ui/Words";
+import { formatDay } from "../../utils/dayNames";
 import { formatSessionLength } from "../../utils/format";
-import { formatDay } from "../../utils/records/words";
 import Pager from "./Pager";
 
 export default function EditSessionDialog({ session: opened, onClose }) {

@@ -1,11 +1,11 @@
 import { Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
-import { useChartWidth } from "../../hooks/RecordsScreen/useChartWidth";
 import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
+import { usePlot } from "../../hooks/RecordsScreen/usePlot";
 import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
 import { HOUR, MINUTE, wholeMinutes } from "../../rules/time";
-import { barPath, plotFor } from "../../utils/records/plot";
+import { barPath } from "../../utils/records/plot";
 import ChartCard from "./ChartCard";
 import Plot from "./Plot";
 
@@ -17,8 +17,7 @@ export default function HourBars({ hours }) {
   const most = Math.max(...hours);
   const busiest = hours.indexOf(most);
   const { index, choose, step } = useChosenIndex(hours.length - 1, busiest);
-  const plot = plotFor({
-    width: useChartWidth(),
+  const plot = usePlot({
     count: hours.length,
     most: Math.max(60, wholeMinutes(most)),
   });

@@ -5,16 +5,13 @@ import { useChartWidth } from "../../hooks/RecordsScreen/useChartWidth";
 import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
 import { calendarDay } from "../../rules/calendar";
 import { lastLivedIndex, mossSteps } from "../../rules/records";
+import { formatDay } from "../../utils/dayNames";
 import {
   monthStarts,
   mossGridFor,
   mossPaths,
 } from "../../utils/records/mossGrid";
-import {
-  describeDay,
-  describeDays,
-  formatDay,
-} from "../../utils/records/words";
+import { describeDay, describeDays } from "../../utils/records/words";
 import AxisLabel from "./AxisLabel";
 import ChartCard from "./ChartCard";
 import Legend from "./Legend";
@@ -42,7 +39,7 @@ function Labels({ grid, days }) {
     Object.entries(WEEKDAYS).map(([row, letter]) => (
       <AxisLabel
         key={`${start} ${row}`}
-        x={6}
+        x={7}
         y={grid.cornerOf(start + Number(row)).y + grid.size / 2 + 4}
         textAnchor="middle"
       >

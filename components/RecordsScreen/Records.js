@@ -8,7 +8,7 @@ import { useRecords } from "../../hooks/RecordsScreen/useRecords";
 import ListGap from "../../ui/ListGap";
 import { usePagePadding } from "../../ui/Page";
 import Words from "../../ui/Words";
-import { formatDay } from "../../utils/records/words";
+import { formatDay } from "../../utils/dayNames";
 import { LongCharts, PeriodCharts } from "./Charts";
 import EditSessionDialog from "./EditSessionDialog";
 import NoRecords from "./NoRecords";

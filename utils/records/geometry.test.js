@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { holds } from "../../test/support/properties";
 import { mossGridFor, mossPaths } from "./mossGrid";
-import { plotFor } from "./plot";
+import { placeLabels, plotFor } from "./plot";
 
 const anyWidth = fc.integer({ min: 200, max: 520 });
 
@@ -44,4 +44,16 @@ test("the moss deepens with minutes, and leaves out days to come", () => {
   expect(paths.map((path) => path.split("z").length - 1)).toEqual([
     1, 2, 1, 2, 1,
   ]);
+});
+
+test("larger text gets wider margins, and fewer labels that still don't touch", () => {
+  const labels = Array(7).fill("Wed 6");
+  const [plain, large] = [1, 1.4].map((labelScale) =>
+    plotFor({ width: 290, count: 7, most: 60, labelScale }),
+  );
+  expect(large.left).toBeGreaterThan(plain.left);
+  expect(large.bottom).toBeLessThan(plain.bottom);
+  const shown = (plot) => placeLabels(plot, labels).map(({ index }) => index);
+  expect(shown(plain)).toEqual([0, 1, 2, 3, 4, 5, 6]);
+  expect(shown(large)).toEqual([0, 2, 4, 6]);
 });

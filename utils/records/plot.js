@@ -15,10 +15,10 @@ export function ticksUpTo(most) {
 }
 
 /** Where `count` columns of up to `most` minutes go, in a chart of some width. */
-export function plotFor({ width, count, most }) {
+export function plotFor({ width, count, most, labelScale = 1 }) {
   const ticks = ticksUpTo(most);
-  const { left, top } = MARGIN;
-  const bottom = PLOT_HEIGHT - MARGIN.bottom;
+  const [left, top] = [MARGIN.left * labelScale, MARGIN.top * labelScale];
+  const bottom = PLOT_HEIGHT - MARGIN.bottom * labelScale;
   const column = (width - left) / count;
   return {
     ticks,
@@ -27,6 +27,7 @@ export function plotFor({ width, count, most }) {
     top,
     bottom,
     column,
+    letterWidth: LETTER_WIDTH * labelScale,
     barWidth: Math.min(WIDEST_BAR, column * 0.68),
     x: (index) => left + (index + 0.5) * column,
     y: (minutes) => bottom - (minutes / ticks.at(-1)) * (bottom - top),
@@ -40,10 +41,10 @@ export function placeLabels(plot, labels) {
   let freeFrom = -Infinity;
   return labels.flatMap((label, index) => {
     if (!label) return [];
-    const half = (label.length * LETTER_WIDTH) / 2;
+    const half = (label.length * plot.letterWidth) / 2;
     const center = Math.min(plot.x(index), plot.right - half);
     if (center - half < freeFrom) return [];
-    freeFrom = center + half + LETTER_WIDTH / 2;
+    freeFrom = center + half + plot.letterWidth / 2;
     return [{ index, center }];
   });
 }

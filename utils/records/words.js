@@ -1,19 +1,7 @@
 import { calendarDay } from "../../rules/calendar";
-import { daysBetween, WEEK_DAYS } from "../../rules/periods";
+import { WEEK_DAYS } from "../../rules/periods";
+import { formatDay, withYear } from "../dayNames";
 import { formatCount, formatHoursAndMinutes } from "../format";
-
-function withYear(pattern, date, today) {
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return calendarDay(date).format(isThisYear ? pattern : `${pattern} YYYY`);
-}
-
-/** Today, Yesterday, Sun 10 Jan, or Thu 31 Dec 2026. */
-export function formatDay(date, today) {
-  return (
-    ["Today", "Yesterday"][daysBetween(date, today)] ??
-    withYear("ddd D MMM", date, today)
-  );
-}
 
 /** 6 Jan – 12 Jan, with the years where they aren't this one. */
 export function formatSpan({ firstDate, lastDate }, today) {
