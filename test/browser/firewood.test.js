@@ -3,6 +3,7 @@ import { beforeEach, test } from "node:test";
 
 import { DAY, HOUR, MINUTE } from "../../rules/time.js";
 import { sessionOf, tokyo } from "../support/sessions.js";
+import { PASSWORD } from "../server/support/api.js";
 import { assertAccessible } from "./support/access.js";
 import { signedInAs, withServerAndPhones } from "./support/member.js";
 import {
@@ -10,6 +11,7 @@ import {
   recordNotifications,
 } from "./support/notifications.js";
 import { eventually } from "./support/phone.js";
+import { storing } from "./support/storage.js";
 
 const { server, open, openAs } = withServerAndPhones();
 beforeEach(() => server.clock.set(tokyo("20:00")));
@@ -208,4 +210,37 @@ test("of many footprints, only those near the screen are mounted, and all can be
     await phone.page.mouse.wheel(0, 1000);
     assert.equal(await phone.page.getByText("Log 0 of many").count(), 1);
   });
+});
+
+test("the keyboard alone finds a camp, joins it, adds a log and blocks a member", async () => {
+  const { camp, owner } = await server.api.campOf(1, {
+    name: "Keyboard glade",
+  });
+  await owner.ask("PUT /presence", { state: "focus", todayMinutes: 5 });
+  const sessions = [sessionOf({ start: tokyo("09:00"), end: tokyo("10:10") })];
+  const phone = await open({
+    time: server.clock.now(),
+    prepare: storing(server.address, { sessions }),
+  });
+  const { press, type } = phone;
+  await press("Camps");
+  await type("Search camps", camp.name);
+  await phone.counts("camp", 1);
+  await press(`Join ${camp.name}`);
+  await type("Email", "keys@example.com");
+  await type("Password", PASSWORD);
+  await press("Create account");
+  await phone.shows("working-count", "1 working");
+
+  await press("Campfire, level 0");
+  await type("Comment", "Typed in");
+  await press("Add firewood");
+  await phone.shows("log-bubble", /Typed in/);
+  assert.deepEqual(await commentsIn(camp, owner), ["Typed in"]);
+
+  await press(`${owner.profile.displayName}, working`);
+  await press("Block");
+  await phone.button("Cancel").waitFor();
+  await press("Block");
+  await phone.counts(`animal-${owner.id}`, 0);
 });

@@ -175,19 +175,7 @@ test("setup refuses lengths out of range, and keeps presets", async () => {
 
 test("the keyboard alone works the timer and its sheet", async () => {
   const phone = await open();
-  async function press(name) {
-    for (
-      let tabs = 0;
-      !(await phone
-        .button(name)
-        .evaluate((node) => node === document.activeElement));
-      tabs++
-    ) {
-      assert.ok(tabs < 30, `Tab never reached ${name}`);
-      await phone.page.keyboard.press("Tab");
-    }
-    await phone.page.keyboard.press("Enter");
-  }
+  const { press } = phone;
   await press("Timer setup");
   await press("Lengthen focus");
   await phone.page.keyboard.press("Escape");

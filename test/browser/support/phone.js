@@ -32,6 +32,16 @@ export function handsOn(page) {
     });
   }
 
+  async function tabTo(target) {
+    await target.waitFor();
+    const hasFocus = () =>
+      target.evaluate((node) => node === document.activeElement);
+    for (let tabs = 0; !(await hasFocus()); tabs++) {
+      assert.ok(tabs < 40, `Tab never reached ${target}`);
+      await page.keyboard.press("Tab");
+    }
+  }
+
   return {
     page,
     button,
@@ -45,6 +55,16 @@ export function handsOn(page) {
         ),
       ),
     tap: (name) => button(name).last().click(),
+    /** Presses a button by keyboard alone. */
+    async press(name) {
+      await tabTo(button(name).last());
+      await page.keyboard.press("Enter");
+    },
+    /** Fills a field by keyboard alone. */
+    async type(name, words) {
+      await tabTo(field(name));
+      await page.keyboard.type(words);
+    },
     sees: (words) => text(words).waitFor(),
     stopsSeeing: (words) => text(words).waitFor({ state: "detached" }),
     counts: (testId, count) =>
