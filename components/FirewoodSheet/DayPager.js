@@ -9,6 +9,7 @@ import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
 import { formatDay } from "../../utils/dayNames";
 
+const UNBROKEN_SPACE = "\u00a0";
 const WEEK = [-6, -5, -4, -3, -2, -1, 0];
 
 /** The seven days around a date, with a paw on those when you added a log. */
@@ -63,7 +64,7 @@ export default function DayPager({
     <View style={styles.pager}>
       <View style={styles.line}>
         <Words kind="heading" aria-live="polite" style={styles.title}>
-          {`Footprints · ${formatDay(date, today)}`}
+          {`Footprints · ${formatDay(date, today).replaceAll(" ", UNBROKEN_SPACE)}`}
         </Words>
         <GlyphButton
           label="Earlier footprints"
