@@ -1,4 +1,5 @@
 // Today's progress, worked out from the sessions, the goal and the clock.
+import memoizeOne from "memoize-one";
 import { create } from "zustand";
 
 import { dateAt } from "../rules/calendar";
@@ -19,11 +20,10 @@ export const useTodayStore = create(() => ({
   finishedCount: 0,
 }));
 
-let reach = { today: null };
 const nearbyByShelf = new WeakMap();
 
 // Start changes only the open shelf, so the months aren't sifted again for it.
-function nearbyOn(shelf) {
+function nearbyOn(shelf, reach) {
   if (nearbyByShelf.get(shelf)?.reach !== reach) {
     const sessions = shelf.filter(
       (session) => (endOf(session) ?? reach.from) >= reach.from,
@@ -33,28 +33,45 @@ function nearbyOn(shelf) {
   return nearbyByShelf.get(shelf).sessions;
 }
 
+const reachOf = memoizeOne((today) => ({
+  ...reachOfDates(today),
+  names: [OPEN_SHELF, ...monthsForDates(today)],
+}));
+
+// The clock is read several times in a tap, and little of this depends on it.
+const summaryOf = memoizeOne((shelves, accountId, today) => {
+  const reach = reachOf(today);
+  const sessions = reach.names
+    .flatMap((name) => (shelves[name] ? nearbyOn(shelves[name], reach) : []))
+    .filter((session) => countsFor(session, accountId));
+  const touchesToday = (session) =>
+    [startOf(session), endOf(session)].some(
+      (at) => dateAt(at, session.timeZone) === today,
+    );
+  const finishedCount = sessions.filter(isFinished).filter(touchesToday).length;
+  return { sessions, finishedCount };
+});
+
+const focusOf = memoizeOne(focusOnDate);
+
+function summary() {
+  return summaryOf(
+    useHistoryStore.getState().shelves,
+    useAccountStore.getState().accountId,
+    useClockStore.getState().today,
+  );
+}
+
 /** The sessions that can touch today. */
 export function sessionsNearToday() {
-  const { today } = useClockStore.getState();
-  if (!today) return [];
-  if (today !== reach.today) {
-    reach = {
-      today,
-      ...reachOfDates(today),
-      names: [OPEN_SHELF, ...monthsForDates(today)],
-    };
-  }
-  const { shelves } = useHistoryStore.getState();
-  const { accountId } = useAccountStore.getState();
-  return reach.names
-    .flatMap((name) => (shelves[name] ? nearbyOn(shelves[name]) : []))
-    .filter((session) => countsFor(session, accountId));
+  return useClockStore.getState().today ? summary().sessions : [];
 }
 
 /** Milliseconds of focus today, as of the clock's last reading. */
 export function todayFocusTime() {
   const { today, now } = useClockStore.getState();
-  return focusOnDate(sessionsNearToday(), today, now);
+  const sessions = sessionsNearToday();
+  return focusOf(sessions, today, sessions.every(isFinished) ? null : now);
 }
 
 export function loadToday() {
@@ -62,19 +79,12 @@ export function loadToday() {
 }
 
 function update() {
-  const { today } = useClockStore.getState();
   const minutes = wholeMinutes(todayFocusTime());
-  const touchesToday = (session) =>
-    [startOf(session), endOf(session)].some(
-      (at) => dateAt(at, session.timeZone) === today,
-    );
   const next = {
     isKnown: true,
     minutes,
     isNight: minutes >= useProfileStore.getState().goalMinutes,
-    finishedCount: sessionsNearToday().filter(
-      (session) => isFinished(session) && touchesToday(session),
-    ).length,
+    finishedCount: summary().finishedCount,
   };
   const last = useTodayStore.getState();
   if (Object.keys(next).some((field) => next[field] !== last[field]))
