@@ -167,6 +167,21 @@ test("a goal set on a new phone stays, and earlier days take the backup's", asyn
   expect(goalsOn("04", "05", "11", "12")).toEqual([45, 90, 90, 30]);
 });
 
+test("an old backup leaves an account's later past goals alone", async () => {
+  await app.changeAccount(() => ({ accountId: "mine" }));
+  await require("./profileStore").takeServerProfile({
+    goalMinutes: 30,
+    pastGoals: [{ until: "2027-01-09", goalMinutes: 120 }],
+  });
+  await app.restore(
+    plainBackup([], {
+      profile: { goalMinutes: 90 },
+      exportedAt: "2027-01-04T12:00:00+09:00",
+    }),
+  );
+  expect(goalsOn("04", "05", "08", "09")).toEqual([90, 120, 120, 30]);
+});
+
 test("while signed in, the profile stays the account's and so do the sessions", async () => {
   await app.changeAccount(() => ({
     accountId: "mine",

@@ -13,6 +13,7 @@ import {
   zeroOf,
 } from "../session.js";
 import { SETTINGS_ENTRIES } from "../storedData.js";
+import { DAY } from "../time.js";
 
 function endedAt(session, exportedAt, newId) {
   if (isFinished(session)) return session;
@@ -64,13 +65,23 @@ function withNewerFields(held, saved, names) {
 }
 
 // The days before a profile was made keep the goals that an older one gave them.
-function pastGoalsOf(profile, other, timeZone) {
-  if (other.createdAt >= profile.createdAt) return profile.pastGoals;
-  return goalsJoinedAt(dateAt(profile.createdAt, timeZone), other, profile);
+function pastGoalsOf(
+  held,
+  { profile: saved, exportedAt },
+  { isSignedIn, timeZone },
+) {
+  if (saved.createdAt >= held.createdAt) return held.pastGoals;
+  // An account may know of changes that came after the backup.
+  const until = Math.min(
+    held.createdAt,
+    isSignedIn ? exportedAt + DAY : Infinity,
+  );
+  return goalsJoinedAt(dateAt(until, timeZone), saved, held);
 }
 
 /** The profile to store. While signed in it is the account's, and takes only past goals. */
-export function restoredProfile(held, backup, { isSignedIn, timeZone }) {
+export function restoredProfile(held, backup, place) {
+  const { isSignedIn } = place;
   const saved = backup.profile;
   if (!saved) return held;
   const names = isSignedIn ? [] : Object.keys(ProfileFieldsSchema.entries);
@@ -80,7 +91,7 @@ export function restoredProfile(held, backup, { isSignedIn, timeZone }) {
     ...withNewerFields(held, saved, names),
     id,
     createdAt,
-    pastGoals: takesGoal ? saved.pastGoals : pastGoalsOf(held, saved, timeZone),
+    pastGoals: takesGoal ? saved.pastGoals : pastGoalsOf(held, backup, place),
     ...(isSignedIn &&
       saved.createdAt < held.createdAt && { goalsUnsentFrom: ALL_DAYS }),
   };
