@@ -28,7 +28,9 @@ export default memo(function FootprintCard({
   } = footprint;
   const time = createdAt ? timeOfDay(Date.parse(createdAt)) : "now";
   const Body = onPress ? Touchable : View;
-  const label = `${displayName}: ${comment}. ${minutesThatDay} of ${goalMinutes} minutes, at ${time}`;
+  const minutes = `${minutesThatDay} / ${goalMinutes} min`;
+  // Voice control finds a button by the words on it.
+  const label = `${displayName}: ${comment}. ${minutes}, ${time}`;
   return (
     <Card tone={isOwn ? "fire" : "focus"} testID={testID}>
       <Body
@@ -42,9 +44,7 @@ export default memo(function FootprintCard({
             {comment || "…"}
           </Words>
           <View style={styles.facts}>
-            <Pill
-              tone={isOwn ? "fire" : "goal"}
-            >{`${minutesThatDay} / ${goalMinutes} min`}</Pill>
+            <Pill tone={isOwn ? "fire" : "goal"}>{minutes}</Pill>
             <Words kind="caption">{time}</Words>
           </View>
         </View>
