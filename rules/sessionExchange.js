@@ -4,6 +4,7 @@ import * as v from "valibot";
 import {
   IdSchema,
   InstantSchema,
+  NOT_A_LIST,
   TimeZoneSchema,
   wholeNumberSchema,
 } from "./fields.js";
@@ -54,7 +55,7 @@ export const ExchangedSessionSchema = v.pipe(
       restoredAt: orNull(InstantSchema),
       syncedAt: orNull(InstantSchema),
       events: v.pipe(
-        v.array(v.unknown(), "Must be a list"),
+        v.array(v.unknown(), NOT_A_LIST),
         v.maxLength(MOST_EVENTS, `At most ${MOST_EVENTS} events`),
         v.array(EventSchema),
       ),

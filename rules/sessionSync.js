@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { describeIssues } from "./fields.js";
+import { describeIssues, NOT_A_LIST } from "./fields.js";
 import { lastEvent } from "./session.js";
 import { ExchangedSessionSchema } from "./sessionExchange.js";
 import { MINUTE } from "./time.js";
@@ -25,7 +25,7 @@ const REJECTIONS = {
 export const SyncSchema = v.object({
   sessions: v.nullish(
     v.pipe(
-      v.custom(Array.isArray, "Must be a list"),
+      v.custom(Array.isArray, NOT_A_LIST),
       v.maxLength(
         SYNC_LIMITS.sessions,
         `At most ${SYNC_LIMITS.sessions} sessions in one request`,

@@ -8,7 +8,7 @@ import { searchCamps } from "../../stores/online/camps";
 import { useMemberStore } from "../../stores/online/memberStore";
 import { queryClient } from "../../stores/online/queryClient";
 import { useIsOffline } from "../shared/useIsOffline";
-import { useSettled } from "../shared/useSettled";
+import { useSettled } from "./useSettled";
 
 const TYPING_PAUSE = 200;
 
