@@ -2,16 +2,16 @@
 import { useEffect } from "react";
 
 import Company from "./components/SceneScreen/Company";
-import Scenery from "./components/SceneScreen/Scenery";
 import SceneNotices from "./components/SceneScreen/SceneNotices";
-import Overlays from "./components/shared/Overlays";
+import Scenery from "./components/SceneScreen/Scenery";
+import Overlays from "./components/shared/navigation/Overlays";
 import { keepOfflineCopy } from "./device/offlineCopy";
 import { CAMP_PAGES } from "./screens/campPages";
 import { OWN_PAGES } from "./screens/ownPages";
 import { SHEETS } from "./screens/sheets";
-import { goOnline } from "./stores/online/goOnline";
+import { goOnline } from "./stores/managers/goOnline";
 
-export { tellServer } from "./stores/online/goOnline";
+export { tellServer } from "./stores/managers/goOnline";
 
 const PAGES = { ...OWN_PAGES, ...CAMP_PAGES };
 

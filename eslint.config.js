@@ -76,7 +76,17 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 }));
 
 export default [
-  { ignores: ["dist/", "data/", ".cache/", ".expo/", "android/", "ios/"] },
+  {
+    ignores: [
+      "dist/",
+      "data/",
+      ".cache/",
+      ".expo/",
+      "android/",
+      "ios/",
+      "assets/",
+    ],
+  },
   ...expo,
   prettier,
   {
@@ -85,6 +95,13 @@ export default [
       "import/named": "error",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "parent", "sibling"],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
       "no-control-regex": "error",
       "no-undef": "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],

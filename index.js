@@ -2,10 +2,10 @@ import { registerRootComponent } from "expo";
 
 import App from "./App";
 import { onAction } from "./device/notifier";
-import { refreshAlerts } from "./stores/alertsStore";
-import { launch } from "./stores/launch";
-import { whenStored } from "./stores/storageStore";
-import { pressNotificationButton } from "./stores/timerStore";
+import { launch } from "./stores/managers/launch";
+import { whenStored } from "./stores/storage/storageStore";
+import { refreshAlerts } from "./stores/timer/alertsStore";
+import { pressNotificationButton } from "./stores/timer/timerStore";
 
 launch();
 

@@ -1,6 +1,6 @@
 import { TILE_PLANS } from "../constants/meadow.js";
 import { LIGHTS } from "../constants/sky.js";
-import { ANIMALS } from "../rules/profile.js";
+import { ANIMALS } from "../rules/account/profile.js";
 import { pawPrints } from "./animals/pawPrints.js";
 import { animalPortrait } from "./animals/portraits.js";
 import { animalSheet } from "./animalSheets.js";

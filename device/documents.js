@@ -1,5 +1,5 @@
-// Versioned, validated documents (see rules/storedData) on top of plain storage.
-import { STORAGE_VERSION } from "../rules/storedData";
+// Versioned, validated documents (see rules/storage/storedData) on top of plain storage.
+import { STORAGE_VERSION } from "../rules/storage/storedData";
 import { newId } from "./ids";
 import { NAMESPACE } from "./namespace";
 import { listKeys, onChangeElsewhere, readTexts, updateTexts } from "./storage";

@@ -1,4 +1,4 @@
-// The Notifier: it delivers what rules/alerts asks for, and decides nothing.
+// The Notifier: it delivers what rules/timer/alerts asks for, and decides nothing.
 import { Linking, Platform } from "react-native";
 
 import {

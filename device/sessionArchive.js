@@ -1,6 +1,10 @@
-// Stored sessions: the shelves of rules/sessionShelves, and the outbox that lists the unsynced.
-import { monthOf, OPEN_SHELF, shelve } from "../rules/sessionShelves";
-import { OUTBOX, SHELF_PREFIX, shelfDocument } from "../rules/storedData";
+// Stored sessions: the shelves of rules/storage/sessionShelves, and the outbox that lists the unsynced.
+import { monthOf, OPEN_SHELF, shelve } from "../rules/storage/sessionShelves";
+import {
+  OUTBOX,
+  SHELF_PREFIX,
+  shelfDocument,
+} from "../rules/storage/storedData";
 import { listDocuments, readDocuments, updateDocuments } from "./documents";
 
 function byName(names, values) {

@@ -1,5 +1,5 @@
 import About from "../components/AboutScreen/About";
-import AppPage from "../components/shared/AppPage";
+import AppPage from "../components/shared/navigation/AppPage";
 
 export default function AboutScreen() {
   return (

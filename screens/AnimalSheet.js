@@ -1,5 +1,5 @@
 import Member from "../components/AnimalSheet/Member";
-import AppSheet from "../components/shared/AppSheet";
+import AppSheet from "../components/shared/navigation/AppSheet";
 
 export default function AnimalSheet({ userId, footprint }) {
   return (

@@ -1,5 +1,5 @@
 import Campers from "../components/CampersSheet/Campers";
-import AppSheet from "../components/shared/AppSheet";
+import AppSheet from "../components/shared/navigation/AppSheet";
 
 export default function CampersSheet() {
   return (

@@ -1,6 +1,6 @@
 import PasswordForm from "../components/ChangePasswordScreen/PasswordForm";
-import AppPage from "../components/shared/AppPage";
-import OfflineNotice from "../components/shared/OfflineNotice";
+import AppPage from "../components/shared/navigation/AppPage";
+import OfflineNotice from "../components/shared/notices/OfflineNotice";
 
 export default function ChangePasswordScreen() {
   return (

@@ -1,6 +1,6 @@
 import NewCamp from "../components/NewCampScreen/NewCamp";
-import AppPage from "../components/shared/AppPage";
-import OfflineNotice from "../components/shared/OfflineNotice";
+import AppPage from "../components/shared/navigation/AppPage";
+import OfflineNotice from "../components/shared/notices/OfflineNotice";
 
 export default function NewCampScreen() {
   return (

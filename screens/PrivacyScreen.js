@@ -1,5 +1,5 @@
 import Privacy from "../components/PrivacyScreen/Privacy";
-import AppPage from "../components/shared/AppPage";
+import AppPage from "../components/shared/navigation/AppPage";
 
 export default function PrivacyScreen() {
   return (

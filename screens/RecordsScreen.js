@@ -1,8 +1,8 @@
 import Records from "../components/RecordsScreen/Records";
 import RejectedNotice from "../components/RecordsScreen/RejectedNotice";
 import UndoNotice from "../components/RecordsScreen/UndoNotice";
-import AppPage from "../components/shared/AppPage";
-import SyncNotice from "../components/shared/SyncNotice";
+import AppPage from "../components/shared/navigation/AppPage";
+import SyncNotice from "../components/shared/notices/SyncNotice";
 
 export default function RecordsScreen() {
   return (

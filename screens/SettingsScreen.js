@@ -5,8 +5,8 @@ import BackupSection from "../components/SettingsScreen/BackupSection";
 import FocusSection from "../components/SettingsScreen/FocusSection";
 import NotificationsSection from "../components/SettingsScreen/NotificationsSection";
 import ProfileSection from "../components/SettingsScreen/ProfileSection";
-import AppPage from "../components/shared/AppPage";
-import SyncNotice from "../components/shared/SyncNotice";
+import AppPage from "../components/shared/navigation/AppPage";
+import SyncNotice from "../components/shared/notices/SyncNotice";
 
 export default function SettingsScreen() {
   return (

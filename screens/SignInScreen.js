@@ -1,5 +1,5 @@
-import AppPage from "../components/shared/AppPage";
-import OfflineNotice from "../components/shared/OfflineNotice";
+import AppPage from "../components/shared/navigation/AppPage";
+import OfflineNotice from "../components/shared/notices/OfflineNotice";
 import SignInForm from "../components/SignInScreen/SignInForm";
 
 export default function SignInScreen({ route }) {

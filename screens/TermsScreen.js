@@ -1,4 +1,4 @@
-import AppPage from "../components/shared/AppPage";
+import AppPage from "../components/shared/navigation/AppPage";
 import Terms from "../components/TermsScreen/Terms";
 
 export default function TermsScreen() {

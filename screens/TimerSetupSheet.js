@@ -1,4 +1,4 @@
-import AppSheet from "../components/shared/AppSheet";
+import AppSheet from "../components/shared/navigation/AppSheet";
 import TimerSetup from "../components/TimerSetupSheet/TimerSetup";
 
 export default function TimerSetupSheet() {

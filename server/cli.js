@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 
 import { Argument, program } from "commander";
 
-import { PRODUCT_IDS } from "../rules/ownerRight.js";
+import { PRODUCT_IDS } from "../rules/account/ownerRight.js";
 import { moveToPostgres } from "./database/moveToPostgres.js";
 import { backUp, grantOwnerRight, resetPassword } from "./operatorCommands.js";
 import { OperatorError } from "./OperatorError.js";

@@ -5,8 +5,8 @@ import { existsSync } from "node:fs";
 import { sql } from "kysely";
 import * as v from "valibot";
 
-import { EmailSchema } from "../rules/account.js";
-import { toIsoTime } from "../rules/time.js";
+import { EmailSchema } from "../rules/account/account.js";
+import { toIsoTime } from "../rules/time/units.js";
 import { createPasswords } from "./accounts/passwords.js";
 import { replacePassword } from "./accounts/tokens.js";
 import { findUserByEmail, lockUser } from "./accounts/users.js";

@@ -5,7 +5,7 @@ import { fileURLToPath } from "node:url";
 
 import * as v from "valibot";
 
-import { describeIssues } from "../rules/fields.js";
+import { describeIssues } from "../rules/input/fields.js";
 import { OperatorError } from "./OperatorError.js";
 
 const WEB_DIR = fileURLToPath(new URL("../dist", import.meta.url));

@@ -1,4 +1,4 @@
-import { SECOND } from "../rules/time.js";
+import { SECOND } from "../rules/time/units.js";
 import { createPasswords } from "./accounts/passwords.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { buildApp } from "./http/buildApp.js";

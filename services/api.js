@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { ROUTES } from "../rules/routes";
+import { ROUTES } from "../rules/api/routes";
 import { backend } from "./backend";
 
 export const OFFLINE_MESSAGE = "Offline – camp features paused";
@@ -22,7 +22,7 @@ export class ApiError extends Error {
 }
 
 /**
- * Calls a route of rules/routes with { params, query, body, token }, and gives
+ * Calls a route of rules/api/routes with { params, query, body, token }, and gives
  * its checked reply or throws an ApiError. An answer that isn't the server's,
  * such as a proxy's error page or a Wi-Fi login, counts as offline.
  */

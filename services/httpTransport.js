@@ -1,7 +1,7 @@
 import axios from "axios";
 
 import { SERVER_ADDRESS } from "../device/network";
-import { SECOND } from "../rules/time";
+import { SECOND } from "../rules/time/units";
 
 const TIMEOUT = 15 * SECOND;
 

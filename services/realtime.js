@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { SOCKET_MESSAGES } from "../rules/replies";
+import { SOCKET_MESSAGES } from "../rules/api/replies";
 import { backend } from "./backend";
 
 /** Opens the live connection. `listeners` maps each event to a function that gets its checked message. */

@@ -1,8 +1,8 @@
 import { io } from "socket.io-client";
 
 import { SERVER_ADDRESS } from "../device/network";
-import { ACCOUNT_REFUSALS } from "../rules/refusals";
-import { SECOND } from "../rules/time";
+import { ACCOUNT_REFUSALS } from "../rules/api/refusals";
+import { SECOND } from "../rules/time/units";
 
 const BACKOFF = { reconnectionDelay: 500, reconnectionDelayMax: 5 * SECOND };
 

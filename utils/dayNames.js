@@ -1,5 +1,5 @@
-import { calendarDay } from "../rules/calendar";
-import { daysBetween } from "../rules/periods";
+import { daysBetween } from "../rules/records/periods";
+import { calendarDay } from "../rules/time/calendar";
 
 const NAMES_BY_DAYS_AGO = { [-1]: "Tomorrow", 0: "Today", 1: "Yesterday" };
 
@@ -10,7 +10,7 @@ export function withYear(pattern, date, today) {
 }
 
 /** Today, Yesterday, Tomorrow, Sun 10 Jan, or Thu 31 Dec 2026. */
-export function formatDay(date, today) {
+export function nameOfDay(date, today) {
   return (
     NAMES_BY_DAYS_AGO[daysBetween(date, today)] ??
     withYear("ddd D MMM", date, today)

@@ -1,4 +1,4 @@
-import { nextFireStep } from "../rules/fire";
+import { nextFireStep } from "../rules/firewood/fire";
 import { formatCount } from "./format";
 
 export const FIRE_NAMES = [

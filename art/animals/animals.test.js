@@ -1,4 +1,4 @@
-import { ANIMALS } from "../../rules/profile.js";
+import { ANIMALS } from "../../rules/account/profile.js";
 import { appIcon, iconForeground, notificationIcon } from "../icon.js";
 import { PALETTE } from "../palette.js";
 import { animalFrames, FRAME_SIZE, POSES } from "./frames.js";

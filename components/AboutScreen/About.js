@@ -1,6 +1,6 @@
 import app from "../../app.json";
+import TextSections from "../../ui/TextSections";
 import OperatorContact from "../shared/OperatorContact";
-import TextSections from "../shared/TextSections";
 
 const { name, version, description } = app.expo;
 

@@ -6,18 +6,18 @@ import { PIXEL_SIZES } from "../../constants/typography";
 import { useMember } from "../../hooks/AnimalSheet/useMember";
 import { useFire } from "../../hooks/shared/useFire";
 import { useMemberMinutes } from "../../hooks/shared/useMemberMinutes";
-import { animalName } from "../../rules/profile";
-import { closeSheet, openPage } from "../../stores/navigationStore";
+import { animalName } from "../../rules/account/profile";
+import { closeSheet, openPage } from "../../stores/navigation/navigationStore";
 import Button from "../../ui/Button";
 import Card from "../../ui/Card";
 import EmptyState from "../../ui/EmptyState";
 import Pill from "../../ui/Pill";
 import Words from "../../ui/Words";
 import { ACTIVITIES } from "../../utils/describeCamp";
-import BlockAndReport from "../shared/BlockAndReport";
-import FootprintCard from "../shared/FootprintCard";
-import GoalBar from "../shared/GoalBar";
-import PortraitTile from "../shared/PortraitTile";
+import FootprintCard from "../shared/members/FootprintCard";
+import GoalBar from "../shared/members/GoalBar";
+import PortraitTile from "../shared/pictures/PortraitTile";
+import BlockAndReport from "./BlockAndReport";
 
 function Figure({ label, minutes, color }) {
   return (

@@ -1,6 +1,6 @@
-import { useAccountStore } from "../../stores/accountStore";
+import { useAccountStore } from "../../stores/account/accountStore";
 import EmptyState from "../../ui/EmptyState";
-import BlockedRow from "../shared/BlockedRow";
+import BlockedRow from "../shared/members/BlockedRow";
 import PageList from "../shared/PageList";
 
 function renderRow({ item }) {

@@ -6,24 +6,24 @@ import { SPACING } from "../../constants/spacing";
 import { useFreshMember } from "../../hooks/shared/useFreshMember";
 import { useLiveCamp } from "../../hooks/shared/useLiveCamp";
 import { useServerData } from "../../hooks/shared/useServerData";
-import { useAccountStore } from "../../stores/accountStore";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { useMemberStore } from "../../stores/account/memberStore";
+import { selectHasActiveRight } from "../../stores/account/ownerRights";
 import {
   banMember,
   editCamp,
   fetchMembers,
   unbanMember,
-} from "../../stores/online/camps";
-import { useMemberStore } from "../../stores/online/memberStore";
-import { selectHasActiveRight } from "../../stores/online/ownerRights";
+} from "../../stores/camps/camps";
 import EmptyState from "../../ui/EmptyState";
+import ListHeading from "../../ui/ListHeading";
+import Stack from "../../ui/Stack";
 import Strip from "../../ui/Strip";
 import { underHeading } from "../../utils/listRows";
-import CampForm from "../shared/CampForm";
-import ListHeading from "../shared/ListHeading";
+import CampForm from "../shared/forms/CampForm";
+import RequestDialog from "../shared/forms/RequestDialog";
+import QueryState from "../shared/notices/QueryState";
 import PageList from "../shared/PageList";
-import QueryState from "../shared/QueryState";
-import RequestDialog from "../shared/RequestDialog";
-import Stack from "../shared/Stack";
 import CloseCamp from "./CloseCamp";
 import InviteCode from "./InviteCode";
 import MembershipRow from "./MembershipRow";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { closeCamp } from "../../stores/online/camps";
+import { closeCamp } from "../../stores/camps/camps";
 import Button from "../../ui/Button";
-import RequestDialog from "../shared/RequestDialog";
+import RequestDialog from "../shared/forms/RequestDialog";
 
 export default function CloseCamp({ camp, isReadOnly }) {
   const navigation = useNavigation();

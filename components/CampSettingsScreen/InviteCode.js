@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { Platform, Share, StyleSheet } from "react-native";
 
-import { replaceInviteCode } from "../../stores/online/camps";
+import { replaceInviteCode } from "../../stores/camps/camps";
 import Button from "../../ui/Button";
+import ButtonRow from "../../ui/ButtonRow";
 import Card from "../../ui/Card";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";
-import ButtonRow from "../shared/ButtonRow";
-import RequestDialog from "../shared/RequestDialog";
+import RequestDialog from "../shared/forms/RequestDialog";
 
 // Many browsers have no share sheet. There the code is selected and copied.
 const CAN_SHARE = Platform.OS !== "web";

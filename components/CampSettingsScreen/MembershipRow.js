@@ -1,5 +1,5 @@
 import { useRequest } from "../../hooks/shared/useRequest";
-import MemberRow from "../shared/MemberRow";
+import MemberRow from "../shared/members/MemberRow";
 
 /** A member with Ban, a banned one with Unban, or the owner. */
 export default function MembershipRow({

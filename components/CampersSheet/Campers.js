@@ -3,13 +3,13 @@ import { memo, useMemo } from "react";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
 import { useIsOffline } from "../../hooks/shared/useIsOffline";
 import { useMemberMinutes } from "../../hooks/shared/useMemberMinutes";
-import { openSheet } from "../../stores/navigationStore";
-import { OFFLINE_MESSAGE } from "../../stores/online/connectionStore";
+import { OFFLINE_MESSAGE } from "../../stores/api/connectionStore";
+import { openSheet } from "../../stores/navigation/navigationStore";
 import CardRow from "../../ui/CardRow";
 import EmptyState from "../../ui/EmptyState";
 import SheetList from "../../ui/SheetList";
 import { ACTIVITIES } from "../../utils/describeCamp";
-import PortraitTile from "../shared/PortraitTile";
+import PortraitTile from "../shared/pictures/PortraitTile";
 
 const STATES = Object.keys(ACTIVITIES);
 

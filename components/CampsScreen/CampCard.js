@@ -5,13 +5,13 @@ import { COLORS } from "../../constants/colors";
 import { CORNERS } from "../../constants/corners";
 import { SPACING } from "../../constants/spacing";
 import { useLiveCamp } from "../../hooks/shared/useLiveCamp";
-import { useAccountStore } from "../../stores/accountStore";
+import { useAccountStore } from "../../stores/account/accountStore";
 import Button from "../../ui/Button";
 import CardRow from "../../ui/CardRow";
 import GlyphButton from "../../ui/GlyphButton";
 import Problem from "../../ui/Problem";
 import Words from "../../ui/Words";
-import FirePicture from "../shared/FirePicture";
+import FirePicture from "../shared/pictures/FirePicture";
 
 const FIRE_SIZE = 48;
 

@@ -3,23 +3,23 @@ import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/spacing";
 import { useCampSearch } from "../../hooks/CampsScreen/useCampSearch";
+import { useJoining } from "../../hooks/CampsScreen/useJoining";
 import { useFreshMember } from "../../hooks/shared/useFreshMember";
-import { useJoining } from "../../hooks/shared/useJoining";
 import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
-import { useAccountStore } from "../../stores/accountStore";
-import { useMemberStore } from "../../stores/online/memberStore";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { useMemberStore } from "../../stores/account/memberStore";
 import EmptyState from "../../ui/EmptyState";
 import Input from "../../ui/Input";
+import ListHeading from "../../ui/ListHeading";
 import Problem from "../../ui/Problem";
+import Stack from "../../ui/Stack";
 import { browsingRows } from "../../utils/listRows";
-import ListHeading from "../shared/ListHeading";
+import ReportDialog from "../shared/members/ReportDialog";
+import QueryState from "../shared/notices/QueryState";
 import PageList from "../shared/PageList";
-import QueryState from "../shared/QueryState";
-import ReportDialog from "../shared/ReportDialog";
-import Stack from "../shared/Stack";
-import SwitchCampDialog from "../shared/SwitchCampDialog";
 import CampCard from "./CampCard";
 import LeaveDialog from "./LeaveDialog";
+import SwitchCampDialog from "./SwitchCampDialog";
 import WaysIn from "./WaysIn";
 
 function NoCamps({ isSearching }) {

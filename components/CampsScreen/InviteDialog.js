@@ -1,8 +1,8 @@
 import { useForm } from "../../hooks/shared/useForm";
 import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
-import { InviteSchema } from "../../rules/camp";
-import { useAccountStore } from "../../stores/accountStore";
-import { joinByInvite } from "../../stores/online/camps";
+import { InviteSchema } from "../../rules/camps/camp";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { joinByInvite } from "../../stores/camps/camps";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import Problem from "../../ui/Problem";
 import TextField from "../../ui/TextField";

@@ -1,5 +1,5 @@
-import { leaveCamp } from "../../stores/online/camps";
-import RequestDialog from "../shared/RequestDialog";
+import { leaveCamp } from "../../stores/camps/camps";
+import RequestDialog from "../shared/forms/RequestDialog";
 
 function describeWayBack({ inviteCode, isPublic }) {
   // Only a camp's owner is sent its code.

@@ -2,11 +2,11 @@ import { useState } from "react";
 
 import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
 import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
-import { useAccountStore } from "../../stores/accountStore";
+import { useAccountStore } from "../../stores/account/accountStore";
 import Button from "../../ui/Button";
-import ButtonRow from "../shared/ButtonRow";
+import ButtonRow from "../../ui/ButtonRow";
+import Stack from "../../ui/Stack";
 import CreateCampButton from "../shared/CreateCampButton";
-import Stack from "../shared/Stack";
 import InviteDialog from "./InviteDialog";
 
 /** The ways into a camp other than search. */

@@ -1,14 +1,17 @@
 import { useRef, useState } from "react";
 
 import { useForm } from "../../hooks/shared/useForm";
-import { PASSWORD_LIMITS, PasswordChangeSchema } from "../../rules/account";
-import { changePassword } from "../../stores/online/credentials";
+import {
+  PASSWORD_LIMITS,
+  PasswordChangeSchema,
+} from "../../rules/account/account";
+import { changePassword } from "../../stores/account/credentials";
 import Button from "../../ui/Button";
 import Problem from "../../ui/Problem";
+import Stack from "../../ui/Stack";
 import Words from "../../ui/Words";
-import Confirmation from "../shared/Confirmation";
-import PasswordField from "../shared/PasswordField";
-import Stack from "../shared/Stack";
+import PasswordField from "../shared/forms/PasswordField";
+import Confirmation from "../shared/notices/Confirmation";
 
 export default function PasswordForm() {
   const form = useForm({ currentPassword: "", newPassword: "" });

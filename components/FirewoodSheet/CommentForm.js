@@ -4,19 +4,22 @@ import * as v from "valibot";
 
 import { SPACING } from "../../constants/spacing";
 import { useMe } from "../../hooks/shared/useCampers";
-import { COMMENT_LIMITS, CommentSchema } from "../../rules/firewood";
-import { cleanText, visibleLength } from "../../rules/text";
-import { closeSheet, useNavigationStore } from "../../stores/navigationStore";
+import { COMMENT_LIMITS, CommentSchema } from "../../rules/firewood/firewood";
+import { cleanText, visibleLength } from "../../rules/input/text";
 import {
   addFirewood,
   keepDraft,
   useFirewoodStore,
-} from "../../stores/online/firewoodStore";
-import { useTodayStore } from "../../stores/todayStore";
+} from "../../stores/firewood/firewoodStore";
+import {
+  closeSheet,
+  useNavigationStore,
+} from "../../stores/navigation/navigationStore";
+import { useTodayStore } from "../../stores/sessions/todayStore";
 import Button from "../../ui/Button";
 import TextField from "../../ui/TextField";
 import Words from "../../ui/Words";
-import FootprintCard from "../shared/FootprintCard";
+import FootprintCard from "../shared/members/FootprintCard";
 
 export default function CommentForm({ isDisabled }) {
   const me = useMe();

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { CORNERS } from "../../constants/corners";
 import { SPACING } from "../../constants/spacing";
-import { addDays, calendarDay } from "../../rules/calendar";
+import { addDays, calendarDay } from "../../rules/time/calendar";
 import GlyphButton from "../../ui/GlyphButton";
 import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
-import { formatDay } from "../../utils/dayNames";
+import { nameOfDay } from "../../utils/dayNames";
 
 const UNBROKEN_SPACE = "\u00a0";
 const WEEK = [-6, -5, -4, -3, -2, -1, 0];
@@ -20,7 +20,7 @@ function OwnWeek({ date, today, myDates }) {
   const days = WEEK.map((offset) => addDays(today, offset - weeksBack * 7));
   const own = days.filter((day) => myDates.includes(day));
   const spoken =
-    own.map((day) => formatDay(day, today)).join(", ") ||
+    own.map((day) => nameOfDay(day, today)).join(", ") ||
     "none of these seven days";
   return (
     <View
@@ -64,7 +64,7 @@ export default function DayPager({
     <View style={styles.pager}>
       <View style={styles.line}>
         <Words kind="heading" aria-live="polite" style={styles.title}>
-          {`Footprints · ${formatDay(date, today).replaceAll(" ", UNBROKEN_SPACE)}`}
+          {`Footprints · ${nameOfDay(date, today).replaceAll(" ", UNBROKEN_SPACE)}`}
         </Words>
         <GlyphButton
           label="Earlier footprints"

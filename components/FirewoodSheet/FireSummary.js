@@ -2,12 +2,12 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
-import { HIGHEST_FIRE_LEVEL } from "../../rules/fire";
+import { HIGHEST_FIRE_LEVEL } from "../../rules/firewood/fire";
 import Words from "../../ui/Words";
 import { describeNextStep, FIRE_NAMES } from "../../utils/describeCamp";
 import { formatCount } from "../../utils/format";
-import FireVignettePicture from "../shared/FireVignettePicture";
-import GoalBar from "../shared/GoalBar";
+import GoalBar from "../shared/members/GoalBar";
+import FireVignettePicture from "./FireVignettePicture";
 
 /** The fire under a night sky, with `children` beside it. */
 export function FireVignette({ level, children }) {

@@ -3,19 +3,19 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useFirewoodState } from "../../hooks/shared/useFire";
-import { addDays } from "../../rules/calendar";
-import { useClockStore } from "../../stores/clockStore";
-import { OFFLINE_MESSAGE } from "../../stores/online/connectionStore";
-import { useFirewoodStore } from "../../stores/online/firewoodStore";
-import { useMemberStore } from "../../stores/online/memberStore";
-import { useProfileStore } from "../../stores/profileStore";
-import { useTodayStore } from "../../stores/todayStore";
+import { addDays } from "../../rules/time/calendar";
+import { useMemberStore } from "../../stores/account/memberStore";
+import { OFFLINE_MESSAGE } from "../../stores/api/connectionStore";
+import { useFirewoodStore } from "../../stores/firewood/firewoodStore";
+import { useTodayStore } from "../../stores/sessions/todayStore";
+import { useProfileStore } from "../../stores/settings/profileStore";
+import { useClockStore } from "../../stores/timer/clockStore";
 import Button from "../../ui/Button";
 import CardRow from "../../ui/CardRow";
 import IconTile from "../../ui/IconTile";
-import { formatDay } from "../../utils/dayNames";
-import FootprintCard from "../shared/FootprintCard";
-import GoalBar from "../shared/GoalBar";
+import { nameOfDay } from "../../utils/dayNames";
+import FootprintCard from "../shared/members/FootprintCard";
+import GoalBar from "../shared/members/GoalBar";
 import CommentForm from "./CommentForm";
 
 function Reason({ icon, tone, ...props }) {
@@ -50,7 +50,7 @@ function AlreadyAdded() {
   const when =
     nextDate === addDays(today, 1)
       ? "tomorrow"
-      : `on ${formatDay(nextDate, today)}`;
+      : `on ${nameOfDay(nextDate, today)}`;
   return (
     <>
       <Reason

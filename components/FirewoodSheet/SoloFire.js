@@ -1,6 +1,6 @@
-import { openPage } from "../../stores/navigationStore";
-import { useProfileStore } from "../../stores/profileStore";
-import { useTodayStore } from "../../stores/todayStore";
+import { openPage } from "../../stores/navigation/navigationStore";
+import { useTodayStore } from "../../stores/sessions/todayStore";
+import { useProfileStore } from "../../stores/settings/profileStore";
 import Button from "../../ui/Button";
 import Words from "../../ui/Words";
 import { FireVignette } from "./FireSummary";

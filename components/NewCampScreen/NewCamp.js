@@ -1,12 +1,12 @@
 import { useState } from "react";
 
 import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
-import { CAMP_DEFAULTS } from "../../rules/camp";
-import { useAccountStore } from "../../stores/accountStore";
-import { campCreator } from "../../stores/online/camps";
+import { CAMP_DEFAULTS } from "../../rules/camps/camp";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { campCreator } from "../../stores/camps/camps";
+import Stack from "../../ui/Stack";
 import Words from "../../ui/Words";
-import CampForm from "../shared/CampForm";
-import Stack from "../shared/Stack";
+import CampForm from "../shared/forms/CampForm";
 
 const BLANK_CAMP = { ...CAMP_DEFAULTS, name: "" };
 

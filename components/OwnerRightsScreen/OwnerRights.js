@@ -2,18 +2,18 @@ import { useState } from "react";
 
 import { useRequest } from "../../hooks/shared/useRequest";
 import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
-import { MOST_OWNED_CAMPS } from "../../rules/camp";
-import { useMemberStore } from "../../stores/online/memberStore";
+import { MOST_OWNED_CAMPS } from "../../rules/camps/camp";
+import { useMemberStore } from "../../stores/account/memberStore";
 import {
   restoreRight,
   selectHasActiveRight,
-} from "../../stores/online/ownerRights";
+} from "../../stores/account/ownerRights";
 import Button from "../../ui/Button";
 import Problem from "../../ui/Problem";
+import Stack from "../../ui/Stack";
 import Words from "../../ui/Words";
-import Confirmation from "../shared/Confirmation";
 import CreateCampButton from "../shared/CreateCampButton";
-import Stack from "../shared/Stack";
+import Confirmation from "../shared/notices/Confirmation";
 import Products from "./Products";
 import RightStatus from "./RightStatus";
 

@@ -2,20 +2,20 @@ import { useState } from "react";
 
 import { useServerData } from "../../hooks/shared/useServerData";
 import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
-import { useMemberStore } from "../../stores/online/memberStore";
+import { useMemberStore } from "../../stores/account/memberStore";
 import {
   buyRight,
   listProducts,
   selectHasActiveRight,
-} from "../../stores/online/ownerRights";
+} from "../../stores/account/ownerRights";
 import Button from "../../ui/Button";
 import Card from "../../ui/Card";
 import CardRow from "../../ui/CardRow";
+import Stack from "../../ui/Stack";
 import Words from "../../ui/Words";
+import RequestDialog from "../shared/forms/RequestDialog";
+import QueryState from "../shared/notices/QueryState";
 import OperatorContact from "../shared/OperatorContact";
-import QueryState from "../shared/QueryState";
-import RequestDialog from "../shared/RequestDialog";
-import Stack from "../shared/Stack";
 
 const TERMS = { owner_1m: "1 month", owner_1y: "1 year" };
 

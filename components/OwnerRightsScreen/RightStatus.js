@@ -1,9 +1,9 @@
 import { useServerData } from "../../hooks/shared/useServerData";
-import { wallClockAt } from "../../rules/calendar";
-import { useAccountStore } from "../../stores/accountStore";
-import { useClockStore } from "../../stores/clockStore";
-import { useMemberStore } from "../../stores/online/memberStore";
-import { checkRight } from "../../stores/online/ownerRights";
+import { wallClockAt } from "../../rules/time/calendar";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { useMemberStore } from "../../stores/account/memberStore";
+import { checkRight } from "../../stores/account/ownerRights";
+import { useClockStore } from "../../stores/timer/clockStore";
 import CardRow from "../../ui/CardRow";
 import IconTile from "../../ui/IconTile";
 

@@ -3,8 +3,8 @@ import { Circle, Path } from "react-native-svg";
 import { COLORS } from "../../constants/colors";
 import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
 import { usePlot } from "../../hooks/RecordsScreen/usePlot";
-import { lastLivedIndex } from "../../rules/records";
-import { formatDay } from "../../utils/dayNames";
+import { lastLivedIndex } from "../../rules/records/records";
+import { nameOfDay } from "../../utils/dayNames";
 import { areaPath, linePath } from "../../utils/records/plot";
 import { dayLabels, describeDay } from "../../utils/records/words";
 import ChartCard from "./ChartCard";
@@ -28,7 +28,7 @@ export default function AverageLine({ days, today }) {
     most: Math.max(...goals, ...averages),
   });
   const point = (place) =>
-    `${averages[place]} min (${formatDay(days[place].date, today)})`;
+    `${averages[place]} min (${nameOfDay(days[place].date, today)})`;
   return (
     <ChartCard
       title="7-day average"

@@ -1,5 +1,9 @@
-import { trendSpan } from "../../rules/periods";
-import { dailyTotals, focusByHour, rollingAverages } from "../../rules/records";
+import { trendSpan } from "../../rules/records/periods";
+import {
+  dailyTotals,
+  focusByHour,
+  rollingAverages,
+} from "../../rules/records/records";
 import AverageLine from "./AverageLine";
 import DayBars from "./DayBars";
 import HourBars from "./HourBars";

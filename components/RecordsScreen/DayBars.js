@@ -3,8 +3,8 @@ import { Path } from "react-native-svg";
 import { COLORS } from "../../constants/colors";
 import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
 import { usePlot } from "../../hooks/RecordsScreen/usePlot";
-import { lastLivedIndex } from "../../rules/records";
-import { formatDay } from "../../utils/dayNames";
+import { lastLivedIndex } from "../../rules/records/records";
+import { nameOfDay } from "../../utils/dayNames";
 import { barPath } from "../../utils/records/plot";
 import {
   dayLabels,
@@ -43,7 +43,7 @@ export default function DayBars({ days, today, onShowDay }) {
       summary={describeDays(days, today)}
       reading={describeDay(days[index], today)}
       action={{
-        label: `Open ${formatDay(date, today)}`,
+        label: `Open ${nameOfDay(date, today)}`,
         onPress: () => onShowDay(date),
       }}
       legend={<Legend keys={KEYS} />}

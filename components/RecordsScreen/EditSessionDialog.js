@@ -3,20 +3,20 @@ import { View } from "react-native";
 
 import { useEndDraft } from "../../hooks/RecordsScreen/useEndDraft";
 import { useSessionTimes } from "../../hooks/RecordsScreen/useSessionTimes";
-import { dateAt } from "../../rules/calendar";
-import { endOf, focusTimeWithEnd, startOf } from "../../rules/session";
-import { useClockStore } from "../../stores/clockStore";
-import { useHistoryStore } from "../../stores/historyStore";
+import { endOf, focusTimeWithEnd, startOf } from "../../rules/sessions/session";
+import { dateAt } from "../../rules/time/calendar";
+import { useHistoryStore } from "../../stores/sessions/historyStore";
 import {
   changeEnd,
   deleteSession,
   selectLatestVersion,
-} from "../../stores/recordsStore";
+} from "../../stores/sessions/recordsStore";
+import { useClockStore } from "../../stores/timer/clockStore";
 import Button from "../../ui/Button";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import TextField from "../../ui/TextField";
 import Words from "../../ui/Words";
-import { formatDay } from "../../utils/dayNames";
+import { nameOfDay } from "../../utils/dayNames";
 import { formatSessionLength } from "../../utils/format";
 import Pager from "./Pager";
 
@@ -31,7 +31,7 @@ export default function EditSessionDialog({ session: opened, onClose }) {
   const [isChecked, setIsChecked] = useState(false);
   const { endAt } = draft;
   const start = startOf(session);
-  const startDay = formatDay(dateAt(start, session.timeZone), today);
+  const startDay = nameOfDay(dateAt(start, session.timeZone), today);
 
   function save() {
     setIsChecked(true);
@@ -57,7 +57,7 @@ export default function EditSessionDialog({ session: opened, onClose }) {
       <View>
         <Words kind="small">End date</Words>
         <Pager
-          title={formatDay(draft.date, today)}
+          title={nameOfDay(draft.date, today)}
           unit="end date"
           testID="end-date"
           onEarlier={draft.showEarlier}

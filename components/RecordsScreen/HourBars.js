@@ -4,7 +4,7 @@ import { COLORS } from "../../constants/colors";
 import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
 import { usePlot } from "../../hooks/RecordsScreen/usePlot";
 import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
-import { HOUR, MINUTE, wholeMinutes } from "../../rules/time";
+import { HOUR, MINUTE, wholeMinutes } from "../../rules/time/units";
 import { barPath } from "../../utils/records/plot";
 import ChartCard from "./ChartCard";
 import Plot from "./Plot";

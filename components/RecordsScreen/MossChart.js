@@ -3,9 +3,9 @@ import Svg, { Path, Rect } from "react-native-svg";
 import { COLORS } from "../../constants/colors";
 import { useChartWidth } from "../../hooks/RecordsScreen/useChartWidth";
 import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
-import { calendarDay } from "../../rules/calendar";
-import { lastLivedIndex, mossSteps } from "../../rules/records";
-import { formatDay } from "../../utils/dayNames";
+import { lastLivedIndex, mossSteps } from "../../rules/records/records";
+import { calendarDay } from "../../rules/time/calendar";
+import { nameOfDay } from "../../utils/dayNames";
 import {
   monthStarts,
   mossGridFor,
@@ -77,7 +77,7 @@ export default function MossChart({
       reading={describeDay(days[index], today)}
       action={
         onShowDay && {
-          label: `Open ${formatDay(date, today)} from the moss`,
+          label: `Open ${nameOfDay(date, today)} from the moss`,
           onPress: () => onShowDay(date),
         }
       }

@@ -8,7 +8,7 @@ import { useRecords } from "../../hooks/RecordsScreen/useRecords";
 import ListGap from "../../ui/ListGap";
 import { usePagePadding } from "../../ui/Page";
 import Words from "../../ui/Words";
-import { formatDay } from "../../utils/dayNames";
+import { nameOfDay } from "../../utils/dayNames";
 import { LongCharts, PeriodCharts } from "./Charts";
 import EditSessionDialog from "./EditSessionDialog";
 import NoRecords from "./NoRecords";
@@ -59,7 +59,7 @@ export default function Records() {
             heading={
               !isDay &&
               date !== listed[index - 1]?.date &&
-              formatDay(date, today)
+              nameOfDay(date, today)
             }
             onEdit={setEdited}
           />

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { storeSessions } from "../../device/sessionArchive";
-import { readClock } from "../../stores/clockStore";
+import { readClock } from "../../stores/timer/clockStore";
 import { sessionOf, tokyo } from "../../test/support/sessions";
 import Records from "./Records";
 

@@ -1,4 +1,4 @@
-import { useSyncStore } from "../../stores/online/syncStore";
+import { useSyncStore } from "../../stores/sessions/syncStore";
 import Strip from "../../ui/Strip";
 import { formatCount } from "../../utils/format";
 

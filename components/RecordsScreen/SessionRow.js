@@ -10,9 +10,9 @@ import {
   startOf,
   stateOf,
   zeroOf,
-} from "../../rules/session";
-import { MINUTE } from "../../rules/time";
-import { useClockStore } from "../../stores/clockStore";
+} from "../../rules/sessions/session";
+import { MINUTE } from "../../rules/time/units";
+import { useClockStore } from "../../stores/timer/clockStore";
 import CardRow from "../../ui/CardRow";
 import IconTile from "../../ui/IconTile";
 import Pill from "../../ui/Pill";

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
-import { summaryOf } from "../../rules/records";
+import { summaryOf } from "../../rules/records/records";
 import Card from "../../ui/Card";
 import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";

@@ -4,7 +4,7 @@ import {
   forgetDeletions,
   undoDeletion,
   useRecordsStore,
-} from "../../stores/recordsStore";
+} from "../../stores/sessions/recordsStore";
 import Strip from "../../ui/Strip";
 
 /** Offers to take deletions back, one by one, for as long as Records is open. */

@@ -1,6 +1,6 @@
 import { COLORS } from "../../constants/colors";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
-import { openSheet } from "../../stores/navigationStore";
+import { openSheet } from "../../stores/navigation/navigationStore";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
 

@@ -5,7 +5,7 @@ import { SPACING } from "../../constants/spacing";
 import { useDialPhase } from "../../hooks/SceneScreen/useDial";
 import { useJustEnded } from "../../hooks/SceneScreen/useJustEnded";
 import { useSingleTap } from "../../hooks/SceneScreen/useSingleTap";
-import { openSheet } from "../../stores/navigationStore";
+import { openSheet } from "../../stores/navigation/navigationStore";
 import {
   finish,
   resume,
@@ -13,7 +13,7 @@ import {
   startRest,
   stopRest,
   takeBreak,
-} from "../../stores/timerStore";
+} from "../../stores/timer/timerStore";
 import { pressOnRelease } from "../../ui/pressOnRelease";
 import RoundControl from "./RoundControl";
 

@@ -8,7 +8,7 @@ import {
 import { SPACING } from "../../constants/spacing";
 import { useScreenAwake } from "../../hooks/SceneScreen/useScreenAwake";
 import { SMALLEST_STAGE, stageFor } from "../../utils/stage";
-import StorageNotice from "../shared/StorageNotice";
+import StorageNotice from "../shared/notices/StorageNotice";
 import Controls from "./Controls";
 import Dial from "./Dial";
 import PlainGround from "./PlainGround";

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { CORNERS } from "../../constants/corners";
 import { SPACING, TOUCH_TARGET } from "../../constants/spacing";
-import { useAccountStore } from "../../stores/accountStore";
-import { openPage } from "../../stores/navigationStore";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { openPage } from "../../stores/navigation/navigationStore";
 import GlyphButton from "../../ui/GlyphButton";
 import Words from "../../ui/Words";
 

@@ -1,7 +1,7 @@
 import {
   selectIsSceneCovered,
   useNavigationStore,
-} from "../../stores/navigationStore";
+} from "../../stores/navigation/navigationStore";
 import Layer from "../../ui/Layer";
 
 /** Puts the Scene out of reach while a page or a sheet lies over it. */

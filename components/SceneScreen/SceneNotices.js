@@ -1,15 +1,18 @@
-import { useAccountStore } from "../../stores/accountStore";
+import { useAccountStore } from "../../stores/account/accountStore";
+import {
+  dismissNotice,
+  useNoticeStore,
+} from "../../stores/account/noticeStore";
+import { useConnectionStore } from "../../stores/api/connectionStore";
 import {
   openPage,
   selectIsSceneCovered,
   useNavigationStore,
-} from "../../stores/navigationStore";
-import { useConnectionStore } from "../../stores/online/connectionStore";
-import { dismissNotice, useNoticeStore } from "../../stores/online/noticeStore";
+} from "../../stores/navigation/navigationStore";
 import Strip from "../../ui/Strip";
-import OfflineNotice from "../shared/OfflineNotice";
-import StorageNotice from "../shared/StorageNotice";
-import SyncNotice from "../shared/SyncNotice";
+import OfflineNotice from "../shared/notices/OfflineNotice";
+import StorageNotice from "../shared/notices/StorageNotice";
+import SyncNotice from "../shared/notices/SyncNotice";
 
 function askForSignIn() {
   dismissNotice();

@@ -4,8 +4,11 @@ import { useSky } from "../../hooks/SceneScreen/useSky";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
 import { useIsOffline } from "../../hooks/shared/useIsOffline";
-import { useClockStore } from "../../stores/clockStore";
-import { openSheet, useNavigationStore } from "../../stores/navigationStore";
+import {
+  openSheet,
+  useNavigationStore,
+} from "../../stores/navigation/navigationStore";
+import { useClockStore } from "../../stores/timer/clockStore";
 import World from "./world/World";
 
 const NONE = [];

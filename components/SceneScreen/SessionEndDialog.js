@@ -1,18 +1,24 @@
 import { useState } from "react";
 
 import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
-import { dateAt, wallClockAt } from "../../rules/calendar";
-import { focusTimeWithEnd, startOf } from "../../rules/session";
-import { endChoices, reasonToAskForEnd } from "../../rules/sessionClock";
-import { MINUTE, wholeMinutes } from "../../rules/time";
-import { useClockStore } from "../../stores/clockStore";
-import { selectOpenSession, useHistoryStore } from "../../stores/historyStore";
-import { carryOn, finishAt } from "../../stores/timerStore";
+import { focusTimeWithEnd, startOf } from "../../rules/sessions/session";
+import {
+  endChoices,
+  reasonToAskForEnd,
+} from "../../rules/sessions/sessionClock";
+import { dateAt, wallClockAt } from "../../rules/time/calendar";
+import { MINUTE, wholeMinutes } from "../../rules/time/units";
+import {
+  selectCurrentSession,
+  useHistoryStore,
+} from "../../stores/sessions/historyStore";
+import { useClockStore } from "../../stores/timer/clockStore";
+import { carryOn, finishAt } from "../../stores/timer/timerStore";
 import Button from "../../ui/Button";
 import Dialog from "../../ui/Dialog";
 import Words from "../../ui/Words";
 import { formatHoursAndMinutes } from "../../utils/format";
-import MinutesField from "../shared/MinutesField";
+import MinutesField from "../shared/forms/MinutesField";
 
 function Question({ session, reason }) {
   const timeOfDay = useTimeOfDay();
@@ -86,7 +92,7 @@ function Question({ session, reason }) {
 
 /** Asks for the end of a session that was forgotten, or whose clock was set back. */
 export default function SessionEndDialog() {
-  const session = useHistoryStore(selectOpenSession);
+  const session = useHistoryStore(selectCurrentSession);
   const reason = useClockStore(
     ({ now }) => session && reasonToAskForEnd(session, now),
   );

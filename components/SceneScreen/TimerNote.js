@@ -3,12 +3,18 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { TOUCH_TARGET } from "../../constants/spacing";
 import { useJustEnded } from "../../hooks/SceneScreen/useJustEnded";
-import { endOf, focusTime, isFinished } from "../../rules/session";
-import { askForAlerts, useAlertsStore } from "../../stores/alertsStore";
-import { selectOpenSession, useHistoryStore } from "../../stores/historyStore";
-import { usePreferencesStore } from "../../stores/preferencesStore";
-import { useTimerStore } from "../../stores/timerStore";
-import { sessionsNearToday, useTodayStore } from "../../stores/todayStore";
+import { endOf, focusTime, isFinished } from "../../rules/sessions/session";
+import {
+  selectCurrentSession,
+  useHistoryStore,
+} from "../../stores/sessions/historyStore";
+import {
+  sessionsNearToday,
+  useTodayStore,
+} from "../../stores/sessions/todayStore";
+import { usePreferencesStore } from "../../stores/settings/preferencesStore";
+import { askForAlerts, useAlertsStore } from "../../stores/timer/alertsStore";
+import { useTimerStore } from "../../stores/timer/timerStore";
 import Touchable from "../../ui/Touchable";
 import { formatOrdinal, formatSessionLength } from "../../utils/format";
 import Chip from "./Chip";
@@ -52,7 +58,9 @@ function AlertOffer() {
 
 /** The line above the controls: what was just done, or an offer to alert at zero. */
 export default function TimerNote() {
-  const mode = useHistoryStore((history) => selectOpenSession(history)?.mode);
+  const mode = useHistoryStore(
+    (history) => selectCurrentSession(history)?.mode,
+  );
   return (
     <View style={styles.line}>
       {!mode && <JustDone />}

@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { useAccountStore } from "../../stores/accountStore";
-import { signOut } from "../../stores/online/signIn";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { signOut } from "../../stores/account/signIn";
 import Button from "../../ui/Button";
+import ButtonRow from "../../ui/ButtonRow";
 import HeadedSection from "../../ui/HeadedSection";
 import LinkRow from "../../ui/LinkRow";
 import Words from "../../ui/Words";
-import ButtonRow from "../shared/ButtonRow";
-import Confirmation from "../shared/Confirmation";
-import RequestDialog from "../shared/RequestDialog";
+import RequestDialog from "../shared/forms/RequestDialog";
+import Confirmation from "../shared/notices/Confirmation";
 import BlockedSection from "./BlockedSection";
 import DeleteAccountDialog from "./DeleteAccountDialog";
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { CORNERS } from "../../constants/corners";
 import { SPACING } from "../../constants/spacing";
-import { animalName, ANIMALS } from "../../rules/profile";
+import { animalName, ANIMALS } from "../../rules/account/profile";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
-import AnimalPortrait from "../shared/AnimalPortrait";
+import AnimalPortrait from "../shared/pictures/AnimalPortrait";
 
 export default function AnimalPicker({ value, onChange }) {
   return (

@@ -3,7 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING, TOUCH_TARGET } from "../../constants/spacing";
-import { dismissOutcome, useBackupStore } from "../../stores/backupStore";
+import {
+  dismissOutcome,
+  useBackupStore,
+} from "../../stores/backup/backupStore";
 import Card from "../../ui/Card";
 import GlyphButton from "../../ui/GlyphButton";
 import Words from "../../ui/Words";

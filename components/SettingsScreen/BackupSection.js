@@ -6,12 +6,12 @@ import {
   exportCsv,
   restore,
   useBackupStore,
-} from "../../stores/backupStore";
-import { countUnsyncedSessions } from "../../stores/wholeHistory";
+} from "../../stores/backup/backupStore";
+import { countUnsyncedSessions } from "../../stores/sessions/wholeHistory";
 import Button from "../../ui/Button";
+import ButtonRow from "../../ui/ButtonRow";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";
-import ButtonRow from "../shared/ButtonRow";
 import EraseDialog from "./EraseDialog";
 
 function TaskButton({ task, onPress, ...props }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useAccountStore } from "../../stores/accountStore";
+import { useAccountStore } from "../../stores/account/accountStore";
 import HeadedSection from "../../ui/HeadedSection";
 import LinkRow from "../../ui/LinkRow";
 import Words from "../../ui/Words";
-import BlockedRow from "../shared/BlockedRow";
+import BlockedRow from "../shared/members/BlockedRow";
 
 const MOST_SHOWN = 5;
 

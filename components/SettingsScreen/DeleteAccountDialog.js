@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { currentAccountId } from "../../stores/online/callApi";
-import { deleteAccount } from "../../stores/online/credentials";
+import { deleteAccount } from "../../stores/account/credentials";
+import { currentAccountId } from "../../stores/api/callApi";
 import SwitchRow from "../../ui/SwitchRow";
-import RequestDialog from "../shared/RequestDialog";
+import RequestDialog from "../shared/forms/RequestDialog";
 
 export default function DeleteAccountDialog({ onDeleted, onClose }) {
   const [accountId] = useState(currentAccountId);

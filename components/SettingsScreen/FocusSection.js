@@ -1,13 +1,16 @@
-import { GOAL_LIMITS } from "../../rules/profile";
+import { GOAL_LIMITS } from "../../rules/account/profile";
 import {
   keepScreenAwake,
   usePreferencesStore,
-} from "../../stores/preferencesStore";
-import { editProfile, useProfileStore } from "../../stores/profileStore";
+} from "../../stores/settings/preferencesStore";
+import {
+  editProfile,
+  useProfileStore,
+} from "../../stores/settings/profileStore";
 import HeadedSection from "../../ui/HeadedSection";
 import SwitchRow from "../../ui/SwitchRow";
 import Words from "../../ui/Words";
-import MinutesField from "../shared/MinutesField";
+import MinutesField from "../shared/forms/MinutesField";
 
 export default function FocusSection() {
   const goal = useProfileStore(({ goalMinutes }) => goalMinutes);

@@ -2,7 +2,7 @@ import { useAlertPermission } from "../../hooks/SettingsScreen/useAlertPermissio
 import {
   allowNotification,
   usePreferencesStore,
-} from "../../stores/preferencesStore";
+} from "../../stores/settings/preferencesStore";
 import Button from "../../ui/Button";
 import Card from "../../ui/Card";
 import HeadedSection from "../../ui/HeadedSection";

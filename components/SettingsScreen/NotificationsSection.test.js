@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { useAlertsStore } from "../../stores/alertsStore";
-import { useTimerStore } from "../../stores/timerStore";
+import { useAlertsStore } from "../../stores/timer/alertsStore";
+import { useTimerStore } from "../../stores/timer/timerStore";
 import NotificationsSection from "./NotificationsSection";
 
 jest.mock("../../ui/Icon", () => () => null);

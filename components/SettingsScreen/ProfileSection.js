@@ -1,8 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/spacing";
-import { BIO_LIMITS, NAME_LIMITS } from "../../rules/profile";
-import { editProfile, useProfileStore } from "../../stores/profileStore";
+import { BIO_LIMITS, NAME_LIMITS } from "../../rules/account/profile";
+import {
+  editProfile,
+  useProfileStore,
+} from "../../stores/settings/profileStore";
 import Choice from "../../ui/Choice";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";

@@ -1,10 +1,13 @@
 import { useState } from "react";
 import * as v from "valibot";
 
-import { ProfileFieldsSchema } from "../../rules/profile";
-import { visibleLength } from "../../rules/text";
-import { useMemberStore } from "../../stores/online/memberStore";
-import { editProfile, useProfileStore } from "../../stores/profileStore";
+import { ProfileFieldsSchema } from "../../rules/account/profile";
+import { visibleLength } from "../../rules/input/text";
+import { useMemberStore } from "../../stores/account/memberStore";
+import {
+  editProfile,
+  useProfileStore,
+} from "../../stores/settings/profileStore";
 import TextField from "../../ui/TextField";
 
 /** A field of the profile, saved as it is typed. While the text isn't allowed, the old value stands. */

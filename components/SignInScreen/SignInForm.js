@@ -6,16 +6,16 @@ import {
   CredentialsSchema,
   PASSWORD_LIMITS,
   RegistrationSchema,
-} from "../../rules/account";
-import { createAccount, signIn } from "../../stores/online/signIn";
+} from "../../rules/account/account";
+import { createAccount, signIn } from "../../stores/account/signIn";
 import Button from "../../ui/Button";
 import Problem from "../../ui/Problem";
+import Stack from "../../ui/Stack";
 import TextField from "../../ui/TextField";
 import Words from "../../ui/Words";
 import AboutLinks from "../shared/AboutLinks";
+import PasswordField from "../shared/forms/PasswordField";
 import OperatorContact from "../shared/OperatorContact";
-import PasswordField from "../shared/PasswordField";
-import Stack from "../shared/Stack";
 
 const WAYS = {
   signIn: { schema: CredentialsSchema, enter: signIn },

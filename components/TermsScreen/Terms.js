@@ -1,5 +1,5 @@
+import TextSections from "../../ui/TextSections";
 import OperatorContact from "../shared/OperatorContact";
-import TextSections from "../shared/TextSections";
 
 const SECTIONS = {
   "Your account": [

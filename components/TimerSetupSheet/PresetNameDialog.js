@@ -1,7 +1,7 @@
 import { useState } from "react";
 import * as v from "valibot";
 
-import { PresetLabelSchema } from "../../rules/timerSetup";
+import { PresetLabelSchema } from "../../rules/timer/timerSetup";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import TextField from "../../ui/TextField";
 

@@ -1,13 +1,13 @@
 import { useState } from "react";
 
-import { MOST_PRESETS } from "../../rules/timerSetup";
+import { MOST_PRESETS } from "../../rules/timer/timerSetup";
 import {
   changeSetup,
   deletePreset,
   renamePreset,
   savePreset,
   usePreferencesStore,
-} from "../../stores/preferencesStore";
+} from "../../stores/settings/preferencesStore";
 import Button from "../../ui/Button";
 import CardRow from "../../ui/CardRow";
 import ConfirmDialog from "../../ui/ConfirmDialog";

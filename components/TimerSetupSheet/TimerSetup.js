@@ -1,13 +1,16 @@
-import { BREAK_LIMITS, FOCUS_LIMITS } from "../../rules/session";
-import { selectOpenSession, useHistoryStore } from "../../stores/historyStore";
+import { BREAK_LIMITS, FOCUS_LIMITS } from "../../rules/sessions/session";
+import {
+  selectCurrentSession,
+  useHistoryStore,
+} from "../../stores/sessions/historyStore";
 import {
   changeSetup,
   usePreferencesStore,
-} from "../../stores/preferencesStore";
+} from "../../stores/settings/preferencesStore";
 import Choice from "../../ui/Choice";
 import Strip from "../../ui/Strip";
 import Words from "../../ui/Words";
-import MinutesField from "../shared/MinutesField";
+import MinutesField from "../shared/forms/MinutesField";
 import Presets from "./Presets";
 
 const MODE_OPTIONS = [
@@ -20,7 +23,7 @@ export default function TimerSetup() {
     ({ setup }) => setup,
   );
   const hasSession = useHistoryStore((history) =>
-    Boolean(selectOpenSession(history)),
+    Boolean(selectCurrentSession(history)),
   );
   return (
     <>

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { MOST_OWNED_CAMPS } from "../../rules/camp";
-import { useMemberStore } from "../../stores/online/memberStore";
-import { selectHasActiveRight } from "../../stores/online/ownerRights";
+import { MOST_OWNED_CAMPS } from "../../rules/camps/camp";
+import { useMemberStore } from "../../stores/account/memberStore";
+import { selectHasActiveRight } from "../../stores/account/ownerRights";
 import Button from "../../ui/Button";
 import Dialog from "../../ui/Dialog";
 

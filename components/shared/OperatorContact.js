@@ -1,5 +1,5 @@
 import { useServerData } from "../../hooks/shared/useServerData";
-import { callApi } from "../../stores/online/callApi";
+import { callApi } from "../../stores/api/callApi";
 import Words from "../../ui/Words";
 
 function fetchServerInfo() {

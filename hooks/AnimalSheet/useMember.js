@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { useAccountStore } from "../../stores/accountStore";
-import { callApi } from "../../stores/online/callApi";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { callApi } from "../../stores/api/callApi";
 import { useMe, useOthers } from "../shared/useCampers";
 import { useServerData } from "../shared/useServerData";
 

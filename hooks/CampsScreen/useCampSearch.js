@@ -2,11 +2,11 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import * as v from "valibot";
 
-import { SearchSchema } from "../../rules/campSearch";
-import { useAccountStore } from "../../stores/accountStore";
-import { searchCamps } from "../../stores/online/camps";
-import { useMemberStore } from "../../stores/online/memberStore";
-import { queryClient } from "../../stores/online/queryClient";
+import { SearchSchema } from "../../rules/camps/campSearch";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { useMemberStore } from "../../stores/account/memberStore";
+import { queryClient } from "../../stores/api/queryClient";
+import { searchCamps } from "../../stores/camps/camps";
 import { useIsOffline } from "../shared/useIsOffline";
 import { useSettled } from "./useSettled";
 

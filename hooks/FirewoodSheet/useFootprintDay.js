@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { useAccountStore } from "../../stores/accountStore";
-import { fetchFootprints, useFireStore } from "../../stores/online/fireStore";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { fetchFootprints, useFireStore } from "../../stores/firewood/fireStore";
 import { useFire, useUnblocked } from "../shared/useFire";
 import { useServerData } from "../shared/useServerData";
 

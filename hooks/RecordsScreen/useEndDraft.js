@@ -1,13 +1,17 @@
 import { useState } from "react";
 
 import { uses24HourClock } from "../../device/clockHabit";
-import { addDays, dateAt } from "../../rules/calendar";
-import { latestMomentOf } from "../../rules/records";
-import { LONGEST_SESSION, sessionTime, startOf } from "../../rules/session";
-import { chooseEnd } from "../../rules/sessionEnd";
-import { readTypedTime } from "../../rules/typedTime";
-import { useClockStore } from "../../stores/clockStore";
-import { findNextStart } from "../../stores/recordsStore";
+import { latestMomentOf } from "../../rules/records/records";
+import {
+  LONGEST_SESSION,
+  sessionTime,
+  startOf,
+} from "../../rules/sessions/session";
+import { chooseEnd } from "../../rules/sessions/sessionEnd";
+import { addDays, dateAt } from "../../rules/time/calendar";
+import { readTypedTime } from "../../rules/time/typedTime";
+import { findNextStart } from "../../stores/sessions/recordsStore";
+import { useClockStore } from "../../stores/timer/clockStore";
 import { useSessionTimes } from "./useSessionTimes";
 
 /** A new end for a session while it is being typed: what it comes to, or what is wrong with it. */

@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
 
-import { addDays } from "../../rules/calendar";
-import { periodAround } from "../../rules/periods";
-import { useClockStore } from "../../stores/clockStore";
+import { periodAround } from "../../rules/records/periods";
+import { addDays } from "../../rules/time/calendar";
+import { useClockStore } from "../../stores/timer/clockStore";
 
 /** The period on show, and the ways to change it. The latest one moves on at midnight. */
 export function usePeriod() {

@@ -1,21 +1,24 @@
 import { useEffect, useMemo, useState } from "react";
 
-import { addDays } from "../../rules/calendar";
-import { focusByDate } from "../../rules/days";
+import { focusByDate } from "../../rules/records/days";
 import {
   mossSpan,
   spanCovering,
   trendSpan,
   WEEK_DAYS,
-} from "../../rules/periods";
-import { sessionsIn } from "../../rules/records";
-import { OPEN_SHELF } from "../../rules/sessionShelves";
-import { useAccountStore } from "../../stores/accountStore";
-import { useClockStore } from "../../stores/clockStore";
-import { monthsForDates, useHistoryStore } from "../../stores/historyStore";
-import { useProfileStore } from "../../stores/profileStore";
-import { loadRecords, recordsOn } from "../../stores/recordsStore";
-import { useTodayStore } from "../../stores/todayStore";
+} from "../../rules/records/periods";
+import { sessionsIn } from "../../rules/records/records";
+import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
+import { addDays } from "../../rules/time/calendar";
+import { useAccountStore } from "../../stores/account/accountStore";
+import {
+  monthsForDates,
+  useHistoryStore,
+} from "../../stores/sessions/historyStore";
+import { loadRecords, recordsOn } from "../../stores/sessions/recordsStore";
+import { useTodayStore } from "../../stores/sessions/todayStore";
+import { useProfileStore } from "../../stores/settings/profileStore";
+import { useClockStore } from "../../stores/timer/clockStore";
 
 // The charts count in minutes, so they needn't follow every tick.
 function useTimeOfLastChange() {

@@ -1,7 +1,7 @@
-import { dateAt, offsetAt } from "../../rules/calendar";
-import { daysBetween } from "../../rules/periods";
-import { startOf } from "../../rules/session";
-import { useClockStore } from "../../stores/clockStore";
+import { daysBetween } from "../../rules/records/periods";
+import { startOf } from "../../rules/sessions/session";
+import { dateAt, offsetAt } from "../../rules/time/calendar";
+import { useClockStore } from "../../stores/timer/clockStore";
 import { useTimeOfDay } from "../shared/useTimeOfDay";
 
 /**

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 
-import { currentDial, onDialChange } from "../../stores/ticker";
+import { currentDial, onDialChange } from "../../stores/managers/ticker";
 
 /** One value of the dial's reading. Its component renders only when that changes. */
 export function useDial(select) {

@@ -1,5 +1,5 @@
-import { useClockStore } from "../../stores/clockStore";
-import { useTimerStore } from "../../stores/timerStore";
+import { useClockStore } from "../../stores/timer/clockStore";
+import { useTimerStore } from "../../stores/timer/timerStore";
 
 /** The id of the last session, until the end of the day on which it ended. */
 export function useJustEnded() {

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 
 import { setScreenAwake } from "../../device/screenAwake";
-import { useActivityStore } from "../../stores/activityStore";
-import { useClockStore } from "../../stores/clockStore";
-import { usePreferencesStore } from "../../stores/preferencesStore";
+import { useActivityStore } from "../../stores/presence/activityStore";
+import { usePreferencesStore } from "../../stores/settings/preferencesStore";
+import { useClockStore } from "../../stores/timer/clockStore";
 
 export function useScreenAwake() {
   const hasSession = useActivityStore(({ state }) => state !== "idle");

@@ -1,5 +1,5 @@
-import { useProfileStore } from "../../stores/profileStore";
-import { useTodayStore } from "../../stores/todayStore";
+import { useTodayStore } from "../../stores/sessions/todayStore";
+import { useProfileStore } from "../../stores/settings/profileStore";
 
 export function useSky() {
   const { isKnown, minutes, isNight } = useTodayStore();

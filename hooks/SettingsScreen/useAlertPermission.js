@@ -1,6 +1,6 @@
 import { openPermissionSettings } from "../../device/notifier";
-import { askForAlerts, useAlertsStore } from "../../stores/alertsStore";
-import { useTimerStore } from "../../stores/timerStore";
+import { askForAlerts, useAlertsStore } from "../../stores/timer/alertsStore";
+import { useTimerStore } from "../../stores/timer/timerStore";
 
 /** Null while notifications are allowed; otherwise what is wrong and the `action` that mends it, if any. */
 export function useAlertPermission() {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { launch } from "../../stores/launch";
+import { launch } from "../../stores/managers/launch";
 
 const RETRY_DELAY = 3000;
 

@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 
-import { useAccountStore } from "../../stores/accountStore";
-import { useActivityStore } from "../../stores/activityStore";
-import { usePresenceStore } from "../../stores/online/presenceStore";
-import { useProfileStore } from "../../stores/profileStore";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { useActivityStore } from "../../stores/presence/activityStore";
+import { usePresenceStore } from "../../stores/presence/presenceStore";
+import { useProfileStore } from "../../stores/settings/profileStore";
 import { useIsOffline } from "./useIsOffline";
 
 const NOBODY = [];

@@ -1,12 +1,12 @@
 import { useMemo } from "react";
 
-import { dateAt } from "../../rules/calendar";
-import { hasAddedLog } from "../../rules/firewood";
-import { useAccountStore } from "../../stores/accountStore";
-import { useClockStore } from "../../stores/clockStore";
-import { useFireStore } from "../../stores/online/fireStore";
-import { useMemberStore } from "../../stores/online/memberStore";
-import { useTodayStore } from "../../stores/todayStore";
+import { hasAddedLog } from "../../rules/firewood/firewood";
+import { dateAt } from "../../rules/time/calendar";
+import { useAccountStore } from "../../stores/account/accountStore";
+import { useMemberStore } from "../../stores/account/memberStore";
+import { useFireStore } from "../../stores/firewood/fireStore";
+import { useTodayStore } from "../../stores/sessions/todayStore";
+import { useClockStore } from "../../stores/timer/clockStore";
 import { useIsOffline } from "./useIsOffline";
 
 const NONE = [];

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import * as v from "valibot";
 
-import { visibleLength } from "../../rules/text";
+import { visibleLength } from "../../rules/input/text";
 import { useRequest } from "./useRequest";
 
 /**

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 
-import { ignoreApiError } from "../../stores/online/callApi";
-import { refreshMember } from "../../stores/online/memberStore";
+import { refreshMember } from "../../stores/account/memberStore";
+import { ignoreApiError } from "../../stores/api/callApi";
 
 function refresh() {
   refreshMember().catch(ignoreApiError);

@@ -1,7 +1,7 @@
 import {
   selectIsOffline,
   useConnectionStore,
-} from "../../stores/online/connectionStore";
+} from "../../stores/api/connectionStore";
 
 export function useIsOffline() {
   return useConnectionStore(selectIsOffline);

@@ -1,4 +1,4 @@
-import { useFireStore } from "../../stores/online/fireStore";
+import { useFireStore } from "../../stores/firewood/fireStore";
 
 /** A camp with its fire and member count as they are now, if it is the member's own. */
 export function useLiveCamp(camp) {

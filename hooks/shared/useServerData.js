@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
-import { queryClient } from "../../stores/online/queryClient";
+import { queryClient } from "../../stores/api/queryClient";
 import { useIsOffline } from "./useIsOffline";
 
 /** Reads from the server while a page is open: again when `key` changes, and on coming back online. */

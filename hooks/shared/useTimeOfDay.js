@@ -1,8 +1,8 @@
 import { useCallback, useState } from "react";
 
 import { uses24HourClock } from "../../device/clockHabit";
-import { wallClockAt } from "../../rules/calendar";
-import { useClockStore } from "../../stores/clockStore";
+import { wallClockAt } from "../../rules/time/calendar";
+import { useClockStore } from "../../stores/timer/clockStore";
 
 /** A function that shows an instant as 21:05 or 9:05 pm, as the phone does. */
 export function useTimeOfDay() {

@@ -1,16 +1,16 @@
 import * as v from "valibot";
 
+import { ProfileFieldsSchema } from "../account/profile.js";
+import { pastGoalsSchema } from "../goals/goals.js";
 import {
   describeIssues,
   IdSchema,
   InstantSchema,
   listSchema,
   NOT_A_LIST,
-} from "../fields.js";
-import { pastGoalsSchema } from "../goals.js";
-import { ProfileFieldsSchema } from "../profile.js";
-import { SETTINGS_ENTRIES } from "../storedData.js";
-import { PresetSchema } from "../timerSetup.js";
+} from "../input/fields.js";
+import { SETTINGS_ENTRIES } from "../storage/storedData.js";
+import { PresetSchema } from "../timer/timerSetup.js";
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,

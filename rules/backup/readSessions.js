@@ -1,10 +1,10 @@
 // Joins a backup's two lists, of sessions and of events, into sessions.
 import * as v from "valibot";
 
-import { describeIssues, InstantSchema } from "../fields.js";
-import { EVENT_KINDS, isFinished } from "../session.js";
-import { ExchangedSessionSchema } from "../sessionExchange.js";
-import { monthOf } from "../sessionShelves.js";
+import { describeIssues, InstantSchema } from "../input/fields.js";
+import { EVENT_KINDS, isFinished } from "../sessions/session.js";
+import { ExchangedSessionSchema } from "../sessions/sessionExchange.js";
+import { monthOf } from "../storage/sessionShelves.js";
 import { BackupError } from "./format.js";
 
 const SESSIONS_PER_STEP = 1000;

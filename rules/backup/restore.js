@@ -1,8 +1,7 @@
 // Merges a backup, as read.js gives it, with what the phone holds. Nothing is
 // removed, newer edits stay, and a second merge changes nothing.
-import { dateAt } from "../calendar.js";
-import { ALL_DAYS, goalsJoinedAt } from "../goals.js";
-import { ProfileFieldsSchema } from "../profile.js";
+import { ProfileFieldsSchema } from "../account/profile.js";
+import { ALL_DAYS, goalsJoinedAt } from "../goals/goals.js";
 import {
   asRestored,
   isFinished,
@@ -11,9 +10,10 @@ import {
   startOf,
   withEnd,
   zeroOf,
-} from "../session.js";
-import { SETTINGS_ENTRIES } from "../storedData.js";
-import { DAY } from "../time.js";
+} from "../sessions/session.js";
+import { SETTINGS_ENTRIES } from "../storage/storedData.js";
+import { dateAt } from "../time/calendar.js";
+import { DAY } from "../time/units.js";
 
 function endedAt(session, exportedAt, newId) {
   if (isFinished(session)) return session;

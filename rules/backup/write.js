@@ -1,7 +1,7 @@
-import { ProfileFieldsSchema } from "../profile.js";
-import { toExchangedSession } from "../sessionExchange.js";
-import { SETTINGS_ENTRIES } from "../storedData.js";
-import { toIsoTime } from "../time.js";
+import { ProfileFieldsSchema } from "../account/profile.js";
+import { toExchangedSession } from "../sessions/sessionExchange.js";
+import { SETTINGS_ENTRIES } from "../storage/storedData.js";
+import { toIsoTime } from "../time/units.js";
 import { BACKUP_FORMAT, BACKUP_VERSION, UNDECODABLE } from "./format.js";
 
 function datedFields(document, names, datedNames = names) {

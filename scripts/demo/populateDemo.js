@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { ANIMALS } from "../../rules/profile.js";
-import { SECOND } from "../../rules/time.js";
+import { ANIMALS } from "../../rules/account/profile.js";
+import { SECOND } from "../../rules/time/units.js";
 import { COMMENTS, NAMES, PURSUITS, SAMPLE_CAMPS } from "./cast.js";
 import { pick, registerSampleMember } from "./sampleMember.js";
 

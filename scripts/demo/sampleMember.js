@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import axios from "axios";
 import { io } from "socket.io-client";
 
-import { countOn, REPORT_EVERY } from "../../rules/presence.js";
-import { HOUR, MINUTE, SECOND } from "../../rules/time.js";
+import { countOn, CHECK_IN_EVERY } from "../../rules/presence/presence.js";
+import { HOUR, MINUTE, SECOND } from "../../rules/time/units.js";
 
 // Much shorter than real ones, so that there is always something to watch.
 const SECONDS_IN = {
@@ -54,7 +54,7 @@ export async function registerSampleMember(address, profile) {
   };
   let socket, heartbeat, nextChange;
 
-  function report(state = day.state) {
+  function checkIn(state = day.state) {
     day = {
       state,
       todayMinutes: countOn(day, Date.now() - day.at) % (24 * 60),
@@ -69,7 +69,7 @@ export async function registerSampleMember(address, profile) {
   }
 
   function turnTo(state, share = 1) {
-    report(state);
+    checkIn(state);
     const stay = between(...SECONDS_IN[state]) * SECOND * share;
     nextChange = setTimeout(() => turnTo(pick(NEXT_STATES[state])), stay);
   }
@@ -90,7 +90,7 @@ export async function registerSampleMember(address, profile) {
     });
     await post("/firewood", { comment, timeZone });
     day = { ...day, todayMinutes, at: Date.now() };
-    report();
+    checkIn();
   }
 
   function start(state) {
@@ -99,7 +99,7 @@ export async function registerSampleMember(address, profile) {
       auth: { token },
       forceNew: true,
     });
-    heartbeat = setInterval(report, REPORT_EVERY);
+    heartbeat = setInterval(checkIn, CHECK_IN_EVERY);
     turnTo(state, between(0.2, 1));
   }
 

@@ -3,8 +3,8 @@ import { copyFile } from "node:fs/promises";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { ANIMALS } from "../../rules/profile.js";
-import { DAY, MINUTE } from "../../rules/time.js";
+import { ANIMALS } from "../../rules/account/profile.js";
+import { DAY, MINUTE } from "../../rules/time/units.js";
 import { signedInAs } from "../../test/browser/support/member.js";
 import { recordNotifications } from "../../test/browser/support/notifications.js";
 import { openPhone } from "../../test/browser/support/phone.js";
@@ -41,13 +41,13 @@ async function pitchCamp({ api }) {
   const camp = await me.createCamp({ name, purpose, description });
   for (const other of others) await other.join(camp);
   const sockets = await Promise.all(others.map((other) => other.connect()));
-  const report = () =>
+  const checkIn = () =>
     Promise.all(
       sockets.map((socket, index) =>
-        socket.report(STATES[index], 20 + index * 11),
+        socket.checkIn(STATES[index], 20 + index * 11),
       ),
     );
-  return { me, others, report };
+  return { me, others, checkIn };
 }
 
 // A walking animal's tag is hidden.
@@ -70,7 +70,7 @@ export async function takeScreenshots() {
   const server = await startTestServer({ at: tokyo("19:00") });
   const browser = await launchChromium();
   try {
-    const { me, others, report } = await pitchCamp(server);
+    const { me, others, checkIn } = await pitchCamp(server);
     const sessions = [
       ...pastYear(),
       sessionOf({ start: tokyo("09:00"), end: tokyo("09:20") }),
@@ -84,7 +84,7 @@ export async function takeScreenshots() {
         ),
     });
     async function photograph(name, wait = 1000) {
-      await report();
+      await checkIn();
       await sleep(wait);
       await phone.page.screenshot({
         path: path.join(IMAGES, `phoneScreenshots/${name}.png`),
@@ -93,14 +93,14 @@ export async function takeScreenshots() {
     async function pass(minutes) {
       server.clock.advance(minutes * MINUTE);
       await Promise.all([
-        report(),
+        checkIn(),
         phone.page.clock.fastForward(minutes * MINUTE),
       ]);
     }
 
     await phone.tap("Start");
     await pass(7);
-    await report();
+    await checkIn();
     await sleep(WALKING_IN);
     await everyoneIsSeated(phone.page);
     await photograph("1-day", 200);

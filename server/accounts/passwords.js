@@ -2,7 +2,7 @@ import { availableParallelism } from "node:os";
 
 import { Piscina } from "piscina";
 
-import { Refusal } from "../../rules/refusals.js";
+import { Refusal } from "../../rules/api/refusals.js";
 
 const MOST_WAITING = 500;
 

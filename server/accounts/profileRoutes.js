@@ -1,6 +1,6 @@
-import { goalsAfterChange } from "../../rules/goalSync.js";
-import { describeRight } from "../../rules/ownerRight.js";
-import { requireKindWords } from "../../rules/wordFilter.js";
+import { describeRight } from "../../rules/account/ownerRight.js";
+import { goalsAfterChange } from "../../rules/goals/goalSync.js";
+import { requireKindWords } from "../../rules/input/wordFilter.js";
 import { describeCamp, findCampOf, findOwnedCamps } from "../camps/camps.js";
 import { findOwnFootprint } from "../firewood/footprints.js";
 import { findRight } from "../rights/rights.js";

@@ -1,7 +1,7 @@
-import { newcomerProfile } from "../../rules/profile.js";
-import { Refusal } from "../../rules/refusals.js";
-import { toIsoTime } from "../../rules/time.js";
-import { requireKindWords } from "../../rules/wordFilter.js";
+import { newcomerProfile } from "../../rules/account/profile.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { requireKindWords } from "../../rules/input/wordFilter.js";
+import { toIsoTime } from "../../rules/time/units.js";
 import { newId } from "../newId.js";
 import { deleteAccount } from "./deleteAccount.js";
 import { issueToken, replacePassword, revokeToken } from "./tokens.js";
@@ -76,7 +76,7 @@ async function logIn(call) {
 async function logOut({ user, write, live }) {
   await write((trx) => revokeToken(trx, user.tokenHash));
   await live.announce({ userIds: [user.id] });
-  live.leaveScene(user.id);
+  live.leaveRoster(user.id);
   return {};
 }
 

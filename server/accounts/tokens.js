@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 
-import { MOST_TOKENS_PER_ACCOUNT } from "../../rules/limits.js";
-import { toIsoTime } from "../../rules/time.js";
+import { MOST_TOKENS_PER_ACCOUNT } from "../../rules/api/limits.js";
+import { toIsoTime } from "../../rules/time/units.js";
 
 export function digest(secret) {
   return createHash("sha256").update(secret).digest("base64url");

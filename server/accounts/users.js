@@ -1,5 +1,5 @@
-import { animalName } from "../../rules/profile.js";
-import { Refusal } from "../../rules/refusals.js";
+import { animalName } from "../../rules/account/profile.js";
+import { Refusal } from "../../rules/api/refusals.js";
 
 const selectUsers = (db) => db.selectFrom("users").selectAll();
 

@@ -1,4 +1,4 @@
-import { dateAt } from "../../rules/calendar.js";
+import { dateAt } from "../../rules/time/calendar.js";
 import { indexCamp, unindexCamp } from "./searchIndex.js";
 
 const HIDDEN_TEXT = { name: "Hidden camp", purpose: "", description: "" };

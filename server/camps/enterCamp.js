@@ -1,4 +1,4 @@
-import { requireMayJoin } from "../../rules/camp.js";
+import { requireMayJoin } from "../../rules/camps/camp.js";
 import { findCampOf, lockCamps } from "./camps.js";
 import { clearStatus, findStatus, setStatus } from "./memberships.js";
 import { recountCamp } from "./recount.js";

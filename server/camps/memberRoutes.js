@@ -1,5 +1,5 @@
-import { requireMaySee, requireMember } from "../../rules/camp.js";
-import { Refusal } from "../../rules/refusals.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { requireMaySee, requireMember } from "../../rules/camps/camp.js";
 import { getMember, lockUser, publicCard } from "../accounts/users.js";
 import { hasFootprint } from "../firewood/footprints.js";
 import { isBlocking } from "../safety/blocks.js";

@@ -1,4 +1,4 @@
-import { toIsoTime } from "../../rules/time.js";
+import { toIsoTime } from "../../rules/time/units.js";
 import { upsert } from "../database/queries.js";
 
 export function selectMemberships(db, campId, status) {

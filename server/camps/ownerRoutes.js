@@ -6,11 +6,11 @@ import {
   requireMayCreate,
   requireMayManage,
   requireOwner,
-} from "../../rules/camp.js";
-import { searchableText } from "../../rules/campSearch.js";
-import { requireSomeoneElse } from "../../rules/report.js";
-import { toIsoTime } from "../../rules/time.js";
-import { requireKindWords } from "../../rules/wordFilter.js";
+} from "../../rules/camps/camp.js";
+import { searchableText } from "../../rules/camps/campSearch.js";
+import { requireKindWords } from "../../rules/input/wordFilter.js";
+import { requireSomeoneElse } from "../../rules/safety/targets.js";
+import { toIsoTime } from "../../rules/time/units.js";
 import { getMember, lockUser, publicName } from "../accounts/users.js";
 import { newId } from "../newId.js";
 import { findRight } from "../rights/rights.js";

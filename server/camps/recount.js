@@ -1,8 +1,8 @@
 import { sql } from "kysely";
 
-import { dateAt, nextMidnight } from "../../rules/calendar.js";
-import { isAbandoned } from "../../rules/camp.js";
-import { fireLevelOf } from "../../rules/fire.js";
+import { isAbandoned } from "../../rules/camps/camp.js";
+import { fireLevelOf } from "../../rules/firewood/fire.js";
+import { dateAt, nextMidnight } from "../../rules/time/calendar.js";
 import { countRows, upsert } from "../database/queries.js";
 import { lockCamp, removeCamp, updateCamp } from "./camps.js";
 import { selectMemberships } from "./memberships.js";

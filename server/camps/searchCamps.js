@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { CAMPS_PER_PAGE, searchWords } from "../../rules/campSearch.js";
+import { CAMPS_PER_PAGE, searchWords } from "../../rules/camps/campSearch.js";
 import { gramsOfQuery, presentPlace, SERIAL_OF_PLACE } from "./searchIndex.js";
 
 const LEADING_ENTRIES = 1500;

@@ -5,7 +5,7 @@
 // nothing has to be rewritten at midnight for search to be right.
 import { sql } from "kysely";
 
-import { HIGHEST_FIRE_LEVEL } from "../../rules/fire.js";
+import { HIGHEST_FIRE_LEVEL } from "../../rules/firewood/fire.js";
 
 const LONGEST_GRAM = 3;
 const MOST_QUERY_GRAMS = 24;

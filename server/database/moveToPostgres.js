@@ -13,7 +13,7 @@ export const MOVED_TABLES = [
   "ownerRights",
   "receipts",
   "sessions",
-  "heldReports",
+  "heldCheckIns",
   "camps",
   "memberships",
   "firewood",

@@ -4,6 +4,7 @@ import { CamelCasePlugin, Kysely, Migrator, sql } from "kysely";
 
 import { OperatorError } from "../OperatorError.js";
 import { addCampRequests } from "./migrations/campRequests.js";
+import { renameCheckIns } from "./migrations/checkIns.js";
 import { createModerationAids } from "./migrations/moderationAids.js";
 import { addPastGoals } from "./migrations/pastGoals.js";
 import { createTables } from "./migrations/tables.js";
@@ -15,6 +16,7 @@ const MIGRATIONS = {
   "002-moderation-aids": createModerationAids,
   "003-past-goals": addPastGoals,
   "004-camp-requests": addCampRequests,
+  "005-check-ins": renameCheckIns,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;

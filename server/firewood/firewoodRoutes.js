@@ -1,10 +1,10 @@
-import { dateAt } from "../../rules/calendar.js";
-import { requireMember } from "../../rules/camp.js";
-import { fireLevelOf } from "../../rules/fire.js";
-import { decideLog } from "../../rules/firewood.js";
-import { Refusal } from "../../rules/refusals.js";
-import { toIsoTime } from "../../rules/time.js";
-import { requireKindWords } from "../../rules/wordFilter.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { requireMember } from "../../rules/camps/camp.js";
+import { fireLevelOf } from "../../rules/firewood/fire.js";
+import { decideLog } from "../../rules/firewood/firewood.js";
+import { requireKindWords } from "../../rules/input/wordFilter.js";
+import { dateAt } from "../../rules/time/calendar.js";
+import { toIsoTime } from "../../rules/time/units.js";
 import { lockUser, publicName, updateUser } from "../accounts/users.js";
 import {
   describeFire,

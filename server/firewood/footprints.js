@@ -1,4 +1,4 @@
-import { MOST_OWN_DATES } from "../../rules/firewood.js";
+import { MOST_OWN_DATES } from "../../rules/firewood/firewood.js";
 import { publicName } from "../accounts/users.js";
 import { selectMemberships } from "../camps/memberships.js";
 import { selectBlocks } from "../safety/blocks.js";

@@ -1,8 +1,8 @@
 import Fastify from "fastify";
 
-import { MOST_BODY_BYTES } from "../../rules/limits.js";
-import { Refusal } from "../../rules/refusals.js";
-import { MINUTE } from "../../rules/time.js";
+import { MOST_BODY_BYTES } from "../../rules/api/limits.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { MINUTE } from "../../rules/time/units.js";
 import { serveWebApp } from "../web/serveWebApp.js";
 import { serveApi } from "./serveApi.js";
 import { toRefusal } from "./toRefusal.js";

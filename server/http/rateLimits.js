@@ -4,9 +4,9 @@ import {
   RateLimiterRes,
 } from "rate-limiter-flexible";
 
-import { RATE_LIMITS } from "../../rules/limits.js";
-import { Refusal } from "../../rules/refusals.js";
-import { SECOND } from "../../rules/time.js";
+import { RATE_LIMITS } from "../../rules/api/limits.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { SECOND } from "../../rules/time/units.js";
 import { digest } from "../accounts/tokens.js";
 
 function createLimiter(name, pool) {

@@ -1,9 +1,9 @@
 import compress from "@fastify/compress";
 import * as v from "valibot";
 
-import { Refusal } from "../../rules/refusals.js";
-import { readRequest } from "../../rules/request.js";
-import { PathSchema, ROUTES } from "../../rules/routes.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { readRequest } from "../../rules/api/request.js";
+import { PathSchema, ROUTES } from "../../rules/api/routes.js";
 import { profileRoutes } from "../accounts/profileRoutes.js";
 import { signInRoutes } from "../accounts/signInRoutes.js";
 import { memberRoutes } from "../camps/memberRoutes.js";

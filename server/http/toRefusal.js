@@ -1,4 +1,4 @@
-import { Refusal } from "../../rules/refusals.js";
+import { Refusal } from "../../rules/api/refusals.js";
 import { isUnavailable } from "../database/openDatabase.js";
 
 const REFUSAL_OF_STATUS = {

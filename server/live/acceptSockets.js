@@ -1,12 +1,15 @@
-import { MOST_SOCKETS_PER_ACCOUNT, SOCKET_RATE } from "../../rules/limits.js";
-import { PresenceSchema } from "../../rules/presence.js";
-import { Refusal } from "../../rules/refusals.js";
-import { readRequest } from "../../rules/request.js";
-import { SECOND } from "../../rules/time.js";
+import {
+  MOST_SOCKETS_PER_ACCOUNT,
+  SOCKET_RATE,
+} from "../../rules/api/limits.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { readRequest } from "../../rules/api/request.js";
+import { PresenceSchema } from "../../rules/presence/presence.js";
+import { SECOND } from "../../rules/time/units.js";
 import { authenticate } from "../http/authenticate.js";
 import { toRefusal } from "../http/toRefusal.js";
 
-// The limiter of the HTTP side sets a timer for each key, which is too dear for every report.
+// The limiter of the HTTP side sets a timer for each key, which is too dear for every check-in.
 function countMessage({ data }) {
   if (performance.now() >= data.windowEndsAt) {
     data.windowEndsAt = performance.now() + SOCKET_RATE.seconds * SECOND;
@@ -16,7 +19,7 @@ function countMessage({ data }) {
     throw new Refusal("too_many_requests");
 }
 
-/** Lets signed-in sockets in, and hands their reports to `update`. */
+/** Lets signed-in sockets in, and hands their check-ins to `update`. */
 export function acceptSockets(live, { update, refresh }) {
   const { io, people } = live;
 

@@ -1,29 +1,29 @@
-// The other servers on the same PostgreSQL. They trade reports, and word of what
+// The other servers on the same PostgreSQL. They trade check-ins, and word of what
 // changed in the database.
 import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
 
-import { onlyRenews } from "../../rules/presence.js";
-import { SECOND } from "../../rules/time.js";
+import { onlyRenews } from "../../rules/presence/presence.js";
+import { SECOND } from "../../rules/time/units.js";
 import { chunksOf } from "../database/chunks.js";
 import { logError } from "../http/toRefusal.js";
 
-// Each sending is a query, and most reports only renew one that is still fresh.
+// Each sending is a query, and most check-ins only renew one that is still fresh.
 const GATHER_FOR = { news: 50, renewals: 5 * SECOND };
 // The adapter starts listening just after it connects, and doesn't say when.
 const SETTLE_FOR = 500;
 
 /** A server on SQLite has no peers. */
 export const NO_PEERS = {
-  shareReport() {},
+  shareCheckIn() {},
   shareChange() {},
   async close() {},
 };
 
-/** `onReports` and `onChange` hear the peers. `onGap` follows a time of not hearing them. */
+/** `onCheckIns` and `onChange` hear the peers. `onGap` follows a time of not hearing them. */
 export function joinPeers(
   { io, pool },
-  { listReports, onReports, onChange, onGap },
+  { listCheckIns, onCheckIns, onChange, onGap },
 ) {
   const unsent = new Map();
   const queries = new Set();
@@ -31,20 +31,21 @@ export function joinPeers(
   let gatherTimers = {};
   let isClosed = false;
 
-  function sendReports(reports) {
-    for (const chunk of chunksOf(reports)) io.serverSideEmit("reports", chunk);
+  function sendCheckIns(checkIns) {
+    for (const chunk of chunksOf(checkIns))
+      io.serverSideEmit("checkIns", chunk);
   }
 
   function sendUnsent() {
     Object.values(gatherTimers).forEach(clearTimeout);
     gatherTimers = {};
-    sendReports([...unsent]);
+    sendCheckIns([...unsent]);
     unsent.clear();
   }
 
   function catchUp() {
     io.serverSideEmit("hello");
-    sendReports(listReports());
+    sendCheckIns(listCheckIns());
     onGap();
   }
 
@@ -78,17 +79,17 @@ export function joinPeers(
       { errorHandler: (error) => isClosed || logError(error) },
     ),
   );
-  io.on("hello", () => sendReports(listReports()));
-  io.on("reports", onReports);
+  io.on("hello", () => sendCheckIns(listCheckIns()));
+  io.on("checkIns", onCheckIns);
   io.on("change", onChange);
 
   return {
-    shareReport(userId, report, before) {
+    shareCheckIn(userId, checkIn, before) {
       const canWait =
-        onlyRenews(report, before) &&
-        before.expiresAt - report.reportedAt > 2 * GATHER_FOR.renewals;
+        onlyRenews(checkIn, before) &&
+        before.expiresAt - checkIn.checkedInAt > 2 * GATHER_FOR.renewals;
       const kind = canWait ? "renewals" : "news";
-      unsent.set(userId, report);
+      unsent.set(userId, checkIn);
       gatherTimers[kind] ??= setTimeout(sendUnsent, GATHER_FOR[kind]);
     },
     shareChange: (change) => io.serverSideEmit("change", change),

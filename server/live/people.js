@@ -1,12 +1,12 @@
-import { FRESH_FOR, isHeld } from "../../rules/presence.js";
+import { FRESH_FOR, isHeld } from "../../rules/presence/presence.js";
 
 const NO_ONE = new Set();
 
 /**
- * Everyone who has a socket here, or a report on any server. A person's
+ * Everyone who has a socket here, or a check-in on any server. A person's
  * `account`, `card`, `blockedIds` and `room` are filled in by refreshPeople.
  */
-export function createPeople({ rooms, scene, now, onHoldChanged }) {
+export function createPeople({ rooms, roster, now, onHoldChanged }) {
   const byId = new Map();
 
   function meet(id) {
@@ -14,7 +14,7 @@ export function createPeople({ rooms, scene, now, onHoldChanged }) {
       byId.set(id, {
         id,
         sockets: new Set(),
-        report: null,
+        checkIn: null,
         account: null,
         card: null,
         blockedIds: NO_ONE,
@@ -24,30 +24,30 @@ export function createPeople({ rooms, scene, now, onHoldChanged }) {
     return byId.get(id);
   }
 
-  function setReport(person, report) {
-    if ([person.report, report].some((one) => one && isHeld(one)))
+  function setCheckIn(person, checkIn) {
+    if ([person.checkIn, checkIn].some((one) => one && isHeld(one)))
       onHoldChanged(person.id);
-    person.report = report;
-    scene.update(person);
+    person.checkIn = checkIn;
+    roster.update(person);
   }
 
   function forget(person) {
-    setReport(person, null);
+    setCheckIn(person, null);
     rooms.leave(person);
     byId.delete(person.id);
   }
 
-  function expireReports() {
+  function expireCheckIns() {
     const at = now();
     for (const person of byId.values()) {
-      const { report, sockets } = person;
-      if (report?.expiresAt > at) continue;
-      // A report to leave is kept a while, to outrank older ones from other servers.
-      if (report && report.reportedAt + FRESH_FOR > at) scene.hide(person);
+      const { checkIn, sockets } = person;
+      if (checkIn?.expiresAt > at) continue;
+      // A check-in to leave is kept a while, to outrank older ones from other servers.
+      if (checkIn && checkIn.checkedInAt + FRESH_FOR > at) roster.hide(person);
       else if (sockets.size === 0) forget(person);
-      else if (report) setReport(person, null);
+      else if (checkIn) setCheckIn(person, null);
     }
   }
 
-  return { byId, meet, setReport, forget, expireReports };
+  return { byId, meet, setCheckIn, forget, expireCheckIns };
 }

@@ -1,4 +1,4 @@
-import { accountChange } from "../../rules/account.js";
+import { accountChange } from "../../rules/account/account.js";
 import { describeFire, findCamps } from "../camps/camps.js";
 import { differ, refreshPeople } from "./refreshPeople.js";
 

@@ -1,7 +1,7 @@
 // The one path by which a change to an account reaches its sockets and its camp,
 // whether it was made here, on another server or by a moderator: read the
 // account again, and act on what differs.
-import { accountChange } from "../../rules/account.js";
+import { accountChange } from "../../rules/account/account.js";
 import { publicCard } from "../accounts/users.js";
 import { describeFire, findCamp, findCamps } from "../camps/camps.js";
 import { findStatus } from "../camps/memberships.js";
@@ -45,7 +45,7 @@ async function findCampChange(db, { id, account: before }, after) {
 }
 
 function applyAccount(
-  { rooms, scene, now },
+  { rooms, roster, now },
   person,
   { account, camp, campChange, sockets },
 ) {
@@ -72,18 +72,18 @@ function applyAccount(
     person.blockedIds = new Set(account.blockedIds);
   }
   if (hasMoved) {
-    scene.hide(person);
+    roster.hide(person);
     rooms.leave(person);
     if (camp) rooms.enter(person, camp, describeFire(camp, now()));
   }
-  scene.update(person);
+  roster.update(person);
 
   for (const socket of sockets) {
     const { isAdmitted } = socket.data;
     if (isAdmitted)
       notices.forEach((notice) => send(socket, "account:changed", notice));
     if (!isAdmitted || hasMoved || haveBlocksChanged)
-      scene.admit(socket, person);
+      roster.admit(socket, person);
     socket.data.isAdmitted = true;
   }
 }

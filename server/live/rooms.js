@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { SOCKET_MESSAGES } from "../../rules/replies.js";
+import { SOCKET_MESSAGES } from "../../rules/api/replies.js";
 
 /** Sends a checked message to a socket, or to a Socket.IO selection of them. */
 export function send(audience, event, message) {

@@ -1,20 +1,24 @@
 import { Server } from "socket.io";
 
-import { dateAt } from "../../rules/calendar.js";
-import { MOST_SOCKET_MESSAGE_BYTES } from "../../rules/limits.js";
-import { isHeld, reportAfterSync, toReport } from "../../rules/presence.js";
-import { SECOND } from "../../rules/time.js";
+import { MOST_SOCKET_MESSAGE_BYTES } from "../../rules/api/limits.js";
+import {
+  isHeld,
+  checkInAfterSync,
+  toCheckIn,
+} from "../../rules/presence/presence.js";
+import { dateAt } from "../../rules/time/calendar.js";
+import { SECOND } from "../../rules/time/units.js";
 import { findCampIdsToRecount, recountCampById } from "../camps/recount.js";
 import { chunksOf } from "../database/chunks.js";
 import { logError } from "../http/toRefusal.js";
 import { acceptSockets } from "./acceptSockets.js";
-import { loadHeldReports, saveHeldReports } from "./heldReports.js";
+import { loadHeldCheckIns, saveHeldCheckIns } from "./heldCheckIns.js";
 import { joinPeers, NO_PEERS } from "./peers.js";
 import { createPeople } from "./people.js";
 import { announceFire, refreshCamps } from "./refreshCamps.js";
 import { refreshPeople } from "./refreshPeople.js";
 import { createRooms } from "./rooms.js";
-import { createScene } from "./scene.js";
+import { createRoster } from "./roster.js";
 import { createTurns, repeat } from "./turns.js";
 
 const SOCKET_OPTIONS = {
@@ -31,14 +35,14 @@ export async function startLive(services, { reviewEvery }) {
   const io = new Server(SOCKET_OPTIONS);
   const changedHolds = new Set();
   const rooms = createRooms(io);
-  const scene = createScene({ rooms, now });
+  const roster = createRoster({ rooms, now });
   const people = createPeople({
     rooms,
-    scene,
+    roster,
     now,
     onHoldChanged: (id) => changedHolds.add(id),
   });
-  const live = { ...services, io, rooms, scene, people };
+  const live = { ...services, io, rooms, roster, people };
   const inTurn = createTurns();
   const stopping = new AbortController();
   let batch = null;
@@ -57,23 +61,23 @@ export async function startLive(services, { reviewEvery }) {
     return batch.done;
   }
 
-  function takeReport(userId, report) {
+  function takeCheckIn(userId, checkIn) {
     const person = people.meet(userId);
-    people.setReport(person, report);
+    people.setCheckIn(person, checkIn);
     if (!person.account) return refresh(userId);
   }
 
-  function takePeerReports(reports) {
-    for (const [userId, report] of reports) {
-      const held = people.byId.get(userId)?.report;
-      if (!held || held.reportedAt <= report.reportedAt)
-        takeReport(userId, report);
+  function takePeerCheckIns(checkIns) {
+    for (const [userId, checkIn] of checkIns) {
+      const held = people.byId.get(userId)?.checkIn;
+      if (!held || held.checkedInAt <= checkIn.checkedInAt)
+        takeCheckIn(userId, checkIn);
     }
   }
 
-  function publishReport(userId, report) {
-    peers.shareReport(userId, report, people.byId.get(userId)?.report);
-    return takeReport(userId, report);
+  function publishCheckIn(userId, checkIn) {
+    peers.shareCheckIn(userId, checkIn, people.byId.get(userId)?.checkIn);
+    return takeCheckIn(userId, checkIn);
   }
 
   function tellOfSync({ userId, cursor }) {
@@ -103,25 +107,26 @@ export async function startLive(services, { reviewEvery }) {
   }
 
   function tick() {
-    people.expireReports();
+    people.expireCheckIns();
     for (const room of rooms.byCampId.values()) {
       if (room.fire.fireDate !== dateAt(now(), room.camp.timeZone))
         announceFire(live, room);
     }
   }
 
-  const update = (userId, body) => publishReport(userId, toReport(body, now()));
-  const saveHolds = () => saveHeldReports(live, changedHolds);
+  const update = (userId, body) =>
+    publishCheckIn(userId, toCheckIn(body, now()));
+  const saveHolds = () => saveHeldCheckIns(live, changedHolds);
 
-  takePeerReports(await loadHeldReports(db));
+  takePeerCheckIns(await loadHeldCheckIns(db));
   changedHolds.clear();
   const peers = pool
     ? joinPeers(live, {
-        listReports: () =>
+        listCheckIns: () =>
           [...people.byId.values()]
-            .filter(({ report }) => report)
-            .map(({ id, report }) => [id, report]),
-        onReports: takePeerReports,
+            .filter(({ checkIn }) => checkIn)
+            .map(({ id, checkIn }) => [id, checkIn]),
+        onCheckIns: takePeerCheckIns,
         onChange: applyChange,
         onGap: () => review().catch(logError),
       })
@@ -136,8 +141,8 @@ export async function startLive(services, { reviewEvery }) {
   return {
     attach: (httpServer) => io.attach(httpServer),
     update,
-    presenceOf: scene.presenceOf,
-    leaveScene: (userId) =>
+    presenceOf: roster.presenceOf,
+    leaveRoster: (userId) =>
       update(userId, { state: "idle", todayMinutes: 0, isLeaving: true }),
 
     /** Tells every server that { userIds, campIds } changed in the database, of a new `footprint`, or that a member `synced`. */
@@ -147,19 +152,19 @@ export async function startLive(services, { reviewEvery }) {
     },
 
     isHolding(userId) {
-      const report = people.byId.get(userId)?.report;
-      return Boolean(report) && isHeld(report);
+      const checkIn = people.byId.get(userId)?.checkIn;
+      return Boolean(checkIn) && isHeld(checkIn);
     },
 
     noteSyncedSession(userId, session) {
-      const { report, account } = people.byId.get(userId) ?? {};
+      const { checkIn, account } = people.byId.get(userId) ?? {};
       const next =
         account &&
-        reportAfterSync(report, session, {
+        checkInAfterSync(checkIn, session, {
           timeZone: account.timeZone,
           now: now(),
         });
-      if (next) publishReport(userId, next);
+      if (next) publishCheckIn(userId, next);
     },
 
     /** Closes the connections without a goodbye, so that clients come back by themselves. */

@@ -1,6 +1,6 @@
-import { describeRight, isNewReceipt } from "../../rules/ownerRight.js";
-import { Refusal } from "../../rules/refusals.js";
-import { toIsoTime } from "../../rules/time.js";
+import { describeRight, isNewReceipt } from "../../rules/account/ownerRight.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { toIsoTime } from "../../rules/time/units.js";
 import { lockUser } from "../accounts/users.js";
 import { findRight, grantRight } from "./rights.js";
 

@@ -1,5 +1,5 @@
-import { extendRight } from "../../rules/ownerRight.js";
-import { toIsoTime } from "../../rules/time.js";
+import { extendRight } from "../../rules/account/ownerRight.js";
+import { toIsoTime } from "../../rules/time/units.js";
 import { upsert } from "../database/queries.js";
 
 /** The account's owner right, or null. */

@@ -1,5 +1,6 @@
-import { requireMayBlock, requireSomeoneElse } from "../../rules/report.js";
-import { toIsoTime } from "../../rules/time.js";
+import { requireMayBlock } from "../../rules/safety/blocks.js";
+import { requireSomeoneElse } from "../../rules/safety/targets.js";
+import { toIsoTime } from "../../rules/time/units.js";
 import { getMember, lockUser, publicName } from "../accounts/users.js";
 import { countRows } from "../database/queries.js";
 import { isBlocking, selectBlocks } from "./blocks.js";

@@ -1,11 +1,8 @@
-import { dateAt, startOfDate } from "../../rules/calendar.js";
-import { Refusal } from "../../rules/refusals.js";
-import {
-  reportedText,
-  requireMayReport,
-  requireSomeoneElse,
-} from "../../rules/report.js";
-import { toIsoTime } from "../../rules/time.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { reportedText, requireMayReport } from "../../rules/safety/reports.js";
+import { requireSomeoneElse } from "../../rules/safety/targets.js";
+import { dateAt, startOfDate } from "../../rules/time/calendar.js";
+import { toIsoTime } from "../../rules/time/units.js";
 import { lockUser } from "../accounts/users.js";
 import { countRows } from "../database/queries.js";
 import { newId } from "../newId.js";

@@ -1,7 +1,7 @@
 // Each change to an account's sessions takes its next version number, under the
 // account's lock. So versions commit in order, and a cursor can't skip one.
-import { startsTouching } from "../../rules/days.js";
-import { startOf } from "../../rules/session.js";
+import { startsTouching } from "../../rules/records/days.js";
+import { startOf } from "../../rules/sessions/session.js";
 import { countRows } from "../database/queries.js";
 
 // More than fit in a day at one a minute, so that only a flood is cut short.

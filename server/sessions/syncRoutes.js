@@ -1,5 +1,8 @@
-import { toExchangedSession } from "../../rules/sessionExchange.js";
-import { isSameVersion, mergeVersions } from "../../rules/sessionMerge.js";
+import { toExchangedSession } from "../../rules/sessions/sessionExchange.js";
+import {
+  isSameVersion,
+  mergeVersions,
+} from "../../rules/sessions/sessionMerge.js";
 import {
   cursorAt,
   MOST_SESSIONS_PER_ACCOUNT,
@@ -8,7 +11,7 @@ import {
   SYNC_PAGE,
   takeBatch,
   versionOfCursor,
-} from "../../rules/sessionSync.js";
+} from "../../rules/sessions/sessionSync.js";
 import { lockUser, updateUser } from "../accounts/users.js";
 import {
   countChangesAfter,

@@ -1,17 +1,17 @@
-import { goalsAfterChange } from "../../rules/goalSync.js";
 import {
   describeRight,
   extendRight,
   isNewReceipt,
-} from "../../rules/ownerRight.js";
-import { Refusal } from "../../rules/refusals.js";
-import { requireKindWords } from "../../rules/wordFilter.js";
-import { addAccount, findCamp, moveTo, viewCamp } from "./world.js";
+} from "../../rules/account/ownerRight.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { goalsAfterChange } from "../../rules/goals/goalSync.js";
+import { requireKindWords } from "../../rules/input/wordFilter.js";
+import { addAccount, findCamp, moveTo, viewCamp } from "./tables.js";
 
 const REFUSED_PASSWORD = "wrong";
 
-function findByEmail(world, email) {
-  return world.accounts.find((account) => account.email === email);
+function findByEmail(tables, email) {
+  return tables.accounts.find((account) => account.email === email);
 }
 
 function admit(account) {
@@ -19,35 +19,35 @@ function admit(account) {
   return { ...account, profile: account };
 }
 
-function register({ world, body: { email, profile, timeZone }, now }) {
+function register({ tables, body: { email, profile, timeZone }, now }) {
   requireKindWords(profile);
-  if (findByEmail(world, email))
+  if (findByEmail(tables, email))
     throw new Refusal("email_taken", { field: "email" });
-  return admit(addAccount(world, { ...profile, email, timeZone }, now));
+  return admit(addAccount(tables, { ...profile, email, timeZone }, now));
 }
 
-function accountFor({ world, body: { email, password }, now }) {
+function accountFor({ tables, body: { email, password }, now }) {
   if (password === REFUSED_PASSWORD) throw new Refusal("wrong_credentials");
-  return findByEmail(world, email) ?? addAccount(world, { email }, now);
+  return findByEmail(tables, email) ?? addAccount(tables, { email }, now);
 }
 
 function logOut({ account }) {
-  Object.assign(account, { token: null, report: null });
+  Object.assign(account, { token: null, checkIn: null });
   return {};
 }
 
 function readAccount(call) {
-  const { world, account, now } = call;
+  const { tables, account, now } = call;
   return {
     ...account,
     profile: account,
-    camp: viewCamp(call, findCamp(world, account.campId)),
+    camp: viewCamp(call, findCamp(tables, account.campId)),
     ownerRight: describeRight(account.right, now),
-    ownedCamps: world.camps
+    ownedCamps: tables.camps
       .filter(({ ownerId }) => ownerId === account.id)
       .map((camp) => viewCamp(call, camp)),
     lastFootprint:
-      world.footprints.find(
+      tables.footprints.find(
         ({ userId, date }) =>
           userId === account.id && date === account.lastLogDate,
       ) ?? null,
@@ -66,17 +66,17 @@ function changePassword({ body }) {
   return {};
 }
 
-function deleteAccount({ world, account, now }) {
+function deleteAccount({ tables, account, now }) {
   const isAnothers = ({ userId }) => userId !== account.id;
-  world.accounts = world.accounts.filter((other) => other !== account);
-  world.footprints = world.footprints.filter(isAnothers);
-  for (const other of world.accounts)
+  tables.accounts = tables.accounts.filter((other) => other !== account);
+  tables.footprints = tables.footprints.filter(isAnothers);
+  for (const other of tables.accounts)
     other.blocks = other.blocks.filter(isAnothers);
-  for (const camp of world.camps) {
+  for (const camp of tables.camps) {
     camp.bans = camp.bans.filter(isAnothers);
     if (camp.ownerId === account.id) camp.ownerId = null;
   }
-  moveTo(world, account, null, now);
+  moveTo(tables, account, null, now);
   return { profile: account };
 }
 
@@ -85,14 +85,14 @@ function readRight({ account, now }) {
 }
 
 function redeemReceipt(call) {
-  const { world, account, body, now } = call;
+  const { tables, account, body, now } = call;
   const { productId, transactionId } = body;
   const userId = account.id;
-  const seen = world.receipts.find(
+  const seen = tables.receipts.find(
     (receipt) => receipt.transactionId === transactionId,
   );
   if (isNewReceipt(seen, userId)) {
-    world.receipts.push({ transactionId, userId });
+    tables.receipts.push({ transactionId, userId });
     account.right = extendRight(account.right, { userId, productId, now });
   }
   return readRight(call);
@@ -114,8 +114,8 @@ export const ACCOUNT_ROUTES = {
   "PATCH /me": changeProfile,
   "DELETE /me": deleteAccount,
   "POST /me/password": changePassword,
-  "GET /accounts/:userId": ({ world, params }) => ({
-    exists: world.accounts.some(({ id }) => id === params.userId),
+  "GET /accounts/:userId": ({ tables, params }) => ({
+    exists: tables.accounts.some(({ id }) => id === params.userId),
   }),
   "GET /owner-rights": readRight,
   "POST /owner-rights": redeemReceipt,

@@ -1,23 +1,26 @@
-import { requireMember } from "../../rules/camp.js";
-import { decideLog, MOST_OWN_DATES } from "../../rules/firewood.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { requireMember } from "../../rules/camps/camp.js";
+import { decideLog, MOST_OWN_DATES } from "../../rules/firewood/firewood.js";
+import { requireKindWords } from "../../rules/input/wordFilter.js";
 import {
   isShown,
-  minutesOfReport,
-  reportAfterSync,
-  toReport,
-} from "../../rules/presence.js";
-import { Refusal } from "../../rules/refusals.js";
-import { startOf } from "../../rules/session.js";
-import { toExchangedSession } from "../../rules/sessionExchange.js";
-import { isSameVersion, mergeVersions } from "../../rules/sessionMerge.js";
+  minutesOfCheckIn,
+  checkInAfterSync,
+  toCheckIn,
+} from "../../rules/presence/presence.js";
+import { startOf } from "../../rules/sessions/session.js";
+import { toExchangedSession } from "../../rules/sessions/sessionExchange.js";
+import {
+  isSameVersion,
+  mergeVersions,
+} from "../../rules/sessions/sessionMerge.js";
 import {
   cursorAt,
   readUpload,
   SYNC_PAGE,
   takeBatch,
   versionOfCursor,
-} from "../../rules/sessionSync.js";
-import { requireKindWords } from "../../rules/wordFilter.js";
+} from "../../rules/sessions/sessionSync.js";
 import {
   addFootprint,
   findCamp,
@@ -26,18 +29,18 @@ import {
   names,
   standingIn,
   visibleFootprints,
-} from "./world.js";
+} from "./tables.js";
 
 /** A member's card, whose `state` and `todayMinutes` are null unless they are in the camp's scene. */
 export function memberCard(member, campId, now) {
-  const { id, displayName, animal, bio, goalMinutes, report } = member;
+  const { id, displayName, animal, bio, goalMinutes, checkIn } = member;
   const isThere =
-    member.campId === campId && isShown(report, member.appearMode, now);
+    member.campId === campId && isShown(checkIn, member.appearMode, now);
   return {
     ...{ userId: id, displayName, animal, bio, goalMinutes },
-    state: isThere ? report.state : null,
+    state: isThere ? checkIn.state : null,
     todayMinutes: isThere
-      ? minutesOfReport(report, member.timeZone, now)
+      ? minutesOfCheckIn(checkIn, member.timeZone, now)
       : null,
   };
 }
@@ -49,9 +52,9 @@ function getOwnCamp(call) {
 }
 
 function readMember(call) {
-  const { world, account, params, now } = call;
+  const { tables, account, params, now } = call;
   const camp = getOwnCamp(call);
-  const member = getAccount(world, params.userId);
+  const member = getAccount(tables, params.userId);
   const isKnownHere =
     member.campId === camp.id ||
     names(visibleFootprints(call, camp), member.id);
@@ -61,7 +64,7 @@ function readMember(call) {
 }
 
 function addLog({
-  world,
+  tables,
   account,
   body: { id, comment, timeZone, sentAt },
   now,
@@ -75,19 +78,19 @@ function addLog({
     now,
   });
   Object.assign(account, zone);
-  return addFootprint(world, account, { ...log, comment, requestId: id }, now);
+  return addFootprint(tables, account, { ...log, comment, requestId: id }, now);
 }
 
 function addFirewood(call) {
-  const { world, account, body, now } = call;
+  const { tables, account, body, now } = call;
   requireKindWords(body);
   const footprint =
-    world.footprints.find(
+    tables.footprints.find(
       ({ userId, requestId }) =>
         userId === account.id && requestId && requestId === body.id,
     ) ?? addLog(call);
-  const camp = findCamp(world, footprint.campId);
-  return { footprint, ...fireOf(world, camp, now) };
+  const camp = findCamp(tables, footprint.campId);
+  return { footprint, ...fireOf(tables, camp, now) };
 }
 
 function newestDatesOf(footprints) {
@@ -95,7 +98,7 @@ function newestDatesOf(footprints) {
 }
 
 function readFootprints(call) {
-  const { world, account, query, now } = call;
+  const { tables, account, query, now } = call;
   const camp = getOwnCamp(call);
   const date = query.date || camp.fireDate;
   const visible = visibleFootprints(call, camp);
@@ -103,7 +106,7 @@ function readFootprints(call) {
   const own = visible.filter(({ userId }) => userId === account.id);
   return {
     date,
-    ...fireOf(world, camp, now, date),
+    ...fireOf(tables, camp, now, date),
     footprints: visible.filter(({ campDate }) => campDate === date),
     earlierDate: dates.find((other) => other < date) ?? null,
     laterDate: dates.filter((other) => other > date).at(-1) ?? null,
@@ -111,8 +114,8 @@ function readFootprints(call) {
   };
 }
 
-function reportPresence({ account, body, now }) {
-  account.report = toReport(body, now);
+function checkIn({ account, body, now }) {
+  account.checkIn = toCheckIn(body, now);
   return {};
 }
 
@@ -131,20 +134,21 @@ function mergeUpload(account, uploaded, now) {
   return uploaded.map(({ id }) => held.get(id));
 }
 
-function endHeldReport(account, merged, now) {
+function endHeldCheckIn(account, merged, now) {
   const newest = merged.find((session) =>
     account.sessions.every((other) => startOf(other) <= startOf(session)),
   );
   if (!newest) return;
-  const { report, timeZone } = account;
-  account.report = reportAfterSync(report, newest, { timeZone, now }) ?? report;
+  const { checkIn, timeZone } = account;
+  account.checkIn =
+    checkInAfterSync(checkIn, newest, { timeZone, now }) ?? checkIn;
 }
 
 function sync({ account, body, now }) {
   const userId = account.id;
   const { accepted, rejected } = readUpload(body.sessions, { userId, now });
   const merged = mergeUpload(account, accepted, now);
-  endHeldReport(account, merged, now);
+  endHeldCheckIn(account, merged, now);
   const after = versionOfCursor(userId, body.cursor);
   const others = account.sessions.filter(
     (session) => session.version > after && !merged.includes(session),
@@ -166,6 +170,6 @@ export const ACTIVITY_ROUTES = {
   "GET /camps/:id/members/:userId": readMember,
   "POST /firewood": addFirewood,
   "GET /camps/:id/footprints": readFootprints,
-  "PUT /presence": reportPresence,
+  "PUT /presence": checkIn,
   "POST /sessions/sync": sync,
 };

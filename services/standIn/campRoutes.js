@@ -1,3 +1,4 @@
+import { Refusal } from "../../rules/api/refusals.js";
 import {
   requireCapFits,
   requireMayCreate,
@@ -5,16 +6,15 @@ import {
   requireMayManage,
   requireMaySee,
   requireOwner,
-} from "../../rules/camp.js";
+} from "../../rules/camps/camp.js";
 import {
   CAMPS_PER_PAGE,
   searchableText,
   searchWords,
-} from "../../rules/campSearch.js";
-import { Refusal } from "../../rules/refusals.js";
-import { requireSomeoneElse } from "../../rules/report.js";
-import { toIsoTime } from "../../rules/time.js";
-import { requireKindWords } from "../../rules/wordFilter.js";
+} from "../../rules/camps/campSearch.js";
+import { requireKindWords } from "../../rules/input/wordFilter.js";
+import { requireSomeoneElse } from "../../rules/safety/targets.js";
+import { toIsoTime } from "../../rules/time/units.js";
 import {
   addCamp,
   findCamp,
@@ -26,12 +26,12 @@ import {
   removeCamps,
   standingIn,
   viewCamp,
-} from "./world.js";
+} from "./tables.js";
 
 function search(call) {
-  const { world, account, query } = call;
+  const { tables, account, query } = call;
   const words = searchWords(query.q);
-  const found = world.camps
+  const found = tables.camps
     .filter((camp) => camp.isPublic && !names(camp.bans, account?.id))
     .filter((camp) =>
       words.every((word) => searchableText(camp).includes(word)),
@@ -57,15 +57,15 @@ function readCamp(call) {
 }
 
 function join(call, campId) {
-  const { world, account, body, now } = call;
+  const { tables, account, body, now } = call;
   const standing = standingIn(call, campId);
   requireMayJoin({ ...standing, inviteCode: body.inviteCode });
-  moveTo(world, account, campId, now);
+  moveTo(tables, account, campId, now);
   return { camp: viewCamp(call, standing.camp) };
 }
 
 function joinByCode(call) {
-  const camp = call.world.camps.find(
+  const camp = call.tables.camps.find(
     ({ inviteCode }) => inviteCode === call.body.inviteCode,
   );
   if (!camp) throw new Refusal("unknown_invite_code", { field: "inviteCode" });
@@ -76,13 +76,13 @@ function leave(call) {
   const { camp, status } = standingIn(call, call.params.id);
   if (!camp) throw new Refusal("camp_not_found");
   if (status !== "active") return { camp: null };
-  moveTo(call.world, call.account, null, call.now);
+  moveTo(call.tables, call.account, null, call.now);
   return { camp: viewCamp(call, camp) };
 }
 
 function create(call) {
-  const { world, account, body, now } = call;
-  const owned = world.camps.filter(({ ownerId }) => ownerId === account.id);
+  const { tables, account, body, now } = call;
+  const owned = tables.camps.filter(({ ownerId }) => ownerId === account.id);
   const requestId = body.id;
   const earlier =
     requestId && owned.find((camp) => camp.requestId === requestId);
@@ -90,7 +90,7 @@ function create(call) {
   requireMayCreate({ right: account.right, ownedCount: owned.length, now });
   requireKindWords(body);
   const timeZone = body.timeZone ?? account.timeZone;
-  const camp = addCamp(world, {
+  const camp = addCamp(tables, {
     ...body,
     requestId,
     timeZone,
@@ -103,7 +103,7 @@ function create(call) {
 function managing(change) {
   return function manage(call) {
     requireMayManage(standingIn(call, call.params.id));
-    const camp = findCamp(call.world, call.params.id);
+    const camp = findCamp(call.tables, call.params.id);
     return { camp: change(camp, call) ?? viewCamp(call, camp) };
   };
 }
@@ -120,7 +120,7 @@ function replaceInviteCode(camp) {
 
 function close(camp, call) {
   const asItWas = viewCamp(call, camp);
-  removeCamps(call.world, (other) => other === camp);
+  removeCamps(call.tables, (other) => other === camp);
   return asItWas;
 }
 
@@ -128,24 +128,24 @@ function unban(camp, { body }) {
   camp.bans = camp.bans.filter(({ userId }) => userId !== body.userId);
 }
 
-function ban(camp, { world, account, body: { userId }, now }) {
+function ban(camp, { tables, account, body: { userId }, now }) {
   requireSomeoneElse(account.id, userId);
-  const member = getAccount(world, userId);
-  if (member.campId === camp.id) moveTo(world, member, null, now);
+  const member = getAccount(tables, userId);
+  if (member.campId === camp.id) moveTo(tables, member, null, now);
   if (!names(camp.bans, userId))
     camp.bans.push({ userId, joinedAt: toIsoTime(now) });
 }
 
 function listMembers(call) {
-  const { world, params } = call;
+  const { tables, params } = call;
   const { camp, userId } = standingIn(call, params.id);
   requireOwner({ camp, userId });
   return {
-    members: membersOf(world, camp)
+    members: membersOf(tables, camp)
       .map((member) => ({ ...member, userId: member.id, status: "active" }))
       .sort((a, b) => Date.parse(a.joinedAt) - Date.parse(b.joinedAt)),
     banned: camp.bans.map((entry) => ({
-      ...getAccount(world, entry.userId),
+      ...getAccount(tables, entry.userId),
       ...entry,
       status: "banned",
     })),

@@ -1,17 +1,17 @@
 import * as v from "valibot";
 
-import { accountChange } from "../../rules/account.js";
-import { Refusal } from "../../rules/refusals.js";
-import { SOCKET_MESSAGES } from "../../rules/replies.js";
-import { readRequest } from "../../rules/request.js";
-import { PathSchema, ROUTES } from "../../rules/routes.js";
-import { SECOND } from "../../rules/time.js";
+import { accountChange } from "../../rules/account/account.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { SOCKET_MESSAGES } from "../../rules/api/replies.js";
+import { readRequest } from "../../rules/api/request.js";
+import { PathSchema, ROUTES } from "../../rules/api/routes.js";
+import { SECOND } from "../../rules/time/units.js";
 import { ACCOUNT_ROUTES } from "./accountRoutes.js";
 import { ACTIVITY_ROUTES } from "./activityRoutes.js";
 import { CAMP_ROUTES } from "./campRoutes.js";
 import { lookAround, messagesBetween } from "./liveMessages.js";
 import { SAFETY_ROUTES } from "./safetyRoutes.js";
-import { emptyWorld } from "./world.js";
+import { emptyTables } from "./tables.js";
 
 const HANDLERS = {
   ...ACCOUNT_ROUTES,
@@ -21,17 +21,17 @@ const HANDLERS = {
 };
 const LOOK_EVERY = 2 * SECOND;
 
-function findByToken(world, token) {
-  return token && world.accounts.find((account) => account.token === token);
+function findByToken(tables, token) {
+  return token && tables.accounts.find((account) => account.token === token);
 }
 
-function answer(route, { params, query, body, token }, { world, now }) {
+function answer(route, { params, query, body, token }, { tables, now }) {
   const { access, ...schemas } = ROUTES[route];
   const isAnonymous = access === "open" || (access === "optional" && !token);
-  const account = isAnonymous ? undefined : findByToken(world, token);
+  const account = isAnonymous ? undefined : findByToken(tables, token);
   if (!isAnonymous && !account) throw new Refusal("signed_out");
   const reply = HANDLERS[route]({
-    world,
+    tables,
     now,
     account,
     params: readRequest(PathSchema, params),
@@ -43,11 +43,11 @@ function answer(route, { params, query, body, token }, { world, now }) {
 
 /**
  * A server in memory, with the `send` of httpTransport and the `openSocket` of
- * socketTransport. `play(world, now)` moves any scripted members on, and
- * `onChange(world)` is awaited before a change is acknowledged.
+ * socketTransport. `play(tables, now)` moves any scripted members on, and
+ * `onChange(tables)` is awaited before a change is acknowledged.
  */
 export function createStandIn({
-  world = emptyWorld(),
+  tables = emptyTables(),
   now = () => Date.now(),
   play,
   onChange,
@@ -56,9 +56,9 @@ export function createStandIn({
 
   async function send(route, options = {}) {
     try {
-      play?.(world, now());
-      const body = answer(route, options, { world, now: now() });
-      if (!route.startsWith("GET")) await onChange?.(world);
+      play?.(tables, now());
+      const body = answer(route, options, { tables, now: now() });
+      if (!route.startsWith("GET")) await onChange?.(tables);
       updates.forEach((update) => update());
       return { status: 200, body };
     } catch (error) {
@@ -85,8 +85,12 @@ export function createStandIn({
     }
 
     function update() {
-      play?.(world, now());
-      const viewer = { world, account: findByToken(world, token), now: now() };
+      play?.(tables, now());
+      const viewer = {
+        tables,
+        account: findByToken(tables, token),
+        now: now(),
+      };
       if (!viewer.account) return dismiss();
       const [before, view] = [last, lookAround(viewer)];
       const messages = messagesBetween(viewer, before, view);

@@ -1,5 +1,5 @@
 // The socket's messages, worked out from what a member saw last and sees now.
-import { accountChange } from "../../rules/account.js";
+import { accountChange } from "../../rules/account/account.js";
 import { memberCard } from "./activityRoutes.js";
 import {
   findCamp,
@@ -7,28 +7,28 @@ import {
   membersOf,
   names,
   visibleFootprints,
-} from "./world.js";
+} from "./tables.js";
 
 function differ(first, second) {
   return JSON.stringify(first) !== JSON.stringify(second);
 }
 
 /** What a member sees now. */
-export function lookAround({ world, account, now }) {
-  const camp = findCamp(world, account.campId);
+export function lookAround({ tables, account, now }) {
+  const camp = findCamp(tables, account.campId);
   const { displayName, animal, bio, goalMinutes, appearMode } = account;
   return {
     campId: account.campId,
-    fire: camp ? fireOf(world, camp, now) : null,
-    members: (camp ? membersOf(world, camp) : [])
+    fire: camp ? fireOf(tables, camp, now) : null,
+    members: (camp ? membersOf(tables, camp) : [])
       .filter(({ id }) => !names(account.blocks, id))
       .map((member) => ({
         ...memberCard(member, camp.id, now),
-        report: member.report,
+        checkIn: member.checkIn,
       }))
       .filter(({ state }) => state),
-    footprints: camp ? visibleFootprints({ world, account }, camp) : [],
-    lastId: world.lastId,
+    footprints: camp ? visibleFootprints({ tables, account }, camp) : [],
+    lastId: tables.lastId,
     // By the reason that a change in each is announced with.
     watched: {
       profile_edited: [displayName, animal, bio, goalMinutes, appearMode],
@@ -39,9 +39,9 @@ export function lookAround({ world, account, now }) {
   };
 }
 
-function reasonForMove({ world, account }, lastCampId) {
+function reasonForMove({ tables, account }, lastCampId) {
   if (account.campId) return "joined";
-  const camp = findCamp(world, lastCampId);
+  const camp = findCamp(tables, lastCampId);
   if (!camp) return "camp_closed";
   return names(camp.bans, account.id) ? "banned" : "left";
 }
@@ -60,9 +60,9 @@ function accountChanges(viewer, last, view) {
 
 function presenceChanges(last, view) {
   // Phones count the minutes on by themselves.
-  const asReported = (member) => ({ ...member, todayMinutes: null });
+  const asCheckedIn = (member) => ({ ...member, todayMinutes: null });
   const members = view.members.filter((member) =>
-    last.members.every((was) => differ(asReported(was), asReported(member))),
+    last.members.every((was) => differ(asCheckedIn(was), asCheckedIn(member))),
   );
   const gone = last.members
     .map(({ userId }) => userId)

@@ -1,17 +1,15 @@
-import { dateAt } from "../../rules/calendar.js";
-import { Refusal } from "../../rules/refusals.js";
-import {
-  requireMayBlock,
-  requireMayReport,
-  requireSomeoneElse,
-} from "../../rules/report.js";
-import { toIsoTime } from "../../rules/time.js";
-import { findCamp, getAccount, names, nextId } from "./world.js";
+import { Refusal } from "../../rules/api/refusals.js";
+import { requireMayBlock } from "../../rules/safety/blocks.js";
+import { requireMayReport } from "../../rules/safety/reports.js";
+import { requireSomeoneElse } from "../../rules/safety/targets.js";
+import { dateAt } from "../../rules/time/calendar.js";
+import { toIsoTime } from "../../rules/time/units.js";
+import { findCamp, getAccount, names, nextId } from "./tables.js";
 
-function listBlocks({ world, account }) {
+function listBlocks({ tables, account }) {
   return {
     blocks: account.blocks.map((block) => ({
-      ...getAccount(world, block.userId),
+      ...getAccount(tables, block.userId),
       ...block,
       blockerId: account.id,
       blockedId: block.userId,
@@ -20,8 +18,8 @@ function listBlocks({ world, account }) {
 }
 
 function block(call) {
-  const { world, account, body, now } = call;
-  const { id: userId } = getAccount(world, body.userId);
+  const { tables, account, body, now } = call;
+  const { id: userId } = getAccount(tables, body.userId);
   requireSomeoneElse(account.id, userId);
   if (!names(account.blocks, userId)) {
     requireMayBlock(account.blocks.length);
@@ -38,24 +36,24 @@ function unblock(call) {
   return listBlocks(call);
 }
 
-function findReportedMember(world, { targetType, targetId }) {
-  if (targetType === "profile") return getAccount(world, targetId).id;
+function findReportedMember(tables, { targetType, targetId }) {
+  if (targetType === "profile") return getAccount(tables, targetId).id;
   if (targetType === "camp") {
-    if (!findCamp(world, targetId)) throw new Refusal("camp_not_found");
+    if (!findCamp(tables, targetId)) throw new Refusal("camp_not_found");
     return null;
   }
-  const footprint = world.footprints.find(({ id }) => id === targetId);
+  const footprint = tables.footprints.find(({ id }) => id === targetId);
   if (!footprint) throw new Refusal("footprint_not_found");
   return footprint.userId;
 }
 
-function report({ world, account, body, now }) {
+function report({ tables, account, body, now }) {
   const today = dateAt(now, account.timeZone);
   const sentToday = account.reportDates.filter((date) => date === today);
   requireMayReport(sentToday.length);
-  requireSomeoneElse(account.id, findReportedMember(world, body));
+  requireSomeoneElse(account.id, findReportedMember(tables, body));
   account.reportDates = [...sentToday, today];
-  return { report: { id: nextId(world), createdAt: toIsoTime(now) } };
+  return { report: { id: nextId(tables), createdAt: toIsoTime(now) } };
 }
 
 /** Blocks and reports. With no moderator to read them, reports are only counted. */

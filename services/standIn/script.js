@@ -1,24 +1,24 @@
 // The made-up camps and members of a build with stand-ins, and what they do all day.
-import { dateAt } from "../../rules/calendar.js";
-import { CAMP_DEFAULTS } from "../../rules/camp.js";
-import { hasAddedLog } from "../../rules/firewood.js";
+import { ANIMALS, animalName } from "../../rules/account/profile.js";
+import { CAMP_DEFAULTS } from "../../rules/camps/camp.js";
+import { hasAddedLog } from "../../rules/firewood/firewood.js";
 import {
   countOn,
   FRESH_FOR,
-  REPORT_EVERY,
-  toReport,
-} from "../../rules/presence.js";
-import { ANIMALS, animalName } from "../../rules/profile.js";
-import { SECOND } from "../../rules/time.js";
+  CHECK_IN_EVERY,
+  toCheckIn,
+} from "../../rules/presence/presence.js";
+import { dateAt } from "../../rules/time/calendar.js";
+import { SECOND } from "../../rules/time/units.js";
 import {
   addAccount,
   addCamp,
   addFootprint,
-  emptyWorld,
+  emptyTables,
   membersOf,
   moveTo,
   names,
-} from "./world.js";
+} from "./tables.js";
 
 // `comments` are the logs that its members add each day.
 const CAMPS = [
@@ -43,8 +43,8 @@ const BEAT = 20 * SECOND;
 const ROUTINE = [...Array(7).fill("focus"), "break", "break", "idle", null];
 const GOAL_MINUTES = 60;
 
-function addActor(world, script, now) {
-  const place = world.accounts.length;
+function addActor(tables, script, now) {
+  const place = tables.accounts.length;
   const animal = ANIMALS[place % ANIMALS.length];
   const fields = {
     displayName: `Demo ${animalName(animal)}`,
@@ -53,41 +53,44 @@ function addActor(world, script, now) {
     goalMinutes: GOAL_MINUTES,
     script: { ...script, place },
   };
-  return addAccount(world, fields, now);
+  return addAccount(tables, fields, now);
 }
 
-/** A world with the sample camps in it. */
-export function sampleWorld(now) {
-  const world = emptyWorld();
+/** Tables with the sample camps in them. */
+export function sampleTables(now) {
+  const tables = emptyTables();
   for (const { size, comments, ...fields } of CAMPS) {
     const actors = Array.from({ length: size }, (_, index) =>
-      addActor(world, { comment: comments[index] }, now),
+      addActor(tables, { comment: comments[index] }, now),
     );
-    const camp = addCamp(world, {
+    const camp = addCamp(tables, {
       ...CAMP_DEFAULTS,
       ...fields,
       timeZone: "UTC",
       ownerId: actors[0].id,
     });
-    for (const actor of actors) moveTo(world, actor, camp.id, now);
+    for (const actor of actors) moveTo(tables, actor, camp.id, now);
   }
-  for (let count = 0; count < WANDERER_COUNT; count++) addActor(world, {}, now);
-  return world;
+  for (let count = 0; count < WANDERER_COUNT; count++)
+    addActor(tables, {}, now);
+  return tables;
 }
 
 // Those without a camp join the visitor's own, so that its owner has members to manage.
-function wanderIn(world, actor, now) {
-  const camp = world.camps.find(
+function wanderIn(tables, actor, now) {
+  const camp = tables.camps.find(
     (each) =>
       each.isPublic &&
-      world.accounts.some(({ id, script }) => id === each.ownerId && !script) &&
+      tables.accounts.some(
+        ({ id, script }) => id === each.ownerId && !script,
+      ) &&
       !names(each.bans, actor.id) &&
-      membersOf(world, each).length < each.memberCap,
+      membersOf(tables, each).length < each.memberCap,
   );
-  if (camp) moveTo(world, actor, camp.id, now);
+  if (camp) moveTo(tables, actor, camp.id, now);
 }
 
-function act(world, actor, now) {
+function act(tables, actor, now) {
   const { place, comment } = actor.script;
   const state = ROUTINE[(Math.floor(now / BEAT) + place * 3) % ROUTINE.length];
   const minutes = (comment ? GOAL_MINUTES : 0) + place * 4;
@@ -95,23 +98,24 @@ function act(world, actor, now) {
 
   if (comment && !hasAddedLog(actor.lastLogDate, today)) {
     const log = { date: today, comment, minutesThatDay: minutes };
-    addFootprint(world, actor, { ...log, goalMinutes: GOAL_MINUTES }, now);
+    addFootprint(tables, actor, { ...log, goalMinutes: GOAL_MINUTES }, now);
   }
 
-  const { report } = actor;
-  if (report?.state === state && now < report.reportedAt + REPORT_EVERY) return;
+  const { checkIn } = actor;
+  if (checkIn?.state === state && now < checkIn.checkedInAt + CHECK_IN_EVERY)
+    return;
   const isSameDay =
-    report && dateAt(report.reportedAt, actor.timeZone) === today;
+    checkIn && dateAt(checkIn.checkedInAt, actor.timeZone) === today;
   const todayMinutes = isSameDay
-    ? countOn(report, Math.min(now - report.reportedAt, FRESH_FOR))
+    ? countOn(checkIn, Math.min(now - checkIn.checkedInAt, FRESH_FOR))
     : minutes;
-  actor.report = toReport({ state, todayMinutes, isLeaving: !state }, now);
+  actor.checkIn = toCheckIn({ state, todayMinutes, isLeaving: !state }, now);
 }
 
 /** Has each scripted member work, rest, come, go and add their log, as the time says. */
-export function playScript(world, now) {
-  for (const actor of world.accounts.filter(({ script }) => script)) {
-    if (!actor.campId) wanderIn(world, actor, now);
-    if (actor.campId) act(world, actor, now);
+export function playScript(tables, now) {
+  for (const actor of tables.accounts.filter(({ script }) => script)) {
+    if (!actor.campId) wanderIn(tables, actor, now);
+    if (actor.campId) act(tables, actor, now);
   }
 }

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { test } from "node:test";
 
-import { toExchangedSession } from "../../rules/sessionExchange.js";
+import { toExchangedSession } from "../../rules/sessions/sessionExchange.js";
 import { plainBackup } from "../support/backups.js";
 import { longHistory, sessionOf, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 
-import { DAY, HOUR, MINUTE } from "../../rules/time.js";
-import { sessionOf, tokyo } from "../support/sessions.js";
+import { DAY, HOUR, MINUTE } from "../../rules/time/units.js";
 import { PASSWORD } from "../server/support/api.js";
+import { sessionOf, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
 import { signedInAs, withServerAndPhones } from "./support/member.js";
 import {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { DAY } from "../../rules/time.js";
+import { DAY } from "../../rules/time/units.js";
 import { assertAccessible } from "./support/access.js";
 import {
   listsCamps,

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { MINUTE, SECOND } from "../../rules/time.js";
+import { MINUTE, SECOND } from "../../rules/time/units.js";
 import { tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
 import { withServerAndPhones } from "./support/member.js";
@@ -52,7 +52,7 @@ test("tapping an animal shows its member, whose minutes count on and whose profi
   } = await server.api.campOf(2);
   const watcher = await openAs(owner, { time: server.clock.now() });
   const animal = `animal-${member.id}`;
-  await (await member.connect()).report("focus", 41.5);
+  await (await member.connect()).checkIn("focus", 41.5);
   await watcher.page.getByTestId(animal).click();
   await member.ask("PATCH /me", {
     displayName: "Лиса🦊勉強",

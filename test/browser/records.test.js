@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { addDays } from "../../rules/calendar.js";
-import { MINUTE } from "../../rules/time.js";
+import { addDays } from "../../rules/time/calendar.js";
+import { MINUTE } from "../../rules/time/units.js";
 import { longHistory, sessionOf, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
 import { withServerAndPhones } from "./support/member.js";

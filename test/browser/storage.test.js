@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { MINUTE } from "../../rules/time.js";
+import { MINUTE } from "../../rules/time/units.js";
 import { longHistory, tokyo } from "../support/sessions.js";
 import { withServerAndPhones } from "./support/member.js";
 import { eventually, handsOn } from "./support/phone.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 
-import { HOUR, MINUTE } from "../../rules/time.js";
+import { HOUR, MINUTE } from "../../rules/time/units.js";
 import { longHistory, sessionOf, tokyo } from "../support/sessions.js";
 import { submitCredentials } from "./support/camps.js";
 import { withServerAndPhones } from "./support/member.js";

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { focusTime } from "../../rules/session.js";
-import { MINUTE, SECOND } from "../../rules/time.js";
+import { focusTime } from "../../rules/sessions/session.js";
+import { MINUTE, SECOND } from "../../rules/time/units.js";
 import { sessionOf, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
 import { withServerAndPhones } from "./support/member.js";

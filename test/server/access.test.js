@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { ROUTES } from "../../rules/routes.js";
+import { ROUTES } from "../../rules/api/routes.js";
 import { sampleRequest } from "./support/sampleRequests.js";
 import { sharedServer } from "./support/suite.js";
 

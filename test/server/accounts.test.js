@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { DAY } from "../../rules/time.js";
+import { DAY } from "../../rules/time/units.js";
 import { MOVED_TABLES } from "../../server/database/moveToPostgres.js";
 import { assertRefused, PASSWORD } from "./support/api.js";
-import { waitUntil } from "./support/waitUntil.js";
 import { sharedServer } from "./support/suite.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 const server = sharedServer({
   env: { OPERATOR_CONTACT: "keeper@example.com" },
@@ -120,7 +120,7 @@ test("signing out ends one phone's token and socket, and no other's", async () =
     phone.connect(),
     ({ data }) => data.error === "signed_out",
   );
-  assert.deepEqual(await tabletSocket.report("idle"), {});
+  assert.deepEqual(await tabletSocket.checkIn("idle"), {});
 });
 
 test("changing the password needs the present one, and signs other phones out", async () => {
@@ -187,7 +187,7 @@ test("deleting an account leaves no trace of it, and its camp runs on until empt
   });
   const watcher = await member.connect();
   await waitUntil(
-    async () => (await server.sql("select * from held_reports")).length,
+    async () => (await server.sql("select * from held_check_ins")).length,
   );
 
   await owner.ask("DELETE /me");

@@ -6,12 +6,12 @@ import fc from "fast-check";
 import {
   MOST_BODY_BYTES,
   MOST_SOCKET_MESSAGE_BYTES,
-} from "../../rules/limits.js";
-import { ROUTES } from "../../rules/routes.js";
+} from "../../rules/api/limits.js";
+import { ROUTES } from "../../rules/api/routes.js";
 import { assertRefused } from "./support/api.js";
-import { waitUntil } from "./support/waitUntil.js";
 import { sampleRequest } from "./support/sampleRequests.js";
 import { sharedServer } from "./support/suite.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 const server = sharedServer();
 const nested = (depth) => "[".repeat(depth) + "]".repeat(depth);
@@ -206,7 +206,7 @@ test("a broken or oversized frame closes only its own socket", async () => {
   }
   bystander.socket.io.engine.write(`2["presence:update",${nested(2000)}]`);
   await bystander.hears("refusal");
-  assert.deepEqual(await bystander.report("idle"), {});
+  assert.deepEqual(await bystander.checkIn("idle"), {});
 });
 
 test("a socket with anything but a token is refused", async () => {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { DAY } from "../../rules/time.js";
+import { DAY } from "../../rules/time/units.js";
 import { assertRefused } from "./support/api.js";
 import { sharedServer } from "./support/suite.js";
 
@@ -179,7 +179,7 @@ test("a ban takes effect at once, outlasts leaving, and ends with an unban", asy
     members: [member],
   } = await server.api.campOf(2, { name: "Banishers" });
   const [banned, watcher] = [await member.connect(), await owner.connect()];
-  await banned.report("focus");
+  await banned.checkIn("focus");
   await watcher.sees(member);
   await owner.ask(`POST /camps/${camp.id}/ban`, { userId: member.id });
 

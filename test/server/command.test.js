@@ -3,10 +3,10 @@ import { copyFileSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 
-import { createStorage } from "./support/storage.js";
 import { findFreePort } from "./support/postgres.js";
 import { runCommand, startServerProcess } from "./support/serverProcess.js";
 import { finishedSession } from "./support/sessions.js";
+import { createStorage } from "./support/storage.js";
 
 async function emptySqlite(t) {
   const storage = await createStorage(null);

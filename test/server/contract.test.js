@@ -2,16 +2,16 @@
 import assert from "node:assert/strict";
 import { afterEach, beforeEach, describe, it } from "node:test";
 
-import { addDays, dateAt } from "../../rules/calendar.js";
-import { MOST_SYNCED_GOALS } from "../../rules/goalSync.js";
-import { ROUTES } from "../../rules/routes.js";
-import { DAY, MINUTE } from "../../rules/time.js";
+import { ROUTES } from "../../rules/api/routes.js";
+import { MOST_SYNCED_GOALS } from "../../rules/goals/goalSync.js";
+import { addDays, dateAt } from "../../rules/time/calendar.js";
+import { DAY, MINUTE } from "../../rules/time/units.js";
 import { PASSWORD } from "./support/api.js";
 import { BACKENDS } from "./support/backends.js";
 import { createContractClient } from "./support/contractClient.js";
-import { waitUntil } from "./support/waitUntil.js";
 import { finishedSession } from "./support/sessions.js";
 import { NOON } from "./support/suite.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 const pluck = (list, field) => list.map((item) => item[field]);
 

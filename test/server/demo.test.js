@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { populateDemo } from "../../scripts/demo/populateDemo.js";
-import { waitUntil } from "./support/waitUntil.js";
 import { startTestServer } from "./support/testServer.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 test("the demo has a fire of each level, footprints and all twelve animals", async (t) => {
   const server = await startTestServer();

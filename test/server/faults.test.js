@@ -6,11 +6,11 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { noonZone } from "../../scripts/demo/sampleMember.js";
 import { assertRefused } from "./support/api.js";
-import { waitUntil } from "./support/waitUntil.js";
 import { startServerProcess } from "./support/serverProcess.js";
 import { finishedSession } from "./support/sessions.js";
 import { createStorage } from "./support/storage.js";
 import { startTestServer } from "./support/testServer.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 const KILLS = 20;
 const LOGS_PER_KILL = 4;

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { DAY, MINUTE } from "../../rules/time.js";
+import { DAY, MINUTE } from "../../rules/time/units.js";
 import { sharedServer } from "./support/suite.js";
 
 const server = sharedServer();

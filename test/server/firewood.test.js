@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { DAY, MINUTE, SECOND } from "../../rules/time.js";
+import { DAY, MINUTE, SECOND } from "../../rules/time/units.js";
 import { assertRefused, TOKYO } from "./support/api.js";
 import { finishedSession, sentSession } from "./support/sessions.js";
 import { sharedServer } from "./support/suite.js";

@@ -6,13 +6,13 @@ import {
   MOST_TOKENS_PER_ACCOUNT,
   RATE_LIMITS,
   SOCKET_RATE,
-} from "../../rules/limits.js";
+} from "../../rules/api/limits.js";
 import { assertRefused, PASSWORD } from "./support/api.js";
-import { waitUntil } from "./support/waitUntil.js";
 import { startServerProcess } from "./support/serverProcess.js";
 import { createStorage } from "./support/storage.js";
 import { sharedServer } from "./support/suite.js";
 import { startTestServer } from "./support/testServer.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 const server = sharedServer({ env: { TRUST_PROXY: "true" } });
 const times = (length, task) =>
@@ -110,7 +110,7 @@ test("a noisy socket is cut off, and others in its camp carry on", async () => {
   await noisy.hears("refusal", ({ error }) => error === "too_many_requests");
   await waitUntil(() => noisy.socket.disconnected);
   await quiet.sees(member);
-  assert.deepEqual(await quiet.report("focus"), {});
+  assert.deepEqual(await quiet.checkIn("focus"), {});
   assert.ok(quiet.heard.length <= SOCKET_RATE.count);
 });
 

@@ -3,11 +3,11 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { after, test } from "node:test";
 
-import { animalName } from "../../rules/profile.js";
+import { animalName } from "../../rules/account/profile.js";
 import { assertRefused } from "./support/api.js";
-import { waitUntil } from "./support/waitUntil.js";
 import { runCommand } from "./support/serverProcess.js";
 import { sharedServer } from "./support/suite.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 const server = sharedServer({ reviewEvery: 100 });
 const manual = readFileSync(
@@ -37,7 +37,7 @@ async function campWithOffender(fields) {
   await offender.ask("PATCH /me", { displayName: "Rude", bio: "Ruder" });
   const { footprint } = await offender.addLog();
   const [watcher, socket] = [await owner.connect(), await offender.connect()];
-  await socket.report("focus");
+  await socket.checkIn("focus");
   await watcher.sees(offender);
   const footprints = async () =>
     (await owner.ask(`GET /camps/${camp.id}/footprints`)).footprints;

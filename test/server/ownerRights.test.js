@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { DAY } from "../../rules/time.js";
+import { DAY } from "../../rules/time/units.js";
 import { assertRefused } from "./support/api.js";
 import { sharedServer } from "./support/suite.js";
 import { startTestServer } from "./support/testServer.js";

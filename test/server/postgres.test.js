@@ -2,14 +2,14 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 
-import { HOUR } from "../../rules/time.js";
+import { HOUR } from "../../rules/time/units.js";
 import { noonZone } from "../../scripts/demo/sampleMember.js";
 import { MOVED_TABLES } from "../../server/database/moveToPostgres.js";
 import { assertRefused, createApi } from "./support/api.js";
-import { waitUntil } from "./support/waitUntil.js";
 import { startPostgres, WITHOUT_POSTGRES } from "./support/postgres.js";
 import { runCommand, startServerProcess } from "./support/serverProcess.js";
 import { createStorage } from "./support/storage.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
   let postgres;
@@ -38,7 +38,7 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
     const member = await west.api.register({ timeZone: noonZone() });
     await member.join(camp);
     const [watcher, socket] = [await owner.connect(), await member.connect()];
-    await socket.report("focus");
+    await socket.checkIn("focus");
     await watcher.sees(member);
     return { storage, east, west, camp, owner, member, watcher, socket };
   }
@@ -86,7 +86,7 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
     await west.kill("SIGKILL");
     const returned = await east.api.asMember(member).connect();
     assert.equal(returned.members[member.id].state, "focus");
-    await returned.report("break");
+    await returned.checkIn("break");
     await watcher.sees(member, ({ state }) => state === "break");
 
     const north = await storage.launch();
@@ -104,7 +104,7 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
         owner.connect(),
         ({ data }) => data.error === "busy",
       );
-      assert.deepEqual(await socket.report("break"), {});
+      assert.deepEqual(await socket.checkIn("break"), {});
     } finally {
       await postgres.start();
     }

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { HOUR, MINUTE, SECOND } from "../../rules/time.js";
+import { HOUR, MINUTE, SECOND } from "../../rules/time/units.js";
 import { assertRefused } from "./support/api.js";
 import { sentSession } from "./support/sessions.js";
 import { sharedServer } from "./support/suite.js";
@@ -30,11 +30,11 @@ async function watchedCamp() {
   return { camp, owner, member, watcher, settle, card };
 }
 
-/** Moves the clock, and waits until the server has let its reports expire. */
+/** Moves the clock, and waits until the server has let its check-ins expire. */
 async function advance(milliseconds) {
   const { owner } = await server.api.campOf(1);
   const witness = await owner.connect();
-  await witness.report("idle");
+  await witness.checkIn("idle");
   await witness.sees(owner);
   server.clock.advance(milliseconds);
   await witness.losesSightOf(owner);
@@ -43,7 +43,7 @@ async function advance(milliseconds) {
 test("a member appears, changes state and profile, and goes", async () => {
   const { member, watcher } = await watchedCamp();
   const socket = await member.connect();
-  await socket.report("focus", 12);
+  await socket.checkIn("focus", 12);
   const { receivedAt, todayMinutes, ...seen } = await watcher.sees(member);
   const { displayName, animal } = member.profile;
   assert.deepEqual(seen, {
@@ -56,18 +56,18 @@ test("a member appears, changes state and profile, and goes", async () => {
   });
   assert.equal(Math.floor(todayMinutes), 12);
 
-  await socket.report("break", 13);
+  await socket.checkIn("break", 13);
   await watcher.sees(member, ({ state }) => state === "break");
   assert.deepEqual(watcher.all("presence:list").at(-1), {
     members: [{ userId: member.id, state: "break", todayMinutes: 13 }],
   });
   await member.ask("PATCH /me", { animal: "owl", bio: "Reading" });
   await watcher.sees(member, ({ bio }) => bio === "Reading");
-  await socket.report("idle", 13, { isLeaving: true });
+  await socket.checkIn("idle", 13, { isLeaving: true });
   await watcher.losesSightOf(member);
 });
 
-test("a report that only confirms the count goes nowhere, and one that corrects it does", async () => {
+test("a check-in that only confirms the count goes nowhere, and one that corrects it does", async () => {
   const { member, watcher, settle } = await watchedCamp();
   await put(member, "focus");
   await watcher.sees(member);
@@ -80,16 +80,16 @@ test("a report that only confirms the count goes nowhere, and one that corrects 
   await watcher.sees(member, ({ todayMinutes }) => todayMinutes < 1);
 });
 
-test("a report outlives its socket, and expires at two minutes", async () => {
+test("a check-in outlives its socket, and expires at two minutes", async () => {
   const { member, watcher, card } = await watchedCamp();
   const socket = await member.connect();
   server.clock.advance(-30 * SECOND);
   const { owner: earlier } = await server.api.campOf(1);
   const witness = await earlier.connect();
-  await witness.report("idle");
+  await witness.checkIn("idle");
   await witness.sees(earlier);
   server.clock.advance(30 * SECOND);
-  await socket.report("focus", 10);
+  await socket.checkIn("focus", 10);
   socket.socket.close();
   await watcher.sees(member);
   server.clock.advance(95 * SECOND);
@@ -117,7 +117,7 @@ test("a held animal is still there after a restart, and an ordinary one isn't", 
   assert.deepEqual(Object.keys((await owner.connect()).members), [member.id]);
 });
 
-test("a later report ends a hold, and so does a synced finish", async () => {
+test("a later check-in ends a hold, and so does a synced finish", async () => {
   const { member, watcher, card } = await watchedCamp();
   await put(member, "focus", { until: fromNow(HOUR) });
   await put(member, "focus");
@@ -160,7 +160,7 @@ test("a socket follows its member to another camp, and never hears one it isn't 
   const elsewhere = await server.api.campOf(1);
   await put(elsewhere.owner, "focus");
   const mover = await member.connect();
-  await mover.report("focus");
+  await mover.checkIn("focus");
   await watcher.sees(member);
   await (await server.api.logIn(member)).join(elsewhere.camp);
   await mover.hearsReason("joined");
@@ -171,7 +171,7 @@ test("a socket follows its member to another camp, and never hears one it isn't 
   await put(owner, "focus");
   await owner.addLog();
   await settle();
-  await mover.report("focus");
+  await mover.checkIn("focus");
   assert.doesNotMatch(
     JSON.stringify(mover.heard),
     new RegExp(`${owner.id}|${camp.id}`),

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { searchableText, searchWords } from "../../rules/campSearch.js";
+import { searchableText, searchWords } from "../../rules/camps/campSearch.js";
 import { sharedServer } from "./support/suite.js";
 
 const server = sharedServer();

@@ -1,18 +1,18 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { DAY, SECOND } from "../../rules/time.js";
+import { DAY, SECOND } from "../../rules/time/units.js";
 import { createStandIn } from "../../services/standIn/createStandIn.js";
-import { playScript, sampleWorld } from "../../services/standIn/script.js";
-import { worthKeeping } from "../../services/standIn/world.js";
+import { playScript, sampleTables } from "../../services/standIn/script.js";
+import { worthKeeping } from "../../services/standIn/tables.js";
 import { createContractClient } from "./support/contractClient.js";
 import { NOON } from "./support/suite.js";
 
-function openDemo(world = sampleWorld(Date.parse(NOON))) {
+function openDemo(tables = sampleTables(Date.parse(NOON))) {
   const clock = { time: Date.parse(NOON), now: () => clock.time };
-  const standIn = createStandIn({ world, now: clock.now, play: playScript });
+  const standIn = createStandIn({ tables, now: clock.now, play: playScript });
   return {
-    world,
+    tables,
     clock,
     ...createContractClient({ ...standIn, clock }, new Set()),
   };
@@ -55,7 +55,7 @@ test("what is kept across a restart is enough for tonight's log", async () => {
   const first = openDemo();
   const { owner } = await first.campOf(1);
   await owner.focusFor(60);
-  const kept = JSON.stringify(worthKeeping(first.world, first.clock.now()));
+  const kept = JSON.stringify(worthKeeping(first.tables, first.clock.now()));
   const second = openDemo(JSON.parse(kept));
   const { token } = await second.stranger.ask("POST /auth/login", {
     email: owner.email,

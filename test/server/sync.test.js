@@ -7,9 +7,12 @@ import * as v from "valibot";
 import {
   ExchangedSessionSchema,
   toExchangedSession,
-} from "../../rules/sessionExchange.js";
-import { isSameVersion, mergeVersions } from "../../rules/sessionMerge.js";
-import { HOUR, MINUTE } from "../../rules/time.js";
+} from "../../rules/sessions/sessionExchange.js";
+import {
+  isSameVersion,
+  mergeVersions,
+} from "../../rules/sessions/sessionMerge.js";
+import { HOUR, MINUTE } from "../../rules/time/units.js";
 import { assertRefused, TOKYO } from "./support/api.js";
 import { finishedSession, sentSession } from "./support/sessions.js";
 import { sharedServer } from "./support/suite.js";

@@ -1,5 +1,5 @@
 // Backups for tests and benchmarks.
-import { toExchangedSession } from "../../rules/sessionExchange.js";
+import { toExchangedSession } from "../../rules/sessions/sessionExchange.js";
 
 /** A backup of sessions with only the required fields, as another program would write it. */
 export function plainBackup(sessions, { profile, ...fields } = {}) {

@@ -98,13 +98,13 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
     global.requestAnimationFrame = (callback) => callback();
 
     const app = {
-      ...require("../../stores/timerStore"),
-      ...require("../../stores/preferencesStore"),
-      ...require("../../stores/profileStore"),
-      ...require("../../stores/storageStore"),
-      ...require("../../stores/alertsStore"),
-      dial: require("../../stores/ticker").currentDial,
-      today: require("../../stores/todayStore").useTodayStore.getState,
+      ...require("../../stores/timer/timerStore"),
+      ...require("../../stores/settings/preferencesStore"),
+      ...require("../../stores/settings/profileStore"),
+      ...require("../../stores/storage/storageStore"),
+      ...require("../../stores/timer/alertsStore"),
+      dial: require("../../stores/managers/ticker").currentDial,
+      today: require("../../stores/sessions/todayStore").useTodayStore.getState,
       async storedSessions() {
         const {
           listMonths,
@@ -115,7 +115,7 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
         ).flat();
       },
     };
-    const launching = require("../../stores/launch").launch();
+    const launching = require("../../stores/managers/launch").launch();
     await settle();
     await launching;
     await settle();

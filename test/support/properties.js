@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { MINUTE } from "../../rules/time.js";
+import { MINUTE } from "../../rules/time/units.js";
 import { sessionOf } from "./sessions.js";
 
 /** Checks a property with a fixed seed, so that a failure repeats. */

@@ -48,7 +48,7 @@ export function createRecordsPhone(options) {
 
   phone.open = async function openWithRecords() {
     const app = await open();
-    const backups = require("../../stores/backupStore");
+    const backups = require("../../stores/backup/backupStore");
 
     // It gives up on a task that a kill has stopped.
     async function outcomeOf(task) {
@@ -61,10 +61,10 @@ export function createRecordsPhone(options) {
 
     return {
       ...app,
-      ...require("../../stores/recordsStore"),
-      ...require("../../stores/historyStore"),
-      ...require("../../stores/accountStore"),
-      ...require("../../stores/wholeHistory"),
+      ...require("../../stores/sessions/recordsStore"),
+      ...require("../../stores/sessions/historyStore"),
+      ...require("../../stores/account/accountStore"),
+      ...require("../../stores/sessions/wholeHistory"),
       erase: () => outcomeOf(backups.erase),
       backUp: () => outcomeOf(backups.backUp).then(() => phone.shared),
       exportCsv: () => outcomeOf(backups.exportCsv).then(() => phone.shared),

@@ -1,7 +1,7 @@
-// Sessions for tests and benchmarks, in the shape of rules/session.js.
+// Sessions for tests and benchmarks, in the shape of rules/sessions/session.js.
 import { randomUUID } from "node:crypto";
 
-import { DAY, MINUTE } from "../../rules/time.js";
+import { DAY, MINUTE } from "../../rules/time/units.js";
 
 /** An instant from Tokyo's clock: "09:00" on 2027-01-12, or with a date in front. */
 export function tokyo(time) {

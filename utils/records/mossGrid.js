@@ -1,5 +1,5 @@
 // The geometry of the moss chart. Its year folds into two bands, so that a day is big enough to tap.
-import { MOSS_WEEKS, WEEK_DAYS } from "../../rules/periods";
+import { MOSS_WEEKS, WEEK_DAYS } from "../../rules/records/periods";
 
 const BAND_WEEKS = MOSS_WEEKS / 2;
 const BAND_DAYS = BAND_WEEKS * WEEK_DAYS;

@@ -1,6 +1,6 @@
-import { calendarDay } from "../../rules/calendar";
-import { WEEK_DAYS } from "../../rules/periods";
-import { formatDay, withYear } from "../dayNames";
+import { WEEK_DAYS } from "../../rules/records/periods";
+import { calendarDay } from "../../rules/time/calendar";
+import { nameOfDay, withYear } from "../dayNames";
 import { formatCount, formatHoursAndMinutes } from "../format";
 
 /** 6 Jan – 12 Jan, with the years where they aren't this one. */
@@ -11,14 +11,14 @@ export function formatSpan({ firstDate, lastDate }, today) {
 }
 
 export function formatPeriod(period, today) {
-  if (period.range === "day") return formatDay(period.firstDate, today);
+  if (period.range === "day") return nameOfDay(period.firstDate, today);
   if (period.range === "week") return formatSpan(period, today);
   return calendarDay(period.firstDate).format("MMMM YYYY");
 }
 
 /** Yesterday: 42 / 60 min. */
 export function describeDay({ date, focusMinutes, goalMinutes }, today) {
-  return `${formatDay(date, today)}: ${focusMinutes} / ${goalMinutes} min`;
+  return `${nameOfDay(date, today)}: ${focusMinutes} / ${goalMinutes} min`;
 }
 
 /** What a screen reader says in place of a chart of days. */
@@ -29,7 +29,7 @@ export function describeDays(days, today) {
     day.focusMinutes > most.focusMinutes ? day : most,
   );
   const reached = active.filter((day) => day.reached).length;
-  return `Focus on ${formatCount(active.length, "day")}, with the goal met on ${reached}. Best was ${formatDay(best.date, today)}, with ${formatHoursAndMinutes(best.focusMinutes)}.`;
+  return `Focus on ${formatCount(active.length, "day")}, with the goal met on ${reached}. Best was ${nameOfDay(best.date, today)}, with ${formatHoursAndMinutes(best.focusMinutes)}.`;
 }
 
 /** The words under a chart's days: each weekday of one week, and otherwise a few dates. */

@@ -5,7 +5,7 @@ import Animated, { steps } from "react-native-reanimated";
 import { POSE_STRIPS, SHEETS } from "../../../assets/scene/sheets";
 import { depthAt, placedAt } from "../../../utils/world/layout";
 import { ANIMAL_BOX } from "../../../utils/world/view";
-import Sprite from "../../shared/Sprite";
+import Sprite from "../../shared/pictures/Sprite";
 import { fadeMs, shifted } from "./motion";
 import NameTag from "./NameTag";
 import Target from "./Target";

@@ -6,8 +6,8 @@ import { SHEETS } from "../../../assets/scene/sheets";
 import { FIRE_FRAME, HEARTH } from "../../../constants/meadow";
 import { depthAt, placedAt } from "../../../utils/world/layout";
 import { figureLight } from "../../../utils/world/lights";
-import SheetFrames from "../../shared/SheetFrames";
-import Sprite from "../../shared/Sprite";
+import SheetFrames from "../../shared/pictures/SheetFrames";
+import Sprite from "../../shared/pictures/Sprite";
 import { fadeMs, looping } from "./motion";
 import Target from "./Target";
 

@@ -1,7 +1,7 @@
 import { memo } from "react";
 
 import { SHEETS } from "../../../assets/scene/sheets";
-import SheetFrames from "../../shared/SheetFrames";
+import SheetFrames from "../../shared/pictures/SheetFrames";
 import Drifter from "./Drifter";
 import { fadeMs } from "./motion";
 

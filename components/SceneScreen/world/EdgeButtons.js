@@ -7,8 +7,8 @@ import { CORNERS } from "../../../constants/corners";
 import { CLEARING } from "../../../constants/meadow";
 import { SPACING, TOUCH_TARGET } from "../../../constants/spacing";
 import { PIXEL_FONT, PIXEL_SIZES } from "../../../constants/typography";
-import FirePicture from "../../shared/FirePicture";
-import SheetFrames from "../../shared/SheetFrames";
+import FirePicture from "../../shared/pictures/FirePicture";
+import SheetFrames from "../../shared/pictures/SheetFrames";
 
 const SCREENS_PER_LOOK = 0.8;
 

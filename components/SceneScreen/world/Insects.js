@@ -3,8 +3,8 @@ import Animated from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/scene/sheets";
 import { placedAt } from "../../../utils/world/layout";
-import SheetFrames from "../../shared/SheetFrames";
-import Sprite from "../../shared/Sprite";
+import SheetFrames from "../../shared/pictures/SheetFrames";
+import Sprite from "../../shared/pictures/Sprite";
 import { looping, shifted } from "./motion";
 
 // Each is [share of the way from the middle to the edge, y].

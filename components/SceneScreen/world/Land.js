@@ -9,7 +9,7 @@ import {
 } from "../../../constants/meadow";
 import { placedAt } from "../../../utils/world/layout";
 import { PONDS } from "../../../utils/world/spots";
-import Sprite from "../../shared/Sprite";
+import Sprite from "../../shared/pictures/Sprite";
 import { fadeMs } from "./motion";
 import Strips from "./Strips";
 

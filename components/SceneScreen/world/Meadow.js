@@ -2,12 +2,12 @@ import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
+import useLatestCallback from "use-latest-callback";
 
 import useCamera from "../../../hooks/SceneScreen/world/useCamera";
 import useCampLife from "../../../hooks/SceneScreen/world/useCampLife";
 import useDeskPanning from "../../../hooks/SceneScreen/world/useDeskPanning";
 import useMembers from "../../../hooks/SceneScreen/world/useMembers";
-import useSteadyCallback from "../../../hooks/SceneScreen/world/useSteadyCallback";
 import { animalLight } from "../../../utils/world/lights";
 import {
   cameraRange,
@@ -71,10 +71,10 @@ export default function Meadow({
   });
   const deskRef = useDeskPanning(camera);
 
-  const pressAnimal = useSteadyCallback(onPressAnimal);
-  const pressFire = useSteadyCallback(onPressFire);
-  const pressFootprint = useSteadyCallback(onPressFootprint);
-  const reveal = useSteadyCallback(
+  const pressAnimal = useLatestCallback(onPressAnimal);
+  const pressFire = useLatestCallback(onPressFire);
+  const pressFootprint = useLatestCallback(onPressFootprint);
+  const reveal = useLatestCallback(
     (x) => (x < view.left || x > view.right) && camera.glideTo(x),
   );
 

@@ -6,7 +6,7 @@ import { SPACING } from "../../../constants/spacing";
 import { PIXEL_FONT } from "../../../constants/typography";
 import { clamp, placedAt } from "../../../utils/world/layout";
 import { MY_TAG_WIDTH, TAG_WIDTH } from "../../../utils/world/view";
-import SheetFrames from "../../shared/SheetFrames";
+import SheetFrames from "../../shared/pictures/SheetFrames";
 
 /** A name under an animal's feet. Yours is bright and starred, and has more room. */
 export default function NameTag({ name, isMine, pixel }) {

@@ -3,8 +3,8 @@ import Animated from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/scene/sheets";
 import { PRINT_PLACES } from "../../../constants/meadow";
-import { ANIMALS } from "../../../rules/profile";
-import SheetFrames from "../../shared/SheetFrames";
+import { ANIMALS } from "../../../rules/account/profile";
+import SheetFrames from "../../shared/pictures/SheetFrames";
 import { appearing } from "./motion";
 import Target from "./Target";
 

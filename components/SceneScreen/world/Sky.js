@@ -7,8 +7,8 @@ import { SHEETS } from "../../../assets/scene/sheets";
 import { FAR_SHORE, SKY_GLOW } from "../../../constants/meadow";
 import { LIGHTS } from "../../../constants/sky";
 import { placedAt, stripsBetween } from "../../../utils/world/layout";
-import SheetFrames from "../../shared/SheetFrames";
-import Sprite from "../../shared/Sprite";
+import SheetFrames from "../../shared/pictures/SheetFrames";
+import Sprite from "../../shared/pictures/Sprite";
 import {
   appearing,
   easing,

@@ -1,5 +1,5 @@
 import { stripsBetween } from "../../../utils/world/layout";
-import PixelImage from "../../shared/PixelImage";
+import PixelImage from "../../shared/pictures/PixelImage";
 
 /** A sheet repeated side by side from `left` to `right`, or each strip's own by `sheetAt(index)`. */
 export default function Strips({

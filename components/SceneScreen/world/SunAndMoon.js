@@ -4,7 +4,7 @@ import Animated from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/scene/sheets";
 import { moonPlace, sunPlace } from "../../../utils/world/skyPath";
-import SheetFrames from "../../shared/SheetFrames";
+import SheetFrames from "../../shared/pictures/SheetFrames";
 import { easing, shifted } from "./motion";
 
 const FRAMES = { highSun: 0, lowSun: 1, moon: 2 };

@@ -7,7 +7,7 @@ import { LIGHTS, lightAt } from "../../../constants/sky";
 import useWantsStillness from "../../../hooks/SceneScreen/world/useWantsStillness";
 import { fitWorld } from "../../../utils/world/layout";
 import { describeSky } from "../../../utils/world/lights";
-import { CLIPPED } from "../../shared/pixelStyles";
+import { CLIPPED } from "../../shared/pictures/pixelStyles";
 import Clouds from "./Clouds";
 import Distance from "./Distance";
 

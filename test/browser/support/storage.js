@@ -1,8 +1,14 @@
 // Reads and fills the app's storage from outside it.
-import { startOf } from "../../../rules/session.js";
-import { monthOf } from "../../../rules/sessionShelves.js";
-import { SHELF_PREFIX, STORAGE_VERSION } from "../../../rules/storedData.js";
-import { fromStoredRow, toStoredRow } from "../../../rules/storedSessions.js";
+import { startOf } from "../../../rules/sessions/session.js";
+import { monthOf } from "../../../rules/storage/sessionShelves.js";
+import {
+  SHELF_PREFIX,
+  STORAGE_VERSION,
+} from "../../../rules/storage/storedData.js";
+import {
+  fromStoredRow,
+  toStoredRow,
+} from "../../../rules/storage/storedSessions.js";
 
 const PREFIX = "focus-camp/";
 

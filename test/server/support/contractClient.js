@@ -3,12 +3,12 @@ import { randomUUID } from "node:crypto";
 
 import * as v from "valibot";
 
-import { foldPresenceList } from "../../../rules/presenceList.js";
-import { REFUSALS } from "../../../rules/refusals.js";
-import { ROUTES } from "../../../rules/routes.js";
+import { REFUSALS } from "../../../rules/api/refusals.js";
+import { ROUTES } from "../../../rules/api/routes.js";
+import { foldPresenceList } from "../../../rules/presence/presenceList.js";
 import { assertRefused, PASSWORD, TOKYO } from "./api.js";
-import { waitUntil } from "./waitUntil.js";
 import { finishedSession } from "./sessions.js";
+import { waitUntil } from "./waitUntil.js";
 
 /** A client of one of BACKENDS that calls routes by name, and adds those that succeed to `answered`. */
 export function createContractClient(backend, answered) {

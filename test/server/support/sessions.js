@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { MINUTE } from "../../../rules/time.js";
+import { MINUTE } from "../../../rules/time/units.js";
 
 const toIso = (time) => new Date(time).toISOString();
 

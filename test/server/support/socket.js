@@ -2,7 +2,7 @@ import { once } from "node:events";
 
 import { io } from "socket.io-client";
 
-import { foldPresenceList } from "../../../rules/presenceList.js";
+import { foldPresenceList } from "../../../rules/presence/presenceList.js";
 import { waitUntil } from "./waitUntil.js";
 
 /** A connecting socket that keeps all it hears. */
@@ -35,7 +35,7 @@ export function createSocket(address, token, options) {
           client.members[id] && fits(client.members[id]) && client.members[id],
       ),
     losesSightOf: ({ id }) => waitUntil(() => !client.members[id]),
-    report: (state, todayMinutes = 0, more) =>
+    checkIn: (state, todayMinutes = 0, more) =>
       socket
         .timeout(15000)
         .emitWithAck("presence:update", { state, todayMinutes, ...more }),

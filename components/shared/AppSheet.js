@@ -1,6 +1,0 @@
-import { closeSheet } from "../../stores/navigationStore";
-import Sheet from "../../ui/Sheet";
-
-export default function AppSheet(props) {
-  return <Sheet onClose={closeSheet} {...props} />;
-}

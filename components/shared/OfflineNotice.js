@@ -1,9 +1,0 @@
-import { useIsOffline } from "../../hooks/shared/useIsOffline";
-import { OFFLINE_MESSAGE } from "../../stores/online/connectionStore";
-import Strip from "../../ui/Strip";
-
-export default function OfflineNotice() {
-  return useIsOffline() ? (
-    <Strip icon="cloud-offline">{OFFLINE_MESSAGE}</Strip>
-  ) : null;
-}

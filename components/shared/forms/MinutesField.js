@@ -1,0 +1,135 @@
+import Slider from "@react-native-community/slider";
+import { useEffect, useEffectEvent, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import * as v from "valibot";
+
+import { COLORS } from "../../../constants/colors";
+import { SPACING } from "../../../constants/spacing";
+import {
+  readTypedNumber,
+  wholeNumberSchema,
+} from "../../../rules/input/fields";
+import { useClockStore } from "../../../stores/timer/clockStore";
+import GlyphButton from "../../../ui/GlyphButton";
+import Input from "../../../ui/Input";
+import Problem from "../../../ui/Problem";
+import Words from "../../../ui/Words";
+
+/**
+ * Minutes to type, slide or step. `onChange` hears only values within `limits`;
+ * what was typed counts as it is typed, unless that `waitsForBlur`.
+ */
+export default function MinutesField({
+  label,
+  value,
+  limits,
+  step = 1,
+  waitsForBlur,
+  onChange,
+  onProblemChange,
+}) {
+  const [draft, setDraft] = useState(null);
+  const schema = wholeNumberSchema(label, limits);
+  const isDraftShown =
+    draft !== null && (draft.isTyping || draft.valueAfter === value);
+  const text = isDraftShown ? draft.text : String(value);
+  const problem = v.safeParse(schema, readTypedNumber(text)).issues?.[0]
+    .message;
+  const shownValue = problem ? value : readTypedNumber(text);
+
+  function choose(minutes) {
+    setDraft(null);
+    onProblemChange?.(false);
+    onChange(Math.min(limits.max, Math.max(limits.min, Math.round(minutes))));
+  }
+
+  function type(typed) {
+    const { success, output } = v.safeParse(schema, readTypedNumber(typed));
+    // On the way to a bad number, such as 181, a good one (18) mustn't stick.
+    const valueBefore = draft?.isTyping ? draft.valueBefore : value;
+    const valueAfter = success && !waitsForBlur ? output : valueBefore;
+    setDraft({ text: typed, isTyping: true, valueBefore, valueAfter });
+    onProblemChange?.(!success);
+    if (valueAfter !== value) onChange(valueAfter);
+  }
+
+  function stopTyping() {
+    if (!draft?.isTyping) return;
+    if (problem) setDraft({ ...draft, isTyping: false });
+    else choose(shownValue);
+  }
+
+  // Leaving the page or the app sends no blur.
+  const leave = useEffectEvent(() => waitsForBlur && stopTyping());
+  const isInForeground = useClockStore((clock) => clock.isInForeground);
+  useEffect(() => () => void leave(), [isInForeground]);
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.line}>
+        <Words aria-hidden style={styles.grow}>
+          {label}
+        </Words>
+        <Input
+          label={`${label} minutes`}
+          value={text}
+          isInvalid={Boolean(problem)}
+          inputMode="numeric"
+          selectTextOnFocus
+          onChangeText={type}
+          onBlur={stopTyping}
+          style={styles.number}
+        />
+        <Words kind="small" aria-hidden>
+          min
+        </Words>
+      </View>
+      <View style={styles.line}>
+        <GlyphButton
+          label={`Shorten ${label.toLowerCase()}`}
+          icon="remove"
+          style={styles.stepper}
+          onPress={() => choose(shownValue - step)}
+        />
+        {/* The box and the two buttons serve screen readers and keyboards. */}
+        <View aria-hidden style={styles.grow}>
+          <Slider
+            value={value}
+            minimumValue={limits.min}
+            maximumValue={limits.max}
+            step={1}
+            minimumTrackTintColor={COLORS.focus}
+            maximumTrackTintColor={COLORS.line}
+            thumbTintColor={COLORS.text}
+            onValueChange={(minutes) =>
+              setDraft({ text: String(minutes), valueAfter: value })
+            }
+            onSlidingComplete={choose}
+            style={styles.slider}
+          />
+        </View>
+        <GlyphButton
+          label={`Lengthen ${label.toLowerCase()}`}
+          icon="add"
+          style={styles.stepper}
+          onPress={() => choose(shownValue + step)}
+        />
+      </View>
+      <Problem>{problem}</Problem>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.tight },
+  line: { alignItems: "center", flexDirection: "row", gap: SPACING.small },
+  grow: { flex: 1 },
+  number: {
+    fontWeight: "600",
+    paddingVertical: SPACING.small,
+    textAlign: "center",
+    width: 84,
+  },
+  stepper: { backgroundColor: COLORS.veil },
+  slider: { height: 44 },
+});

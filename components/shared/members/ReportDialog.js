@@ -1,0 +1,78 @@
+import { useState } from "react";
+
+import { useForm } from "../../../hooks/shared/useForm";
+import {
+  NOTE_LIMITS,
+  REPORT_REASONS,
+  ReportSchema,
+} from "../../../rules/safety/reports";
+import { sendReport } from "../../../stores/camps/safety";
+import Button from "../../../ui/Button";
+import Choice from "../../../ui/Choice";
+import Dialog from "../../../ui/Dialog";
+import Problem from "../../../ui/Problem";
+import TextField from "../../../ui/TextField";
+
+const REASON_NAMES = { spam: "Spam", abuse: "Abuse", other: "Other" };
+const REASONS = REPORT_REASONS.map((value) => ({
+  value,
+  label: REASON_NAMES[value],
+}));
+
+/** `target` is a report's { targetType, targetId, targetUserId? }. */
+export default function ReportDialog({ label, title, target, onClose }) {
+  const form = useForm({ ...target, reason: REASONS[0].value, note: "" });
+  const [isSent, setIsSent] = useState(false);
+
+  async function send({ reason, note }) {
+    await sendReport({ ...target, reason, note });
+    setIsSent(true);
+  }
+
+  // Both steps are one Dialog, as iOS can't show a modal while another is leaving.
+  if (isSent) {
+    return (
+      <Dialog
+        icon="checkmark"
+        tone="goal"
+        title="Report sent"
+        message="Thank you for looking after the camp."
+        buttons={[<Button key="ok" label="OK" onPress={onClose} />]}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Dialog
+      icon="flag"
+      tone="danger"
+      title={title}
+      message="A moderator gets a copy of the text. Nobody else learns who reported it."
+      buttons={[
+        <Button key="cancel" label="Cancel" onPress={onClose} />,
+        <Button
+          key="report"
+          label={label}
+          text="Report"
+          look="danger"
+          isBusy={form.isBusy}
+          onPress={() => form.submit(ReportSchema, send)}
+        />,
+      ]}
+      onClose={onClose}
+    >
+      <Choice
+        label="Reason"
+        options={REASONS}
+        value={form.values.reason}
+        onChange={(reason) => form.change("reason", reason)}
+      />
+      <TextField
+        label="Note (optional)"
+        multiline
+        {...form.field("note", NOTE_LIMITS)}
+      />
+      <Problem isCentered>{form.problem}</Problem>
+    </Dialog>
+  );
+}

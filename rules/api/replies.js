@@ -1,0 +1,175 @@
+// What the server sends. Anything that these schemas don't name is left out.
+import * as v from "valibot";
+
+import { ACCOUNT_CHANGE_REASONS } from "../account/account.js";
+import { PRESENCE_STATES } from "../presence/presence.js";
+
+const text = v.string();
+const textOrNull = v.nullable(text);
+const number = v.number();
+const flag = v.boolean();
+
+const card = {
+  displayName: text,
+  animal: text,
+  bio: text,
+  goalMinutes: number,
+};
+const namedMember = { userId: text, displayName: text, animal: text };
+const presence = { state: v.picklist(PRESENCE_STATES), todayMinutes: number };
+const fire = {
+  fireLevel: number,
+  fireDate: text,
+  logCount: number,
+  memberCount: number,
+};
+
+const Profile = v.object({
+  id: text,
+  ...card,
+  appearMode: text,
+  createdAt: text,
+});
+const pastGoals = v.array(v.object({ until: text, goalMinutes: number }));
+const OwnerRight = v.nullable(
+  v.object({ userId: text, productId: text, expiresAt: text, status: text }),
+);
+const Camp = v.object({
+  id: text,
+  name: text,
+  purpose: text,
+  description: text,
+  ownerId: textOrNull,
+  isPublic: flag,
+  memberCap: number,
+  timeZone: text,
+  ...fire,
+  inviteCode: v.optional(text),
+});
+const Footprint = v.object({
+  id: text,
+  campId: text,
+  ...namedMember,
+  date: text,
+  campDate: text,
+  comment: text,
+  minutesThatDay: number,
+  goalMinutes: number,
+  createdAt: text,
+});
+const Membership = v.object({ ...namedMember, status: text, joinedAt: text });
+const Session = v.object({
+  id: text,
+  userId: text,
+  mode: text,
+  plannedMinutes: v.nullable(number),
+  breakMinutes: v.nullable(number),
+  startedAt: text,
+  endedAt: textOrNull,
+  state: text,
+  timeZone: textOrNull,
+  updatedAt: text,
+  deletedAt: textOrNull,
+  restoredAt: textOrNull,
+  syncedAt: text,
+  events: v.array(
+    v.object({ id: text, sessionId: text, kind: text, at: text }),
+  ),
+});
+
+export const REPLIES = {
+  nothing: v.object({}),
+  health: v.object({ status: text }),
+  serverInfo: v.object({
+    acceptsLocalReceipts: flag,
+    operatorContact: textOrNull,
+  }),
+  signedIn: v.object({ token: text, profile: Profile, pastGoals }),
+  profile: v.object({ profile: Profile }),
+  changedProfile: v.object({ profile: Profile, pastGoals }),
+  me: v.object({
+    profile: Profile,
+    pastGoals,
+    email: text,
+    timeZone: text,
+    camp: v.nullable(Camp),
+    ownerRight: OwnerRight,
+    ownedCamps: v.array(Camp),
+    lastLogDate: textOrNull,
+    lastFootprint: v.nullable(Footprint),
+  }),
+  existence: v.object({ exists: flag }),
+  ownerRight: v.object({ ownerRight: OwnerRight }),
+  camp: v.object({ camp: v.nullable(Camp) }),
+  camps: v.object({ camps: v.array(Camp), nextCursor: textOrNull }),
+  members: v.object({
+    members: v.array(Membership),
+    banned: v.array(Membership),
+  }),
+  member: v.object({
+    member: v.object({
+      userId: text,
+      ...card,
+      state: v.nullable(presence.state),
+      todayMinutes: v.nullable(number),
+    }),
+  }),
+  firewood: v.object({ footprint: Footprint, ...fire }),
+  footprints: v.object({
+    date: text,
+    ...fire,
+    footprints: v.array(Footprint),
+    earlierDate: textOrNull,
+    laterDate: textOrNull,
+    myDates: v.array(text),
+  }),
+  blocks: v.object({
+    blocks: v.array(
+      v.object({
+        ...namedMember,
+        blockerId: text,
+        blockedId: text,
+        createdAt: text,
+      }),
+    ),
+  }),
+  report: v.object({ report: v.object({ id: text, createdAt: text }) }),
+  sync: v.object({
+    sessions: v.array(Session),
+    cursor: text,
+    rejected: v.array(v.object({ id: textOrNull, error: text, message: text })),
+    hasMore: flag,
+    remaining: number,
+    hasLostSessions: v.optional(flag),
+  }),
+};
+
+export const SOCKET_MESSAGES = {
+  "presence:list": v.partial(
+    v.object({
+      isFull: flag,
+      campId: textOrNull,
+      fire: v.nullable(v.object(fire)),
+      members: v.array(
+        v.object({
+          userId: text,
+          ...presence,
+          ...v.partial(v.object(card)).entries,
+        }),
+      ),
+      gone: v.array(text),
+    }),
+  ),
+  "fire:level": v.object({
+    campId: text,
+    ...fire,
+    footprint: v.optional(Footprint),
+    isListStale: v.optional(flag),
+  }),
+  "sessions:changed": v.object({ cursor: text }),
+  "account:changed": v.object({
+    reason: v.picklist(ACCOUNT_CHANGE_REASONS),
+    message: text,
+    campId: textOrNull,
+  }),
+};

@@ -1,0 +1,65 @@
+import * as v from "valibot";
+
+import { Refusal } from "../api/refusals.js";
+import {
+  DateSchema,
+  IdSchema,
+  InstantSchema,
+  TimeZoneSchema,
+} from "../input/fields.js";
+import { textSchema } from "../input/text.js";
+import { focusOnDate } from "../records/days.js";
+import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
+import { dateAt } from "../time/calendar.js";
+import { wholeMinutes } from "../time/units.js";
+
+export const COMMENT_LIMITS = { min: 1, max: 40 };
+/** How many of the caller's own dates the footprints route lists. */
+export const MOST_OWN_DATES = 60;
+
+export const CommentSchema = textSchema("Comment", COMMENT_LIMITS);
+
+export const FirewoodSchema = v.object({
+  comment: CommentSchema,
+  timeZone: v.nullish(TimeZoneSchema),
+  id: v.nullish(IdSchema),
+  sentAt: v.nullish(InstantSchema),
+});
+
+export const FootprintsQuerySchema = v.object({
+  date: v.optional(v.union([v.literal(""), DateSchema], "Must be a date")),
+});
+
+/** Whether the log of this date is spent. Travelling west doesn't give a date twice. */
+export function hasAddedLog(lastLogDate, today) {
+  return Boolean(lastLogDate) && lastLogDate >= today;
+}
+
+/**
+ * What a member's log records, { date, minutesThatDay, goalMinutes }, or a
+ * thrown refusal. Sessions without a zone are dated in `timeZone`.
+ */
+export function decideLog({
+  sessions,
+  goalMinutes,
+  lastLogDate,
+  timeZone,
+  sentAt,
+  now,
+}) {
+  const date = dateAt(now, timeZone);
+  if (hasAddedLog(lastLogDate, date)) throw new Refusal("already_added");
+  const zoned = sessions.map((session) => ({
+    ...session,
+    timeZone: session.timeZone ?? timeZone,
+  }));
+  // A running session began on the phone's clock, so it is read on that clock too.
+  const isPlausible = sentAt && Math.abs(sentAt - now) <= CLOCK_TOLERANCE;
+  const minutesThatDay = wholeMinutes(
+    focusOnDate(zoned, date, isPlausible ? sentAt : now),
+  );
+  if (minutesThatDay < goalMinutes) {
+    throw new Refusal("daytime", { minutesLeft: goalMinutes - minutesThatDay });
+  }
+  return { date, minutesThatDay, goalMinutes };
+}

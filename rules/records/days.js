@@ -1,0 +1,67 @@
+import { focusSpans, LONGEST_SESSION } from "../sessions/session.js";
+import { dateAt, nextMidnight } from "../time/calendar.js";
+import { DAY, HOUR } from "../time/units.js";
+
+const FURTHEST_FROM_UTC = 14 * HOUR;
+
+/**
+ * Focus as pieces { date, from, to, timeZone } that never overlap or cross a
+ * midnight. Each is dated in the zone where its session began.
+ */
+export function focusPieces(sessions, now) {
+  const spans = [];
+  for (const session of sessions) {
+    if (session.deletedAt) continue;
+    for (const { from, to } of focusSpans(session, now)) {
+      spans.push({ from, to, session });
+    }
+  }
+  spans.sort(
+    (a, b) => a.from - b.from || (a.session.id < b.session.id ? -1 : 1),
+  );
+
+  const pieces = [];
+  let countedUpTo = -Infinity;
+  for (const span of spans) {
+    const { timeZone } = span.session;
+    let from = Math.max(span.from, countedUpTo);
+    while (from < span.to) {
+      const date = dateAt(from, timeZone);
+      const staysOnDate = date === dateAt(span.to - 1, timeZone);
+      const to = staysOnDate
+        ? span.to
+        : Math.min(span.to, nextMidnight(from, timeZone));
+      pieces.push({ date, from, to, timeZone });
+      from = countedUpTo = to;
+    }
+  }
+  return pieces;
+}
+
+/** A Map from each date to its milliseconds of focus. */
+export function focusByDate(sessions, now) {
+  const totals = new Map();
+  for (const { date, from, to } of focusPieces(sessions, now)) {
+    totals.set(date, (totals.get(date) ?? 0) + to - from);
+  }
+  return totals;
+}
+
+/** Milliseconds of focus on one date. */
+export function focusOnDate(sessions, date, now) {
+  return focusByDate(sessions, now).get(date) ?? 0;
+}
+
+/** The instants { from, to } that a range of dates can cover, in any zone. */
+export function reachOfDates(firstDate, lastDate = firstDate) {
+  return {
+    from: Date.parse(firstDate) - FURTHEST_FROM_UTC,
+    to: Date.parse(lastDate) + DAY + FURTHEST_FROM_UTC,
+  };
+}
+
+/** The instants { from, to } between which those dates' sessions started. */
+export function startsTouching(firstDate, lastDate = firstDate) {
+  const { from, to } = reachOfDates(firstDate, lastDate);
+  return { from: from - LONGEST_SESSION, to };
+}

@@ -1,0 +1,116 @@
+// What Records draws. A ledger is { totals, profile, today }, its totals being
+// the milliseconds by date that days.js works out.
+import { goalOn } from "../goals/goals.js";
+import { endOf, focusSpans, lastEvent, startOf } from "../sessions/session.js";
+import { dateAt, offsetAt } from "../time/calendar.js";
+import { DAY, HOUR, wholeMinutes } from "../time/units.js";
+import { focusPieces } from "./days.js";
+import { datesIn, WEEK_DAYS, weekEnding } from "./periods.js";
+
+function sumOf(days, field) {
+  return days.reduce((sum, day) => sum + day[field], 0);
+}
+
+/** { date, focusMinutes, goalMinutes, reached, isAhead } for each date of a span. */
+export function dailyTotals(span, { totals, profile, today }) {
+  return datesIn(span).map((date) => {
+    const focusMinutes = wholeMinutes(totals.get(date) ?? 0);
+    const goalMinutes = goalOn(date, profile, today);
+    const reached = focusMinutes >= goalMinutes;
+    // After a flight west, there can be focus on a date that hasn't come yet.
+    const isAhead = date > today && focusMinutes === 0;
+    return { date, focusMinutes, goalMinutes, reached, isAhead };
+  });
+}
+
+/** The index of the last of some days that has been lived. */
+export function lastLivedIndex(days) {
+  return days.findLastIndex((day) => !day.isAhead);
+}
+
+/**
+ * Some days taken together, those ahead left out. They are `reached` when their
+ * minutes add up to their goals, whichever days were missed. Averages are
+ * rounded so that one that falls short never looks like the goal.
+ */
+export function summaryOf(allDays) {
+  const days = allDays.filter((day) => !day.isAhead);
+  const focusMinutes = sumOf(days, "focusMinutes");
+  const goalMinutes = sumOf(days, "goalMinutes");
+  const reached = focusMinutes >= goalMinutes;
+  const roundGoal = reached ? Math.floor : Math.ceil;
+  return {
+    focusMinutes,
+    goalMinutes,
+    reached,
+    dayCount: days.length,
+    reachedCount: sumOf(days, "reached"),
+    averageMinutes: Math.floor(focusMinutes / days.length),
+    averageGoal: roundGoal(goalMinutes / days.length),
+  };
+}
+
+/** For each date of a span, as `dailyTotals` gives, but averaged over the week that ends on it. */
+export function rollingAverages({ firstDate, lastDate }, ledger) {
+  const days = dailyTotals({ ...weekEnding(firstDate), lastDate }, ledger);
+  return days.slice(WEEK_DAYS - 1).map((day, index) => {
+    if (day.isAhead) return day;
+    const week = summaryOf(days.slice(index, index + WEEK_DAYS));
+    return {
+      ...day,
+      focusMinutes: week.averageMinutes,
+      goalMinutes: week.averageGoal,
+      reached: week.reached,
+    };
+  });
+}
+
+/** The milliseconds of focus in each of a date's 24 hours, by the clock that was on the wall. */
+export function focusByHour(sessions, date, now) {
+  const hours = Array(24).fill(0);
+  for (const piece of focusPieces(sessions, now)) {
+    if (piece.date !== date) continue;
+    for (let from = piece.from; from < piece.to;) {
+      const timeOfDay = (from + offsetAt(from, piece.timeZone)) % DAY;
+      const to = Math.min(piece.to, from + HOUR - (timeOfDay % HOUR));
+      hours[Math.floor(timeOfDay / HOUR)] += to - from;
+      from = to;
+    }
+  }
+  return hours;
+}
+
+/** The minutes from which the moss takes each deeper green. */
+export function mossSteps(goalMinutes) {
+  return [1, Math.ceil(goalMinutes / 2), goalMinutes, goalMinutes * 2];
+}
+
+/** When a session ended, or how far an unfinished one has got. */
+export function latestMomentOf(session, now) {
+  return (
+    endOf(session) ??
+    Math.max(lastEvent(session).at, focusSpans(session, now).at(-1)?.to ?? 0)
+  );
+}
+
+/**
+ * The sessions that touch a span, newest first, as { session, date }. One that
+ * began before the span is listed under its first date.
+ */
+export function sessionsIn({ firstDate, lastDate }, sessions, now) {
+  const listed = [];
+  for (const session of sessions) {
+    const { timeZone } = session;
+    const start = startOf(session);
+    const lastInstant = Math.max(start, latestMomentOf(session, now) - 1);
+    if (dateAt(lastInstant, timeZone) < firstDate) continue;
+    const date = dateAt(start, timeZone);
+    if (date <= lastDate)
+      listed.push({ session, date: date < firstDate ? firstDate : date });
+  }
+  return listed.sort(
+    (a, b) =>
+      Date.parse(b.date) - Date.parse(a.date) ||
+      startOf(b.session) - startOf(a.session),
+  );
+}

@@ -1,0 +1,101 @@
+import * as v from "valibot";
+
+import { describeIssues, NOT_A_LIST } from "../input/fields.js";
+import { MINUTE } from "../time/units.js";
+import { lastEvent } from "./session.js";
+import { ExchangedSessionSchema } from "./sessionExchange.js";
+
+/** The most that one request may upload. */
+export const SYNC_LIMITS = { sessions: 1000, bytes: 4 * 1024 * 1024 };
+/** A batch that stays well inside those limits, and is quick on a phone. */
+export const SYNC_BATCH = { sessions: 250, events: 2500 };
+/** The most that one reply downloads, beside what was uploaded. */
+export const SYNC_PAGE = { sessions: 500, events: 5000 };
+export const MOST_SESSIONS_PER_ACCOUNT = 200000;
+/** How far ahead of the server's clock a phone's may be. */
+export const CLOCK_TOLERANCE = 10 * MINUTE;
+
+const REJECTIONS = {
+  in_future: "This session is ahead of the server's clock",
+  other_account: "This session belongs to another account",
+  too_many_sessions: "An account can hold at most 200,000 sessions",
+};
+
+/** Sessions are read one by one, so that a bad one doesn't hold up the rest. */
+export const SyncSchema = v.object({
+  sessions: v.nullish(
+    v.pipe(
+      v.custom(Array.isArray, NOT_A_LIST),
+      v.maxLength(
+        SYNC_LIMITS.sessions,
+        `At most ${SYNC_LIMITS.sessions} sessions in one request`,
+      ),
+    ),
+    () => [],
+  ),
+  cursor: v.nullish(
+    v.pipe(
+      v.string("Must be the cursor of an earlier sync"),
+      v.regex(
+        /^([\w-]{1,64}:\d{1,16})?$/,
+        "Must be the cursor of an earlier sync",
+      ),
+    ),
+    "",
+  ),
+});
+
+/** The leading sessions that fit a size { sessions, events }, and always at least one. */
+export function takeBatch(sessions, size = SYNC_BATCH) {
+  const batch = [];
+  let events = 0;
+  for (const session of sessions.slice(0, size.sessions)) {
+    events += session.events.length;
+    if (events > size.events && batch.length > 0) break;
+    batch.push(session);
+  }
+  return batch;
+}
+
+/** An entry of a reply's `rejected` list. Only `in_future` is worth sending again. */
+export function rejection(id, error, message = REJECTIONS[error]) {
+  return {
+    id: typeof id === "string" ? id.slice(0, 64) : null,
+    error,
+    message,
+  };
+}
+
+function readOne(sent, { userId, now }) {
+  const { output, issues } = v.safeParse(ExchangedSessionSchema, sent, {
+    abortEarly: true,
+  });
+  if (issues) return rejection(sent?.id, "invalid", describeIssues(issues));
+  if ((output.userId ?? userId) !== userId) {
+    return rejection(output.id, "other_account");
+  }
+  if (lastEvent(output).at > now + CLOCK_TOLERANCE) {
+    return rejection(output.id, "in_future");
+  }
+  return { ...output, userId, syncedAt: null };
+}
+
+/** Sorts an upload into the `accepted` sessions, now the account's, and the `rejected`. */
+export function readUpload(sentSessions, { userId, now }) {
+  const results = sentSessions.map((sent) => readOne(sent, { userId, now }));
+  return {
+    accepted: results.filter(({ error }) => !error),
+    rejected: results.filter(({ error }) => error),
+  };
+}
+
+/** The cursor that stands for an account's changes up to a version number. */
+export function cursorAt(userId, version) {
+  return `${userId}:${version}`;
+}
+
+/** The version that a cursor stands for. Another account's cursor starts afresh. */
+export function versionOfCursor(userId, cursor) {
+  const [owner, version] = cursor.split(":");
+  return owner === userId ? Number(version) : 0;
+}

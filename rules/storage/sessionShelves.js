@@ -1,0 +1,70 @@
+// Sessions are kept on shelves: "open" for the ones running on this phone, and
+// one per UTC month of starting ("2027-01") for all others.
+import { isFinished, startOf } from "../sessions/session.js";
+import { mergeVersions } from "../sessions/sessionMerge.js";
+import { dateAt } from "../time/calendar.js";
+
+export const OPEN_SHELF = "open";
+
+/** The month whose shelf holds sessions that start at an instant. */
+export function monthAt(instant) {
+  return dateAt(instant, "UTC").slice(0, 7);
+}
+
+/** The month that a session is filed under. */
+export function monthOf(session) {
+  return monthAt(startOf(session));
+}
+
+/** Every month from one instant to another. */
+export function monthsBetween({ from, to }) {
+  const months = [];
+  const cursor = new Date(`${monthAt(from)}-01`);
+  for (; cursor <= to; cursor.setUTCMonth(cursor.getUTCMonth() + 1)) {
+    months.push(monthAt(cursor.getTime()));
+  }
+  return months;
+}
+
+/** Whether a session is among the records of an account, or of null when signed out. */
+export function countsFor(session, accountId) {
+  if (session.deletedAt) return false;
+  return !accountId || !session.userId || session.userId === accountId;
+}
+
+/**
+ * Merges sessions into shelves. Gives the shelves that `changed` and the
+ * `merged` sessions. With `areOwn`, unfinished ones run on this phone.
+ */
+export function shelve(shelves, sessions, { areOwn = false } = {}) {
+  const contents = new Map();
+  const changedNames = new Set();
+
+  function shelf(name) {
+    if (!contents.has(name)) {
+      contents.set(
+        name,
+        new Map(shelves[name]?.map((held) => [held.id, held])),
+      );
+    }
+    return contents.get(name);
+  }
+
+  const merged = sessions.map((incoming) => {
+    const { id } = incoming;
+    const month = monthOf(incoming);
+    const [running, filed] = [shelf(OPEN_SHELF).get(id), shelf(month).get(id)];
+    const session = mergeVersions(running, mergeVersions(filed, incoming));
+    const isOpen =
+      (areOwn || running) && !isFinished(session) && !session.deletedAt;
+    const [home, other] = isOpen ? [OPEN_SHELF, month] : [month, OPEN_SHELF];
+    shelf(home).set(id, session);
+    changedNames.add(home);
+    if (shelf(other).delete(id)) changedNames.add(other);
+    return session;
+  });
+
+  const changed = {};
+  for (const name of changedNames) changed[name] = [...shelf(name).values()];
+  return { changed, merged };
+}

@@ -1,9 +1,0 @@
-// Who is signed in, and the last that the server said of them. It opens
-// without the network; the actions that need one are in stores/online.
-import { ACCOUNT } from "../rules/storedData";
-import { createStoredStore } from "./createStoredStore";
-
-export const storedAccount = createStoredStore(ACCOUNT);
-const { useStore, change } = storedAccount;
-
-export { change as changeAccount, useStore as useAccountStore };

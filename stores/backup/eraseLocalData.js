@@ -1,0 +1,13 @@
+import { removeSharedFiles } from "../../device/files";
+import { signOut } from "../account/signIn";
+import { eraseStoredData } from "../managers/launch";
+
+/**
+ * Leaves the phone as a fresh install. It signs out first, so the account
+ * hears of no deletions and keeps its history. Rejects if storage fails.
+ */
+export async function eraseLocalData() {
+  await signOut();
+  await eraseStoredData();
+  removeSharedFiles();
+}

@@ -1,0 +1,104 @@
+// The camp's fire and today's footprints, live.
+import { create } from "zustand";
+
+import { showNow } from "../../device/notifier";
+import { useAccountStore } from "../account/accountStore";
+import { callApi, currentAccountId, ignoreApiError } from "../api/callApi";
+import { oneAtATime } from "../api/oneAtATime";
+import { usePreferencesStore } from "../settings/preferencesStore";
+
+const MOST_NEW_LOGS = 20;
+
+/**
+ * `fire` is { fireLevel, fireDate, logCount, memberCount } for the camp
+ * `campId`. `footprints` are today's, newest first, and null until fetched.
+ * `newLogs` are the last that arrived live, oldest first.
+ */
+export const useFireStore = create(() => ({
+  campId: null,
+  fire: null,
+  footprints: null,
+  earlierDate: null,
+  myDates: [],
+  newLogs: [],
+}));
+
+export function fetchFootprints(campId, date) {
+  return callApi("GET /camps/:id/footprints", {
+    params: { id: campId },
+    query: { date },
+  });
+}
+
+function withFootprints(footprints, more) {
+  const known = new Set(footprints.map(({ id }) => id));
+  return [...more.filter(({ id }) => !known.has(id)), ...footprints];
+}
+
+export const refreshFootprints = oneAtATime(async () => {
+  const { campId, newLogs: logsBefore } = useFireStore.getState();
+  if (!campId) return;
+  const { footprints, earlierDate, myDates } = await fetchFootprints(campId);
+  useFireStore.setState((state) => {
+    if (state.campId !== campId) return state;
+    const arrivedMeanwhile = state.newLogs
+      .filter((log) => !logsBefore.includes(log))
+      .reverse();
+    return {
+      footprints: withFootprints(footprints, arrivedMeanwhile),
+      earlierDate,
+      myDates,
+    };
+  });
+});
+
+/** Takes the fire as it is on entering a camp, or a null `campId` outside one. */
+export function enterFire(campId, fire) {
+  const last = useFireStore.getState();
+  const isSameFire =
+    last.campId === campId && last.fire?.fireDate === fire?.fireDate;
+  useFireStore.setState({
+    ...(!isSameFire && useFireStore.getInitialState()),
+    campId,
+    fire,
+  });
+  refreshFootprints().catch(ignoreApiError);
+}
+
+function announceLighting({ displayName, comment }) {
+  if (!usePreferencesStore.getState().notifications.fireLit) return;
+  showNow(`${displayName}: ${comment}`, {
+    id: "fire-lit",
+    title: "The fire is lit",
+  }).catch(console.warn);
+}
+
+export function takeFootprint(footprint) {
+  useFireStore.setState((state) => {
+    const isKnown = state.newLogs.some(({ id }) => id === footprint.id);
+    if (isKnown || state.campId !== footprint.campId) return state;
+    const isOwn = footprint.userId === currentAccountId();
+    return {
+      footprints: withFootprints(state.footprints ?? [], [footprint]),
+      newLogs: [...state.newLogs, footprint].slice(-MOST_NEW_LOGS),
+      myDates: isOwn ? [footprint.campDate, ...state.myDates] : state.myDates,
+    };
+  });
+}
+
+/** Takes a `fire:level` message. */
+export function takeFireLevel({ campId, footprint, isListStale, ...fire }) {
+  const last = useFireStore.getState();
+  if (campId !== last.campId) return;
+  const isNewDay = fire.fireDate !== last.fire.fireDate;
+  if (isNewDay || isListStale) enterFire(campId, fire);
+  else useFireStore.setState({ fire });
+  if (!footprint) return;
+  const { accountId, blocked } = useAccountStore.getState();
+  if (blocked.some(({ userId }) => userId === footprint.userId)) return;
+  takeFootprint(footprint);
+  // The server's periodic review can tell of the new level just before the log that made it.
+  const isOnlyLog = fire.logCount === 1;
+  const wasCold = isNewDay || last.fire.fireLevel === 0 || isOnlyLog;
+  if (wasCold && footprint.userId !== accountId) announceLighting(footprint);
+}

@@ -1,0 +1,106 @@
+// The sessions in memory. Months are read from storage only when something needs them.
+import { create } from "zustand";
+
+import {
+  listMonths,
+  readShelves,
+  storeNewSession,
+  storeSessions,
+  updateShelves,
+} from "../../device/sessionArchive";
+import { startsTouching } from "../../rules/records/days";
+import {
+  monthsBetween,
+  OPEN_SHELF,
+  shelve,
+} from "../../rules/storage/sessionShelves";
+import { persist } from "../storage/storageStore";
+
+function emptyHistory() {
+  return { shelves: { [OPEN_SHELF]: [] }, loadedShelves: new Set() };
+}
+
+export const useHistoryStore = create(emptyHistory);
+
+/** The session running on this phone, if any. */
+export function selectCurrentSession({ shelves }) {
+  return shelves[OPEN_SHELF].at(-1) ?? null;
+}
+
+/** The months whose sessions can touch a range of dates. */
+export function monthsForDates(firstDate, lastDate) {
+  return monthsBetween(startsTouching(firstDate, lastDate));
+}
+
+/** Merges sessions into memory only. */
+export function absorbSessions(sessions, options) {
+  if (sessions.length === 0) return;
+  useHistoryStore.setState(({ shelves }) => ({
+    shelves: { ...shelves, ...shelve(shelves, sessions, options).changed },
+  }));
+}
+
+// A merge never takes an account off a session, but another tab may have.
+function withAccountsOf(stored, held) {
+  const freed = new Set(
+    stored.filter(({ userId }) => !userId).map(({ id }) => id),
+  );
+  return held.map((session) =>
+    session.userId && freed.has(session.id)
+      ? { ...session, userId: null }
+      : session,
+  );
+}
+
+/** Reads shelves from storage, whether or not they were read before. */
+export async function reloadShelves(names) {
+  if (names.length === 0) return;
+  const stored = await readShelves(names);
+  useHistoryStore.setState((state) => {
+    const shelves = { ...state.shelves };
+    for (const name of names) {
+      shelves[name] &&= withAccountsOf(stored[name], shelves[name]);
+      const { changed } = shelve(shelves, stored[name], {
+        areOwn: name === OPEN_SHELF,
+      });
+      Object.assign(shelves, changed);
+    }
+    return {
+      shelves,
+      loadedShelves: new Set([...state.loadedShelves, ...names]),
+    };
+  });
+}
+
+/** Makes sure that shelves are in memory. Rejects if storage can't be read. */
+export function loadShelves(names) {
+  const { loadedShelves } = useHistoryStore.getState();
+  return reloadShelves(names.filter((name) => !loadedShelves.has(name)));
+}
+
+/** Shows changed sessions at once, and resolves when they are stored. */
+export async function saveSessions(sessions, options) {
+  const storing = persist(() => storeSessions(sessions, options));
+  absorbSessions(sessions, options);
+  absorbSessions(await storing, options);
+}
+
+export function saveNewSession(session) {
+  const storing = persist(() => storeNewSession(session));
+  absorbSessions([session], { areOwn: true });
+  return storing;
+}
+
+export function forgetHistory() {
+  useHistoryStore.setState(emptyHistory(), true);
+}
+
+/** Edits every session in place, for the marks that a merge would undo: its account and `syncedAt`. */
+export async function rewriteSessions(edit) {
+  const rewritten = (shelves) =>
+    Object.fromEntries(
+      Object.entries(shelves).map(([name, held]) => [name, held.map(edit)]),
+    );
+  await persist(async () => updateShelves(await listMonths(), rewritten));
+  useHistoryStore.setState(({ shelves }) => ({ shelves: rewritten(shelves) }));
+}

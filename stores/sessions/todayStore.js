@@ -1,0 +1,107 @@
+// Today's progress, worked out from the sessions, the goal and the clock.
+import memoizeOne from "memoize-one";
+import { create } from "zustand";
+
+import { focusOnDate, reachOfDates } from "../../rules/records/days";
+import { endOf, isFinished, startOf } from "../../rules/sessions/session";
+import { countsFor, OPEN_SHELF } from "../../rules/storage/sessionShelves";
+import { dateAt } from "../../rules/time/calendar";
+import { wholeMinutes } from "../../rules/time/units";
+import { useAccountStore } from "../account/accountStore";
+import { useProfileStore } from "../settings/profileStore";
+import { persist } from "../storage/storageStore";
+import { useClockStore } from "../timer/clockStore";
+import { loadShelves, monthsForDates, useHistoryStore } from "./historyStore";
+
+export const useTodayStore = create(() => ({
+  isKnown: false,
+  minutes: 0,
+  isNight: false,
+  finishedCount: 0,
+}));
+
+const nearbyByShelf = new WeakMap();
+
+// Start changes only the open shelf, so the months aren't sifted again for it.
+function nearbyOn(shelf, reach) {
+  if (nearbyByShelf.get(shelf)?.reach !== reach) {
+    const sessions = shelf.filter(
+      (session) => (endOf(session) ?? reach.from) >= reach.from,
+    );
+    nearbyByShelf.set(shelf, { reach, sessions });
+  }
+  return nearbyByShelf.get(shelf).sessions;
+}
+
+const reachOf = memoizeOne((today) => ({
+  ...reachOfDates(today),
+  names: [OPEN_SHELF, ...monthsForDates(today)],
+}));
+
+// The clock is read several times in a tap, and little of this depends on it.
+const summaryOf = memoizeOne((shelves, accountId, today) => {
+  const reach = reachOf(today);
+  const sessions = reach.names
+    .flatMap((name) => (shelves[name] ? nearbyOn(shelves[name], reach) : []))
+    .filter((session) => countsFor(session, accountId));
+  const touchesToday = (session) =>
+    [startOf(session), endOf(session)].some(
+      (at) => dateAt(at, session.timeZone) === today,
+    );
+  const finishedCount = sessions.filter(isFinished).filter(touchesToday).length;
+  return { sessions, finishedCount };
+});
+
+const focusOf = memoizeOne(focusOnDate);
+
+function summary() {
+  return summaryOf(
+    useHistoryStore.getState().shelves,
+    useAccountStore.getState().accountId,
+    useClockStore.getState().today,
+  );
+}
+
+/** The sessions that can touch today. */
+export function sessionsNearToday() {
+  return useClockStore.getState().today ? summary().sessions : [];
+}
+
+/** Milliseconds of focus today, as of the clock's last reading. */
+export function todayFocusTime() {
+  const { today, now } = useClockStore.getState();
+  const sessions = sessionsNearToday();
+  return focusOf(sessions, today, sessions.every(isFinished) ? null : now);
+}
+
+export function loadToday() {
+  return loadShelves(monthsForDates(useClockStore.getState().today));
+}
+
+function update() {
+  const minutes = wholeMinutes(todayFocusTime());
+  const next = {
+    isKnown: true,
+    minutes,
+    isNight: minutes >= useProfileStore.getState().goalMinutes,
+    finishedCount: summary().finishedCount,
+  };
+  const last = useTodayStore.getState();
+  if (Object.keys(next).some((field) => next[field] !== last[field]))
+    useTodayStore.setState(next);
+}
+
+/** Keeps the store true from now on. */
+export function followToday() {
+  for (const store of [
+    useClockStore,
+    useHistoryStore,
+    useProfileStore,
+    useAccountStore,
+  ])
+    store.subscribe(update);
+  useClockStore.subscribe(
+    ({ today }, last) => today !== last.today && persist(loadToday),
+  );
+  update();
+}

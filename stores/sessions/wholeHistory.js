@@ -1,0 +1,53 @@
+// Looks through all of the history without keeping it in memory.
+import {
+  listMonths,
+  listUnsyncedMonths,
+  readShelves,
+} from "../../device/sessionArchive";
+import { startOf } from "../../rules/sessions/session";
+import { mergeVersions } from "../../rules/sessions/sessionMerge";
+import { countsFor, OPEN_SHELF } from "../../rules/storage/sessionShelves";
+import { useHistoryStore } from "./historyStore";
+
+// Memory is merged in, so that a backup made while storage is full still has everything.
+async function readMonth(month, inMemory) {
+  const stored = (await readShelves([month]))[month];
+  const byId = new Map();
+  for (const session of [...stored, ...(inMemory[month] ?? [])])
+    byId.set(session.id, mergeVersions(byId.get(session.id), session));
+  return [...byId.values()];
+}
+
+/** What `convert` makes of each month's sessions that count for an account, oldest first. */
+export async function mapHistory(accountId, convert, onProgress) {
+  const { shelves } = useHistoryStore.getState();
+  const { [OPEN_SHELF]: running, ...inMemory } = shelves;
+  const months = new Set([...(await listMonths()), ...Object.keys(inMemory)]);
+  const results = [];
+  const add = (sessions) =>
+    results.push(
+      convert(
+        sessions
+          .filter((session) => countsFor(session, accountId))
+          .sort((a, b) => startOf(a) - startOf(b)),
+      ),
+    );
+  for (const month of [...months].sort()) {
+    const filed = await readMonth(month, inMemory);
+    add(filed.filter(({ id }) => !running.some((open) => open.id === id)));
+    onProgress(results.length / (months.size + 1));
+  }
+  add(running);
+  return results;
+}
+
+/** How many sessions no account has a copy of. */
+export async function countUnsyncedSessions() {
+  const shelves = await readShelves([
+    OPEN_SHELF,
+    ...(await listUnsyncedMonths()),
+  ]);
+  return Object.values(shelves)
+    .flat()
+    .filter(({ syncedAt, deletedAt }) => !syncedAt && !deletedAt).length;
+}

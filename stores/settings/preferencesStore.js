@@ -1,0 +1,44 @@
+import { newId } from "../../device/ids";
+import { PREFERENCES } from "../../rules/storage/storedData";
+import { createStoredStore } from "../storage/createStoredStore";
+
+export const storedPreferences = createStoredStore(PREFERENCES);
+const { useStore, change, document } = storedPreferences;
+
+export { document as preferencesDocument, useStore as usePreferencesStore };
+
+export function changeSetup(fields) {
+  return change(({ setup }) => ({ setup: { ...setup, ...fields } }));
+}
+
+export function savePreset(label) {
+  const { focusMinutes, breakMinutes } = useStore.getState().setup;
+  const preset = { id: newId(), label, focusMinutes, breakMinutes };
+  return change(({ presets }) => ({
+    presets: [...presets.filter(({ id }) => id !== preset.id), preset],
+  }));
+}
+
+export function renamePreset(id, label) {
+  return change(({ presets }) => ({
+    presets: presets.map((preset) =>
+      preset.id === id ? { ...preset, label } : preset,
+    ),
+  }));
+}
+
+export function deletePreset(id) {
+  return change(({ presets }) => ({
+    presets: presets.filter((preset) => preset.id !== id),
+  }));
+}
+
+export function allowNotification(kind, isAllowed) {
+  return change(({ notifications }) => ({
+    notifications: { ...notifications, [kind]: isAllowed },
+  }));
+}
+
+export function keepScreenAwake(keepsScreenAwake) {
+  return change(() => ({ keepsScreenAwake }));
+}

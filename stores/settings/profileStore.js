@@ -1,0 +1,97 @@
+import { newId } from "../../device/ids";
+import { newcomerProfile } from "../../rules/account/profile";
+import { ALL_DAYS, withGoalRetired } from "../../rules/goals/goals";
+import { goalsOnSigningIn } from "../../rules/goals/goalSync";
+import { startOf } from "../../rules/sessions/session";
+import { PROFILE } from "../../rules/storage/storedData";
+import { startOfDate } from "../../rules/time/calendar";
+import { useHistoryStore } from "../sessions/historyStore";
+import { createStoredStore } from "../storage/createStoredStore";
+import { readClock, useClockStore } from "../timer/clockStore";
+
+export const storedProfile = createStoredStore(PROFILE, () => ({
+  ...newcomerProfile(Math.random),
+  id: newId(),
+  createdAt: Date.now(),
+}));
+const { useStore, change, document } = storedProfile;
+
+export {
+  change as changeStoredProfile,
+  document as profileDocument,
+  useStore as useProfileStore,
+};
+
+/** Whether any earlier day was lived under the present goal. */
+function hasPast({ createdAt, pastGoals }, today) {
+  const { timeZone } = useClockStore.getState();
+  const dayStart = startOfDate(today, timeZone);
+  const sessions = Object.values(useHistoryStore.getState().shelves).flat();
+  return (
+    createdAt < dayStart ||
+    pastGoals.length > 0 ||
+    sessions.some((session) => startOf(session) < dayStart)
+  );
+}
+
+function goalsAfterEdit(profile, { goalMinutes = profile.goalMinutes }, today) {
+  if (goalMinutes === profile.goalMinutes) return {};
+  if (!hasPast(profile, today)) return { goalsUnsentFrom: ALL_DAYS };
+  return {
+    pastGoals: withGoalRetired(profile, today),
+    goalsUnsentFrom: profile.goalsUnsentFrom ?? today,
+  };
+}
+
+/** Changes valid profile fields here; they reach the server when it can be reached. */
+export function editProfile(fields) {
+  const { today } = readClock();
+  return change((profile) => ({
+    ...fields,
+    ...goalsAfterEdit(profile, fields, today),
+    unsentFields: [
+      ...new Set([...profile.unsentFields, ...Object.keys(fields)]),
+    ],
+  }));
+}
+
+function hasSameGoals(one, other) {
+  const goalsOf = ({ goalMinutes, pastGoals }) =>
+    JSON.stringify([goalMinutes, pastGoals]);
+  return goalsOf(one) === goalsOf(other);
+}
+
+/**
+ * Takes the server's profile fields and past goals, except what has changed
+ * here since. `sent` is the profile whose unsent goals the server has just taken.
+ */
+export function takeServerProfile({ pastGoals, ...fields }, sent) {
+  return change((profile) => {
+    const unsentFields = profile.unsentFields.filter(
+      (name) => profile[name] !== fields[name],
+    );
+    const taken = Object.entries(fields).filter(
+      ([name]) => !unsentFields.includes(name),
+    );
+    const areGoalsSent =
+      profile.goalsUnsentFrom === null || (sent && hasSameGoals(sent, profile));
+    return {
+      ...Object.fromEntries(taken),
+      ...(areGoalsSent && { pastGoals, goalsUnsentFrom: null }),
+      unsentFields,
+    };
+  });
+}
+
+/** Takes an account's fields in place of the phone's. A new account gets the phone's past goals. */
+export function takeAccountProfile(account, { createdAt, isNew }) {
+  const clock = readClock();
+  return change((profile) => ({
+    ...account,
+    ...(isNew
+      ? { pastGoals: profile.pastGoals, goalsUnsentFrom: ALL_DAYS }
+      : goalsOnSigningIn(profile, account, clock)),
+    createdAt: Math.min(createdAt, profile.createdAt),
+    unsentFields: [],
+  }));
+}

@@ -1,0 +1,57 @@
+// The queue of writes to storage. A failed one is shown, and retried in order.
+import { create } from "zustand";
+
+import { SECOND } from "../../rules/time/units";
+
+const LONGEST_WAIT = 30 * SECOND;
+
+export const useStorageStore = create(() => ({
+  isFailing: false,
+  hasSetAsideData: false,
+}));
+
+let lastJob = Promise.resolve();
+let endWait = null;
+
+function wait(milliseconds) {
+  return new Promise((resolve) => {
+    const timeout = setTimeout(resolve, milliseconds);
+    endWait = () => {
+      clearTimeout(timeout);
+      resolve();
+    };
+  });
+}
+
+async function untilDone(job) {
+  for (let delay = SECOND; ; delay = Math.min(delay * 2, LONGEST_WAIT)) {
+    try {
+      const result = await job();
+      if (useStorageStore.getState().isFailing)
+        useStorageStore.setState({ isFailing: false });
+      return result;
+    } catch (error) {
+      console.warn("Storage failed", error);
+      useStorageStore.setState({ isFailing: true });
+      await wait(delay);
+    }
+  }
+}
+
+/** Runs a storage job after those before it, again and again until it works. */
+export function persist(job) {
+  lastJob = lastJob.then(() => untilDone(job));
+  return lastJob;
+}
+
+export function whenStored() {
+  return lastJob;
+}
+
+export function retryStorageNow() {
+  endWait?.();
+}
+
+export function noteSetAsideData(hasSetAsideData) {
+  useStorageStore.setState({ hasSetAsideData });
+}
