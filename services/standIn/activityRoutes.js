@@ -5,22 +5,8 @@ import { requireKindWords } from "../../rules/input/wordFilter.js";
 import {
   isShown,
   minutesOfCheckIn,
-  checkInAfterSync,
   toCheckIn,
 } from "../../rules/presence/presence.js";
-import { startOf } from "../../rules/sessions/session.js";
-import { toExchangedSession } from "../../rules/sessions/sessionExchange.js";
-import {
-  isSameVersion,
-  mergeVersions,
-} from "../../rules/sessions/sessionMerge.js";
-import {
-  cursorAt,
-  readUpload,
-  SYNC_PAGE,
-  takeBatch,
-  versionOfCursor,
-} from "../../rules/sessions/sessionSync.js";
 import {
   addFootprint,
   findCamp,
@@ -31,7 +17,7 @@ import {
   visibleFootprints,
 } from "./tables.js";
 
-/** A member's card, whose `state` and `todayMinutes` are null unless they are in the camp's scene. */
+/** A member's card, whose `state` and `todayMinutes` are null unless they are in the camp's roster. */
 export function memberCard(member, campId, now) {
   const { id, displayName, animal, bio, goalMinutes, checkIn } = member;
   const isThere =
@@ -119,57 +105,10 @@ function checkIn({ account, body, now }) {
   return {};
 }
 
-// Sessions stay in the order of their versions. Gives the uploaded ones, merged.
-function mergeUpload(account, uploaded, now) {
-  const held = new Map(account.sessions.map((each) => [each.id, each]));
-  for (const incoming of uploaded) {
-    const before = held.get(incoming.id);
-    const merged = mergeVersions(before, incoming);
-    if (before && isSameVersion(before, merged)) continue;
-    const version = ++account.sessionVersion;
-    held.delete(merged.id);
-    held.set(merged.id, { ...merged, syncedAt: now, version });
-  }
-  account.sessions = [...held.values()];
-  return uploaded.map(({ id }) => held.get(id));
-}
-
-function endHeldCheckIn(account, merged, now) {
-  const newest = merged.find((session) =>
-    account.sessions.every((other) => startOf(other) <= startOf(session)),
-  );
-  if (!newest) return;
-  const { checkIn, timeZone } = account;
-  account.checkIn =
-    checkInAfterSync(checkIn, newest, { timeZone, now }) ?? checkIn;
-}
-
-function sync({ account, body, now }) {
-  const userId = account.id;
-  const { accepted, rejected } = readUpload(body.sessions, { userId, now });
-  const merged = mergeUpload(account, accepted, now);
-  endHeldCheckIn(account, merged, now);
-  const after = versionOfCursor(userId, body.cursor);
-  const others = account.sessions.filter(
-    (session) => session.version > after && !merged.includes(session),
-  );
-  const page = takeBatch(others, SYNC_PAGE);
-  const remaining = others.length - page.length;
-  const version = remaining ? page.at(-1).version : account.sessionVersion;
-  return {
-    sessions: [...merged, ...page].map(toExchangedSession),
-    cursor: cursorAt(userId, version),
-    rejected,
-    hasMore: remaining > 0,
-    remaining,
-  };
-}
-
-/** What members do: presence, sessions and firewood. */
+/** What members do: presence and firewood. */
 export const ACTIVITY_ROUTES = {
   "GET /camps/:id/members/:userId": readMember,
   "POST /firewood": addFirewood,
   "GET /camps/:id/footprints": readFootprints,
   "PUT /presence": checkIn,
-  "POST /sessions/sync": sync,
 };

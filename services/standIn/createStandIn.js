@@ -11,6 +11,7 @@ import { ACTIVITY_ROUTES } from "./activityRoutes.js";
 import { CAMP_ROUTES } from "./campRoutes.js";
 import { lookAround, messagesBetween } from "./liveMessages.js";
 import { SAFETY_ROUTES } from "./safetyRoutes.js";
+import { SYNC_ROUTES } from "./syncRoutes.js";
 import { emptyTables } from "./tables.js";
 
 const HANDLERS = {
@@ -18,6 +19,7 @@ const HANDLERS = {
   ...CAMP_ROUTES,
   ...ACTIVITY_ROUTES,
   ...SAFETY_ROUTES,
+  ...SYNC_ROUTES,
 };
 const LOOK_EVERY = 2 * SECOND;
 

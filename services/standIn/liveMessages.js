@@ -1,5 +1,8 @@
 // The socket's messages, worked out from what a member saw last and sees now.
+import isEqual from "fast-deep-equal";
+
 import { accountChange } from "../../rules/account/account.js";
+import { cursorAt } from "../../rules/sessions/sessionSync.js";
 import { memberCard } from "./activityRoutes.js";
 import {
   findCamp,
@@ -8,10 +11,6 @@ import {
   names,
   visibleFootprints,
 } from "./tables.js";
-
-function differ(first, second) {
-  return JSON.stringify(first) !== JSON.stringify(second);
-}
 
 /** What a member sees now. */
 export function lookAround({ tables, account, now }) {
@@ -29,6 +28,7 @@ export function lookAround({ tables, account, now }) {
       .filter(({ state }) => state),
     footprints: camp ? visibleFootprints({ tables, account }, camp) : [],
     lastId: tables.lastId,
+    sessionVersion: account.sessionVersion,
     // By the reason that a change in each is announced with.
     watched: {
       profile_edited: [displayName, animal, bio, goalMinutes, appearMode],
@@ -52,7 +52,7 @@ function accountChanges(viewer, last, view) {
     return [accountChange(reason, view.campId ?? last.campId)];
   }
   return Object.keys(view.watched)
-    .filter((reason) => differ(last.watched[reason], view.watched[reason]))
+    .filter((reason) => !isEqual(last.watched[reason], view.watched[reason]))
     .map((reason) =>
       accountChange(reason, reason === "camp_edited" ? view.campId : null),
     );
@@ -62,7 +62,9 @@ function presenceChanges(last, view) {
   // Phones count the minutes on by themselves.
   const asCheckedIn = (member) => ({ ...member, todayMinutes: null });
   const members = view.members.filter((member) =>
-    last.members.every((was) => differ(asCheckedIn(was), asCheckedIn(member))),
+    last.members.every(
+      (was) => !isEqual(asCheckedIn(was), asCheckedIn(member)),
+    ),
   );
   const gone = last.members
     .map(({ userId }) => userId)
@@ -80,7 +82,12 @@ function fireChanges(last, view) {
   const fire = { campId: view.campId, ...view.fire };
   if (isListStale) return [{ ...fire, isListStale }];
   if (added.length > 0) return [{ ...fire, footprint: added[0] }];
-  return differ(last.fire, view.fire) ? [fire] : [];
+  return !isEqual(last.fire, view.fire) ? [fire] : [];
+}
+
+function sessionChanges({ account }, last, { sessionVersion }) {
+  const hasSynced = last && sessionVersion > last.sessionVersion;
+  return hasSynced ? [{ cursor: cursorAt(account.id, sessionVersion) }] : [];
 }
 
 /** Each [event, message] that takes a socket from its `last` view, if any, to the present `view`. */
@@ -92,6 +99,7 @@ export function messagesBetween(viewer, last, view) {
     changes.some(({ reason }) => reason === "blocks_changed");
   return [
     ...as("account:changed", changes),
+    ...as("sessions:changed", sessionChanges(viewer, last, view)),
     ...(startsAfresh
       ? as("presence:list", [{ ...view, isFull: true }])
       : [

@@ -52,6 +52,7 @@ export function addAccount(tables, fields, now) {
     blocks: [],
     reportDates: [],
     sessions: [],
+    sessionCount: 0,
     sessionVersion: 0,
     ...fields,
   };
