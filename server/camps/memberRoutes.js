@@ -50,7 +50,7 @@ async function join({ user, params, body, write, live, now }) {
       now,
     });
   });
-  await live.announce({ userIds: [userId], campIds });
+  await live.announce({ kind: "membership", userId, campIds });
   return { camp: describeCamp(camp, userId, now()) };
 }
 
@@ -73,7 +73,8 @@ async function leave({ user, params, write, live, now }) {
     });
     return wasMember ? recountCamp(trx, camp, now()) : null;
   });
-  if (left) await live.announce({ userIds: [userId], campIds: [left.id] });
+  if (left)
+    await live.announce({ kind: "membership", userId, campIds: [left.id] });
   return { camp: describeCamp(left, userId, now()) };
 }
 

@@ -68,7 +68,7 @@ async function createCamp({ user, body, write, live, now }) {
     await indexCamp(trx, created);
     return enterCamp(trx, { campId: created.id, userId, now });
   });
-  await live.announce({ userIds: [userId], campIds });
+  await live.announce({ kind: "membership", userId, campIds });
   return { camp: describeCamp(camp, userId, now()) };
 }
 
@@ -86,10 +86,11 @@ function managing(change) {
       });
       return change(trx, camp, call);
     });
-    await live.announce({
-      userIds: body?.userId ? [body.userId] : [],
-      campIds: [params.id],
-    });
+    await live.announce(
+      body?.userId
+        ? { kind: "membership", userId: body.userId, campIds: [params.id] }
+        : { kind: "camp", campId: params.id },
+    );
     return { camp: describeCamp(changed, user.id, now()) };
   };
 }

@@ -75,7 +75,7 @@ async function addFirewood({ user: { id: userId }, body, write, live, now }) {
     if (!earlier) return storeLog(trx, user, body, now);
     return { footprint: earlier, camp: await findCamp(trx, earlier.campId) };
   });
-  if (isNew) await live.announce({ campIds: [camp.id], footprint });
+  if (isNew) await live.announce({ kind: "footprint", footprint });
   return { footprint, ...describeFire(camp, now()) };
 }
 

@@ -1,3 +1,5 @@
+import isEqual from "fast-deep-equal";
+
 import { accountChange } from "../../rules/account/account.js";
 import { describeFire, findCamps } from "../camps/camps.js";
 import { differ, refreshPeople } from "./refreshPeople.js";
@@ -19,8 +21,7 @@ export function announceFire(
   { footprint, isListStale } = {},
 ) {
   const fire = describeFire(room.camp, now());
-  if (!footprint && !isListStale && !differ(room.fire, fire, Object.keys(fire)))
-    return;
+  if (!footprint && !isListStale && isEqual(room.fire, fire)) return;
   room.fire = fire;
   rooms.broadcast(
     room,

@@ -35,7 +35,7 @@ async function redeemReceipt({ user, body, settings, write, live, now }) {
     if (!isNewReceipt(seen, userId)) return findRight(trx, userId);
     return grantRight(trx, { userId, productId: body.productId, now: now() });
   });
-  await live.announce({ userIds: [userId] });
+  await live.announce({ kind: "account", userId });
   return { ownerRight: describeRight(right, now()) };
 }
 

@@ -30,7 +30,7 @@ async function block(call) {
       .values({ blockerId, blockedId, createdAt: toIsoTime(call.now()) })
       .execute();
   });
-  await call.live.announce({ userIds: [blockerId] });
+  await call.live.announce({ kind: "account", userId: blockerId });
   return listBlocks(call);
 }
 
@@ -43,7 +43,7 @@ async function unblock(call) {
       .where("blockedId", "=", params.userId)
       .execute(),
   );
-  await live.announce({ userIds: [user.id] });
+  await live.announce({ kind: "account", userId: user.id });
   return listBlocks(call);
 }
 

@@ -40,7 +40,7 @@ async function announceUpload({ db, user, live }, { changed, tally }) {
       live.noteSyncedSession(userId, newest);
   }
   const cursor = cursorAt(userId, tally.sessionVersion);
-  await live.announce({ synced: { userId, cursor } });
+  await live.announce({ kind: "sessions", userId, cursor });
 }
 
 async function download(db, userId, { after, merged }) {

@@ -1,0 +1,60 @@
+import {
+  checkInAfterSync,
+  isHeld,
+  toCheckIn,
+} from "../../rules/presence/presence.js";
+
+/**
+ * Each person's latest check-in. `refresh(userId)` loads a newcomer's account, and
+ * `share(userId, checkIn, before)` passes a check-in made here to the other servers.
+ */
+export function createCheckIns({ people, now }, { refresh, share }) {
+  const latestOf = (userId) => people.byId.get(userId)?.checkIn;
+
+  function take(userId, checkIn) {
+    const person = people.meet(userId);
+    people.setCheckIn(person, checkIn);
+    if (!person.account) return refresh(userId);
+  }
+
+  function publish(userId, checkIn) {
+    share(userId, checkIn, latestOf(userId));
+    return take(userId, checkIn);
+  }
+
+  /** Takes a member's own word, as PresenceSchema has read it. */
+  function update(userId, body) {
+    return publish(userId, toCheckIn(body, now()));
+  }
+
+  /** Takes [userId, checkIn] pairs from the database or another server, unless they are outdated. */
+  function takeNewer(checkIns) {
+    for (const [userId, checkIn] of checkIns) {
+      const latest = latestOf(userId);
+      if (!latest || latest.checkedInAt <= checkIn.checkedInAt)
+        take(userId, checkIn);
+    }
+  }
+
+  function list() {
+    return [...people.byId.values()]
+      .filter(({ checkIn }) => checkIn)
+      .map(({ id, checkIn }) => [id, checkIn]);
+  }
+
+  function isHolding(userId) {
+    const checkIn = latestOf(userId);
+    return Boolean(checkIn) && isHeld(checkIn);
+  }
+
+  /** Ends a held check-in if the account's newest `session` has stopped. */
+  function noteSyncedSession(userId, session) {
+    const { checkIn, account } = people.byId.get(userId) ?? {};
+    if (!account) return;
+    const { timeZone } = account;
+    const next = checkInAfterSync(checkIn, session, { timeZone, now: now() });
+    if (next) publish(userId, next);
+  }
+
+  return { update, takeNewer, list, isHolding, noteSyncedSession };
+}
