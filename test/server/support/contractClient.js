@@ -4,14 +4,20 @@ import { randomUUID } from "node:crypto";
 import * as v from "valibot";
 
 import { REFUSALS } from "../../../rules/api/refusals.js";
+import { SOCKET_MESSAGES } from "../../../rules/api/replies.js";
 import { ROUTES } from "../../../rules/api/routes.js";
 import { foldPresenceList } from "../../../rules/presence/presenceList.js";
 import { assertRefused, PASSWORD, TOKYO } from "./api.js";
 import { finishedSession } from "./sessions.js";
 import { waitUntil } from "./waitUntil.js";
 
-/** A client of one of BACKENDS that calls routes by name, and adds those that succeed to `answered`. */
-export function createContractClient(backend, answered) {
+export const pluck = (list, field) => list.map((item) => item[field]);
+
+/**
+ * A client of one of BACKENDS that calls routes by name. `covered` collects the
+ * `routes` that succeed, and the socket `events` that a case waits for.
+ */
+export function createContractClient(backend, covered) {
   const sockets = [];
 
   function listen(token) {
@@ -30,7 +36,15 @@ export function createContractClient(backend, answered) {
     sockets.push(socket);
     return Object.assign(listener, {
       send: socket.send,
-      hears: (fits) => waitUntil(() => heard.findLast(fits)),
+      all: (name) => heard.filter(({ event }) => event === name),
+      /** Waits for a message that fits, and gives it with its `event`. */
+      async hears(fits) {
+        const found = await waitUntil(() => heard.findLast(fits));
+        const { event, ...message } = found;
+        assert.deepEqual(v.parse(SOCKET_MESSAGES[event], message), message);
+        covered.events.add(event);
+        return found;
+      },
     });
   }
 
@@ -48,7 +62,7 @@ export function createContractClient(backend, answered) {
         const { status, body } = await send(route, input);
         assert.equal(status, 200, `${route}: ${JSON.stringify(body)}`);
         assert.deepEqual(v.parse(ROUTES[route].reply, body), body);
-        answered.add(route);
+        covered.routes.add(route);
         return body;
       },
       isRefused: (error, route, input) =>

@@ -18,7 +18,7 @@ export function createSocket(address, token, options) {
     socket,
     /** Each [event, message] so far. */
     heard: [],
-    /** The scene, by userId. */
+    /** The roster, by userId. */
     members: {},
     all: (event) =>
       client.heard

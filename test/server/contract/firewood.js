@@ -1,0 +1,49 @@
+import assert from "node:assert/strict";
+
+import { DAY } from "../../../rules/time/units.js";
+
+export const CASES = {
+  async "takes one log a day, at night"({ campOf, register, clock }) {
+    const {
+      id,
+      owner,
+      members: [member],
+    } = await campOf(4);
+    const listener = owner.listen();
+    await listener.hears(({ isFull }) => isFull);
+    const log = { id: "attempt", comment: "Done" };
+    await (await register()).isRefused("no_camp", "POST /firewood", log);
+    await member.focusFor(42);
+    assert.equal(
+      (await member.isRefused("daytime", "POST /firewood", log)).minutesLeft,
+      18,
+    );
+    await member.focusFor(61);
+    const added = await member.ask("POST /firewood", log);
+    assert.deepEqual(
+      [added.footprint.minutesThatDay, added.fireLevel],
+      [61, 2],
+    );
+    assert.deepEqual(await member.ask("POST /firewood", log), added);
+    await member.isRefused("already_added", "POST /firewood", {
+      comment: "More",
+    });
+    const heard = await listener.hears(({ footprint }) => footprint);
+    assert.deepEqual([heard.footprint, heard.fireLevel], [added.footprint, 2]);
+
+    clock.advance(DAY);
+    const today = await member.ask("GET /camps/:id/footprints", { id });
+    assert.deepEqual(
+      [today.fireLevel, today.footprints, today.myDates],
+      [0, [], ["2027-01-12"]],
+    );
+    const earlier = await owner.ask("GET /camps/:id/footprints", {
+      id,
+      query: { date: today.earlierDate },
+    });
+    assert.deepEqual(
+      [earlier.fireLevel, earlier.footprints],
+      [2, [added.footprint]],
+    );
+  },
+};

@@ -1,0 +1,126 @@
+import assert from "node:assert/strict";
+
+import { MOST_SESSIONS_PER_ACCOUNT } from "../../../rules/sessions/sessionSync.js";
+import { DAY, MINUTE } from "../../../rules/time/units.js";
+import { pluck } from "../support/contractClient.js";
+import { finishedSession } from "../support/sessions.js";
+import { waitUntil } from "../support/waitUntil.js";
+
+export const CASES = {
+  async "merges sessions by id, and pages them"({ register, clock }) {
+    const member = await register();
+    const sync = (input) => member.ask("POST /sessions/sync", input);
+    const sessions = Array.from({ length: 501 }, (_, index) =>
+      finishedSession(clock.now() - index * DAY, 25),
+    );
+    const upload = await sync({ sessions: [...sessions, { id: "bad" }] });
+    assert.deepEqual(
+      [upload.sessions.length, pluck(upload.rejected, "id")],
+      [501, ["bad"]],
+    );
+    const deleted = { ...sessions[0], deletedAt: sessions[0].updatedAt };
+    const { cursor } = await sync({
+      sessions: [deleted],
+      cursor: upload.cursor,
+    });
+    const stale = await sync({ sessions: [sessions[0]], cursor });
+    assert.deepEqual(pluck(stale.sessions, "deletedAt"), [deleted.deletedAt]);
+    const first = await sync({});
+    assert.deepEqual(
+      [first.sessions.length, first.hasMore, first.remaining],
+      [500, true, 1],
+    );
+    const rest = await sync({ cursor: first.cursor });
+    assert.deepEqual(
+      [pluck(rest.sessions, "id"), rest.hasMore],
+      [[deleted.id], false],
+    );
+  },
+
+  async "tells an account's phones, and no one else, of a synced change"({
+    campOf,
+    clock,
+  }) {
+    const {
+      owner,
+      members: [member],
+    } = await campOf(2);
+    const [own, neighbour] = [member.listen(), owner.listen()];
+    for (const each of [own, neighbour])
+      await each.hears(({ isFull }) => isFull);
+    const sessions = [finishedSession(clock.now(), 25)];
+    const { cursor } = await member.ask("POST /sessions/sync", { sessions });
+    await member.ask("POST /sessions/sync", { sessions, cursor });
+    await own.hears(({ event }) => event === "sessions:changed");
+
+    // Messages keep their order, so any more of the syncs would come before this one.
+    await member.ask("PUT /presence", { state: "focus", todayMinutes: 25 });
+    for (const each of [own, neighbour])
+      await waitUntil(() => each.members[member.id]);
+    assert.deepEqual(own.all("sessions:changed"), [
+      { event: "sessions:changed", cursor },
+    ]);
+    assert.deepEqual(neighbour.all("sessions:changed"), []);
+  },
+
+  async "says when it has lost sessions that a phone saw"({
+    register,
+    clock,
+    backend,
+  }) {
+    const member = await register();
+    const sync = (input) => member.ask("POST /sessions/sync", input);
+    const sessions = [finishedSession(clock.now(), 25)];
+    const { cursor } = await sync({ sessions });
+    assert.equal((await sync({ cursor })).hasLostSessions, false);
+
+    await backend.loseSessions();
+    assert.equal((await sync({ cursor })).hasLostSessions, true);
+    clock.advance(MINUTE);
+    const again = await sync({ sessions, cursor });
+    assert.equal(again.hasLostSessions, true);
+    assert.equal((await sync({ cursor: again.cursor })).hasLostSessions, false);
+  },
+
+  async "numbers changes by the clock, so that a cursor from before a restore misses none"({
+    register,
+    clock,
+    backend,
+  }) {
+    const member = await register();
+    const sync = (input) => member.ask("POST /sessions/sync", input);
+    const { cursor } = await sync({
+      sessions: [0, 1, 2].map((days) =>
+        finishedSession(clock.now() - days * DAY, 25),
+      ),
+    });
+    await backend.loseSessions();
+    clock.advance(MINUTE);
+    const fromAnotherPhone = finishedSession(clock.now(), 1);
+    await sync({ sessions: [fromAnotherPhone] });
+    const { sessions } = await sync({ cursor });
+    assert.deepEqual(pluck(sessions, "id"), [fromAnotherPhone.id]);
+  },
+
+  async "takes no new session past an account's limit, but still its edits"({
+    register,
+    clock,
+    backend,
+  }) {
+    const member = await register();
+    const sync = (...sessions) =>
+      member.ask("POST /sessions/sync", { sessions });
+    await backend.setSessionCount(MOST_SESSIONS_PER_ACCOUNT - 1);
+    const [last, extra] = [0, 1].map((days) =>
+      finishedSession(clock.now() - days * DAY, 25),
+    );
+    const { rejected } = await sync(last, extra);
+    assert.deepEqual(
+      [pluck(rejected, "id"), pluck(rejected, "error")],
+      [[extra.id], ["too_many_sessions"]],
+    );
+    const edit = await sync({ ...last, deletedAt: last.updatedAt }, extra);
+    assert.deepEqual(pluck(edit.sessions, "deletedAt"), [last.updatedAt]);
+    assert.deepEqual(pluck(edit.rejected, "id"), [extra.id]);
+  },
+};
