@@ -11,7 +11,7 @@ import { OWN_PAGES } from "./screens/ownPages";
 import { SHEETS } from "./screens/sheets";
 import { goOnline } from "./stores/managers/goOnline";
 
-export { tellServer } from "./stores/managers/goOnline";
+export { tellServer } from "./stores/managers/localChanges";
 
 const PAGES = { ...OWN_PAGES, ...CAMP_PAGES };
 

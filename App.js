@@ -7,7 +7,7 @@ import {
 import { COLORS } from "./constants/colors";
 import { useAfterFirstFrame } from "./hooks/shared/useAfterFirstFrame";
 import SceneScreen from "./screens/SceneScreen";
-import { useLaunchStore } from "./stores/managers/launch";
+import { useLaunchStore } from "./stores/launch/launchStore";
 
 function loadTheRest() {
   return import("./AfterFirstFrame");

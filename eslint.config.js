@@ -138,6 +138,31 @@ export default [
     rules: { "no-restricted-globals": ["error", ...BROWSER_ONLY] },
   },
   {
+    files: ["stores/**"],
+    ignores: [...TESTS, "stores/managers/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              group: ["**/managers/*"],
+              message: "Managers use stores, never the other way round.",
+            },
+          ],
+        },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression[property.name='subscribe'], ObjectPattern > Property[key.name='subscribe']",
+          message: "Stores hold state. What listens goes in stores/managers/.",
+        },
+      ],
+    },
+  },
+  {
     files: ["rules/**"],
     ignores: TESTS,
     rules: {

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { storeSessions } from "../../device/sessionArchive";
-import { readClock } from "../../stores/timer/clockStore";
+import { updateClock } from "../../stores/timer/clockStore";
 import { sessionOf, tokyo } from "../../test/support/sessions";
 import Records from "./Records";
 
@@ -25,7 +25,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 
 test("on a phone, a touch reads a bar, and a bare time is taken as the likely half of the day", async () => {
   jest.useFakeTimers({ now: tokyo("23:00") });
-  readClock();
+  updateClock();
   await storeSessions([
     sessionOf({ start: tokyo("21:00"), end: tokyo("21:25") }),
   ]);

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
+import { currentAccountId } from "../../stores/account/accountStore";
 import { deleteAccount } from "../../stores/account/credentials";
-import { currentAccountId } from "../../stores/api/callApi";
 import SwitchRow from "../../ui/SwitchRow";
 import RequestDialog from "../shared/forms/RequestDialog";
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 
 import { refreshMember } from "../../stores/account/memberStore";
-import { ignoreApiError } from "../../stores/api/callApi";
+import { ignoreApiError } from "../../stores/api/ignoreApiError";
 
 function refresh() {
   refreshMember().catch(ignoreApiError);

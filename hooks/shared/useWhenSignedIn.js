@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 
-import { currentAccountId } from "../../stores/api/callApi";
+import { currentAccountId } from "../../stores/account/accountStore";
 
 /**
  * Gives `whenSignedIn(reason, action)`. Signed out, it opens Sign in with the

@@ -1,12 +1,10 @@
 // Changing the password, and ending the account.
-import {
-  callApi,
-  currentAccountId,
-  forgetAccount,
-  ignoreApiError,
-} from "../api/callApi";
+import { callApi } from "../api/callApi";
+import { ignoreApiError } from "../api/ignoreApiError";
 import { eraseLocalData } from "../backup/eraseLocalData";
 import { syncChanges } from "../sessions/syncStore";
+import { forgetAccount } from "./accountAccess";
+import { currentAccountId } from "./accountStore";
 import { releaseSessions } from "./formerAccounts";
 import { dismissNotice } from "./noticeStore";
 

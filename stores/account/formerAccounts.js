@@ -1,8 +1,10 @@
 // Sessions whose account has been deleted get none, for the next account to adopt.
 import { listMonths, readShelves } from "../../device/sessionArchive";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
-import { callApi, currentAccountId, ignoreApiError } from "../api/callApi";
+import { callApi } from "../api/callApi";
+import { ignoreApiError } from "../api/ignoreApiError";
 import { rewriteSessions } from "../sessions/historyStore";
+import { currentAccountId } from "./accountStore";
 
 export function releaseSessions(accountId) {
   return rewriteSessions((session) =>

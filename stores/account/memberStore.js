@@ -1,20 +1,23 @@
 // What the server says of the signed-in member. The camp and the blocked are
 // in the account store, which keeps them for use offline.
-import { create } from "zustand";
-
 import { ProfileFieldsSchema } from "../../rules/account/profile";
 import { unsentGoals } from "../../rules/goals/goalSync";
-import { callApi, currentAccountId } from "../api/callApi";
+import { callApi } from "../api/callApi";
 import { oneAtATime } from "../api/oneAtATime";
 import { takeServerProfile, useProfileStore } from "../settings/profileStore";
 import { readClock } from "../timer/clockStore";
-import { changeAccount, useAccountStore } from "./accountStore";
+import {
+  changeAccount,
+  currentAccountId,
+  useAccountStore,
+} from "./accountStore";
 import { showNotice } from "./noticeStore";
+import { createPerAccountStore } from "./perAccountStores";
 
 const PROFILE_FIELDS = Object.keys(ProfileFieldsSchema.entries);
 
 /** `refusedFields` maps a profile field that the server wouldn't take to { value, message }. */
-export const useMemberStore = create(() => ({
+export const useMemberStore = createPerAccountStore(() => ({
   isKnown: false,
   timeZone: null,
   ownerRight: null,

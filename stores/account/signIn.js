@@ -1,10 +1,12 @@
 import { readToken, writeToken } from "../../device/token";
 import { ACCOUNT } from "../../rules/storage/storedData";
 import { request } from "../../services/api";
-import { callApi, forgetAccount, ignoreApiError } from "../api/callApi";
+import { callApi } from "../api/callApi";
+import { ignoreApiError } from "../api/ignoreApiError";
 import { takeAccountProfile, useProfileStore } from "../settings/profileStore";
 import { readClock } from "../timer/clockStore";
 import { finish, currentSession } from "../timer/timerStore";
+import { forgetAccount } from "./accountAccess";
 import { changeAccount } from "./accountStore";
 import { adoptFromDeletedAccounts } from "./formerAccounts";
 import {

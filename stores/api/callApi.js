@@ -1,37 +1,9 @@
-import { readToken, writeToken } from "../../device/token";
+import { readToken } from "../../device/token";
 import { ROUTES } from "../../rules/api/routes";
-import { ACCOUNT } from "../../rules/storage/storedData";
 import { ApiError, request } from "../../services/api";
-import { changeAccount, useAccountStore } from "../account/accountStore";
-import { noteSuspension, showNotice } from "../account/noticeStore";
+import { heedRefusal } from "../account/accountAccess";
+import { currentAccountId } from "../account/accountStore";
 import { noteReachable, useConnectionStore } from "./connectionStore";
-
-export function currentAccountId() {
-  return useAccountStore.getState().accountId;
-}
-
-/** Signs out on this phone only. Records stay. */
-export async function forgetAccount() {
-  changeAccount(() => ACCOUNT.defaults);
-  // A token left behind is never sent, and the next launch removes it.
-  await writeToken(null).catch(() => {});
-}
-
-/** Acts on a refusal that concerns the whole account. */
-export function heedRefusal({ error, message }) {
-  if (!currentAccountId()) return;
-  if (error === "signed_out") {
-    forgetAccount();
-    showNotice({
-      message: "You were signed out. Your records are still here.",
-      asksForSignIn: true,
-    });
-  }
-  if (error === "suspended") {
-    changeAccount(() => ({ camp: null }));
-    noteSuspension(`${message}. Your timer and records still work.`);
-  }
-}
 
 /**
  * Calls a route as the signed-in member, with { params, query, body }. Throws
@@ -57,9 +29,4 @@ export async function callApi(route, options) {
     throw error;
   }
   throw new ApiError({ error: "signed_out", message: "Please sign in" });
-}
-
-/** For work in the background, which the next catch-up repeats: only a bug is worth a word. */
-export function ignoreApiError(error) {
-  if (!(error instanceof ApiError)) console.warn(error);
 }

@@ -1,6 +1,8 @@
+import { eraseDocuments } from "../../device/documents";
 import { removeSharedFiles } from "../../device/files";
 import { signOut } from "../account/signIn";
-import { eraseStoredData } from "../managers/launch";
+import { startOver } from "../launch/loadStores";
+import { whenStored } from "../storage/storageStore";
 
 /**
  * Leaves the phone as a fresh install. It signs out first, so the account
@@ -8,6 +10,8 @@ import { eraseStoredData } from "../managers/launch";
  */
 export async function eraseLocalData() {
   await signOut();
-  await eraseStoredData();
+  await whenStored();
+  await eraseDocuments();
+  await startOver();
   removeSharedFiles();
 }

@@ -3,7 +3,8 @@ import { newId } from "../../device/ids";
 import { useAccountStore } from "../account/accountStore";
 import { refreshMember, setCamp, useMemberStore } from "../account/memberStore";
 import { dismissNotice } from "../account/noticeStore";
-import { callApi, ignoreApiError } from "../api/callApi";
+import { callApi } from "../api/callApi";
+import { ignoreApiError } from "../api/ignoreApiError";
 import { readClock } from "../timer/clockStore";
 
 function isCurrentCamp(id) {

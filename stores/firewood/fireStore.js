@@ -1,9 +1,9 @@
 // The camp's fire and today's footprints, live.
-import { create } from "zustand";
-
 import { showNow } from "../../device/notifier";
-import { useAccountStore } from "../account/accountStore";
-import { callApi, currentAccountId, ignoreApiError } from "../api/callApi";
+import { currentAccountId, useAccountStore } from "../account/accountStore";
+import { createPerAccountStore } from "../account/perAccountStores";
+import { callApi } from "../api/callApi";
+import { ignoreApiError } from "../api/ignoreApiError";
 import { oneAtATime } from "../api/oneAtATime";
 import { usePreferencesStore } from "../settings/preferencesStore";
 
@@ -14,7 +14,7 @@ const MOST_NEW_LOGS = 20;
  * `campId`. `footprints` are today's, newest first, and null until fetched.
  * `newLogs` are the last that arrived live, oldest first.
  */
-export const useFireStore = create(() => ({
+export const useFireStore = createPerAccountStore(() => ({
   campId: null,
   fire: null,
   footprints: null,

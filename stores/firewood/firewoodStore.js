@@ -1,6 +1,4 @@
 // The member's own log: the comment being written, and its sending.
-import { create } from "zustand";
-
 import { newId } from "../../device/ids";
 import { toIsoTime } from "../../rules/time/units";
 import {
@@ -8,13 +6,15 @@ import {
   sendProfile,
   useMemberStore,
 } from "../account/memberStore";
-import { callApi, ignoreApiError } from "../api/callApi";
+import { createPerAccountStore } from "../account/perAccountStores";
+import { callApi } from "../api/callApi";
+import { ignoreApiError } from "../api/ignoreApiError";
 import { syncChanges } from "../sessions/syncStore";
-import { readClock } from "../timer/clockStore";
+import { readClock, updateClock } from "../timer/clockStore";
 import { takeFireLevel, takeFootprint, useFireStore } from "./fireStore";
 
 /** `draft` outlives the sheet, and `attempt` a failed send, so a retry that day makes one log. */
-export const useFirewoodStore = create(() => ({
+export const useFirewoodStore = createPerAccountStore(() => ({
   draft: "",
   attempt: null,
   isSending: false,
@@ -47,7 +47,7 @@ export async function addFirewood(comment) {
     // The server works out night from the goal and the sessions that it has.
     await Promise.all([sendProfile(), syncChanges()]);
     const fireBefore = useFireStore.getState().fire;
-    const { now, timeZone } = readClock({ rereadZone: true });
+    const { now, timeZone } = updateClock({ rereadZone: true });
     const { footprint, ...fire } = await callApi("POST /firewood", {
       body: { id, comment, timeZone, sentAt: toIsoTime(now) },
     });

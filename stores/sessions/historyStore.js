@@ -20,7 +20,18 @@ function emptyHistory() {
   return { shelves: { [OPEN_SHELF]: [] }, loadedShelves: new Set() };
 }
 
-export const useHistoryStore = create(emptyHistory);
+/** `localChanges` counts the changes that didn't come from sync, and so may need sending. */
+export const useHistoryStore = create(() => ({
+  ...emptyHistory(),
+  localChanges: 0,
+}));
+
+function changeLocally(edit) {
+  useHistoryStore.setState((state) => ({
+    ...edit(state),
+    localChanges: state.localChanges + 1,
+  }));
+}
 
 /** The session running on this phone, if any. */
 export function selectCurrentSession({ shelves }) {
@@ -32,12 +43,23 @@ export function monthsForDates(firstDate, lastDate) {
   return monthsBetween(startsTouching(firstDate, lastDate));
 }
 
-/** Merges sessions into memory only. */
-export function absorbSessions(sessions, options) {
-  if (sessions.length === 0) return;
-  useHistoryStore.setState(({ shelves }) => ({
+function withSessions({ shelves }, sessions, options) {
+  return {
     shelves: { ...shelves, ...shelve(shelves, sessions, options).changed },
-  }));
+  };
+}
+
+function absorbSessions(sessions, options) {
+  if (sessions.length === 0) return;
+  changeLocally((state) => withSessions(state, sessions, options));
+}
+
+/** Stores and then shows what sync has brought or marked. Rejects if storage fails. */
+export async function saveSyncedSessions(sessions) {
+  if (sessions.length === 0) return;
+  const stored = await storeSessions(sessions);
+  if (stored.length === 0) return;
+  useHistoryStore.setState((state) => withSessions(state, stored));
 }
 
 // A merge never takes an account off a session, but another tab may have.
@@ -56,7 +78,7 @@ function withAccountsOf(stored, held) {
 export async function reloadShelves(names) {
   if (names.length === 0) return;
   const stored = await readShelves(names);
-  useHistoryStore.setState((state) => {
+  changeLocally((state) => {
     const shelves = { ...state.shelves };
     for (const name of names) {
       shelves[name] &&= withAccountsOf(stored[name], shelves[name]);
@@ -92,7 +114,7 @@ export function saveNewSession(session) {
 }
 
 export function forgetHistory() {
-  useHistoryStore.setState(emptyHistory(), true);
+  changeLocally(emptyHistory);
 }
 
 /** Edits every session in place, for the marks that a merge would undo: its account and `syncedAt`. */
@@ -102,5 +124,5 @@ export async function rewriteSessions(edit) {
       Object.entries(shelves).map(([name, held]) => [name, held.map(edit)]),
     );
   await persist(async () => updateShelves(await listMonths(), rewritten));
-  useHistoryStore.setState(({ shelves }) => ({ shelves: rewritten(shelves) }));
+  changeLocally(({ shelves }) => ({ shelves: rewritten(shelves) }));
 }

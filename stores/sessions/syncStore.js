@@ -1,49 +1,31 @@
 // Sends unsynced sessions and takes in the account's others, a batch at a time.
 import * as v from "valibot";
-import { create } from "zustand";
 
-import {
-  listUnsyncedMonths,
-  readShelves,
-  storeSessions,
-} from "../../device/sessionArchive";
+import { listUnsyncedMonths, readShelves } from "../../device/sessionArchive";
 import {
   ExchangedSessionSchema,
   toExchangedSession,
 } from "../../rules/sessions/sessionExchange";
 import { takeBatch } from "../../rules/sessions/sessionSync";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
-import { changeAccount, useAccountStore } from "../account/accountStore";
-import { callApi, currentAccountId } from "../api/callApi";
+import {
+  changeAccount,
+  currentAccountId,
+  useAccountStore,
+} from "../account/accountStore";
+import { createPerAccountStore } from "../account/perAccountStores";
+import { callApi } from "../api/callApi";
 import { oneAtATime } from "../api/oneAtATime";
 import { whenStored } from "../storage/storageStore";
 import { readClock } from "../timer/clockStore";
-import { absorbSessions, rewriteSessions } from "./historyStore";
+import { rewriteSessions, saveSyncedSessions } from "./historyStore";
 
 /** `progress` is { done, total } during a sync. `rejected` is what the server last refused. */
-export const useSyncStore = create(() => ({
+export const useSyncStore = createPerAccountStore(() => ({
   progress: null,
   rejected: [],
   hasFailed: false,
 }));
-
-let isTakingIn = false;
-
-/** Whether the change to the history that is now being announced is sync's own. */
-export function isChangeFromSync() {
-  return isTakingIn;
-}
-
-async function takeIn(sessions) {
-  if (sessions.length === 0) return;
-  const stored = await storeSessions(sessions);
-  isTakingIn = true;
-  try {
-    absorbSessions(stored);
-  } finally {
-    isTakingIn = false;
-  }
-}
 
 /** The account's unsynced sessions, newest first. It adopts those that have no account. */
 async function collectUnsynced(accountId) {
@@ -55,7 +37,7 @@ async function collectUnsynced(accountId) {
       ({ syncedAt }) => !syncedAt,
     );
     if (accountId !== currentAccountId()) return [];
-    await takeIn(
+    await saveSyncedSessions(
       unsynced
         .filter(({ userId }) => !userId)
         .map((session) => ({ ...session, userId: accountId })),
@@ -97,7 +79,7 @@ async function exchange(accountId, unsynced) {
         cursor: useAccountStore.getState().syncCursor,
       },
     });
-    await takeIn(readDownload(reply.sessions));
+    await saveSyncedSessions(readDownload(reply.sessions));
     const cursor = reply.hasLostSessions ? null : reply.cursor;
     if (reply.hasLostSessions) await markAllUnsynced(accountId);
     // The cursor follows the sessions, so a kill between them only repeats a page.

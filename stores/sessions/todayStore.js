@@ -1,4 +1,5 @@
 // Today's progress, worked out from the sessions, the goal and the clock.
+import isEqual from "fast-deep-equal";
 import memoizeOne from "memoize-one";
 import { create } from "zustand";
 
@@ -9,7 +10,6 @@ import { dateAt } from "../../rules/time/calendar";
 import { wholeMinutes } from "../../rules/time/units";
 import { useAccountStore } from "../account/accountStore";
 import { useProfileStore } from "../settings/profileStore";
-import { persist } from "../storage/storageStore";
 import { useClockStore } from "../timer/clockStore";
 import { loadShelves, monthsForDates, useHistoryStore } from "./historyStore";
 
@@ -54,23 +54,22 @@ const summaryOf = memoizeOne((shelves, accountId, today) => {
 
 const focusOf = memoizeOne(focusOnDate);
 
-function summary() {
+function summary(today) {
   return summaryOf(
     useHistoryStore.getState().shelves,
     useAccountStore.getState().accountId,
-    useClockStore.getState().today,
+    today,
   );
 }
 
 /** The sessions that can touch today. */
-export function sessionsNearToday() {
-  return useClockStore.getState().today ? summary().sessions : [];
+export function sessionsNearToday({ today } = useClockStore.getState()) {
+  return today ? summary(today).sessions : [];
 }
 
-/** Milliseconds of focus today, as of the clock's last reading. */
-export function todayFocusTime() {
-  const { today, now } = useClockStore.getState();
-  const sessions = sessionsNearToday();
+/** Milliseconds of focus today, as of a reading of the clock, by default its last. */
+export function todayFocusTime({ today, now } = useClockStore.getState()) {
+  const sessions = sessionsNearToday({ today });
   return focusOf(sessions, today, sessions.every(isFinished) ? null : now);
 }
 
@@ -78,30 +77,13 @@ export function loadToday() {
   return loadShelves(monthsForDates(useClockStore.getState().today));
 }
 
-function update() {
+export function updateToday() {
   const minutes = wholeMinutes(todayFocusTime());
   const next = {
     isKnown: true,
     minutes,
     isNight: minutes >= useProfileStore.getState().goalMinutes,
-    finishedCount: summary().finishedCount,
+    finishedCount: summary(useClockStore.getState().today).finishedCount,
   };
-  const last = useTodayStore.getState();
-  if (Object.keys(next).some((field) => next[field] !== last[field]))
-    useTodayStore.setState(next);
-}
-
-/** Keeps the store true from now on. */
-export function followToday() {
-  for (const store of [
-    useClockStore,
-    useHistoryStore,
-    useProfileStore,
-    useAccountStore,
-  ])
-    store.subscribe(update);
-  useClockStore.subscribe(
-    ({ today }, last) => today !== last.today && persist(loadToday),
-  );
-  update();
+  if (!isEqual(next, useTodayStore.getState())) useTodayStore.setState(next);
 }

@@ -1,8 +1,8 @@
 // Keeps the phone's notifications equal to what rules/timer/alerts wants.
+import isEqual from "fast-deep-equal";
 import { create } from "zustand";
 
 import * as notifier from "../../device/notifier";
-import { vibrate } from "../../device/vibration";
 import { nextMidnight } from "../../rules/time/calendar";
 import { SECOND } from "../../rules/time/units";
 import {
@@ -10,11 +10,10 @@ import {
   wantedAlerts,
   wantedStatus,
 } from "../../rules/timer/alerts";
-import { useHistoryStore } from "../sessions/historyStore";
 import { todayFocusTime } from "../sessions/todayStore";
 import { usePreferencesStore } from "../settings/preferencesStore";
 import { useProfileStore } from "../settings/profileStore";
-import { readClock, useClockStore } from "./clockStore";
+import { updateClock } from "./clockStore";
 import { changeTimer, currentSession, useTimerStore } from "./timerStore";
 
 const STILL_NEWS = 5 * SECOND;
@@ -27,12 +26,9 @@ let shownStatus;
 let lastDelivery = Promise.resolve();
 let isWaiting = false;
 
-function isSame(first, second) {
-  return JSON.stringify(first) === JSON.stringify(second);
-}
-
 function wantedNow() {
-  const { now, timeZone } = readClock();
+  // An alert that has just come due must vibrate before it is dropped from the list.
+  const { now, timeZone } = updateClock();
   const session = currentSession();
   const alerts = wantedAlerts({
     session,
@@ -60,11 +56,11 @@ async function deliver({ afresh }) {
     // One whose time has just come is being shown, and cancelling would race with that.
     const isBeingShown =
       held && held.at <= now && (!afresh || now - held.at < STILL_NEWS);
-    if (!isUnknown && isSame(wanted, held)) continue;
+    if (!isUnknown && isEqual(wanted, held)) continue;
     if (wanted) await notifier.scheduleAt(wanted.at, wanted.text, wanted);
     else if (!isBeingShown) await notifier.cancel(id);
   }
-  if (isUnknown || !isSame(status, shownStatus))
+  if (isUnknown || !isEqual(status, shownStatus))
     await notifier.showStatus(status);
   shownStatus = status;
 }
@@ -95,42 +91,14 @@ export function askForAlerts() {
   return takePermission(notifier.requestPermission());
 }
 
-function askAtFirstEnd() {
-  const { lastEnded, hasAskedForAlerts } = useTimerStore.getState();
-  const { permission } = useAlertsStore.getState();
-  const canAsk =
-    permission &&
-    permission !== "granted" &&
-    useClockStore.getState().isInForeground;
-  if (lastEnded && !hasAskedForAlerts && canAsk) askForAlerts();
+/** Asks the system, since the user may have changed it there. */
+export function checkAlertPermission() {
+  return takePermission(notifier.readPermission());
 }
 
-function vibrateInsteadOfAlert({ now }, last) {
-  if (useAlertsStore.getState().permission === "granted") return;
-  if (
-    scheduled?.some(
-      ({ at }) => at > last.now && at <= now && now - at < STILL_NEWS,
-    )
-  )
-    vibrate();
-}
-
-/** Follows the timer from now on. */
-export function followAlerts() {
-  for (const store of [
-    useHistoryStore,
-    useTimerStore,
-    usePreferencesStore,
-    useProfileStore,
-  ]) {
-    store.subscribe(() => refreshAlerts());
-  }
-  useTimerStore.subscribe(askAtFirstEnd);
-  useAlertsStore.subscribe(askAtFirstEnd);
-  useClockStore.subscribe(vibrateInsteadOfAlert);
-  useClockStore.subscribe(({ isInForeground }, last) => {
-    if (isInForeground && !last.isInForeground)
-      takePermission(notifier.readPermission());
-  });
-  takePermission(notifier.readPermission());
+/** Whether an alert has just come due, between two readings of the clock. */
+export function hasAlertComeDue(since, now) {
+  return (scheduled ?? []).some(
+    ({ at }) => at > since && at <= now && now - at < STILL_NEWS,
+  );
 }

@@ -13,7 +13,7 @@ export const useClockStore = create(() => ({
   isInForeground: isInForeground(),
 }));
 
-/** Reads the clock into the store, and gives { now, timeZone, today }. */
+/** Gives { now, timeZone, today } as they are at this moment, and changes nothing. */
 export function readClock({ rereadZone = false } = {}) {
   const now = Date.now();
   const last = useClockStore.getState();
@@ -23,7 +23,12 @@ export function readClock({ rereadZone = false } = {}) {
     !last.timeZone ||
     wholeMinutes(now) !== wholeMinutes(last.now);
   const timeZone = isZoneStale ? currentTimeZone() : last.timeZone;
-  const reading = { now, timeZone, today: dateAt(now, timeZone) };
+  return { now, timeZone, today: dateAt(now, timeZone) };
+}
+
+/** Puts a fresh reading in the store, which stirs all that follows the clock, and gives it. */
+export function updateClock(options) {
+  const reading = readClock(options);
   useClockStore.setState(reading);
   return reading;
 }

@@ -26,7 +26,7 @@ import {
 import { usePreferencesStore } from "../settings/preferencesStore";
 import { createStoredStore } from "../storage/createStoredStore";
 import { takeClockLag } from "./clockLag";
-import { readClock, useClockStore } from "./clockStore";
+import { updateClock, useClockStore } from "./clockStore";
 
 export const storedTimer = createStoredStore(TIMER);
 const { useStore, change } = storedTimer;
@@ -42,7 +42,7 @@ export function currentSession() {
  * open, replaces it with what `edit(session, { now, newId })` makes of it.
  */
 function editCurrentSession(edit, { mustMark = false } = {}) {
-  const moment = { now: readClock().now, newId };
+  const moment = { now: updateClock().now, newId };
   const session = currentSession();
   if (!session) return;
   const lag = takeClockLag(session.id);
@@ -108,7 +108,7 @@ export function carryOn() {
 
 export function startRest() {
   const { breakMinutes } = usePreferencesStore.getState().setup;
-  const restEndsAt = readClock().now + breakMinutes * MINUTE;
+  const restEndsAt = updateClock().now + breakMinutes * MINUTE;
   change(() => ({ restEndsAt }));
 }
 

@@ -103,7 +103,7 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
       ...require("../../stores/settings/profileStore"),
       ...require("../../stores/storage/storageStore"),
       ...require("../../stores/timer/alertsStore"),
-      dial: require("../../stores/managers/ticker").currentDial,
+      dial: require("../../stores/timer/currentDial").currentDial,
       today: require("../../stores/sessions/todayStore").useTodayStore.getState,
       async storedSessions() {
         const {

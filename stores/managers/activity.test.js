@@ -2,7 +2,7 @@ import { createPhone } from "../../test/support/phone";
 import { tokyo } from "../../test/support/sessions";
 
 function statesHeard() {
-  const { useActivityStore } = require("./activityStore");
+  const { useActivityStore } = require("../presence/activityStore");
   const states = [useActivityStore.getState().state];
   useActivityStore.subscribe(({ state }) => states.push(state));
   return states;
