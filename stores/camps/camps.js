@@ -20,7 +20,7 @@ function changeOwnedCamps(edit) {
 // A change also moves counts, and a refusal may mean that a right has lapsed or a camp has gone.
 async function changeCamp(route, id, body) {
   try {
-    return (await callApi(route, { params: { id }, body })).camp;
+    return (await callApi(route, { params: id ? { id } : {}, body })).camp;
   } finally {
     refreshMember().catch(ignoreApiError);
   }
