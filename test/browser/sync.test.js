@@ -4,7 +4,7 @@ import { beforeEach, test } from "node:test";
 import { HOUR, MINUTE } from "../../rules/time/units.js";
 import { longHistory, sessionOf, tokyo } from "../support/sessions.js";
 import { submitCredentials } from "./support/camps.js";
-import { withServerAndPhones } from "./support/member.js";
+import { signedInAs, withServerAndPhones } from "./support/member.js";
 import { eventually } from "./support/phone.js";
 import { exchangeTexts, storedSessions, storing } from "./support/storage.js";
 
@@ -134,7 +134,25 @@ test("a refused session holds up nothing, and another account's is never sent or
       userId: "someone-else",
     }),
   ];
-  const phone = await phoneOf(member, [ahead, foreign, good]);
+  const uploadedIds = new Set();
+  const signIn = signedInAs(server.address, member, {
+    sessions: [ahead, foreign, good],
+  });
+  const phone = await open({
+    time: server.clock.now(),
+    prepare(page) {
+      page.on("request", (request) => {
+        if (
+          request.method() !== "POST" ||
+          !request.url().endsWith("/sessions/sync")
+        )
+          return;
+        for (const { id } of request.postDataJSON().sessions)
+          uploadedIds.add(id);
+      });
+      return signIn(page);
+    },
+  });
   const heldIds = async () =>
     (await member.sync([])).sessions.map(({ id }) => id);
   await eventually(async () => assert.deepEqual(await heldIds(), [good.id]));
@@ -146,6 +164,7 @@ test("a refused session holds up nothing, and another account's is never sent or
   await eventually(async () =>
     assert.deepEqual(await heldIds(), [good.id, ahead.id]),
   );
+  assert.deepEqual(uploadedIds, new Set([good.id, ahead.id]));
 });
 
 test("a running session stays on its own phone, and another can end it", async () => {

@@ -3,20 +3,30 @@
 import notifeeMock from "@notifee/react-native/jest-mock";
 
 function createNotifee(phone) {
+  const life = phone.life;
+  const whileAlive =
+    (call) =>
+    (...values) =>
+      life === phone.life ? call(...values) : new Promise(() => {});
   return {
     ...notifeeMock,
     createChannels: async (channels) => (phone.channels = channels),
     getNotificationSettings: async () => phone.notificationSettings,
     requestPermission: jest.fn(async () => phone.notificationSettings),
-    createTriggerNotification: async (notification, trigger) => {
+    createTriggerNotification: whileAlive(async (notification, trigger) => {
       if (trigger.timestamp <= Date.now())
         throw new Error("The time has passed");
       phone.triggers.set(notification.id, { notification, trigger });
-    },
-    cancelTriggerNotification: async (id) => phone.triggers.delete(id),
-    displayNotification: async (notification) =>
+    }),
+    cancelTriggerNotification: whileAlive(async (id) =>
+      phone.triggers.delete(id),
+    ),
+    displayNotification: whileAlive(async (notification) =>
       phone.displayed.set(notification.id, notification),
-    cancelDisplayedNotification: async (id) => phone.displayed.delete(id),
+    ),
+    cancelDisplayedNotification: whileAlive(async (id) =>
+      phone.displayed.delete(id),
+    ),
     onBackgroundEvent: (handler) => (phone.onNotificationEvent = handler),
   };
 }
@@ -51,9 +61,16 @@ export function settle() {
   return jest.advanceTimersByTimeAsync(0);
 }
 
-export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
-  jest.useFakeTimers({ now: at });
+/** A phone whose clock starts `at` an instant, or that shares the clock of the one that it is `beside`. */
+export function createPhone({
+  at,
+  beside,
+  timeZone = "Asia/Tokyo",
+  os = "android",
+}) {
+  if (!beside) jest.useFakeTimers({ now: at });
   const phone = {
+    sharingClock: beside?.sharingClock ?? [],
     timeZone,
     life: 0,
     disk: new Map(),
@@ -64,6 +81,7 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
     notificationSettings: { authorizationStatus: 1, android: { alarm: 1 } },
     vibrate: jest.fn(),
   };
+  phone.sharingClock.push(phone);
   let appStateListeners = [];
 
   /** Starts the app from nothing, and gives a `require` for its modules. */
@@ -71,6 +89,9 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
     phone.kill();
     jest.resetModules();
     const ReactNative = require("react-native");
+    // These are looked up at each use, which would find those of a phone opened later.
+    for (const name of ["AppState", "Platform", "Vibration"])
+      Object.defineProperty(ReactNative, name, { value: ReactNative[name] });
     phone.notifee = createNotifee(phone);
     jest.doMock("@react-native-async-storage/async-storage", () =>
       createStorage(phone),
@@ -97,6 +118,7 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
     // Frames come at once, so that opening the app takes no time.
     global.requestAnimationFrame = (callback) => callback();
 
+    const { listMonths, readShelves } = require("../../device/sessionArchive");
     const app = {
       ...require("../../stores/timer/timerStore"),
       ...require("../../stores/settings/preferencesStore"),
@@ -106,10 +128,6 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
       dial: require("../../stores/timer/currentDial").currentDial,
       today: require("../../stores/sessions/todayStore").useTodayStore.getState,
       async storedSessions() {
-        const {
-          listMonths,
-          readShelves,
-        } = require("../../device/sessionArchive");
         return Object.values(
           await readShelves(["open", ...(await listMonths())]),
         ).flat();
@@ -126,6 +144,8 @@ export function createPhone({ at, timeZone = "Asia/Tokyo", os = "android" }) {
     phone.life++;
     phone.writesLeft = Infinity;
     appStateListeners = [];
+    // Timers can't be told apart, so beside another phone a dead app's run on, and reach nothing.
+    if (phone.sharingClock.length > 1) return;
     const now = Date.now();
     jest.clearAllTimers();
     jest.setSystemTime(now);

@@ -1,0 +1,33 @@
+import {
+  letSync,
+  openCamp,
+  signedUpPhone,
+} from "../../test/support/onlinePhone";
+import { settle } from "../../test/support/phone";
+import { tokyo } from "../../test/support/sessions";
+
+const fernsPhone = () =>
+  signedUpPhone("fern@example.com", { at: tokyo("12:00") });
+
+test("an edit of the profile is sent unasked, with only what changed", async () => {
+  const { phone, app } = await fernsPhone();
+  phone.network.log.length = 0;
+  app.editProfile({ bio: "Reading law" });
+  await letSync();
+  expect(phone.network.sentTo("PATCH /me").map(({ body }) => body)).toEqual([
+    { bio: "Reading law" },
+  ]);
+});
+
+test("a slow answer about the member never undoes a camp entered meanwhile", async () => {
+  const { phone, app } = await fernsPhone();
+  const release = phone.network.holdReply("GET /me");
+  app.refreshMember();
+  await settle();
+  const camp = await openCamp(app);
+  const campIds = new Set();
+  app.useAccountStore.subscribe((account) => campIds.add(account.camp?.id));
+  release();
+  await letSync();
+  expect([...campIds]).toEqual([camp.id]);
+});

@@ -1,0 +1,48 @@
+import { CHECK_IN_EVERY } from "../../rules/presence/presence";
+import {
+  letSync,
+  openCamp,
+  signedUpPhone,
+} from "../../test/support/onlinePhone";
+import { tokyo } from "../../test/support/sessions";
+
+const FERN = "fern@example.com";
+
+async function campingPhone() {
+  const { phone, app } = await signedUpPhone(FERN, { at: tokyo("12:00") });
+  await openCamp(app);
+  phone.network.log.length = 0;
+  return { phone, app };
+}
+
+function checkInsOf({ network }) {
+  return network.sentTo("presence:update").map(({ body }) => body);
+}
+
+test("each turn of the timer is told to the camp, and again on reconnecting", async () => {
+  const { phone, app } = await campingPhone();
+  for (const turn of [app.start, app.takeBreak]) {
+    turn();
+    await letSync();
+  }
+  phone.network.setUp(false);
+  phone.network.setUp(true);
+  await letSync();
+  expect(checkInsOf(phone).map(({ state }) => state)).toEqual([
+    "focus",
+    "break",
+    "break",
+  ]);
+});
+
+test("an idle device says nothing while another runs the account's session", async () => {
+  const { phone, app } = await campingPhone();
+  app.start();
+  await letSync();
+  const tablet = phone.anotherPhone();
+  await (await tablet.open()).signInAs(FERN);
+  tablet.network.log.length = 0;
+  await phone.runUntil(Date.now() + 2 * CHECK_IN_EVERY);
+  expect(checkInsOf(tablet)).toEqual([]);
+  expect(checkInsOf(phone).at(-1).state).toBe("focus");
+});
