@@ -1,37 +1,45 @@
 // Versioned, validated documents (see rules/storage/storedData) on top of plain storage.
-import { STORAGE_VERSION } from "../rules/storage/storedData";
+import {
+  isStandby,
+  originOf,
+  SET_ASIDE_PREFIX,
+  setAsideName,
+  standbyName,
+} from "../rules/storage/setAside";
+import { decodeDocument, encodeDocument } from "../rules/storage/storedText";
 import { newId } from "./ids";
 import { NAMESPACE } from "./namespace";
 import { listKeys, onChangeElsewhere, readTexts, updateTexts } from "./storage";
 
-const PREFIX = `${NAMESPACE}/`;
-const SET_ASIDE_PREFIX = `${PREFIX}set-aside/`;
+export const PREFIX = `${NAMESPACE}/`;
 const damageListeners = new Set();
+const newerDataListeners = new Set();
+// Documents whose text a newer version wrote. It is left alone, and a standby is used in its place.
+const newerNames = new Set();
 
-function keyOf(document) {
-  return PREFIX + document.name;
+function keyOf({ name }) {
+  return PREFIX + (newerNames.has(name) ? standbyName(name) : name);
 }
 
-function dataIn(text) {
-  try {
-    const { version, data } = JSON.parse(text);
-    return version === STORAGE_VERSION ? data : undefined;
-  } catch {
-    return undefined;
-  }
+function decodeAll(documents, keys, texts) {
+  const decoded = documents.map((document, index) =>
+    decodeDocument(document, texts[keys[index]]),
+  );
+  // A standby is this version's own, so a higher number in it is damage.
+  return decoded.map((one, index) =>
+    one.isNewer && isStandby(keys[index])
+      ? { value: one.value, isDamaged: true }
+      : one,
+  );
 }
 
-function decode(document, text) {
-  if (text === null) return { value: document.defaults, isDamaged: false };
-  const { value, isDamaged } = document.read(dataIn(text));
-  return { value: { ...document.defaults, ...value }, isDamaged };
-}
-
-function encode(document, value) {
-  return JSON.stringify({
-    version: STORAGE_VERSION,
-    data: document.write(value),
-  });
+function turnToStandbys(documents, decoded) {
+  const newer = documents.filter((_, index) => decoded[index].isNewer);
+  if (newer.length === 0) return false;
+  const isFirst = newerNames.size === 0;
+  newer.forEach(({ name }) => newerNames.add(name));
+  if (isFirst) newerDataListeners.forEach((listener) => listener());
+  return true;
 }
 
 /**
@@ -40,21 +48,23 @@ function encode(document, value) {
  * copied aside before anything replaces it. Resolves with the values as stored.
  */
 export async function updateDocuments(documents, change) {
-  let stored;
+  const keys = documents.map(keyOf);
+  let stored = null;
   let foundDamage = false;
-  await updateTexts(documents.map(keyOf), (texts) => {
-    const decoded = documents.map((document) =>
-      decode(document, texts[keyOf(document)]),
-    );
+  await updateTexts(keys, (texts) => {
+    const decoded = decodeAll(documents, keys, texts);
+    if (turnToStandbys(documents, decoded)) return {};
     const changed = change(decoded.map(({ value }) => value));
     const writes = {};
     stored = documents.map((document, index) => {
       const { value, isDamaged } = decoded[index];
-      const [key, next] = [keyOf(document), changed[index] ?? value];
+      const [key, next] = [keys[index], changed[index] ?? value];
       if (isDamaged)
-        writes[`${SET_ASIDE_PREFIX}${document.name}/${newId()}`] = texts[key];
+        writes[PREFIX + setAsideName(document.name, newId())] = texts[key];
       const text =
-        isDamaged || changed[index] ? encode(document, next) : texts[key];
+        isDamaged || changed[index]
+          ? encodeDocument(document, next)
+          : texts[key];
       if (text !== texts[key]) writes[key] = text;
       foundDamage ||= isDamaged;
       return next;
@@ -62,18 +72,22 @@ export async function updateDocuments(documents, change) {
     return writes;
   });
   if (foundDamage) damageListeners.forEach((listener) => listener());
-  return stored;
+  return stored ?? updateDocuments(documents, change);
 }
 
 /** The value of each document, in order. */
 export async function readDocuments(documents) {
-  const texts = await readTexts(documents.map(keyOf));
-  const decoded = documents.map((document) =>
-    decode(document, texts[keyOf(document)]),
-  );
+  const keys = documents.map(keyOf);
+  const decoded = decodeAll(documents, keys, await readTexts(keys));
+  if (turnToStandbys(documents, decoded)) return readDocuments(documents);
   if (decoded.some(({ isDamaged }) => isDamaged))
     return updateDocuments(documents, () => []);
   return decoded.map(({ value }) => value);
+}
+
+/** The names of the documents, among those read so far, that a newer version wrote. */
+export function listNewerDocuments() {
+  return [...newerNames];
 }
 
 function namesAmong(keys) {
@@ -93,6 +107,7 @@ export async function eraseDocuments() {
   await updateTexts([], () =>
     Object.fromEntries(names.map((name) => [PREFIX + name, null])),
   );
+  newerNames.clear();
 }
 
 /** Tells when unreadable data has been set aside. */
@@ -101,9 +116,22 @@ export function onDamage(listener) {
   return () => damageListeners.delete(listener);
 }
 
+/** Tells when data from a newer version is first met. */
+export function onNewerData(listener) {
+  newerDataListeners.add(listener);
+  return () => newerDataListeners.delete(listener);
+}
+
 /** Tells of { names, wereErased } when another tab changes documents. */
 export function onDocumentsChanged(listener) {
-  return onChangeElsewhere(({ keys, hasRemovals }) =>
-    listener({ names: namesAmong(keys), wereErased: hasRemovals }),
-  );
+  return onChangeElsewhere(({ keys, hasRemovals }) => {
+    const names = namesAmong(keys);
+    const wereErased =
+      hasRemovals && names.some((name) => !name.startsWith(SET_ASIDE_PREFIX));
+    if (wereErased) newerNames.clear();
+    listener({
+      names: names.map((name) => (isStandby(name) ? originOf(name) : name)),
+      wereErased,
+    });
+  });
 }

@@ -1,12 +1,9 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import {
-  backUp,
-  exportCsv,
-  restore,
-  useBackupStore,
-} from "../../stores/backup/backupStore";
+import { useBackupStore } from "../../stores/backup/backupStore";
+import { restore } from "../../stores/backup/restoreBackup";
+import { backUp, exportCsv } from "../../stores/backup/shareRecords";
 import { countUnsyncedSessions } from "../../stores/sessions/wholeHistory";
 import Button from "../../ui/Button";
 import ButtonRow from "../../ui/ButtonRow";

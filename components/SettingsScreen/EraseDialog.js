@@ -1,5 +1,5 @@
 import { useAccountStore } from "../../stores/account/accountStore";
-import { erase } from "../../stores/backup/backupStore";
+import { erase } from "../../stores/backup/eraseLocalData";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import Words from "../../ui/Words";
 import { formatCount } from "../../utils/format";

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { wholeNumberSchema } from "../input/fields.js";
+import { fieldsWhere, mapFields } from "../input/fieldTables.js";
 import { textSchema } from "../input/text.js";
 
 export const ANIMALS = [
@@ -24,14 +25,58 @@ export const GOAL_LIMITS = { min: 10, max: 960 };
 
 const MOODS = ["Quiet", "Sunny", "Mossy", "Gentle", "Misty", "Cosy", "Brave"];
 
-/** The fields of a profile that its member may change. */
-export const ProfileFieldsSchema = v.object({
-  displayName: textSchema("Name", NAME_LIMITS),
-  animal: v.picklist(ANIMALS, `Animal must be one of ${ANIMALS.join(", ")}`),
-  bio: textSchema("Bio", BIO_LIMITS),
-  goalMinutes: wholeNumberSchema("Daily goal", GOAL_LIMITS),
-  appearMode: v.picklist(APPEAR_MODES, "Must be always, focus or never"),
-});
+/**
+ * The fields of a profile that its member may change. Storage, backups,
+ * requests, replies and the server's live side all follow this one table.
+ * - `schema` checks a value.
+ * - `initial` is a newcomer's value, and stands in wherever the field is missing.
+ * - `isPublic`: campmates get it.
+ * - `reply` is what every server promises to send. A new field has none.
+ */
+export const PROFILE_FIELDS = {
+  displayName: {
+    schema: textSchema("Name", NAME_LIMITS),
+    isPublic: true,
+    reply: v.string(),
+  },
+  animal: {
+    schema: v.picklist(ANIMALS, `Animal must be one of ${ANIMALS.join(", ")}`),
+    isPublic: true,
+    reply: v.string(),
+  },
+  bio: {
+    schema: textSchema("Bio", BIO_LIMITS),
+    initial: "",
+    isPublic: true,
+    reply: v.string(),
+  },
+  goalMinutes: {
+    schema: wholeNumberSchema("Daily goal", GOAL_LIMITS),
+    initial: 60,
+    isPublic: true,
+    reply: v.number(),
+  },
+  appearMode: {
+    schema: v.picklist(APPEAR_MODES, "Must be always, focus or never"),
+    initial: "always",
+    reply: v.string(),
+  },
+};
+
+/** The fields that campmates get. */
+export const CARD_FIELDS = fieldsWhere(
+  PROFILE_FIELDS,
+  ({ isPublic }) => isPublic,
+);
+export const PROFILE_FIELD_NAMES = Object.keys(PROFILE_FIELDS);
+export const ProfileFieldsSchema = v.object(
+  mapFields(PROFILE_FIELDS, ({ schema }) => schema),
+);
+
+/** What campmates get of a profile, before any moderation. */
+export function cardOf(profile) {
+  return mapFields(CARD_FIELDS, (_, name) => profile[name]);
+}
 
 /** "fox" as "Fox". */
 export function animalName(animal) {
@@ -43,10 +88,8 @@ export function newcomerProfile(random) {
   const pick = (choices) => choices[Math.floor(random() * choices.length)];
   const animal = pick(ANIMALS);
   return {
+    ...mapFields(PROFILE_FIELDS, ({ initial }) => initial),
     displayName: `${pick(MOODS)} ${animalName(animal)}`,
     animal,
-    bio: "",
-    goalMinutes: 60,
-    appearMode: "always",
   };
 }

@@ -2,19 +2,25 @@
 import * as v from "valibot";
 
 import { ACCOUNT_CHANGE_REASONS } from "../account/account.js";
+import { CARD_FIELDS, PROFILE_FIELDS } from "../account/profile.js";
+import { mapFields } from "../input/fieldTables.js";
 import { PRESENCE_STATES } from "../presence/presence.js";
+import { SESSION_FIELDS } from "../sessions/sessionFields.js";
 
 const text = v.string();
 const textOrNull = v.nullable(text);
 const number = v.number();
 const flag = v.boolean();
 
-const card = {
-  displayName: text,
-  animal: text,
-  bio: text,
-  goalMinutes: number,
-};
+// A field that promises no `reply` is optional, as an older server doesn't send it.
+function replyEntries(fields) {
+  return mapFields(
+    fields,
+    ({ reply, schema, isTime }) => reply ?? v.nullish(isTime ? text : schema),
+  );
+}
+
+const card = replyEntries(CARD_FIELDS);
 const namedMember = { userId: text, displayName: text, animal: text };
 const presence = { state: v.picklist(PRESENCE_STATES), todayMinutes: number };
 const fire = {
@@ -26,8 +32,7 @@ const fire = {
 
 const Profile = v.object({
   id: text,
-  ...card,
-  appearMode: text,
+  ...replyEntries(PROFILE_FIELDS),
   createdAt: text,
 });
 const pastGoals = v.array(v.object({ until: text, goalMinutes: number }));
@@ -59,19 +64,10 @@ const Footprint = v.object({
 });
 const Membership = v.object({ ...namedMember, status: text, joinedAt: text });
 const Session = v.object({
-  id: text,
-  userId: text,
-  mode: text,
-  plannedMinutes: v.nullable(number),
-  breakMinutes: v.nullable(number),
+  ...replyEntries(SESSION_FIELDS),
   startedAt: text,
   endedAt: textOrNull,
   state: text,
-  timeZone: textOrNull,
-  updatedAt: text,
-  deletedAt: textOrNull,
-  restoredAt: textOrNull,
-  syncedAt: text,
   events: v.array(
     v.object({ id: text, sessionId: text, kind: text, at: text }),
   ),

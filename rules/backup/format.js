@@ -1,5 +1,7 @@
+import { BACKUP_MIGRATIONS } from "../storage/migrations.js";
+
 export const BACKUP_FORMAT = "focus-camp";
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 1 + BACKUP_MIGRATIONS.length;
 export const MOST_BACKUP_BYTES = 100_000_000;
 /** What a decoder leaves in place of bytes that aren't UTF-8. */
 export const UNDECODABLE = "\ufffd";

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { ProfileFieldsSchema } from "../account/profile.js";
+import { PROFILE_FIELDS } from "../account/profile.js";
 import { pastGoalsSchema } from "../goals/goals.js";
 import {
   describeIssues,
@@ -9,7 +9,11 @@ import {
   listSchema,
   NOT_A_LIST,
 } from "../input/fields.js";
-import { SETTINGS_ENTRIES } from "../storage/storedData.js";
+import { mapFields } from "../input/fieldTables.js";
+import { SETTINGS_ENTRIES } from "../settings/settings.js";
+import { isGroup } from "../storage/fieldPaths.js";
+import { BACKUP_MIGRATIONS } from "../storage/migrations.js";
+import { belongsInBackup } from "../storage/setAside.js";
 import { PresetSchema } from "../timer/timerSetup.js";
 import {
   BACKUP_FORMAT,
@@ -19,10 +23,32 @@ import {
 } from "./format.js";
 import { readSessions } from "./readSessions.js";
 
+// Android can't read back a longer value, so it stays in the file.
+const MOST_SET_ASIDE_LENGTH = 2_000_000;
+
 const EditTimesSchema = v.nullish(v.record(v.string(), InstantSchema), {});
 
+// A setting that the file lacks stays as it is on the phone: its default, unless changed there.
+function allOptional(entries) {
+  return mapFields(entries, (schema) =>
+    v.optional(
+      isGroup(schema) ? v.object(allOptional(schema.entries)) : schema,
+    ),
+  );
+}
+
+const SetAsideSchema = v.object({
+  name: v.pipe(
+    v.string("Must be text"),
+    v.regex(/^set-aside(\/[\w-]{1,64}){2,3}$/, "Must name set-aside data"),
+  ),
+  text: v.string("Must be text"),
+});
+
 const ProfileSchema = v.object({
-  ...ProfileFieldsSchema.entries,
+  ...mapFields(PROFILE_FIELDS, ({ schema, initial }) =>
+    initial === undefined ? schema : v.optional(schema, initial),
+  ),
   id: IdSchema,
   createdAt: InstantSchema,
   pastGoals: v.nullish(pastGoalsSchema(20_000), []),
@@ -35,11 +61,12 @@ const BackupSchema = v.object({
   presets: listSchema(PresetSchema, 1000),
   settings: v.nullish(
     v.object({
-      ...v.partial(v.object(SETTINGS_ENTRIES)).entries,
+      ...allOptional(SETTINGS_ENTRIES),
       editedAt: EditTimesSchema,
     }),
     {},
   ),
+  setAside: v.nullish(listSchema(SetAsideSchema, 10_000), []),
   sessions: v.custom(Array.isArray, NOT_A_LIST),
   events: v.array(v.looseObject({ sessionId: IdSchema }), NOT_A_LIST),
 });
@@ -84,13 +111,13 @@ function checkKind(file) {
       `It is from a newer version of Focus Camp (backup version ${file.version}). Update the app, then try again.`,
     );
   }
-  if (file.version !== BACKUP_VERSION)
+  if (!Number.isInteger(file.version) || file.version < 1)
     throw new BackupError(`version: Must be the number ${BACKUP_VERSION}`);
 }
 
 /**
  * Checks a whole backup and gives { exportedAt, profile, presets, settings,
- * sessions }, or throws a BackupError. Sessions without a zone take `timeZone`.
+ * sessions, setAside }, or throws a BackupError. Sessions without a zone take `timeZone`.
  * In a long file, `onProgress(fraction)` is awaited now and then.
  */
 export async function readBackup(text, { timeZone, onProgress }) {
@@ -101,11 +128,25 @@ export async function readBackup(text, { timeZone, onProgress }) {
       "Some of its letters can’t be read. Save the file as UTF-8.",
     );
   }
-  const { output, issues } = v.safeParse(BackupSchema, file, {
+  const migrated = BACKUP_MIGRATIONS.slice(file.version - 1).reduce(
+    (older, step) => step(older),
+    file,
+  );
+  const { output, issues } = v.safeParse(BackupSchema, migrated, {
     abortEarly: true,
   });
   if (issues) throw new BackupError(describeIssues(issues));
   const { exportedAt, profiles, presets, settings } = output;
   const sessions = await readSessions(output, { timeZone, onProgress });
-  return { exportedAt, profile: profiles[0], presets, settings, sessions };
+  const setAside = output.setAside
+    .filter(belongsInBackup)
+    .filter(({ text }) => text.length <= MOST_SET_ASIDE_LENGTH);
+  return {
+    exportedAt,
+    profile: profiles[0],
+    presets,
+    settings,
+    sessions,
+    setAside,
+  };
 }

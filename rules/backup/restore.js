@@ -1,6 +1,6 @@
 // Merges a backup, as read.js gives it, with what the phone holds. Nothing is
 // removed, newer edits stay, and a second merge changes nothing.
-import { ProfileFieldsSchema } from "../account/profile.js";
+import { PROFILE_FIELD_NAMES } from "../account/profile.js";
 import { ALL_DAYS, goalsJoinedAt } from "../goals/goals.js";
 import {
   asRestored,
@@ -11,14 +11,16 @@ import {
   withEnd,
   zeroOf,
 } from "../sessions/session.js";
-import { SETTINGS_ENTRIES } from "../storage/storedData.js";
+import { editTimeOf, withFieldsFrom } from "../storage/editTimes.js";
+import { PREFERENCES } from "../storage/storedData.js";
 import { dateAt } from "../time/calendar.js";
 import { DAY } from "../time/units.js";
 
-function endedAt(session, exportedAt, newId) {
+/** The session, ended if it is open: at `instant`, or at its zero or 12 hours if that came first. */
+export function endedBy(session, instant, newId) {
   if (isFinished(session)) return session;
   const limit = zeroOf(session) ?? startOf(session) + LONGEST_OPEN;
-  const end = Math.max(lastEvent(session).at, Math.min(exportedAt, limit));
+  const end = Math.max(lastEvent(session).at, Math.min(instant, limit));
   // Dated at that end, so that its real end wins if the account has it.
   return withEnd(session, end, { now: end, newId });
 }
@@ -36,7 +38,7 @@ export function restoredSessions(heldSessions, backup, { now, newId }) {
     const held = heldById.get(saved.id);
     if (!held) {
       // Marked as restored, since the account may hold its deletion.
-      added.push(asRestored(endedAt(saved, backup.exportedAt, newId), now));
+      added.push(asRestored(endedBy(saved, backup.exportedAt, newId), now));
       continue;
     }
     const { userId, deletedAt, restoredAt } = held;
@@ -49,19 +51,14 @@ export function restoredSessions(heldSessions, backup, { now, newId }) {
   return { added, updated };
 }
 
-function isTaken(name, held, saved) {
-  const heldAt = held.editedAt[name];
-  return !heldAt || saved.editedAt[name] > heldAt;
+function isTaken(path, held, saved) {
+  const heldAt = editTimeOf(held, path);
+  return !heldAt || editTimeOf(saved, path) > heldAt;
 }
 
-function withNewerFields(held, saved, names) {
-  const merged = { ...held, editedAt: { ...held.editedAt } };
-  for (const name of names) {
-    if (saved[name] === undefined || !isTaken(name, held, saved)) continue;
-    merged[name] = saved[name];
-    if (saved.editedAt[name]) merged.editedAt[name] = saved.editedAt[name];
-  }
-  return merged;
+function withNewerFields(held, saved, paths) {
+  const taken = paths.filter((path) => isTaken(path, held, saved));
+  return withFieldsFrom(held, saved, taken);
 }
 
 // The days before a profile was made keep the goals that an older one gave them.
@@ -84,7 +81,7 @@ export function restoredProfile(held, backup, place) {
   const { isSignedIn } = place;
   const saved = backup.profile;
   if (!saved) return held;
-  const names = isSignedIn ? [] : Object.keys(ProfileFieldsSchema.entries);
+  const names = isSignedIn ? [] : PROFILE_FIELD_NAMES;
   const { id, createdAt } = saved.createdAt <= held.createdAt ? saved : held;
   const takesGoal = !isSignedIn && isTaken("goalMinutes", held, saved);
   return {
@@ -97,17 +94,21 @@ export function restoredProfile(held, backup, place) {
   };
 }
 
-/** The preferences to store, with the presets of both. */
-export function restoredPreferences(held, { settings, presets }) {
-  const takesPresets = isTaken("presets", held, settings);
+/** The presets of both. One that both have is as the later edit left it. */
+export function joinedPresets(held, saved) {
+  const takesPresets = isTaken("presets", held, saved);
   const byId = new Map(held.presets.map((preset) => [preset.id, preset]));
-  for (const preset of presets) {
+  for (const preset of saved.presets) {
     if (takesPresets || !byId.has(preset.id)) byId.set(preset.id, preset);
   }
-  const saved = { ...settings, presets: [] };
-  const names = [...Object.keys(SETTINGS_ENTRIES), "presets"];
+  return [...byId.values()];
+}
+
+/** The preferences to store, with the presets of both. */
+export function restoredPreferences(held, { settings, presets }) {
+  const saved = { ...settings, presets };
   return {
-    ...withNewerFields(held, saved, names),
-    presets: [...byId.values()],
+    ...withNewerFields(held, saved, PREFERENCES.datedPaths),
+    presets: joinedPresets(held, saved),
   };
 }

@@ -1,15 +1,18 @@
-import { ProfileFieldsSchema } from "../account/profile.js";
+import { PROFILE_FIELD_NAMES } from "../account/profile.js";
 import { toExchangedSession } from "../sessions/sessionExchange.js";
-import { SETTINGS_ENTRIES } from "../storage/storedData.js";
+import { SETTINGS_ENTRIES } from "../settings/settings.js";
+import { editTimeOf } from "../storage/editTimes.js";
+import { belongsInBackup } from "../storage/setAside.js";
+import { PREFERENCES } from "../storage/storedData.js";
 import { toIsoTime } from "../time/units.js";
 import { BACKUP_FORMAT, BACKUP_VERSION, UNDECODABLE } from "./format.js";
 
-function datedFields(document, names, datedNames = names) {
-  const edited = datedNames.filter((name) => document.editedAt[name]);
+function datedFields(document, names, datedPaths = names) {
+  const edited = datedPaths.filter((path) => editTimeOf(document, path));
   return {
     ...Object.fromEntries(names.map((name) => [name, document[name]])),
     editedAt: Object.fromEntries(
-      edited.map((name) => [name, toIsoTime(document.editedAt[name])]),
+      edited.map((path) => [path, toIsoTime(editTimeOf(document, path))]),
     ),
   };
 }
@@ -25,7 +28,13 @@ export function backupPart(sessions) {
 }
 
 /** The text of a backup, with a line for each session and event. It holds nothing of the account. */
-export function writeBackup({ profile, preferences, parts, now }) {
+export function writeBackup({
+  profile,
+  preferences,
+  parts,
+  setAside = [],
+  now,
+}) {
   const settingNames = Object.keys(SETTINGS_ENTRIES);
   const head = JSON.stringify({
     format: BACKUP_FORMAT,
@@ -36,14 +45,12 @@ export function writeBackup({ profile, preferences, parts, now }) {
         id: profile.id,
         createdAt: toIsoTime(profile.createdAt),
         pastGoals: profile.pastGoals,
-        ...datedFields(profile, Object.keys(ProfileFieldsSchema.entries)),
+        ...datedFields(profile, PROFILE_FIELD_NAMES),
       },
     ],
     presets: preferences.presets,
-    settings: datedFields(preferences, settingNames, [
-      ...settingNames,
-      "presets",
-    ]),
+    settings: datedFields(preferences, settingNames, PREFERENCES.datedPaths),
+    setAside: setAside.filter(belongsInBackup),
     // Written plainly, this character would be taken for damage.
   }).replaceAll(UNDECODABLE, "\\ufffd");
   const list = (name) =>

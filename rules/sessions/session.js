@@ -1,5 +1,4 @@
-// A session is { id, userId, mode, plannedMinutes, breakMinutes, timeZone,
-// updatedAt, deletedAt, restoredAt, syncedAt, events: [{ id, kind, at }] },
+// A session has the fields of sessionFields.js and `events`, each { id, kind, at },
 // with times in epoch milliseconds. Its start, end and state are read from the events.
 import { DAY, HOUR, MINUTE } from "../time/units.js";
 

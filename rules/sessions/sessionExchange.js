@@ -1,28 +1,19 @@
 // Sessions as they travel, in sync requests and in backups.
 import * as v from "valibot";
 
-import {
-  IdSchema,
-  InstantSchema,
-  NOT_A_LIST,
-  TimeZoneSchema,
-  wholeNumberSchema,
-} from "../input/fields.js";
+import { IdSchema, InstantSchema, NOT_A_LIST } from "../input/fields.js";
+import { mapFields } from "../input/fieldTables.js";
 import { toIsoTime } from "../time/units.js";
 import {
-  BREAK_LIMITS,
   endOf,
   EVENT_KINDS,
   findEventProblem,
-  FOCUS_LIMITS,
   lastEvent,
-  MODES,
   MOST_EVENTS,
   startOf,
   stateOf,
 } from "./session.js";
-
-const orNull = (schema) => v.nullish(schema, null);
+import { SESSION_FIELDS } from "./sessionFields.js";
 
 const EventSchema = v.object({
   id: IdSchema,
@@ -44,16 +35,7 @@ function findProblem({ mode, plannedMinutes, events }) {
 export const ExchangedSessionSchema = v.pipe(
   v.object(
     {
-      id: IdSchema,
-      userId: orNull(IdSchema),
-      mode: v.picklist(MODES, "Must be countUp or remaining"),
-      plannedMinutes: orNull(wholeNumberSchema("Focus", FOCUS_LIMITS)),
-      breakMinutes: orNull(wholeNumberSchema("Break", BREAK_LIMITS)),
-      timeZone: orNull(TimeZoneSchema),
-      updatedAt: orNull(InstantSchema),
-      deletedAt: orNull(InstantSchema),
-      restoredAt: orNull(InstantSchema),
-      syncedAt: orNull(InstantSchema),
+      ...mapFields(SESSION_FIELDS, ({ schema }) => schema),
       events: v.pipe(
         v.array(v.unknown(), NOT_A_LIST),
         v.maxLength(MOST_EVENTS, `At most ${MOST_EVENTS} events`),
@@ -78,19 +60,12 @@ export const ExchangedSessionSchema = v.pipe(
 /** A session in its travelling shape, with ISO times and its events. */
 export function toExchangedSession(session) {
   return {
-    id: session.id,
-    userId: session.userId,
-    mode: session.mode,
-    plannedMinutes: session.plannedMinutes,
-    breakMinutes: session.breakMinutes,
+    ...mapFields(SESSION_FIELDS, ({ isTime }, name) =>
+      isTime ? toIsoTime(session[name]) : session[name],
+    ),
     startedAt: toIsoTime(startOf(session)),
     endedAt: toIsoTime(endOf(session)),
     state: stateOf(session),
-    timeZone: session.timeZone,
-    updatedAt: toIsoTime(session.updatedAt),
-    deletedAt: toIsoTime(session.deletedAt),
-    restoredAt: toIsoTime(session.restoredAt),
-    syncedAt: toIsoTime(session.syncedAt),
     events: session.events.map(({ id, kind, at }) => ({
       id,
       sessionId: session.id,

@@ -1,13 +1,21 @@
 import { isFinished } from "./session.js";
+import { SESSION_FIELDS } from "./sessionFields.js";
+
+const CONTENT_NAMES = Object.keys(SESSION_FIELDS).filter(
+  (name) => !SESSION_FIELDS[name].isMark,
+);
 
 function latest(first, second) {
   return Math.max(first ?? 0, second ?? 0) || null;
 }
 
+// Empty fields at the end are left off, so a copy that an older app has
+// stripped of new fields sorts before the whole one, and loses a tie.
 function fingerprint(session) {
-  const { mode, plannedMinutes, breakMinutes, timeZone } = session;
   const events = session.events.map(({ at, kind, id }) => [at, kind, id]);
-  return JSON.stringify([events, mode, plannedMinutes, breakMinutes, timeZone]);
+  const fields = CONTENT_NAMES.map((name) => session[name] ?? null);
+  while (fields.at(-1) === null) fields.pop();
+  return [events, ...fields].map((part) => JSON.stringify(part)).join();
 }
 
 function outranks(challenger, holder) {

@@ -1,13 +1,16 @@
 import Papa from "papaparse";
 
+import { fieldsWhere } from "../input/fieldTables.js";
 import { latestMomentOf } from "../records/records.js";
 import { wallClockAt } from "../time/calendar.js";
 import { SECOND, wholeMinutes } from "../time/units.js";
 import { endOf, focusTime, startOf, stateOf } from "./session.js";
+import { SESSION_FIELDS } from "./sessionFields.js";
 
 // Tells a spreadsheet that the file is UTF-8.
 const BYTE_ORDER_MARK = "\ufeff";
-const COLUMNS = [
+// Spreadsheets rely on this order, so the columns of new fields come after it.
+const FIRST_HEADINGS = [
   "Date",
   "Start",
   "End",
@@ -21,30 +24,42 @@ const COLUMNS = [
   "Session id",
 ];
 
+const EXPORTED_FIELDS = Object.entries(
+  fieldsWhere(SESSION_FIELDS, ({ heading }) => heading),
+);
+const HEADINGS = [
+  ...new Set([
+    ...FIRST_HEADINGS,
+    ...EXPORTED_FIELDS.map(([, { heading }]) => heading),
+  ]),
+];
+
 function rowOf(session, now) {
   const local = (instant, pattern = "YYYY-MM-DD HH:mm:ss") =>
     instant && wallClockAt(instant, session.timeZone).format(pattern);
   const start = startOf(session);
   const focus = focusTime(session, now);
-  return [
-    local(start, "YYYY-MM-DD"),
-    local(start),
-    local(endOf(session)),
-    wholeMinutes(focus),
-    Math.floor(focus / SECOND),
-    Math.floor((latestMomentOf(session, now) - start - focus) / SECOND),
-    session.mode,
-    session.plannedMinutes,
-    stateOf(session),
-    session.timeZone,
-    session.id,
-  ];
+  const cells = {
+    Date: local(start, "YYYY-MM-DD"),
+    Start: local(start),
+    End: local(endOf(session)),
+    "Focus minutes": wholeMinutes(focus),
+    "Focus seconds": Math.floor(focus / SECOND),
+    "Break seconds": Math.floor(
+      (latestMomentOf(session, now) - start - focus) / SECOND,
+    ),
+    State: stateOf(session),
+  };
+  for (const [name, { heading, isTime }] of EXPORTED_FIELDS)
+    cells[heading] = isTime ? local(session[name]) : session[name];
+  return HEADINGS.map((heading) => cells[heading]);
 }
 
 /** One row per session. Numbers are whole, so that they read alike in every locale. */
 export function sessionsAsCsv(sessions, now) {
   const rows = sessions.map((session) => rowOf(session, now));
   return (
-    BYTE_ORDER_MARK + Papa.unparse([COLUMNS, ...rows], { escapeFormulae: true })
+    BYTE_ORDER_MARK +
+    Papa.unparse([HEADINGS, ...rows], { escapeFormulae: true })
   );
 }

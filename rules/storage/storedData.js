@@ -2,53 +2,20 @@
 // gives { value, isDamaged }, keeping whatever can be saved.
 import * as v from "valibot";
 
-import { ProfileFieldsSchema } from "../account/profile.js";
+import {
+  PROFILE_FIELD_NAMES,
+  ProfileFieldsSchema,
+} from "../account/profile.js";
 import { ALL_DAYS } from "../goals/goals.js";
 import { DateSchema } from "../input/fields.js";
-import {
-  DEFAULT_SETUP,
-  PresetSchema,
-  SetupSchema,
-} from "../timer/timerSetup.js";
+import { DEFAULT_SETTINGS, SETTINGS_ENTRIES } from "../settings/settings.js";
+import { PresetSchema } from "../timer/timerSetup.js";
+import { datedDocument, fieldsDocument } from "./fieldsDocument.js";
+import { STORAGE_MIGRATIONS } from "./migrations.js";
 import { fromStoredRow, toStoredRow } from "./storedSessions.js";
 
-export const STORAGE_VERSION = 1;
+export const STORAGE_VERSION = 1 + STORAGE_MIGRATIONS.length;
 export const SHELF_PREFIX = "sessions/";
-
-function fieldsDocument(name, entries, defaults) {
-  function read(data) {
-    const value = {};
-    let isDamaged = false;
-    for (const [field, schema] of Object.entries(entries)) {
-      const result = v.safeParse(schema, data?.[field]);
-      if (result.success) value[field] = result.output;
-      else isDamaged = true;
-    }
-    return { value, isDamaged };
-  }
-  return { name, defaults, read, write: (value) => value };
-}
-
-/** A document whose `editedAt` says when each field last changed, so that a restore keeps newer edits. */
-function datedDocument(name, entries, defaults) {
-  const editedAt = v.optional(v.record(v.string(), v.number()), () => ({}));
-  return fieldsDocument(
-    name,
-    { ...entries, editedAt },
-    { ...defaults, editedAt: {} },
-  );
-}
-
-/** Changed `fields` of a held document, with the time of the change if it keeps such times. */
-export function withEditTimes(held, fields, now) {
-  if (!held.editedAt) return fields;
-  const editedAt = { ...held.editedAt };
-  for (const [name, value] of Object.entries(fields)) {
-    if (JSON.stringify(value) !== JSON.stringify(held[name]))
-      editedAt[name] = now;
-  }
-  return { ...fields, editedAt };
-}
 
 /** Its name, animal and id have no defaults: they are made up on first launch. */
 export const PROFILE = datedDocument(
@@ -64,30 +31,18 @@ export const PROFILE = datedDocument(
       v.nullable(v.union([v.literal(ALL_DAYS), DateSchema])),
       ALL_DAYS,
     ),
-    unsentFields: v.array(v.picklist(Object.keys(ProfileFieldsSchema.entries))),
+    unsentFields: v.array(v.picklist(PROFILE_FIELD_NAMES)),
   },
   { pastGoals: [], goalsUnsentFrom: null, unsentFields: [] },
 );
 
-export const SETTINGS_ENTRIES = {
-  setup: SetupSchema,
-  notifications: v.object({
-    sessionEnd: v.boolean(),
-    fireLit: v.boolean(),
-    goalReached: v.boolean(),
-  }),
-  keepsScreenAwake: v.boolean(),
-};
-
 export const PREFERENCES = datedDocument(
   "preferences",
-  { ...SETTINGS_ENTRIES, presets: v.array(PresetSchema) },
   {
-    setup: DEFAULT_SETUP,
-    presets: [],
-    notifications: { sessionEnd: true, fireLit: true, goalReached: true },
-    keepsScreenAwake: true,
+    ...SETTINGS_ENTRIES,
+    presets: v.array(v.looseObject(PresetSchema.entries)),
   },
+  { ...DEFAULT_SETTINGS, presets: [] },
 );
 
 export const TIMER = fieldsDocument(

@@ -1,7 +1,9 @@
 // A stored session is a compact row, so that ten years stay well inside the
 // 25 MB that Android backs up:
 // [id, userId, plannedMinutes, breakMinutes, timeZone, updatedAt, deletedAt,
-//  restoredAt, syncedAt, events, seenAt, clockSkew], each event being [id, kind, at].
+//  restoredAt, syncedAt, events, seenAt, clockSkew, extras], each event being
+// [id, kind, at]. That order is fixed. Every other field of sessionFields.js
+// goes by name in `extras`, and the last three are left off when empty.
 import * as v from "valibot";
 
 import { LATEST_INSTANT } from "../input/fields.js";
@@ -10,10 +12,27 @@ import {
   findEventProblem,
   isFinished,
 } from "../sessions/session.js";
+import { SESSION_FIELDS } from "../sessions/sessionFields.js";
 import { isTimeZone } from "../time/calendar.js";
 
 const instant = v.pipe(v.number(), v.minValue(0), v.maxValue(LATEST_INSTANT));
 const maybeNumber = v.nullable(v.number());
+
+const FIELDS_WITH_A_PLACE = [
+  "id",
+  "userId",
+  "mode",
+  "plannedMinutes",
+  "breakMinutes",
+  "timeZone",
+  "updatedAt",
+  "deletedAt",
+  "restoredAt",
+  "syncedAt",
+];
+const EXTRA_NAMES = Object.keys(SESSION_FIELDS).filter(
+  (name) => !FIELDS_WITH_A_PLACE.includes(name),
+);
 
 const RowSchema = v.tuple([
   v.string(),
@@ -28,7 +47,35 @@ const RowSchema = v.tuple([
   v.array(v.tuple([v.string(), v.picklist([0, 1, 2, 3]), instant])),
   v.optional(v.number()),
   v.optional(v.number()),
+  v.optional(v.record(v.string(), v.unknown())),
 ]);
+
+function endOfRow(session) {
+  const extras = { ...session.newerFields };
+  for (const name of EXTRA_NAMES) {
+    if (session[name] != null) extras[name] = session[name];
+  }
+  const hasClockMarks = !isFinished(session) && session.seenAt;
+  const marks = hasClockMarks ? [session.seenAt, session.clockSkew] : [0, 0];
+  if (Object.keys(extras).length > 0) return [...marks, extras];
+  return hasClockMarks ? marks : [];
+}
+
+function isKnownExtra(name, value) {
+  if (!EXTRA_NAMES.includes(name)) return false;
+  const { isTime, schema } = SESSION_FIELDS[name];
+  return v.is(isTime ? instant : schema, value);
+}
+
+// What only a newer version can read waits in `newerFields`, to be written back as it was.
+function readExtras(extras) {
+  const fields = {};
+  for (const [name, value] of Object.entries(extras)) {
+    if (isKnownExtra(name, value)) fields[name] = value;
+    else fields.newerFields = { ...fields.newerFields, [name]: value };
+  }
+  return fields;
+}
 
 /** A session as its stored row. */
 export function toStoredRow(session) {
@@ -47,9 +94,7 @@ export function toStoredRow(session) {
       EVENT_KINDS.indexOf(kind),
       at,
     ]),
-    ...(!isFinished(session) && session.seenAt
-      ? [session.seenAt, session.clockSkew]
-      : []),
+    ...endOfRow(session),
   ];
 }
 
@@ -65,6 +110,7 @@ export function fromStoredRow(row) {
     eventRows,
     seenAt,
     clockSkew,
+    extras,
   ] = row.slice(5);
   const events = eventRows.map(([id, kind, at]) => ({
     id,
@@ -85,5 +131,6 @@ export function fromStoredRow(row) {
     syncedAt,
     events,
     ...(seenAt && { seenAt, clockSkew }),
+    ...(extras && readExtras(extras)),
   };
 }

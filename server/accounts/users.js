@@ -1,4 +1,4 @@
-import { animalName } from "../../rules/account/profile.js";
+import { animalName, cardOf } from "../../rules/account/profile.js";
 import { Refusal } from "../../rules/api/refusals.js";
 
 const selectUsers = (db) => db.selectFrom("users").selectAll();
@@ -42,9 +42,8 @@ export function publicName({ displayName, animal, isNameHidden }) {
 /** What others see of a profile. */
 export function publicCard(user) {
   return {
+    ...cardOf(user),
     displayName: publicName(user),
-    animal: user.animal,
     bio: user.isBioHidden ? "" : user.bio,
-    goalMinutes: user.goalMinutes,
   };
 }

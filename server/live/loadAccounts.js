@@ -1,12 +1,10 @@
 import { sql } from "kysely";
 
+import { PROFILE_FIELD_NAMES } from "../../rules/account/profile.js";
+
 const ACCOUNT_COLUMNS = [
   "users.id",
-  "displayName",
-  "animal",
-  "bio",
-  "goalMinutes",
-  "appearMode",
+  ...PROFILE_FIELD_NAMES,
   "timeZone",
   "isSuspended",
   "isNameHidden",

@@ -2,24 +2,18 @@
 // whether it was made here, on another server or by a moderator: read the
 // account again, and act on what differs.
 import { accountChange } from "../../rules/account/account.js";
+import {
+  CARD_FIELDS,
+  PROFILE_FIELD_NAMES,
+} from "../../rules/account/profile.js";
 import { publicCard } from "../accounts/users.js";
 import { describeFire, findCamp, findCamps } from "../camps/camps.js";
 import { findStatus } from "../camps/memberships.js";
 import { findValidTokens, loadAccounts } from "./loadAccounts.js";
 import { send } from "./rooms.js";
 
-const PROFILE_FIELDS = [
-  "displayName",
-  "animal",
-  "bio",
-  "goalMinutes",
-  "appearMode",
-];
-const CARD_FIELDS = [
-  "displayName",
-  "animal",
-  "bio",
-  "goalMinutes",
+const CARD_COLUMNS = [
+  ...Object.keys(CARD_FIELDS),
   "isNameHidden",
   "isBioHidden",
 ];
@@ -54,7 +48,8 @@ function applyAccount(
     before?.blockedIds.join() !== account.blockedIds.join();
   const notices = [
     campChange,
-    differ(before, account, PROFILE_FIELDS) && accountChange("profile_edited"),
+    differ(before, account, PROFILE_FIELD_NAMES) &&
+      accountChange("profile_edited"),
     differ(before, account, RIGHT_FIELDS) &&
       accountChange("owner_right_changed"),
     haveBlocksChanged && accountChange("blocks_changed"),
@@ -65,9 +60,10 @@ function applyAccount(
   if (
     !before ||
     notices.length > 0 ||
-    differ(before, account, ["timeZone", ...CARD_FIELDS])
+    differ(before, account, ["timeZone", ...CARD_COLUMNS])
   ) {
-    if (differ(before, account, CARD_FIELDS)) person.card = publicCard(account);
+    if (differ(before, account, CARD_COLUMNS))
+      person.card = publicCard(account);
     person.account = account;
     person.blockedIds = new Set(account.blockedIds);
   }

@@ -2,7 +2,8 @@ import { eraseDocuments } from "../../device/documents";
 import { removeSharedFiles } from "../../device/files";
 import { signOut } from "../account/signIn";
 import { startOver } from "../launch/loadStores";
-import { whenStored } from "../storage/storageStore";
+import { finishEarlierWrites, whenStored } from "../storage/storageStore";
+import { runTask } from "./backupStore";
 
 /**
  * Leaves the phone as a fresh install. It signs out first, so the account
@@ -14,4 +15,13 @@ export async function eraseLocalData() {
   await eraseDocuments();
   await startOver();
   removeSharedFiles();
+}
+
+/** Erases as a task of Settings, which shows how it ended. */
+export function erase() {
+  return runTask("erase", async () => {
+    await finishEarlierWrites();
+    await eraseLocalData();
+    return {};
+  });
 }

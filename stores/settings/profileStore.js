@@ -1,7 +1,10 @@
+import isEqual from "fast-deep-equal";
+
 import { newId } from "../../device/ids";
 import { newcomerProfile } from "../../rules/account/profile";
 import { ALL_DAYS, withGoalRetired } from "../../rules/goals/goals";
 import { goalsOnSigningIn } from "../../rules/goals/goalSync";
+import { fieldsWhere } from "../../rules/input/fieldTables";
 import { startOf } from "../../rules/sessions/session";
 import { PROFILE } from "../../rules/storage/storedData";
 import { startOfDate } from "../../rules/time/calendar";
@@ -56,9 +59,10 @@ export function editProfile(fields) {
 }
 
 function hasSameGoals(one, other) {
-  const goalsOf = ({ goalMinutes, pastGoals }) =>
-    JSON.stringify([goalMinutes, pastGoals]);
-  return goalsOf(one) === goalsOf(other);
+  return (
+    one.goalMinutes === other.goalMinutes &&
+    isEqual(one.pastGoals, other.pastGoals)
+  );
 }
 
 /**
@@ -71,7 +75,8 @@ export function takeServerProfile({ pastGoals, ...fields }, sent) {
       (name) => profile[name] !== fields[name],
     );
     const taken = Object.entries(fields).filter(
-      ([name]) => !unsentFields.includes(name),
+      // An older server doesn't send the newest fields.
+      ([name, value]) => value !== undefined && !unsentFields.includes(name),
     );
     const areGoalsSent =
       profile.goalsUnsentFrom === null || (sent && hasSameGoals(sent, profile));
@@ -87,7 +92,7 @@ export function takeServerProfile({ pastGoals, ...fields }, sent) {
 export function takeAccountProfile(account, { createdAt, isNew }) {
   const clock = readClock();
   return change((profile) => ({
-    ...account,
+    ...fieldsWhere(account, (value) => value !== undefined),
     ...(isNew
       ? { pastGoals: profile.pastGoals, goalsUnsentFrom: ALL_DAYS }
       : goalsOnSigningIn(profile, account, clock)),

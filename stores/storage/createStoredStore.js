@@ -1,7 +1,8 @@
+import isEqual from "fast-deep-equal";
 import { create } from "zustand";
 
 import { updateDocuments } from "../../device/documents";
-import { withEditTimes } from "../../rules/storage/storedData";
+import { withEditTimes } from "../../rules/storage/editTimes";
 import { persist } from "./storageStore";
 
 /**
@@ -17,14 +18,13 @@ export function createStoredStore(definition, firstValues = () => ({})) {
   let unwrittenChanges = 0;
 
   function take(stored) {
-    const isSame =
-      JSON.stringify(stored) === JSON.stringify(useStore.getState());
-    if (unwrittenChanges === 0 && !isSame) useStore.setState(stored, true);
+    if (unwrittenChanges === 0 && !isEqual(stored, useStore.getState()))
+      useStore.setState(stored, true);
   }
 
   async function change(editFields) {
-    const now = Date.now();
-    const edit = (held) => withEditTimes(held, editFields(held), now);
+    const dating = { paths: document.datedPaths, now: Date.now() };
+    const edit = (held) => withEditTimes(held, editFields(held), dating);
     unwrittenChanges++;
     const writing = persist(() =>
       updateDocuments([document], ([held]) => [{ ...held, ...edit(held) }]),

@@ -8,6 +8,7 @@ const LONGEST_WAIT = 30 * SECOND;
 export const useStorageStore = create(() => ({
   isFailing: false,
   hasSetAsideData: false,
+  hasNewerData: false,
 }));
 
 let lastJob = Promise.resolve();
@@ -48,8 +49,19 @@ export function whenStored() {
   return lastJob;
 }
 
+/** Like whenStored, but rejects while writes fail: waiting would also hold up a backup, when it is needed most. */
+export async function finishEarlierWrites() {
+  if (useStorageStore.getState().isFailing)
+    throw new Error("Storage is failing");
+  await whenStored();
+}
+
 export function retryStorageNow() {
   endWait?.();
+}
+
+export function noteNewerData(hasNewerData) {
+  useStorageStore.setState({ hasNewerData });
 }
 
 export function noteSetAsideData(hasSetAsideData) {

@@ -48,7 +48,12 @@ export function createRecordsPhone(options) {
 
   phone.open = async function openWithRecords() {
     const app = await open();
-    const backups = require("../../stores/backup/backupStore");
+    const backups = {
+      ...require("../../stores/backup/backupStore"),
+      ...require("../../stores/backup/eraseLocalData"),
+      ...require("../../stores/backup/restoreBackup"),
+      ...require("../../stores/backup/shareRecords"),
+    };
 
     // It gives up on a task that a kill has stopped.
     async function outcomeOf(task) {

@@ -1,4 +1,5 @@
 import {
+  noteNewerData,
   noteSetAsideData,
   retryStorageNow,
   useStorageStore,
@@ -6,7 +7,7 @@ import {
 import Strip from "../../../ui/Strip";
 
 export default function StorageNotice() {
-  const { isFailing, hasSetAsideData } = useStorageStore();
+  const { isFailing, hasSetAsideData, hasNewerData } = useStorageStore();
   if (isFailing) {
     return (
       <Strip
@@ -18,13 +19,25 @@ export default function StorageNotice() {
       </Strip>
     );
   }
+  if (hasNewerData) {
+    return (
+      <Strip
+        icon="warning"
+        action={{ label: "OK", onPress: () => noteNewerData(false) }}
+      >
+        Some data is from a newer Focus Camp. Update the app to see it. What you
+        do meanwhile is saved too.
+      </Strip>
+    );
+  }
   if (!hasSetAsideData) return null;
   return (
     <Strip
       icon="warning"
       action={{ label: "OK", onPress: () => noteSetAsideData(false) }}
     >
-      Some saved data couldn’t be read. It has been set aside, not erased.
+      Some saved data couldn’t be read. It has been set aside, not erased, and
+      goes into your backups.
     </Strip>
   );
 }

@@ -1,0 +1,68 @@
+// A session's fields, beside its events. Storage, sync, the merge, replies,
+// backups and the CSV all follow this one table.
+import * as v from "valibot";
+
+import {
+  IdSchema,
+  InstantSchema,
+  TimeZoneSchema,
+  wholeNumberSchema,
+} from "../input/fields.js";
+import { BREAK_LIMITS, FOCUS_LIMITS, MODES } from "./session.js";
+
+const orNull = (schema) => v.nullish(schema, null);
+const textOrNull = v.nullable(v.string());
+const numberOrNull = v.nullable(v.number());
+
+function timeMark(reply) {
+  const schema = orNull(InstantSchema);
+  return { schema, reply, isTime: true, isMark: true, heading: null };
+}
+
+/**
+ * - `schema` reads the field from an upload or a backup. A new one is
+ *   `v.nullish(…)`, since older sessions and older apps don't have it.
+ * - `heading` names its CSV column, or is null to leave it out.
+ * - `reply` is what every server promises to send. A new field has none.
+ * - `isTime`: milliseconds that travel as ISO 8601 text.
+ * - `isMark`: it says which session and version this is, and sessionMerge.js
+ *   has a rule for it. All other fields follow the later edit.
+ */
+export const SESSION_FIELDS = {
+  id: {
+    schema: IdSchema,
+    reply: v.string(),
+    isMark: true,
+    heading: "Session id",
+  },
+  userId: {
+    schema: orNull(IdSchema),
+    reply: v.string(),
+    isMark: true,
+    heading: null,
+  },
+  mode: {
+    schema: v.picklist(MODES, "Must be countUp or remaining"),
+    reply: v.string(),
+    heading: "Mode",
+  },
+  plannedMinutes: {
+    schema: orNull(wholeNumberSchema("Focus", FOCUS_LIMITS)),
+    reply: numberOrNull,
+    heading: "Planned minutes",
+  },
+  breakMinutes: {
+    schema: orNull(wholeNumberSchema("Break", BREAK_LIMITS)),
+    reply: numberOrNull,
+    heading: null,
+  },
+  timeZone: {
+    schema: orNull(TimeZoneSchema),
+    reply: textOrNull,
+    heading: "Time zone",
+  },
+  updatedAt: timeMark(v.string()),
+  deletedAt: timeMark(textOrNull),
+  restoredAt: timeMark(textOrNull),
+  syncedAt: timeMark(v.string()),
+};
