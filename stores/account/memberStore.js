@@ -1,6 +1,6 @@
 // What the server says of the signed-in member. The camp and the blocked are
 // in the account store, which keeps them for use offline.
-import { ProfileFieldsSchema } from "../../rules/account/profile";
+import { PROFILE_FIELD_NAMES } from "../../rules/account/profile";
 import { unsentGoals } from "../../rules/goals/goalSync";
 import { callApi } from "../api/callApi";
 import { oneAtATime } from "../api/oneAtATime";
@@ -14,8 +14,6 @@ import {
 import { showNotice } from "./noticeStore";
 import { createPerAccountStore } from "./perAccountStores";
 
-const PROFILE_FIELDS = Object.keys(ProfileFieldsSchema.entries);
-
 /** `refusedFields` maps a profile field that the server wouldn't take to { value, message }. */
 export const useMemberStore = createPerAccountStore(() => ({
   isKnown: false,
@@ -27,7 +25,7 @@ export const useMemberStore = createPerAccountStore(() => ({
   refusedFields: {},
 }));
 
-export function profileFieldsOf(profile, names = PROFILE_FIELDS) {
+export function profileFieldsOf(profile, names = PROFILE_FIELD_NAMES) {
   return Object.fromEntries(names.map((name) => [name, profile[name]]));
 }
 

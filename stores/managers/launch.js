@@ -1,12 +1,17 @@
 // Opens the stores, in the order that gets Start on screen soonest.
 import { isInForeground } from "../../device/appState";
-import { onDamage } from "../../device/documents";
+import { onDamage, onNewerData } from "../../device/documents";
 import { loadFonts } from "../../device/fonts";
 import { afterNextFrame } from "../../device/frames";
+import { recoverSetAside } from "../backup/recoverSetAside";
 import { useLaunchStore } from "../launch/launchStore";
 import { keepProfile, loadTimer } from "../launch/loadStores";
 import { loadToday } from "../sessions/todayStore";
-import { noteSetAsideData, persist } from "../storage/storageStore";
+import {
+  noteNewerData,
+  noteSetAsideData,
+  persist,
+} from "../storage/storageStore";
 import { lookAtClock, currentSession } from "../timer/timerStore";
 import { followActivity } from "./activity";
 import { followAlerts } from "./alerts";
@@ -23,6 +28,7 @@ function tryThenPersist(job) {
 
 async function open() {
   onDamage(() => noteSetAsideData(true));
+  onNewerData(() => noteNewerData(true));
   followOtherTabs();
   await Promise.all([tryThenPersist(loadTimer), loadFonts()]);
   // The first reading of the zone is slow, and an idle timer can be drawn without it.
@@ -36,6 +42,7 @@ async function open() {
   followToday();
   followAlerts();
   keepProfile();
+  persist(recoverSetAside);
 }
 
 /** Resolves once the timer and today are loaded. Only the first call does the work. */
