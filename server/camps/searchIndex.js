@@ -3,6 +3,7 @@
 // the database read the first page and stop, however many camps match.
 // A lit camp has a second entry, for its place once the fire is out, so that
 // nothing has to be rewritten at midnight for search to be right.
+import isEqual from "fast-deep-equal";
 import { sql } from "kysely";
 
 import { HIGHEST_FIRE_LEVEL } from "../../rules/firewood/fire.js";
@@ -85,10 +86,7 @@ export function entriesOf(camp) {
 /** Brings a camp's entries up to date. `before` is the camp as it was last indexed. */
 export async function indexCamp(trx, camp, before) {
   const [places, oldPlaces] = [placesOf(camp), placesOf(before)];
-  if (
-    camp.searchText === before?.searchText &&
-    places.join() === oldPlaces.join()
-  )
+  if (camp.searchText === before?.searchText && isEqual(places, oldPlaces))
     return;
   await removeEntries(trx, oldPlaces);
   if (places.length)
