@@ -11,6 +11,7 @@ async function openPostgresConsole(connectionString) {
   await client.connect();
   return {
     run: async (text) => (await client.query(text)).rows,
+    load: (dump) => client.query(dump),
     close: () => client.end(),
   };
 }
@@ -21,7 +22,9 @@ function openSqliteConsole(dataDir) {
     const statement = database.prepare(text);
     return statement.reader ? statement.all() : void statement.run();
   }
-  return { run, close: () => database.close() };
+  // A dump writes the search index's own tables, which SQLite normally guards.
+  const load = async (dump) => database.unsafeMode().exec(dump);
+  return { run, load, close: () => database.close() };
 }
 
 async function runOnce(opening, text) {
@@ -30,7 +33,7 @@ async function runOnce(opening, text) {
 }
 
 /**
- * Empty storage for a server: its `env`, a moderator's console and `remove`.
+ * Empty storage for a server: its `env`, a moderator's console, `load(dump)` and `remove`.
  * It is a new database on `postgresUrl` if there is one, and otherwise SQLite.
  */
 export async function createStorage(
@@ -55,6 +58,10 @@ export async function createStorage(
     env,
     openConsole,
     sql: (text) => runOnce(openConsole(), text),
+    async load(dump) {
+      const { load, close } = await openConsole();
+      await load(dump).finally(close);
+    },
     async remove() {
       rmSync(env.DATA_DIR, { recursive: true, force: true });
       if (postgresUrl)

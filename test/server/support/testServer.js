@@ -14,7 +14,7 @@ function createClock() {
 }
 
 /**
- * A real server in this process, on empty storage, serving dist/.
+ * A real server in this process, on empty or given `storage`, serving dist/.
  *
  *   const server = await startTestServer({ at: "2027-01-12T12:00+09:00" });
  *   const { camp, owner, members } = await server.api.campOf(4);
@@ -27,9 +27,10 @@ export async function startTestServer({
   at,
   env,
   webDir,
+  storage,
   reviewEvery = 250,
 } = {}) {
-  const storage = await createStorage();
+  storage ??= await createStorage();
   const clock = createClock();
   if (at) clock.set(at);
   const settings = readSettings({
