@@ -1,0 +1,30 @@
+// A value for every declared field, unlike its default. The round-trip tests
+// fail until a new field has one here.
+import { tokyo } from "./sessions.js";
+
+export const SAMPLE_SESSION_FIELDS = {
+  id: "sample-session",
+  userId: "sample-member",
+  mode: "remaining",
+  plannedMinutes: 45,
+  breakMinutes: 7,
+  timeZone: "Asia/Kathmandu",
+  updatedAt: tokyo("10:01"),
+  deletedAt: tokyo("10:03"),
+  restoredAt: tokyo("10:02"),
+  syncedAt: tokyo("10:04"),
+};
+
+export const SAMPLE_PROFILE = {
+  displayName: "Лиса🦊勉強",
+  animal: "owl",
+  bio: "Café studies",
+  goalMinutes: 95,
+  appearMode: "focus",
+};
+
+export const SAMPLE_SETTINGS = {
+  setup: { mode: "countUp", focusMinutes: 50, breakMinutes: 10 },
+  notifications: { sessionEnd: false, fireLit: false, goalReached: false },
+  keepsScreenAwake: false,
+};
