@@ -1,3 +1,4 @@
+import { cardOf } from "../../rules/account/profile.js";
 import { Refusal } from "../../rules/api/refusals.js";
 import { requireMember } from "../../rules/camps/camp.js";
 import { decideLog, MOST_OWN_DATES } from "../../rules/firewood/firewood.js";
@@ -19,11 +20,12 @@ import {
 
 /** A member's card, whose `state` and `todayMinutes` are null unless they are in the camp's roster. */
 export function memberCard(member, campId, now) {
-  const { id, displayName, animal, bio, goalMinutes, checkIn } = member;
+  const { id, checkIn } = member;
   const isThere =
     member.campId === campId && isShown(checkIn, member.appearMode, now);
   return {
-    ...{ userId: id, displayName, animal, bio, goalMinutes },
+    userId: id,
+    ...cardOf(member),
     state: isThere ? checkIn.state : null,
     todayMinutes: isThere
       ? minutesOfCheckIn(checkIn, member.timeZone, now)

@@ -2,6 +2,7 @@
 import isEqual from "fast-deep-equal";
 
 import { accountChange } from "../../rules/account/account.js";
+import { PROFILE_FIELD_NAMES } from "../../rules/account/profile.js";
 import { cursorAt } from "../../rules/sessions/sessionSync.js";
 import { memberCard } from "./activityRoutes.js";
 import {
@@ -15,7 +16,6 @@ import {
 /** What a member sees now. */
 export function lookAround({ tables, account, now }) {
   const camp = findCamp(tables, account.campId);
-  const { displayName, animal, bio, goalMinutes, appearMode } = account;
   return {
     campId: account.campId,
     fire: camp ? fireOf(tables, camp, now) : null,
@@ -31,7 +31,7 @@ export function lookAround({ tables, account, now }) {
     sessionVersion: account.sessionVersion,
     // By the reason that a change in each is announced with.
     watched: {
-      profile_edited: [displayName, animal, bio, goalMinutes, appearMode],
+      profile_edited: PROFILE_FIELD_NAMES.map((name) => account[name]),
       owner_right_changed: account.right,
       blocks_changed: [...account.blocks],
       camp_edited: camp && { ...camp, bans: null, inviteCode: null },
