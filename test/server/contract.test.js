@@ -7,7 +7,10 @@ import { afterEach, beforeEach, describe, it } from "node:test";
 import { SOCKET_MESSAGES } from "../../rules/api/replies.js";
 import { ROUTES } from "../../rules/api/routes.js";
 import { BACKENDS } from "./support/backends.js";
-import { createContractClient } from "./support/contractClient.js";
+import {
+  createContractClient,
+  nothingCovered,
+} from "./support/contractClient.js";
 import { NOON } from "./support/suite.js";
 
 const FOLDER = new URL("contract/", import.meta.url);
@@ -23,7 +26,7 @@ const missingFrom = (covered, table) =>
 
 for (const [name, start] of Object.entries(BACKENDS)) {
   describe(`The ${name}`, () => {
-    const covered = { routes: new Set(), events: new Set() };
+    const covered = nothingCovered();
     let backend;
     let client;
 

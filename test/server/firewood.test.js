@@ -180,3 +180,38 @@ test("a comment is forty visible characters in any script", async () => {
     comment,
   );
 });
+
+test("a log's zone becomes the account's", async () => {
+  const { camp } = await server.api.campOf(1);
+  const member = await server.api.register({ timeZone: "UTC" });
+  await member.join(camp);
+  await member.sync([finishedSession("2027-01-12T08:00+09:00", 60)]);
+  await member.ask("POST /firewood", {
+    comment: "Landed",
+    timeZone: "Asia/Tokyo",
+  });
+  assert.equal((await member.ask("GET /me")).timeZone, "Asia/Tokyo");
+});
+
+test("a session whose times were corrected counts on its new day", async () => {
+  const { owner } = await server.api.campOf(1);
+  const id = "misdated";
+  await owner.sync([finishedSession("2026-12-12T11:00+09:00", 60, { id })]);
+  await owner.sync([finishedSession("2027-01-12T11:00+09:00", 60, { id })]);
+  const { footprint } = await owner.ask("POST /firewood", { comment: "Fixed" });
+  assert.equal(footprint.minutesThatDay, 60);
+});
+
+test("a member's own dates are those of the camp that they ask about", async () => {
+  const [first, second] = [
+    await server.api.campOf(2),
+    await server.api.campOf(1),
+  ];
+  const [member] = first.members;
+  await member.addLog();
+  await member.join(second.camp);
+  const { myDates } = await member.ask(
+    `GET /camps/${second.camp.id}/footprints`,
+  );
+  assert.deepEqual(myDates, []);
+});

@@ -66,3 +66,17 @@ test("local receipts are refused by default", async (t) => {
   );
   assert.deepEqual(await member.ask("GET /owner-rights"), { ownerRight: null });
 });
+
+test("a purchase after a refund gives a working right", async () => {
+  const member = await server.api.register();
+  await member.buyRight();
+  await server.sql(
+    `update owner_rights set is_refunded = 1 where user_id = '${member.id}'`,
+  );
+  await member.buyRight();
+  const { ownerRight } = await member.ask("GET /owner-rights");
+  assert.deepEqual(
+    [ownerRight.status, daysLeft({ ownerRight })],
+    ["active", 30],
+  );
+});

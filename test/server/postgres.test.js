@@ -49,8 +49,9 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
     await member.ask("PATCH /me", { bio: "Far away" });
     await watcher.sees(member, ({ bio }) => bio === "Far away");
 
-    await member.reachGoal();
     const phones = [member, east.api.asMember(member)];
+    const { cursor } = await phones[1].reachGoal();
+    assert.deepEqual(await socket.hears("sessions:changed"), { cursor });
     const posts = await Promise.all(
       [...phones, ...phones].map(({ send }) =>
         send("POST /firewood", { comment: "Once" }),

@@ -183,3 +183,32 @@ test("markup and SQL in every text field come back as text", async () => {
     assert.match(card.headers.get("content-type"), /^application\/json/);
   }
 });
+
+test("unblocking a member leaves others' blocks of them in place", async () => {
+  const {
+    owner,
+    members: [member, blocked],
+  } = await server.api.campOf(3);
+  for (const each of [owner, member])
+    await each.ask("POST /blocks", { userId: blocked.id });
+  await owner.ask(`DELETE /blocks/${blocked.id}`);
+  const { blocks } = await member.ask("GET /blocks");
+  assert.deepEqual(
+    blocks.map(({ userId }) => userId),
+    [blocked.id],
+  );
+});
+
+test("a suspended member's card can't be read", async () => {
+  const {
+    camp,
+    owner,
+    members: [member],
+  } = await server.api.campOf(2);
+  const route = `GET /camps/${camp.id}/members/${member.id}`;
+  await owner.ask(route);
+  await server.sql(
+    `update users set is_suspended = 1 where id = '${member.id}'`,
+  );
+  await assertRefused(owner.send(route), 404, "member_not_found");
+});

@@ -14,7 +14,7 @@ function openDemo(tables = sampleTables(Date.parse(NOON))) {
   return {
     tables,
     clock,
-    ...createContractClient({ ...standIn, clock }, new Set()),
+    ...createContractClient({ ...standIn, clock }),
   };
 }
 

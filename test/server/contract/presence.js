@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 
-import { MINUTE } from "../../../rules/time/units.js";
+import { HOUR, MINUTE, toIsoTime } from "../../../rules/time/units.js";
+import { finishedSession, sentSession } from "../support/sessions.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 export const CASES = {
@@ -31,5 +32,60 @@ export const CASES = {
     assert.equal(Math.floor(card.member.todayMinutes), 6);
     clock.advance(MINUTE);
     await seesState(undefined);
+  },
+
+  async "ends a hold when the newest session finishes, and not for an older one"({
+    campOf,
+    clock,
+  }) {
+    const {
+      id,
+      owner,
+      members: [member],
+    } = await campOf(2);
+    const sync = (session) =>
+      member.ask("POST /sessions/sync", { sessions: [session] });
+    async function shownState() {
+      const card = await owner.ask("GET /camps/:id/members/:userId", {
+        id,
+        userId: member.id,
+      });
+      return card.member.state;
+    }
+    const start = ["start", clock.now() - MINUTE];
+    await sync(sentSession([start], { id: "held" }));
+    const until = toIsoTime(clock.now() + HOUR);
+    await member.ask("PUT /presence", {
+      state: "focus",
+      todayMinutes: 1,
+      until,
+    });
+
+    await sync(finishedSession(clock.now() - 2 * MINUTE, 25));
+    assert.equal(await shownState(), "focus");
+    await sync(sentSession([start, ["finish", clock.now()]], { id: "held" }));
+    assert.equal(await shownState(), "idle");
+  },
+
+  async "keeps a hold that began after the newest session, when an older one syncs"({
+    campOf,
+    clock,
+  }) {
+    const { id, owner } = await campOf(1);
+    await owner.focusFor(5);
+    const until = toIsoTime(clock.now() + HOUR);
+    await owner.ask("PUT /presence", {
+      state: "focus",
+      todayMinutes: 5,
+      until,
+    });
+    await owner.ask("POST /sessions/sync", {
+      sessions: [finishedSession(clock.now() - HOUR, 25)],
+    });
+    const { member } = await owner.ask("GET /camps/:id/members/:userId", {
+      id,
+      userId: owner.id,
+    });
+    assert.equal(member.state, "focus");
   },
 };

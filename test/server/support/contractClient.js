@@ -11,13 +11,14 @@ import { assertRefused, PASSWORD, TOKYO } from "./api.js";
 import { finishedSession } from "./sessions.js";
 import { waitUntil } from "./waitUntil.js";
 
+export const nothingCovered = () => ({ routes: new Set(), events: new Set() });
 export const pluck = (list, field) => list.map((item) => item[field]);
 
 /**
  * A client of one of BACKENDS that calls routes by name. `covered` collects the
  * `routes` that succeed, and the socket `events` that a case waits for.
  */
-export function createContractClient(backend, covered) {
+export function createContractClient(backend, covered = nothingCovered()) {
   const sockets = [];
 
   function listen(token) {
