@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { cardOf } from "../../rules/account/profile";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { callApi } from "../../stores/api/callApi";
 import { useMe, useOthers } from "../shared/useCampers";
@@ -25,6 +26,5 @@ export function useMember(userId, footprint) {
   );
   const known = data?.member ?? firstSeen;
   if (present || !known) return present;
-  const { displayName, animal, bio, goalMinutes } = known;
-  return { userId, displayName, animal, bio, goalMinutes };
+  return { userId, ...cardOf(known) };
 }

@@ -1,5 +1,7 @@
 import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
 
+import { cardOf } from "../../rules/account/profile";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { useActivityStore } from "../../stores/presence/activityStore";
 import { usePresenceStore } from "../../stores/presence/presenceStore";
@@ -10,20 +12,13 @@ const NOBODY = [];
 
 /** Yourself, as this phone knows you: it never waits for the server. */
 export function useMe() {
-  const { id, displayName, animal, bio, goalMinutes } = useProfileStore();
+  const card = useProfileStore(useShallow(cardOf));
+  const id = useProfileStore((profile) => profile.id);
   const userId = useAccountStore(({ accountId }) => accountId) ?? id;
   const state = useActivityStore((activity) => activity.state);
   return useMemo(
-    () => ({
-      isMe: true,
-      userId,
-      displayName,
-      animal,
-      bio,
-      goalMinutes,
-      state,
-    }),
-    [userId, displayName, animal, bio, goalMinutes, state],
+    () => ({ isMe: true, userId, ...card, state }),
+    [userId, card, state],
   );
 }
 

@@ -31,3 +31,16 @@ test("a slow answer about the member never undoes a camp entered meanwhile", asy
   await letSync();
   expect([...campIds]).toEqual([camp.id]);
 });
+
+test("a refused field doesn't hold up the others", async () => {
+  const { phone, app } = await fernsPhone();
+  app.editProfile({ bio: "fuck", goalMinutes: 90 });
+  await letSync();
+  expect(phone.server.accountOf("fern@example.com")).toMatchObject({
+    bio: "",
+    goalMinutes: 90,
+  });
+  expect(Object.keys(app.useMemberStore.getState().refusedFields)).toEqual([
+    "bio",
+  ]);
+});
