@@ -66,7 +66,12 @@ for (const engine of ["sqlite", "postgres"]) {
       });
 
       it("still shows a locked phone's animal, and counts its minutes on", async () => {
-        const seen = await (await as(owner).connect()).sees(locked);
+        const { member: seen } = await waitUntil(async () => {
+          const card = await as(owner).ask(
+            `GET /camps/${released.campId}/members/${locked.id}`,
+          );
+          return card.member.state && card;
+        });
         assert.deepEqual(
           [seen.state, Math.round(seen.todayMinutes / 10)],
           ["focus", 4],
