@@ -86,6 +86,28 @@ test("unreadable data is set aside, and the timer works", async () => {
   assert.ok(Object.values(await exchangeTexts(phone.page)).includes("{oops"));
 });
 
+test("a newer version's data is left alone, and the timer works", async () => {
+  const key = "focus-camp/sessions/open";
+  const newer = JSON.stringify({ version: 999, data: "unknown" });
+  const phone = await open({
+    async prepare(page) {
+      await page.goto(`${server.address}/health`);
+      await exchangeTexts(page, { [key]: newer });
+    },
+  });
+  await phone.sees("from a newer Focus Camp");
+  await phone.tap("Start");
+  await eventually(async () =>
+    assert.match(
+      Object.keys(await exchangeTexts(phone.page)).join(),
+      /standby/,
+    ),
+  );
+  await phone.page.reload();
+  await phone.shows("timer-digits", /^24:/);
+  assert.equal((await exchangeTexts(phone.page))[key], newer);
+});
+
 test("once visited, the app opens with its server gone", async (t) => {
   const phone = await open({ serviceWorkers: "allow" });
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
