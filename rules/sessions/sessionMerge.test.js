@@ -80,3 +80,11 @@ test("any versions merge to the same session in any order, and again to no effec
     500,
   );
 });
+
+test("a session keeps its account, whatever the other version says", () => {
+  const owned = { ...hour, userId: "mine" };
+  expect(bothWays(owned, hour).userId).toBe("mine");
+  expect(mergeVersions(owned, { ...hour, userId: "other" }).userId).toBe(
+    "mine",
+  );
+});

@@ -71,10 +71,11 @@ async function recover(name) {
   await removeSetAside(name);
 }
 
-/** Merges back what can now be read. Rejects if storage fails. */
+/** Merges back what can now be read. Rejects if storage can't be read. */
 export async function recoverSetAside() {
   const names = await listSetAside();
   if (names.length === 0) return;
-  for (const name of names) await recover(name);
+  // One that fails waits for the next launch, and holds up no other write.
+  for (const name of names) await recover(name).catch(console.warn);
   await reloadEverything();
 }

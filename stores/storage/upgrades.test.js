@@ -205,6 +205,24 @@ describe("set-aside text", () => {
     expect(sessions.map(({ userId }) => userId)).toEqual(Array(5).fill(null));
   });
 
+  test("of an account long signed out doesn't sign the phone in again", async () => {
+    const text = JSON.stringify({ version: 1, data: { accountId: "former" } });
+    phone.disk.set("focus-camp/set-aside/account/a1", text);
+    expect((await open(1)).useAccountStore.getState().accountId).toBeNull();
+  });
+
+  test("that can't be merged stays, and holds up no other write", async () => {
+    const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+    const key = "focus-camp/set-aside/profile/a1";
+    const data = { goalMinutes: 20, editedAt: { goalMinutes: 1e18 } };
+    phone.disk.set(key, JSON.stringify({ version: 1, data }));
+    (await open(1)).finish();
+    await settle();
+    expect(warn).toHaveBeenCalled();
+    expect((await open(1)).currentSession()).toBeNull();
+    expect(setAsideKeys()).toEqual([key]);
+  });
+
   test("in a backup can't sign the phone in, or name another key", async () => {
     const app = await open(1);
     const text = JSON.stringify({ version: 1, data: { accountId: "other" } });
