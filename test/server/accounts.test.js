@@ -15,7 +15,7 @@ const logIn = (email, password) =>
 
 async function dumpDatabase() {
   const tables = MOVED_TABLES.map((name) =>
-    name.replace(/[A-Z]/, (letter) => `_${letter.toLowerCase()}`),
+    name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
   );
   const dump = [];
   for (const table of tables)
