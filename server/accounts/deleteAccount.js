@@ -35,5 +35,5 @@ export async function deleteAccount({ write, live, now }, userId) {
     }
     return touchedIds;
   });
-  await live.announce({ userIds: [userId], campIds });
+  await live.announce({ kind: "membership", userId, campIds });
 }

@@ -37,7 +37,7 @@ async function changeProfile({ user: { id }, body, write, live, now }) {
     });
     return { profile: { ...user, ...fields }, pastGoals };
   });
-  await live.announce({ userIds: [id] });
+  await live.announce({ kind: "account", userId: id });
   return changed;
 }
 

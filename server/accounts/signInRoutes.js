@@ -75,7 +75,7 @@ async function logIn(call) {
 
 async function logOut({ user, write, live }) {
   await write((trx) => revokeToken(trx, user.tokenHash));
-  await live.announce({ userIds: [user.id] });
+  await live.announce({ kind: "account", userId: user.id });
   live.leaveRoster(user.id);
   return {};
 }
@@ -95,7 +95,7 @@ async function changePassword(call) {
       keptTokenHash: user.tokenHash,
     }),
   );
-  await live.announce({ userIds: [user.id] });
+  await live.announce({ kind: "account", userId: user.id });
   return {};
 }
 

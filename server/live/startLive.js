@@ -66,12 +66,6 @@ export async function startLive(services, { reviewEvery }) {
 
     /** Tells every server of a change, of one of the kinds in changes.js. */
     announce(change) {
-      if (!change.kind)
-        change = {
-          kind: "membership",
-          userId: change.userIds[0],
-          campIds: change.campIds ?? [],
-        };
       peers.shareChange(change);
       return applyChange(live, change);
     },
