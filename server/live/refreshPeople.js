@@ -1,6 +1,8 @@
 // The one path by which a change to an account reaches its sockets and its camp,
 // whether it was made here, on another server or by a moderator: read the
 // account again, and act on what differs.
+import isEqual from "fast-deep-equal";
+
 import { accountChange } from "../../rules/account/account.js";
 import {
   CARD_FIELDS,
@@ -44,8 +46,7 @@ function applyAccount(
   { account, camp, campChange, sockets },
 ) {
   const before = person.account;
-  const haveBlocksChanged =
-    before?.blockedIds.join() !== account.blockedIds.join();
+  const haveBlocksChanged = !isEqual(before?.blockedIds, account.blockedIds);
   const notices = [
     campChange,
     differ(before, account, PROFILE_FIELD_NAMES) &&

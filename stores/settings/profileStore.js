@@ -10,7 +10,7 @@ import { PROFILE } from "../../rules/storage/storedData";
 import { startOfDate } from "../../rules/time/calendar";
 import { useHistoryStore } from "../sessions/historyStore";
 import { createStoredStore } from "../storage/createStoredStore";
-import { readClock, useClockStore } from "../timer/clockStore";
+import { readClock } from "../timer/clockStore";
 
 export const storedProfile = createStoredStore(PROFILE, () => ({
   ...newcomerProfile(Math.random),
@@ -27,7 +27,7 @@ export {
 
 /** Whether any earlier day was lived under the present goal. */
 function hasPast({ createdAt, pastGoals }, today) {
-  const { timeZone } = useClockStore.getState();
+  const { timeZone } = readClock();
   const dayStart = startOfDate(today, timeZone);
   const sessions = Object.values(useHistoryStore.getState().shelves).flat();
   return (
