@@ -11,6 +11,7 @@ import {
 import {
   afterClockCheck,
   carriedOn,
+  endChoices,
   reasonToAskForEnd,
 } from "../../rules/sessions/sessionClock";
 import { TIMER } from "../../rules/storage/storedData";
@@ -100,6 +101,15 @@ export function finish() {
 
 export function finishAt(endAt) {
   editCurrentSession((session, moment) => withEnd(session, endAt, moment));
+}
+
+/** Finishes the running session, if any, without a question: now, or where a forgotten one likely ended. */
+export function settleRunningSession() {
+  editCurrentSession((session, moment) =>
+    reasonToAskForEnd(session, moment.now)
+      ? withEnd(session, endChoices(session, moment.now).suggested, moment)
+      : withEvent(session, "finish", moment),
+  );
 }
 
 export function carryOn() {
