@@ -1,20 +1,29 @@
 import { useEffect } from "react";
 
 import {
-  forgetDeletions,
-  undoDeletion,
+  forgetChanges,
+  undoChange,
   useRecordsStore,
 } from "../../stores/sessions/recordsStore";
 import Strip from "../../ui/Strip";
 
-/** Offers to take deletions back, one by one, for as long as Records is open. */
+const KINDS = {
+  deletion: { icon: "trash", one: "Session deleted", many: "sessions deleted" },
+  edit: { icon: "pencil", one: "Session edited", many: "edits saved" },
+};
+
+/** Offers to take edits and deletions back, one by one, for as long as Records is open. */
 export default function UndoNotice() {
-  const count = useRecordsStore(({ deleted }) => deleted.length);
-  useEffect(() => forgetDeletions, []);
-  if (count === 0) return null;
+  const changes = useRecordsStore((records) => records.changes);
+  useEffect(() => forgetChanges, []);
+  if (changes.length === 0) return null;
+  const { kind } = changes.at(-1);
+  const { icon, one, many } = KINDS[kind];
+  const lastOther = changes.findLastIndex((change) => change.kind !== kind);
+  const count = changes.length - 1 - lastOther;
   return (
-    <Strip icon="trash" action={{ label: "Undo", onPress: undoDeletion }}>
-      {count === 1 ? "Session deleted" : `${count} sessions deleted`}
+    <Strip icon={icon} action={{ label: "Undo", onPress: undoChange }}>
+      {count === 1 ? one : `${count} ${many}`}
     </Strip>
   );
 }

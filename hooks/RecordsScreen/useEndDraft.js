@@ -23,19 +23,19 @@ export function useEndDraft(session) {
   const present = latestMomentOf(session, now);
   const [uses24Hours] = useState(uses24HourClock);
   // Until it is touched, the end of a running session keeps up with the clock.
-  const [draft, setDraft] = useState(null);
-  const { date, text } = draft ?? {
-    date: dateAt(present, timeZone),
-    text: clock(present),
-  };
+  const [typed, setTyped] = useState(null);
+  const text = typed ?? clock(present);
+  // Until it is chosen, the date follows the time.
+  const [chosenDate, setChosenDate] = useState(null);
 
   const nextStart = findNextStart(session);
   const times = readTypedTime(text, { uses24Hours });
   const { endAt, problem } = chooseEnd(
     session,
-    { date, times },
+    { date: chosenDate, times },
     { nextStart, now },
   );
+  const date = chosenDate ?? dateAt(endAt ?? present, timeZone);
   const explanations = {
     notATime: () => `Type a time such as ${clock(present)}`,
     beforeStart: () => `The end must be after the start, at ${clock(start)}`,
@@ -45,13 +45,13 @@ export function useEndDraft(session) {
   };
 
   const latest = Math.min(sessionTime(session, now), start + LONGEST_SESSION);
-  const stepBy = (days) => () => setDraft({ text, date: addDays(date, days) });
+  const stepBy = (days) => () => setChosenDate(addDays(date, days));
   return {
     date,
     text,
     endAt: problem ? null : endAt,
     problem: explanations[problem]?.(),
-    type: (typed) => setDraft({ date, text: typed }),
+    type: setTyped,
     showEarlier: date > dateAt(start, timeZone) ? stepBy(-1) : undefined,
     showLater: date < dateAt(latest, timeZone) ? stepBy(1) : undefined,
   };

@@ -11,15 +11,16 @@ function sumOf(days, field) {
   return days.reduce((sum, day) => sum + day[field], 0);
 }
 
-/** { date, focusMinutes, goalMinutes, reached, isAhead } for each date of a span. */
+/** { date, focusTime, focusMinutes, goalMinutes, reached, isAhead } for each date of a span. */
 export function dailyTotals(span, { totals, profile, today }) {
   return datesIn(span).map((date) => {
-    const focusMinutes = wholeMinutes(totals.get(date) ?? 0);
+    const focusTime = totals.get(date) ?? 0;
+    const focusMinutes = wholeMinutes(focusTime);
     const goalMinutes = goalOn(date, profile, today);
     const reached = focusMinutes >= goalMinutes;
     // After a flight west, there can be focus on a date that hasn't come yet.
     const isAhead = date > today && focusMinutes === 0;
-    return { date, focusMinutes, goalMinutes, reached, isAhead };
+    return { date, focusTime, focusMinutes, goalMinutes, reached, isAhead };
   });
 }
 
@@ -29,13 +30,13 @@ export function lastLivedIndex(days) {
 }
 
 /**
- * Some days taken together, those ahead left out. They are `reached` when their
- * minutes add up to their goals, whichever days were missed. Averages are
- * rounded so that one that falls short never looks like the goal.
+ * Some days taken together and rounded once, those ahead left out. They are
+ * `reached` when their minutes add up to their goals, whichever days were
+ * missed. Averages are rounded so that one that falls short never looks like the goal.
  */
 export function summaryOf(allDays) {
   const days = allDays.filter((day) => !day.isAhead);
-  const focusMinutes = sumOf(days, "focusMinutes");
+  const focusMinutes = wholeMinutes(sumOf(days, "focusTime"));
   const goalMinutes = sumOf(days, "goalMinutes");
   const reached = focusMinutes >= goalMinutes;
   const roundGoal = reached ? Math.floor : Math.ceil;

@@ -1,6 +1,6 @@
 // A session has the fields of sessionFields.js and `events`, each { id, kind, at },
 // with times in epoch milliseconds. Its start, end and state are read from the events.
-import { DAY, HOUR, MINUTE } from "../time/units.js";
+import { DAY, HOUR, MINUTE, SECOND } from "../time/units.js";
 
 export const MODES = ["countUp", "remaining"];
 export const EVENT_KINDS = ["start", "breakStart", "breakEnd", "finish"];
@@ -11,6 +11,8 @@ export const LONGEST_OPEN = 12 * HOUR;
 /** Bounds how far back a day's sessions can have started. */
 export const LONGEST_SESSION = 7 * DAY;
 export const MOST_EVENTS = 500;
+// Released apps date a finish up to a few milliseconds after its end.
+const FINISH_DATING_SLACK = SECOND;
 
 const STATE_AFTER = {
   start: "running",
@@ -116,6 +118,11 @@ export function focusTime(session, now) {
   return lengthOf(focusSpans(session, now));
 }
 
+/** The last instant of a finished session's focus, which a break may have followed. */
+export function lastFocusOf(session) {
+  return closedSpans(session).at(-1).to;
+}
+
 /** A new running session. `newId` makes a fresh id. */
 export function beginSession({ setup, userId, timeZone, now, newId }) {
   return {
@@ -145,33 +152,78 @@ export function withEvent(session, kind, { now, newId }) {
   const isFull = session.events.length + 3 > MOST_EVENTS;
   if (kind === "breakStart" && isFull) return session;
   const at = Math.max(sessionTime(session, now), lastEvent(session).at);
+  if (kind === "finish") return withFinish(session, at, newId);
   const events = [...session.events, { id: newId(), kind, at }];
   return withEvents(session, events, now);
 }
 
-/** The session finished at `endAt`, with any breaks clipped to that. */
-export function withEnd(session, endAt, { now, newId }) {
-  const [start, ...rest] = session.events;
-  const kept = rest.filter(({ kind, at }) => kind !== "finish" && at <= endAt);
+// Every start and end of a break, those that an earlier end cut off included.
+function breakEdgesOf({ events, trimmedBreaks }, newId) {
+  const edges = events.slice(1).filter(({ kind }) => kind !== "finish");
+  for (const at of trimmedBreaks ?? []) {
+    const previous = edges.at(-1) ?? events[0];
+    if (at < previous.at || edges.length + 3 > MOST_EVENTS) break;
+    const kind = previous.kind === "breakStart" ? "breakEnd" : "breakStart";
+    edges.push({ id: newId(), kind, at });
+  }
+  return edges;
+}
+
+function ended(session, endAt, newId) {
+  const [start] = session.events;
+  const edges = breakEdgesOf(session, newId);
+  const kept = edges.filter(({ at }) => at <= endAt);
+  const trimmed = edges.slice(kept.length).map(({ at }) => at);
   const id = isFinished(session) ? lastEvent(session).id : newId();
   const finish = { id, kind: "finish", at: Math.max(endAt, start.at) };
-  return withEvents(session, [start, ...kept, finish], now);
+  return {
+    ...session,
+    events: [start, ...kept, finish],
+    trimmedBreaks: trimmed.length > 0 ? trimmed : undefined,
+    syncedAt: null,
+  };
+}
+
+/**
+ * How a finished session came by its end: "presumed", "finish" or "edit". That
+ * is told by `updatedAt` lying before, at or after the end, since versions that
+ * older apps and other programs make have no other mark.
+ */
+export function originOfEnd(session) {
+  const delay = session.updatedAt - endOf(session);
+  if (delay < 0) return "presumed";
+  return delay < FINISH_DATING_SLACK ? "finish" : "edit";
+}
+
+/** An open session finished at `endAt`, by its member or its zero. */
+export function withFinish(session, endAt, newId) {
+  const finished = ended(session, endAt, newId);
+  return { ...finished, updatedAt: endOf(finished) };
+}
+
+/** An open session ended at a guess, which gives way to its real end. */
+export function withPresumedEnd(session, endAt, newId) {
+  const finished = ended(session, endAt, newId);
+  return { ...finished, updatedAt: endOf(finished) - 1 };
+}
+
+/** The session edited to end at `endAt`. Breaks past that come back if the end moves on again. */
+export function withEnd(session, endAt, { now, newId }) {
+  const edited = ended(session, endAt, newId);
+  const editedAt = Math.max(now, endOf(edited) + FINISH_DATING_SLACK);
+  return withEvents(edited, edited.events, editedAt);
 }
 
 /** The milliseconds of focus that the session would have with this end. */
 export function focusTimeWithEnd(session, endAt) {
-  return focusTime(
-    withEnd(session, endAt, { now: endAt, newId: () => "" }),
-    endAt,
-  );
+  return lengthOf(closedSpans(ended(session, endAt, () => "")));
 }
 
 /** A countdown whose zero has passed, finished at that instant; else the same session. */
 export function settledAtZero(session, { now, newId }) {
   const zero = zeroOf(session);
   if (zero === null || zero > sessionTime(session, now)) return session;
-  // Dated at zero, so an edit made since on another phone still wins.
-  return withEnd(session, zero, { now: Math.min(zero, now), newId });
+  return withFinish(session, zero, newId);
 }
 
 /** The session marked as deleted. */

@@ -3,12 +3,14 @@
 // have passed, and `clockSkew`, how far the phone's clock has been set back.
 import { HOUR, MINUTE, SECOND } from "../time/units.js";
 import {
+  breakEndOf,
   lastEvent,
   LONGEST_OPEN,
   LONGEST_SESSION,
   sessionTime,
   startOf,
   stateOf,
+  zeroOf,
 } from "./session.js";
 
 const CLOCK_JITTER = 2 * SECOND;
@@ -30,6 +32,24 @@ export function carriedOn(session, now) {
 }
 
 /**
+ * A new session that doesn't overlap the `previous` one, whose end the phone's
+ * clock has been set back behind. It runs on that session's clock.
+ */
+export function begunAfter(previous, session) {
+  const ahead = previous ? lastEvent(previous).at - startOf(session) : 0;
+  if (ahead <= 0 || ahead > LONGEST_OPEN) return session;
+  const events = [{ ...session.events[0], at: lastEvent(previous).at }];
+  return marked({ ...session, events }, startOf(session), ahead);
+}
+
+/** Where to end a session that nobody can be asked about: at `instant`, unless it was forgotten by then. */
+export function likelyEndBy(session, instant) {
+  const end = Math.min(instant, zeroOf(session) ?? Infinity);
+  if (!isForgotten(session, end)) return Math.max(end, lastEvent(session).at);
+  return endChoices(session, end).suggested;
+}
+
+/**
  * The session after a look at the clock; the same one if there is nothing to
  * note. `lag` is how much less the clock advanced than real time did while the
  * app stayed in front.
@@ -42,10 +62,17 @@ export function afterClockCheck(session, { now, lag, mustMark }) {
   return isDue ? carriedOn(session, now) : session;
 }
 
+// A countdown ends by itself, so only a break that has run out can leave it forgotten.
+function isForgotten(session, time) {
+  if (time - startOf(session) <= LONGEST_OPEN) return false;
+  if (session.mode !== "remaining") return true;
+  return stateOf(session) === "onBreak" && time > breakEndOf(session);
+}
+
 /** "tooLong" or "clockSetBack" when only its member can say when it ended; else null. */
 export function reasonToAskForEnd(session, now) {
   const time = sessionTime(session, now);
-  if (time - startOf(session) > LONGEST_OPEN) return "tooLong";
+  if (isForgotten(session, time)) return "tooLong";
   if (lastKnownTime(session) - time > SMALL_CORRECTION) return "clockSetBack";
   return null;
 }
@@ -56,12 +83,12 @@ export function endChoices(session, now) {
   const changedAt = lastEvent(session).at;
   const isOnBreak = stateOf(session) === "onBreak";
   if (reasonToAskForEnd(session, now) === "clockSetBack") {
-    const latest = startOf(session) + LONGEST_OPEN;
-    return { suggested: isOnBreak ? changedAt : known, latest };
+    return { suggested: isOnBreak ? changedAt : known, latest: known };
   }
   const latest = Math.min(
     sessionTime(session, now),
     startOf(session) + LONGEST_SESSION,
+    zeroOf(session) ?? Infinity,
   );
   const likely = Math.min(
     Math.max(known, changedAt + HOUR),

@@ -5,10 +5,12 @@ import * as v from "valibot";
 import {
   IdSchema,
   InstantSchema,
+  LATEST_INSTANT,
+  NOT_A_LIST,
   TimeZoneSchema,
   wholeNumberSchema,
 } from "../input/fields.js";
-import { BREAK_LIMITS, FOCUS_LIMITS, MODES } from "./session.js";
+import { BREAK_LIMITS, FOCUS_LIMITS, MODES, MOST_EVENTS } from "./session.js";
 
 const orNull = (schema) => v.nullish(schema, null);
 const textOrNull = v.nullable(v.string());
@@ -60,6 +62,19 @@ export const SESSION_FIELDS = {
     schema: orNull(TimeZoneSchema),
     reply: textOrNull,
     heading: "Time zone",
+  },
+  // When the breaks that now lie past the end began and ended, in epoch milliseconds.
+  trimmedBreaks: {
+    schema: v.nullish(
+      v.pipe(
+        v.array(
+          wholeNumberSchema("A break's time", { min: 0, max: LATEST_INSTANT }),
+          NOT_A_LIST,
+        ),
+        v.maxLength(MOST_EVENTS, `At most ${MOST_EVENTS} times`),
+      ),
+    ),
+    heading: null,
   },
   updatedAt: timeMark(v.string()),
   deletedAt: timeMark(textOrNull),

@@ -1,4 +1,4 @@
-import { isFinished } from "./session.js";
+import { endOf, isFinished, originOfEnd } from "./session.js";
 import { SESSION_FIELDS } from "./sessionFields.js";
 
 const CONTENT_NAMES = Object.keys(SESSION_FIELDS).filter(
@@ -18,9 +18,17 @@ function fingerprint(session) {
   return [events, ...fields].map((part) => JSON.stringify(part)).join();
 }
 
+const RANKS = { open: 0, presumed: 1, finish: 2, edit: 3 };
+
+function rankOf(session) {
+  return RANKS[isFinished(session) ? originOfEnd(session) : "open"];
+}
+
 function outranks(challenger, holder) {
-  if (isFinished(challenger) !== isFinished(holder)) {
-    return isFinished(challenger);
+  const rank = rankOf(challenger);
+  if (rank !== rankOf(holder)) return rank > rankOf(holder);
+  if (rank === RANKS.finish && endOf(challenger) !== endOf(holder)) {
+    return endOf(challenger) < endOf(holder);
   }
   if (challenger.updatedAt !== holder.updatedAt) {
     return challenger.updatedAt > holder.updatedAt;
@@ -51,9 +59,10 @@ export function isSameVersion(first, second) {
 
 /**
  * Two versions of one session as one, the same in any order: a deletion beats
- * an edit, a later restore beats the deletion, finished beats running, and
- * otherwise the later change wins. `syncedAt` survives only on a version that
- * the server is known to hold. `held` may be missing.
+ * an edit, a later restore beats the deletion, an edit beats a finish, which
+ * beats running, the earlier of two finishes stands, and otherwise the later
+ * change wins. `syncedAt` survives only on a version that the server is known
+ * to hold. `held` may be missing.
  */
 export function mergeVersions(held, incoming) {
   if (!held) return incoming;

@@ -9,6 +9,7 @@ import {
   updateShelves,
 } from "../../device/sessionArchive";
 import { startsTouching } from "../../rules/records/days";
+import { startOf } from "../../rules/sessions/session";
 import {
   monthsBetween,
   OPEN_SHELF,
@@ -33,9 +34,13 @@ function changeLocally(edit) {
   }));
 }
 
-/** The session running on this phone, if any. */
+/** The session running on this phone, if any. Of several, it is the last to have begun. */
 export function selectCurrentSession({ shelves }) {
-  return shelves[OPEN_SHELF].at(-1) ?? null;
+  return shelves[OPEN_SHELF].reduce(
+    (newest, open) =>
+      newest && startOf(newest) > startOf(open) ? newest : open,
+    null,
+  );
 }
 
 /** The months whose sessions can touch a range of dates. */

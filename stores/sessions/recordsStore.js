@@ -20,11 +20,18 @@ import {
 } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { readClock } from "../timer/clockStore";
-import { finishAt, currentSession } from "../timer/timerStore";
+import { currentSession, editRunningEnd, finishAt } from "../timer/timerStore";
 import { loadShelves, saveSessions, useHistoryStore } from "./historyStore";
 
-/** `deleted` holds the deletions that Undo can take back, the latest last. */
-export const useRecordsStore = create(() => ({ deleted: [] }));
+/** `changes` holds what Undo can take back, the latest last: { kind, before, at }. */
+export const useRecordsStore = create(() => ({ changes: [] }));
+
+// What takes back each kind of change. A session that was running comes back finished.
+const UNDOINGS = {
+  deletion: (session, change, now) => asRestored(session, now),
+  edit: (session, { before, at }, now) =>
+    withEnd(session, latestMomentOf(before, at), { now, newId }),
+};
 
 /** The sessions on some months' shelves, and the running one, that are among an account's records. */
 export function recordsOn(shelves, months, accountId) {
@@ -62,31 +69,45 @@ export function findNextStart(session) {
   return nextStartAfter(session, recordsOn(shelves, months, accountId));
 }
 
+function rememberForUndo(kind, session, at) {
+  const change = { kind, before: latestVersion(session), at };
+  useRecordsStore.setState(({ changes }) => ({
+    changes: [...changes, change],
+  }));
+}
+
 /** Gives a session an end that rules/sessions/sessionEnd allows. A running one finishes. */
 export function changeEnd(session, endAt) {
-  if (session.id === currentSession()?.id) return finishAt(endAt);
   const { now } = readClock();
+  rememberForUndo("edit", session, now);
+  if (session.id === currentSession()?.id) return editRunningEnd(endAt);
   return saveSessions([withEnd(latestVersion(session), endAt, { now, newId })]);
 }
 
-export function deleteSession(session) {
+/** Deletes a session, with no Undo. */
+export function discardSession(session) {
   const { now } = readClock();
   if (session.id === currentSession()?.id)
     finishAt(latestMomentOf(currentSession(), now));
-  useRecordsStore.setState(({ deleted }) => ({
-    deleted: [...deleted, session],
-  }));
   return saveSessions([asDeleted(latestVersion(session), now)]);
 }
 
-export function undoDeletion() {
-  const { deleted } = useRecordsStore.getState();
-  if (deleted.length === 0) return;
-  useRecordsStore.setState({ deleted: deleted.slice(0, -1) });
-  const session = latestVersion(deleted.at(-1));
-  return saveSessions([asRestored(session, readClock().now)]);
+export function deleteSession(session) {
+  rememberForUndo("deletion", session, readClock().now);
+  return discardSession(session);
 }
 
-export function forgetDeletions() {
-  useRecordsStore.setState({ deleted: [] });
+export function undoChange() {
+  const { changes } = useRecordsStore.getState();
+  const change = changes.at(-1);
+  if (!change) return;
+  useRecordsStore.setState({ changes: changes.slice(0, -1) });
+  const undo = UNDOINGS[change.kind];
+  return saveSessions([
+    undo(latestVersion(change.before), change, readClock().now),
+  ]);
+}
+
+export function forgetChanges() {
+  useRecordsStore.setState({ changes: [] });
 }

@@ -19,7 +19,7 @@ test("night follows an edit, a deletion and its Undo at once, and after a restar
   expect(app.today()).toMatchObject({ minutes: 40, isNight: false });
   app.deleteSession(session);
   expect(app.today().minutes).toBe(0);
-  await app.undoDeletion();
+  await app.undoChange();
   expect(app.today().minutes).toBe(40);
   expect((await phone.open()).today().minutes).toBe(40);
 });
@@ -37,7 +37,7 @@ test("the running session can be given an end, or deleted and brought back", asy
   await settle();
   expect([app.currentSession(), app.today().minutes]).toEqual([null, 65]);
   expect(phone.pendingAlerts()).toEqual({});
-  await app.undoDeletion();
+  await app.undoChange();
   expect([app.currentSession(), app.today().minutes]).toEqual([null, 75]);
 });
 

@@ -4,7 +4,12 @@ import memoizeOne from "memoize-one";
 import { create } from "zustand";
 
 import { focusOnDate, reachOfDates } from "../../rules/records/days";
-import { endOf, isFinished, startOf } from "../../rules/sessions/session";
+import {
+  endOf,
+  isFinished,
+  lastFocusOf,
+  startOf,
+} from "../../rules/sessions/session";
 import { countsFor, OPEN_SHELF } from "../../rules/storage/sessionShelves";
 import { dateAt } from "../../rules/time/calendar";
 import { wholeMinutes } from "../../rules/time/units";
@@ -45,7 +50,7 @@ const summaryOf = memoizeOne((shelves, accountId, today) => {
     .flatMap((name) => (shelves[name] ? nearbyOn(shelves[name], reach) : []))
     .filter((session) => countsFor(session, accountId));
   const touchesToday = (session) =>
-    [startOf(session), endOf(session)].some(
+    [startOf(session), lastFocusOf(session)].some(
       (at) => dateAt(at, session.timeZone) === today,
     );
   const finishedCount = sessions.filter(isFinished).filter(touchesToday).length;

@@ -2,18 +2,24 @@
 import { newId } from "../../device/ids";
 import {
   beginSession,
-  endOf,
   isFinished,
+  lastFocusOf,
   settledAtZero,
+  startOf,
   withEnd,
   withEvent,
+  withFinish,
+  withPresumedEnd,
 } from "../../rules/sessions/session";
 import {
   afterClockCheck,
+  begunAfter,
   carriedOn,
   endChoices,
+  likelyEndBy,
   reasonToAskForEnd,
 } from "../../rules/sessions/sessionClock";
+import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
 import { TIMER } from "../../rules/storage/storedData";
 import { nextMidnight } from "../../rules/time/calendar";
 import { MINUTE } from "../../rules/time/units";
@@ -24,6 +30,7 @@ import {
   selectCurrentSession,
   useHistoryStore,
 } from "../sessions/historyStore";
+import { sessionsNearToday } from "../sessions/todayStore";
 import { usePreferencesStore } from "../settings/preferencesStore";
 import { createStoredStore } from "../storage/createStoredStore";
 import { takeClockLag } from "./clockLag";
@@ -38,6 +45,19 @@ export function currentSession() {
   return selectCurrentSession(useHistoryStore.getState());
 }
 
+// Start works while storage can't be read, and a session stored earlier may turn up after it.
+function endSessionsBefore(newest) {
+  const older = useHistoryStore
+    .getState()
+    .shelves[OPEN_SHELF].filter((open) => open !== newest);
+  if (older.length === 0) return;
+  saveSessions(
+    older.map((open) =>
+      withPresumedEnd(open, likelyEndBy(open, startOf(newest)), newId),
+    ),
+  );
+}
+
 /**
  * Brings the open session up to date with the clock, and then, if it is still
  * open, replaces it with what `edit(session, { now, newId })` makes of it.
@@ -46,6 +66,7 @@ function editCurrentSession(edit, { mustMark = false } = {}) {
   const moment = { now: updateClock().now, newId };
   const session = currentSession();
   if (!session) return;
+  endSessionsBefore(session);
   const lag = takeClockLag(session.id);
   const current = settledAtZero(
     afterClockCheck(session, { ...moment, lag, mustMark }),
@@ -57,7 +78,7 @@ function editCurrentSession(edit, { mustMark = false } = {}) {
   if (!isFinished(edited)) return;
   const lastEnded = {
     sessionId: edited.id,
-    dayEndsAt: nextMidnight(endOf(edited), edited.timeZone),
+    dayEndsAt: nextMidnight(lastFocusOf(edited), edited.timeZone),
   };
   change(() => ({ lastEnded, restEndsAt: null }));
 }
@@ -81,7 +102,11 @@ export function start() {
   const { now, timeZone } = useClockStore.getState();
   const { setup } = usePreferencesStore.getState();
   const userId = useAccountStore.getState().accountId;
-  const session = beginSession({ setup, userId, timeZone, now, newId });
+  const previousId = useStore.getState().lastEnded?.sessionId;
+  const session = begunAfter(
+    previousId && sessionsNearToday().find(({ id }) => id === previousId),
+    beginSession({ setup, userId, timeZone, now, newId }),
+  );
   takeClockLag(session.id);
   saveNewSession(session);
   if (useStore.getState().restEndsAt) stopRest();
@@ -100,6 +125,11 @@ export function finish() {
 }
 
 export function finishAt(endAt) {
+  editCurrentSession((session) => withFinish(session, endAt, newId));
+}
+
+/** Finishes the running session as an edit, which outranks another device's finish. */
+export function editRunningEnd(endAt) {
   editCurrentSession((session, moment) => withEnd(session, endAt, moment));
 }
 
@@ -107,7 +137,11 @@ export function finishAt(endAt) {
 export function settleRunningSession() {
   editCurrentSession((session, moment) =>
     reasonToAskForEnd(session, moment.now)
-      ? withEnd(session, endChoices(session, moment.now).suggested, moment)
+      ? withPresumedEnd(
+          session,
+          endChoices(session, moment.now).suggested,
+          newId,
+        )
       : withEvent(session, "finish", moment),
   );
 }

@@ -9,6 +9,7 @@ export const SAMPLE_SESSION_FIELDS = {
   plannedMinutes: 45,
   breakMinutes: 7,
   timeZone: "Asia/Kathmandu",
+  trimmedBreaks: [tokyo("09:50"), tokyo("09:55")],
   updatedAt: tokyo("10:01"),
   deletedAt: tokyo("10:03"),
   restoredAt: tokyo("10:02"),
