@@ -35,6 +35,7 @@ const Profile = v.object({
   ...replyEntries(PROFILE_FIELDS),
   createdAt: text,
 });
+const editedAt = v.optional(v.record(text, text));
 const pastGoals = v.array(v.object({ until: text, goalMinutes: number }));
 const OwnerRight = v.nullable(
   v.object({ userId: text, productId: text, expiresAt: text, status: text }),
@@ -82,10 +83,11 @@ export const REPLIES = {
   }),
   signedIn: v.object({ token: text, profile: Profile, pastGoals }),
   profile: v.object({ profile: Profile }),
-  changedProfile: v.object({ profile: Profile, pastGoals }),
+  changedProfile: v.object({ profile: Profile, pastGoals, editedAt }),
   me: v.object({
     profile: Profile,
     pastGoals,
+    editedAt,
     email: text,
     timeZone: text,
     camp: v.nullable(Camp),

@@ -1,7 +1,13 @@
 // How past goals travel between phones and their account. A phone speaks only
 // for the days since `goalsUnsentFrom`, so one that was long offline undoes nothing older.
 import { dateAt } from "../time/calendar.js";
-import { ALL_DAYS, goalsJoinedAt, withGoalRetired } from "./goals.js";
+import {
+  ALL_DAYS,
+  changesOf,
+  goalsJoinedAt,
+  pastGoalsFromChanges,
+  withGoalRetired,
+} from "./goals.js";
 
 /** A goal changed every day for ten years. Beyond that the oldest are dropped. */
 export const MOST_SYNCED_GOALS = 3660;
@@ -31,6 +37,32 @@ export function goalsAfterChange(account, change, now) {
   );
   if (firstDay === today && account.pastGoals.length === 0) return [];
   return withGoalRetired(account, today).slice(-MOST_SYNCED_GOALS);
+}
+
+/**
+ * An account's past goals after a goal that was set at `sentAt`, its own having
+ * been set at `heldAt`. Each day has the goal last chosen on either side.
+ */
+export function goalsAfterRivalChange(account, change, { heldAt, sentAt }) {
+  const dayOf = (instant) => dateAt(instant, account.timeZone);
+  const { pastGoals = [], goalMinutes } = change;
+  const from =
+    change.pastGoalsFrom ?? (change.pastGoals ? ALL_DAYS : dayOf(sentAt));
+  const sent = changesOf({ pastGoals, goalMinutes }, from);
+  const held = changesOf(account).filter(
+    ({ on }) => on !== ALL_DAYS || from !== ALL_DAYS,
+  );
+  const [earlier, later, present] =
+    sentAt >= heldAt
+      ? [held, sent, { on: dayOf(sentAt), goalMinutes }]
+      : [sent, held, { on: dayOf(heldAt), goalMinutes: account.goalMinutes }];
+  // The devices may count their days in different zones.
+  const on = [present.on, later.at(-1)?.on ?? ALL_DAYS].sort().at(-1);
+  return pastGoalsFromChanges([
+    ...earlier.filter((one) => one.on < on),
+    ...later,
+    { ...present, on },
+  ]).slice(-MOST_SYNCED_GOALS);
 }
 
 /**

@@ -41,3 +41,33 @@ export function goalsJoinedAt(date, earlier, later) {
     ...later.pastGoals.filter(({ until }) => until > date),
   ];
 }
+
+/** Goals as the changes that made them, each { on, goalMinutes }, the first being on `from`. */
+export function changesOf({ pastGoals, goalMinutes }, from = ALL_DAYS) {
+  const past = pastGoals.filter(({ until }) => until > from);
+  const dates = [from, ...past.map(({ until }) => until)];
+  return withoutRepeats(
+    dates.map((on, index) => ({
+      on,
+      goalMinutes: past[index]?.goalMinutes ?? goalMinutes,
+    })),
+  );
+}
+
+function withoutRepeats(changes) {
+  return changes.filter(
+    ({ goalMinutes }, index) => goalMinutes !== changes[index - 1]?.goalMinutes,
+  );
+}
+
+/** The shortest list of past goals that some changes make. Of two on one date, the later in the list counts. */
+export function pastGoalsFromChanges(changes) {
+  const byDate = new Map(changes.map((change) => [change.on, change]));
+  const inOrder = withoutRepeats(
+    [...byDate.keys()].sort().map((on) => byDate.get(on)),
+  );
+  return inOrder.slice(1).map(({ on }, index) => ({
+    until: on,
+    goalMinutes: inOrder[index].goalMinutes,
+  }));
+}

@@ -2,6 +2,8 @@
 // that a restore keeps newer edits.
 import isEqual from "fast-deep-equal";
 
+import { nearestInstant } from "../input/nearestInstant.js";
+import { toIsoTime } from "../time/units.js";
 import { valueAt, withValueAt } from "./fieldPaths.js";
 
 /** When a field last changed, or 0. Older data has one time for a whole group. */
@@ -10,7 +12,19 @@ export function editTimeOf({ editedAt }, path) {
   return Math.max(editedAt[path] ?? 0, editedAt[group] ?? 0);
 }
 
-/** Changed `fields` of a held value, with `now` as the time of each of `paths` that they change. */
+/** The edit times that a document has at some paths, as they travel. */
+export function isoEditTimes(document, paths) {
+  return Object.fromEntries(
+    paths
+      .filter((path) => editTimeOf(document, path))
+      .map((path) => [
+        path,
+        toIsoTime(nearestInstant(editTimeOf(document, path))),
+      ]),
+  );
+}
+
+/** Changed `fields` of a held value, with `now` as the time of each of `paths` that they change, unless their own `editedAt` has one. */
 export function withEditTimes(held, fields, { paths, now }) {
   if (paths.length === 0) return fields;
   const edited = { ...held, ...fields };
@@ -19,7 +33,7 @@ export function withEditTimes(held, fields, { paths, now }) {
     if (!isEqual(valueAt(edited, path), valueAt(held, path)))
       editedAt[path] = now;
   }
-  return { ...fields, editedAt };
+  return { ...fields, editedAt: { ...editedAt, ...fields.editedAt } };
 }
 
 /** `held` with the values and edit times that `saved` has at some paths. */

@@ -1,11 +1,17 @@
 import { describeRight } from "../../rules/account/ownerRight.js";
-import { goalsAfterChange } from "../../rules/goals/goalSync.js";
+import { accountAfterChange } from "../../rules/account/profileChange.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
 import { describeCamp, findCampOf, findOwnedCamps } from "../camps/camps.js";
 import { findOwnFootprint } from "../firewood/footprints.js";
 import { findRight } from "../rights/rights.js";
 import { deleteAccount } from "./deleteAccount.js";
-import { accountExists, lockUser, pastGoalsOf, updateUser } from "./users.js";
+import {
+  accountExists,
+  editTimesOf,
+  lockUser,
+  pastGoalsOf,
+  updateUser,
+} from "./users.js";
 
 async function readAccount({ db, user, now }) {
   const { id, email, timeZone, lastLogDate } = user;
@@ -14,6 +20,7 @@ async function readAccount({ db, user, now }) {
   return {
     profile: user,
     pastGoals: pastGoalsOf(user),
+    editedAt: editTimesOf(user),
     email,
     timeZone,
     camp: describeCamp(camp, id, now()),
@@ -26,16 +33,24 @@ async function readAccount({ db, user, now }) {
 
 async function changeProfile({ user: { id }, body, write, live, now }) {
   requireKindWords(body);
-  const { pastGoalsFrom, ...fields } = body;
   const changed = await write(async (trx) => {
     const user = await lockUser(trx, id);
-    const held = { ...user, pastGoals: pastGoalsOf(user) };
-    const pastGoals = goalsAfterChange(held, body, now());
+    const held = {
+      ...user,
+      pastGoals: pastGoalsOf(user),
+      editedAt: editTimesOf(user),
+    };
+    const { pastGoals, editedAt, ...fields } = accountAfterChange(
+      held,
+      body,
+      now(),
+    );
     await updateUser(trx, id, {
       ...fields,
       pastGoals: JSON.stringify(pastGoals),
+      editedAt: JSON.stringify(editedAt),
     });
-    return { profile: { ...user, ...fields }, pastGoals };
+    return { profile: { ...user, ...fields }, pastGoals, editedAt };
   });
   await live.announce({ kind: "account", userId: id });
   return changed;

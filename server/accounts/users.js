@@ -34,6 +34,11 @@ export function pastGoalsOf(user) {
   return JSON.parse(user.pastGoals);
 }
 
+/** When each profile field was last changed, as ISO times. */
+export function editTimesOf(user) {
+  return JSON.parse(user.editedAt);
+}
+
 /** The name that others see. */
 export function publicName({ displayName, animal, isNameHidden }) {
   return isNameHidden ? animalName(animal) : displayName;

@@ -7,6 +7,7 @@ import { addCampRequests } from "./migrations/campRequests.js";
 import { renameCheckIns } from "./migrations/checkIns.js";
 import { createModerationAids } from "./migrations/moderationAids.js";
 import { addPastGoals } from "./migrations/pastGoals.js";
+import { addProfileEditTimes } from "./migrations/profileEditTimes.js";
 import { createTables } from "./migrations/tables.js";
 import { connectPostgres } from "./postgres.js";
 import { connectSqlite } from "./sqlite.js";
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   "003-past-goals": addPastGoals,
   "004-camp-requests": addCampRequests,
   "005-check-ins": renameCheckIns,
+  "006-profile-edit-times": addProfileEditTimes,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;

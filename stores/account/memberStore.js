@@ -2,6 +2,7 @@
 // in the account store, which keeps them for use offline.
 import { PROFILE_FIELD_NAMES } from "../../rules/account/profile";
 import { unsentGoals } from "../../rules/goals/goalSync";
+import { isoEditTimes } from "../../rules/storage/editTimes";
 import { callApi } from "../api/callApi";
 import { oneAtATime } from "../api/oneAtATime";
 import { takeServerProfile, useProfileStore } from "../settings/profileStore";
@@ -34,6 +35,10 @@ export function accountProfileIn({ profile, pastGoals }) {
   return { ...profileFieldsOf(profile), pastGoals };
 }
 
+function datedProfileIn(reply) {
+  return { ...accountProfileIn(reply), editedAt: reply.editedAt };
+}
+
 /** Takes the camp that the server has just put the member in, or null. */
 export function setCamp(camp) {
   changeAccount(() => ({ camp }));
@@ -54,8 +59,12 @@ export const sendProfile = oneAtATime(async function send() {
   const body = { ...profileFieldsOf(profile, names), ...unsentGoals(profile) };
   if (!currentAccountId() || Object.keys(body).length === 0) return;
   try {
-    const reply = await callApi("PATCH /me", { body });
-    takeServerProfile(accountProfileIn(reply), profile);
+    const editedAt = isoEditTimes(profile, names);
+    const reply = await callApi("PATCH /me", { body: { ...body, editedAt } });
+    takeServerProfile(datedProfileIn(reply), {
+      ...profile,
+      unsentFields: names,
+    });
   } catch (error) {
     const field = error.details?.field;
     if (!names.includes(field)) throw error;
@@ -99,11 +108,11 @@ export const refreshMember = oneAtATime(async function refresh() {
   ) {
     return refresh();
   }
-  const { profile, pastGoals, email, camp, ...rest } = me;
+  const { profile, pastGoals, editedAt, email, camp, ...rest } = me;
   useMemberStore.setState({ ...rest, isKnown: true });
   changeAccount(() => ({ email, camp, blocked: blocks }));
   if (profileBefore === useProfileStore.getState())
-    takeServerProfile(accountProfileIn(me));
+    takeServerProfile(datedProfileIn(me));
   if (before.camp && !camp) await explainLostCamp(before.camp);
 });
 

@@ -15,7 +15,7 @@ test("an edit of the profile is sent unasked, with only what changed", async () 
   app.editProfile({ bio: "Reading law" });
   await letSync();
   expect(phone.network.sentTo("PATCH /me").map(({ body }) => body)).toEqual([
-    { bio: "Reading law" },
+    { bio: "Reading law", editedAt: { bio: expect.any(String) } },
   ]);
 });
 

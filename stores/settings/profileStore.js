@@ -4,8 +4,9 @@ import { newId } from "../../device/ids";
 import { newcomerProfile } from "../../rules/account/profile";
 import { ALL_DAYS, withGoalRetired } from "../../rules/goals/goals";
 import { goalsOnSigningIn } from "../../rules/goals/goalSync";
-import { fieldsWhere } from "../../rules/input/fieldTables";
+import { fieldsWhere, mapFields } from "../../rules/input/fieldTables";
 import { startOf } from "../../rules/sessions/session";
+import { editTimeOf } from "../../rules/storage/editTimes";
 import { PROFILE } from "../../rules/storage/storedData";
 import { startOfDate } from "../../rules/time/calendar";
 import { useHistoryStore } from "../sessions/historyStore";
@@ -48,9 +49,13 @@ function goalsAfterEdit(profile, { goalMinutes = profile.goalMinutes }, today) {
 
 /** Changes valid profile fields here; they reach the server when it can be reached. */
 export function editProfile(fields) {
-  const { today } = readClock();
+  const { now, today } = readClock();
   return change((profile) => ({
     ...fields,
+    // An edit must outrank the value that it replaces, whatever the clock says.
+    editedAt: mapFields(fields, (_, name) =>
+      Math.max(now, editTimeOf(profile, name) + 1),
+    ),
     ...goalsAfterEdit(profile, fields, today),
     unsentFields: [
       ...new Set([...profile.unsentFields, ...Object.keys(fields)]),
@@ -67,12 +72,17 @@ function hasSameGoals(one, other) {
 
 /**
  * Takes the server's profile fields and past goals, except what has changed
- * here since. `sent` is the profile whose unsent goals the server has just taken.
+ * here since. `sent` is the profile whose unsent fields and goals the
+ * server has just weighed: where it answers otherwise, it holds a later edit.
  */
-export function takeServerProfile({ pastGoals, ...fields }, sent) {
+export function takeServerProfile({ pastGoals, editedAt, ...fields }, sent) {
   return change((profile) => {
+    const wasOutranked = (name) =>
+      editedAt?.[name] &&
+      sent?.unsentFields.includes(name) &&
+      editTimeOf(sent, name) === editTimeOf(profile, name);
     const unsentFields = profile.unsentFields.filter(
-      (name) => profile[name] !== fields[name],
+      (name) => profile[name] !== fields[name] && !wasOutranked(name),
     );
     const taken = Object.entries(fields).filter(
       // An older server doesn't send the newest fields.
@@ -83,6 +93,11 @@ export function takeServerProfile({ pastGoals, ...fields }, sent) {
     return {
       ...Object.fromEntries(taken),
       ...(areGoalsSent && { pastGoals, goalsUnsentFrom: null }),
+      editedAt: Object.fromEntries(
+        taken
+          .filter(([name]) => editedAt?.[name])
+          .map(([name]) => [name, Date.parse(editedAt[name])]),
+      ),
       unsentFields,
     };
   });
