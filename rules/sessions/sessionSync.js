@@ -1,16 +1,24 @@
 import * as v from "valibot";
 
-import { describeIssues, NOT_A_LIST } from "../input/fields.js";
-import { MINUTE } from "../time/units.js";
+import {
+  describeIssues,
+  NOT_A_LIST,
+  wholeNumberSchema,
+} from "../input/fields.js";
+import { MINUTE, SECOND } from "../time/units.js";
 import { lastEvent } from "./session.js";
 import { ExchangedSessionSchema } from "./sessionExchange.js";
 
 /** The most that one request may upload. */
 export const SYNC_LIMITS = { sessions: 1000, bytes: 4 * 1024 * 1024 };
-/** A batch that stays well inside those limits, and is quick on a phone. */
-export const SYNC_BATCH = { sessions: 250, events: 2500 };
-/** The most that one reply downloads, beside what was uploaded. */
-export const SYNC_PAGE = { sessions: 500, events: 5000 };
+/** The most sessions that one reply downloads, beside what was uploaded. */
+export const SYNC_PAGE = 500;
+/** How many sessions a phone asks one request to carry each way. `first` suits a slow link. */
+export const BATCH_SIZES = { least: 5, first: 50, most: SYNC_PAGE };
+const EVENTS_PER_SESSION = 10;
+/** A third of the time after which a request is given up. */
+const BATCH_TIME = 5 * SECOND;
+const BIGGEST_STEP = 4;
 export const MOST_SESSIONS_PER_ACCOUNT = 200000;
 /** How far ahead of the server's clock a phone's may be. */
 export const CLOCK_TOLERANCE = 10 * MINUTE;
@@ -43,18 +51,32 @@ export const SyncSchema = v.object({
     ),
     "",
   ),
+  limit: v.nullish(
+    wholeNumberSchema("Limit", { min: 1, max: SYNC_PAGE }),
+    SYNC_PAGE,
+  ),
 });
 
-/** The leading sessions that fit a size { sessions, events }, and always at least one. */
-export function takeBatch(sessions, size = SYNC_BATCH) {
+/** Up to `size` leading sessions: fewer if they have many events, and always at least one. */
+export function takeBatch(sessions, size) {
   const batch = [];
   let events = 0;
-  for (const session of sessions.slice(0, size.sessions)) {
+  for (const session of sessions.slice(0, size)) {
     events += session.events.length;
-    if (events > size.events && batch.length > 0) break;
+    if (events > size * EVENTS_PER_SESSION && batch.length > 0) break;
     batch.push(session);
   }
   return batch;
+}
+
+/** The size to follow a full batch that `took` so long. A failed one took Infinity. */
+export function nextBatchSize(size, took) {
+  const step = Math.min(
+    BIGGEST_STEP,
+    Math.max(1 / BIGGEST_STEP, BATCH_TIME / Math.max(took, 1)),
+  );
+  const { least, most } = BATCH_SIZES;
+  return Math.min(most, Math.max(least, Math.ceil(size * step)));
 }
 
 /** An entry of a reply's `rejected` list. Only `in_future` is worth sending again. */

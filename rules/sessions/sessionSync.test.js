@@ -4,9 +4,10 @@ import { sessionOf, tokyo } from "../../test/support/sessions.js";
 import { MOST_EVENTS } from "./session.js";
 import { toExchangedSession } from "./sessionExchange.js";
 import {
+  BATCH_SIZES,
   CLOCK_TOLERANCE,
+  nextBatchSize,
   readUpload,
-  SYNC_BATCH,
   SYNC_LIMITS,
   takeBatch,
 } from "./sessionSync.js";
@@ -40,7 +41,7 @@ test.each([0, 4, MOST_EVENTS / 2 - 1])(
       breaks: Array(length).fill([now, now]),
       end: now,
     });
-    const batch = takeBatch(Array(2 * SYNC_BATCH.sessions).fill(session));
+    const batch = takeBatch(Array(2000).fill(session), BATCH_SIZES.most);
     expect(batch.length).toBeGreaterThan(0);
     expect(batch.length).toBeLessThanOrEqual(SYNC_LIMITS.sessions);
     expect(JSON.stringify(batch.map(toExchangedSession)).length).toBeLessThan(
@@ -48,3 +49,24 @@ test.each([0, 4, MOST_EVENTS / 2 - 1])(
     );
   },
 );
+
+test("on any steady link, batches settle at a size that arrives in time", () => {
+  const link = fc.record({
+    size: fc.integer({ min: BATCH_SIZES.least, max: BATCH_SIZES.most }),
+    delay: fc.integer({ min: 0, max: 4000 }),
+    perSession: fc.integer({ min: 0, max: 1000 }),
+  });
+  fc.assert(
+    fc.property(link, ({ size, delay, perSession }) => {
+      const timeFor = (count) => delay + count * perSession;
+      let settled = size;
+      for (let round = 0; round < 30; round++)
+        settled = nextBatchSize(settled, timeFor(settled));
+      expect(timeFor(settled)).toBeLessThan(10000);
+      expect(settled === BATCH_SIZES.most || timeFor(settled) > 4000).toBe(
+        true,
+      );
+    }),
+    { seed: 4 },
+  );
+});

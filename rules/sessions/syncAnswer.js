@@ -6,7 +6,6 @@ import {
   cursorAt,
   MOST_SESSIONS_PER_ACCOUNT,
   rejection,
-  SYNC_PAGE,
   takeBatch,
 } from "./sessionSync.js";
 
@@ -56,10 +55,10 @@ export function mergeUpload(uploaded, { held, tally, now }) {
  * The leading `changes` that one reply downloads, and the `version` that they
  * reach. The `merged` upload goes back anyway, so it takes up no room.
  */
-export function takePage(changes, { after, merged }) {
+export function takePage(changes, { after, merged, limit }) {
   const uploaded = byId(merged);
   const others = changes.filter(({ id }) => !uploaded.has(id));
-  const firstLeftOut = others[takeBatch(others, SYNC_PAGE).length];
+  const firstLeftOut = others[takeBatch(others, limit).length];
   const page = firstLeftOut
     ? changes.slice(0, changes.indexOf(firstLeftOut))
     : changes;

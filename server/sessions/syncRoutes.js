@@ -1,7 +1,6 @@
 import {
   cursorAt,
   readUpload,
-  SYNC_PAGE,
   versionOfCursor,
 } from "../../rules/sessions/sessionSync.js";
 import {
@@ -43,11 +42,11 @@ async function announceUpload({ db, user, live }, { changed, tally }) {
   await live.announce({ kind: "sessions", userId, cursor });
 }
 
-async function download(db, userId, { after, merged }) {
-  const limit = SYNC_PAGE.sessions + merged.length;
-  const changes = await findChangesAfter(db, userId, after, limit);
-  const { page, version } = takePage(changes, { after, merged });
-  const isWhole = page.length === changes.length && changes.length < limit;
+async function download(db, userId, { after, merged, limit }) {
+  const most = limit + merged.length;
+  const changes = await findChangesAfter(db, userId, after, most);
+  const { page, version } = takePage(changes, { after, merged, limit });
+  const isWhole = page.length === changes.length && changes.length < most;
   const remaining = isWhole ? 0 : await countChangesAfter(db, userId, version);
   return { page, version, remaining };
 }
@@ -70,7 +69,7 @@ async function sync(call) {
     after,
     merged,
     rejected: [...rejected, ...turnedAway],
-    ...(await download(db, userId, { after, merged })),
+    ...(await download(db, userId, { after, merged, limit: body.limit })),
   });
 }
 

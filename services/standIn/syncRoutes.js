@@ -46,7 +46,11 @@ function sync({ account, body, now }) {
 
   const after = versionOfCursor(userId, body.cursor);
   const changes = account.sessions.filter(({ version }) => version > after);
-  const { page, version } = takePage(changes, { after, merged });
+  const { page, version } = takePage(changes, {
+    after,
+    merged,
+    limit: body.limit,
+  });
   return syncReply(before, {
     after,
     merged,

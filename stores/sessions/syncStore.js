@@ -2,12 +2,19 @@
 import * as v from "valibot";
 
 import { listUnsyncedMonths, readShelves } from "../../device/sessionArchive";
+import { ACCOUNT_REFUSALS } from "../../rules/api/refusals";
+import { endOf, isFinished } from "../../rules/sessions/session";
 import {
   ExchangedSessionSchema,
   toExchangedSession,
 } from "../../rules/sessions/sessionExchange";
-import { takeBatch } from "../../rules/sessions/sessionSync";
+import {
+  BATCH_SIZES,
+  nextBatchSize,
+  takeBatch,
+} from "../../rules/sessions/sessionSync";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
+import { DAY } from "../../rules/time/units";
 import {
   changeAccount,
   currentAccountId,
@@ -15,22 +22,38 @@ import {
 } from "../account/accountStore";
 import { createPerAccountStore } from "../account/perAccountStores";
 import { callApi } from "../api/callApi";
+import { useConnectionStore } from "../api/connectionStore";
 import { oneAtATime } from "../api/oneAtATime";
 import { whenStored } from "../storage/storageStore";
 import { readClock } from "../timer/clockStore";
-import { rewriteSessions, saveSyncedSessions } from "./historyStore";
+import {
+  monthsForDates,
+  rewriteSessions,
+  saveSyncedSessions,
+} from "./historyStore";
 
-/** `progress` is { done, total } during a sync. `rejected` is what the server last refused. */
+const FAILURES_WORTH_TELLING = 3;
+
+/**
+ * `progress` is { done, total } during a sync. `rejected` is what the server
+ * last refused. `failureCount` tries in a row have failed, with `waitingCount`
+ * sessions still to send.
+ */
 export const useSyncStore = createPerAccountStore(() => ({
   progress: null,
   rejected: [],
-  hasFailed: false,
+  failureCount: 0,
+  waitingCount: 0,
 }));
 
+export function selectKeepsFailing({ failureCount }) {
+  return failureCount >= FAILURES_WORTH_TELLING;
+}
+
 /** The account's unsynced sessions, newest first. It adopts those that have no account. */
-async function collectUnsynced(accountId) {
+async function collectUnsynced(accountId, listMonths = listUnsyncedMonths) {
   await whenStored();
-  const months = await listUnsyncedMonths();
+  const months = await listMonths();
   const waiting = [];
   for (const name of [OPEN_SHELF, ...months.reverse()]) {
     const unsynced = (await readShelves([name]))[name].filter(
@@ -60,10 +83,41 @@ function readDownload(sessions) {
     }));
 }
 
-function markAllUnsynced(accountId) {
+/** For when the server no longer holds an account's sessions. */
+export function markAllUnsynced(accountId) {
   return rewriteSessions((session) =>
     session.userId === accountId ? { ...session, syncedAt: null } : session,
   );
+}
+
+async function send(sessions, limit) {
+  const reply = await callApi("POST /sessions/sync", {
+    body: {
+      sessions: sessions.map(toExchangedSession),
+      cursor: useAccountStore.getState().syncCursor,
+      limit,
+    },
+  });
+  await saveSyncedSessions(readDownload(reply.sessions));
+  return reply;
+}
+
+let batchSize = BATCH_SIZES.first;
+
+/** Sends as many of the waiting sessions as the link has lately carried in good time. */
+async function sendBatch(waiting) {
+  const batch = takeBatch(waiting, batchSize);
+  const sentAt = Date.now();
+  try {
+    const reply = await send(batch, batchSize);
+    // A batch with room to spare says little about the link.
+    if (reply.hasMore || batch.length < waiting.length)
+      batchSize = nextBatchSize(batchSize, Date.now() - sentAt);
+    return { reply, rest: waiting.slice(batch.length) };
+  } catch (error) {
+    batchSize = nextBatchSize(batchSize, Infinity);
+    throw error;
+  }
 }
 
 async function exchange(accountId, unsynced) {
@@ -72,29 +126,33 @@ async function exchange(accountId, unsynced) {
   let done = 0;
   let hasMore = true;
   while ((hasMore || waiting.length > 0) && accountId === currentAccountId()) {
-    const batch = takeBatch(waiting);
-    const reply = await callApi("POST /sessions/sync", {
-      body: {
-        sessions: batch.map(toExchangedSession),
-        cursor: useAccountStore.getState().syncCursor,
-      },
-    });
-    await saveSyncedSessions(readDownload(reply.sessions));
+    useSyncStore.setState({ waitingCount: waiting.length });
+    const { reply, rest } = await sendBatch(waiting);
     const cursor = reply.hasLostSessions ? null : reply.cursor;
     if (reply.hasLostSessions) await markAllUnsynced(accountId);
     // The cursor follows the sessions, so a kill between them only repeats a page.
     await changeAccount((account) =>
       account.accountId === accountId ? { syncCursor: cursor } : {},
     );
-    waiting = waiting.slice(batch.length);
+    waiting = rest;
     hasMore = reply.hasMore;
     rejected.push(...reply.rejected);
     done += reply.sessions.length + reply.rejected.length;
     useSyncStore.setState({
       progress: { done, total: done + waiting.length + reply.remaining },
+      failureCount: 0,
     });
   }
   return rejected;
+}
+
+// Having no network, or losing the account, has a notice of its own.
+function noteFailure({ code }) {
+  const { isNetworkUp } = useConnectionStore.getState();
+  if (!isNetworkUp || ACCOUNT_REFUSALS.includes(code)) return;
+  useSyncStore.setState(({ failureCount }) => ({
+    failureCount: failureCount + 1,
+  }));
 }
 
 let wantsDownload = false;
@@ -113,12 +171,9 @@ const runSync = oneAtATime(async () => {
     const unsynced = await collectUnsynced(accountId);
     if (!mustAsk && unsynced.length === 0) return;
     useSyncStore.setState({ progress: { done: 0, total: unsynced.length } });
-    useSyncStore.setState({
-      rejected: await exchange(accountId, unsynced),
-      hasFailed: false,
-    });
+    useSyncStore.setState({ rejected: await exchange(accountId, unsynced) });
   } catch (error) {
-    useSyncStore.setState({ hasFailed: true });
+    if (accountId === currentAccountId()) noteFailure(error);
     throw error;
   } finally {
     if (useSyncStore.getState().progress)
@@ -141,4 +196,23 @@ export function syncUpTo(cursor) {
 /** Syncs if anything here has changed. */
 export function syncChanges() {
   return runSync();
+}
+
+/** Sends just the sessions that may have minutes today, without waiting for a sync that is under way. */
+export async function syncToday() {
+  const accountId = currentAccountId();
+  if (!accountId) return;
+  const { today, now } = readClock();
+  const unsynced = await collectUnsynced(accountId, () =>
+    monthsForDates(today, today),
+  );
+  // Today began up to two days ago in the zone of a session made on a journey.
+  let waiting = unsynced.filter(
+    (session) => !isFinished(session) || endOf(session) > now - 2 * DAY,
+  );
+  while (waiting.length > 0 && accountId === currentAccountId()) {
+    const batch = takeBatch(waiting, BATCH_SIZES.first);
+    await send(batch, 1);
+    waiting = waiting.slice(batch.length);
+  }
 }

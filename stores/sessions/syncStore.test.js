@@ -1,9 +1,10 @@
-import { MINUTE } from "../../rules/time/units";
+import { MINUTE, SECOND } from "../../rules/time/units";
 import { letSync, signedUpPhone } from "../../test/support/onlinePhone";
 import { settle } from "../../test/support/phone";
 import { longHistory, sessionOf, tokyo } from "../../test/support/sessions";
 
 const SYNC = "POST /sessions/sync";
+const TIMEOUT = 15 * SECOND;
 const FERN = "fern@example.com";
 const MOSS = "moss@example.com";
 
@@ -75,17 +76,21 @@ test("a session whose reply was lost stays with the account that it was sent to"
   expect(phone.uploadedIds()).toEqual([session.id]);
 });
 
-test("a failed upload is tried again unasked", async () => {
+test("a failed upload is tried again unasked, and shown once it keeps failing", async () => {
   const { phone, app } = await fernsPhone();
+  const keepsFailing = () =>
+    app.selectKeepsFailing(app.useSyncStore.getState());
   const session = sessionOn("2027-01-12");
   phone.network.setReachable(false);
   await record(app, session);
-  expect(app.useSyncStore.getState().hasFailed).toBe(true);
+  expect(keepsFailing()).toBe(false);
   await phone.runUntil(Date.now() + MINUTE);
+  expect(keepsFailing()).toBe(true);
+  expect(app.useSyncStore.getState().waitingCount).toBe(1);
   phone.network.setReachable(true);
   await phone.runUntil(Date.now() + MINUTE);
   expect(phone.uploadedIds()).toEqual([session.id]);
-  expect(app.useSyncStore.getState().hasFailed).toBe(false);
+  expect(keepsFailing()).toBe(false);
 });
 
 test("a server restored from an older backup is sent its lost sessions again", async () => {
@@ -153,4 +158,49 @@ test("a kill at any write of a sync loses nothing, and the next sync completes i
     expect(again.useStorageStore.getState().hasSetAsideData).toBe(false);
   }
   expect(writes).toBeGreaterThan(10);
+});
+
+// Makes each sync take as long as its bytes need, and time out as httpTransport does.
+function slowDown(server, bytesPerSecond) {
+  const { send } = server;
+  const timeFor = (value) =>
+    (JSON.stringify(value).length / bytesPerSecond) * SECOND;
+  const wait = (time) => new Promise((resolve) => setTimeout(resolve, time));
+  server.send = async (route, request) => {
+    if (route !== SYNC) return send(route, request);
+    const up = timeFor(request.body);
+    const reply = up < TIMEOUT ? await send(route, request) : {};
+    const took = up + timeFor(reply);
+    await wait(Math.min(took, TIMEOUT));
+    if (took >= TIMEOUT) throw new Error("timeout");
+    return reply;
+  };
+}
+
+test.each([128, 24])(
+  "at %i kbit/s a long history goes up, and comes down on another phone",
+  async (kilobits) => {
+    const { phone, app } = await fernsPhone();
+    slowDown(phone.server, (kilobits * 1000) / 8);
+    await record(app, ...longHistory(600, tokyo("00:00")));
+    await jest.advanceTimersByTimeAsync(8 * MINUTE);
+    expect(phone.server.sessionIdsOf(FERN)).toHaveLength(600);
+
+    const onTablet = await phone.anotherPhone().open();
+    await onTablet.signInAs(FERN);
+    await jest.advanceTimersByTimeAsync(4 * MINUTE);
+    expect(await onTablet.storedSessions()).toHaveLength(600);
+  },
+  30 * SECOND,
+);
+
+test("today's sessions are sent while old history is still on its way", async () => {
+  const { phone, app } = await fernsPhone();
+  phone.network.holdReply(SYNC);
+  await record(app, ...longHistory(200, tokyo("2026-12-01T00:00")));
+  const todays = sessionOn("2027-01-12");
+  await record(app, todays);
+  phone.network.log.length = 0;
+  await app.syncToday();
+  expect(phone.uploadedIds()).toEqual([todays.id]);
 });

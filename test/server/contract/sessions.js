@@ -30,6 +30,8 @@ export const CASES = {
       [first.sessions.length, first.hasMore, first.remaining],
       [500, true, 1],
     );
+    const few = await sync({ limit: 7 });
+    assert.deepEqual([few.sessions.length, few.remaining], [7, 494]);
     const rest = await sync({ cursor: first.cursor });
     assert.deepEqual(
       [pluck(rest.sessions, "id"), rest.hasMore],
