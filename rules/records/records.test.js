@@ -31,6 +31,14 @@ function ledgerOf(minutes, profile) {
 const weekOf = (...given) => summaryOf(dailyTotals(WEEK, ledgerOf(...given)));
 const oneDay = (date) => ({ firstDate: date, lastDate: date });
 
+test("a week is rounded down once, not each of its days", () => {
+  expect(weekOf([59.9, 59.9, 59.9, 59.9, 59.9, 59.9, 63.6])).toMatchObject({
+    focusMinutes: 423,
+    reachedCount: 1,
+  });
+  expect(weekOf([59.5, 59.5, 59.5, 59.5, 60, 60, 62]).reached).toBe(true);
+});
+
 test("a week is reached by its average, with three days missed", () => {
   expect(weekOf([90, 90, 0, 90, 0, 30, 120])).toMatchObject({
     reached: true,

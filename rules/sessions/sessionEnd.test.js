@@ -3,8 +3,15 @@ import fc from "fast-check";
 import { anySession, holds } from "../../test/support/properties.js";
 import { sessionOf, tokyo } from "../../test/support/sessions.js";
 import { addDays, dateAt } from "../time/calendar.js";
-import { DAY } from "../time/units.js";
-import { findEventProblem, startOf, withEnd } from "./session.js";
+import { DAY, MINUTE } from "../time/units.js";
+import {
+  endOf,
+  findEventProblem,
+  focusSpans,
+  focusTimeWithEnd,
+  startOf,
+  withEnd,
+} from "./session.js";
 import { chooseEnd, nextStartAfter } from "./sessionEnd.js";
 
 const session = sessionOf({ start: tokyo("09:00"), end: tokyo("09:25:40") });
@@ -84,3 +91,63 @@ test("an allowed end always leaves a whole session", () =>
       expect(findEventProblem(events)).toBeNull();
     }),
   ));
+
+function typed(time, fields, limits) {
+  const edited = sessionOf(fields);
+  const times = [time.slice(0, 2) * 60 + Number(time.slice(3))];
+  const { endAt, problem } = chooseEnd(
+    edited,
+    { times },
+    { nextStart: Infinity, now: tokyo("2027-01-15T00:00"), ...limits },
+  );
+  return problem ?? focusTimeWithEnd(edited, endAt) / MINUTE;
+}
+
+test("an end typed to the minute gives whole minutes, as far as there is room", () => {
+  const early = { start: tokyo("09:00:21"), end: tokyo("09:10") };
+  expect(typed("10:00", early)).toBe(60);
+  const breaks = [[tokyo("09:02:00"), tokyo("09:05:20")]];
+  expect(typed("09:28", { ...early, breaks })).toBe(25);
+  expect(typed("10:00", early, { nextStart: tokyo("10:00:06") })).toBe(59.75);
+  expect(typed("10:00", early, { now: tokyo("10:00:06") })).toBe(59.75);
+  expect(typed("09:00", early)).toBe("beforeStart");
+});
+
+test.each([
+  ["23:30", "2027-01-13T00:40", "23:50", 20],
+  ["23:30", "2027-01-13T00:40", "01:00", 90],
+  ["23:30", "2027-01-13T00:40", "23:20", "beforeStart"],
+  ["23:00", "23:50", "00:10", 70],
+  ["09:00", "09:25", "08:59", "beforeStart"],
+  ["09:00", "09:25", "23:00", 840],
+])("from %s to %s, %s with no date is %s", (start, end, time, expected) => {
+  expect(typed(time, { start: tokyo(start), end: tokyo(end) })).toBe(expected);
+});
+
+test("after any other ends, the first one gives the same focus again", () =>
+  holds(
+    fc.property(anySession, fc.array(fc.nat(100)), (any, percents) => {
+      fc.pre(endOf(any) !== null);
+      const moment = { now: endOf(any), newId: () => "new" };
+      const length = endOf(any) - startOf(any);
+      const edited = [...percents, 100].reduce(
+        (last, percent) =>
+          withEnd(
+            last,
+            startOf(any) + Math.round((length * percent) / 100),
+            moment,
+          ),
+        any,
+      );
+      expect(focusSpans(edited)).toEqual(focusSpans(any));
+    }),
+  ));
+
+test("trimmed breaks that another program has muddled leave a whole session", () => {
+  const trimmedBreaks = [tokyo("09:40"), tokyo("08:00"), tokyo("09:50")];
+  const { events } = withEnd({ ...session, trimmedBreaks }, tokyo("10:00"), {
+    now: LIMITS.now,
+    newId: () => "new",
+  });
+  expect(findEventProblem(events)).toBeNull();
+});

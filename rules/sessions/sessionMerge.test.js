@@ -3,7 +3,15 @@ import fc from "fast-check";
 import { holds } from "../../test/support/properties.js";
 import { sessionOf, tokyo } from "../../test/support/sessions.js";
 import { MINUTE } from "../time/units.js";
-import { asDeleted, asRestored, endOf, withEnd, withEvent } from "./session.js";
+import {
+  asDeleted,
+  asRestored,
+  endOf,
+  withEnd,
+  withEvent,
+  withFinish,
+  withPresumedEnd,
+} from "./session.js";
 import { mergeVersions } from "./sessionMerge.js";
 
 const running = sessionOf({ start: tokyo("09:00") });
@@ -31,6 +39,24 @@ test("finished beats running, however late the running one changed", () => {
   ).toBe(tokyo("10:00"));
 });
 
+test("of two finishes the earlier stands, unless the later is an edit", () => {
+  const short = withEvent(running, "finish", at("09:05"));
+  expect(endOf(bothWays(short, hour))).toBe(tokyo("09:05"));
+  for (const edited of [
+    withEnd(short, tokyo("09:50"), at("10:30")),
+    withEnd(running, tokyo("09:50"), at("09:50")),
+  ])
+    expect(endOf(bothWays(short, edited))).toBe(tokyo("09:50"));
+});
+
+test("a presumed end gives way to the real one, earlier or later", () => {
+  for (const time of ["09:30", "11:00"]) {
+    const presumed = withPresumedEnd(running, tokyo(time), () => "presumed");
+    expect(endOf(bothWays(presumed, hour))).toBe(tokyo("10:00"));
+    expect(endOf(bothWays(presumed, running))).toBe(tokyo(time));
+  }
+});
+
 test("undo and deleting again each win, even on a clock that is behind", () => {
   const deleted = asDeleted(hour, tokyo("12:00"));
   const undone = asRestored(deleted, tokyo("11:00"));
@@ -56,6 +82,10 @@ test("any versions merge to the same session in any order, and again to no effec
     (session, now) => withEnd(session, now, { now, newId: () => `end-${now}` }),
     (session, now) =>
       withEnd(session, now - MINUTE, { now, newId: () => `end-${now}` }),
+    (session, now) =>
+      withEvent(session, "finish", { now, newId: () => `end-${now}` }),
+    (session, now) => withFinish(session, now - MINUTE, () => `end-${now}`),
+    (session, now) => withPresumedEnd(session, now, () => `end-${now}`),
     asDeleted,
     asRestored,
   ];

@@ -131,7 +131,16 @@ test("a session across midnight is one row, and its days follow each new end", a
     await phone.shows("bar-chart-reading", `Today: ${today} / 60 min`);
   }
 
-  await setEnd(phone, "13:00", 1);
+  await setEnd(phone, "23:45", 1);
+  await phone.shows("period-total", "15 min");
+  await setEnd(phone, "00:40", 1);
+  await phone.shows("period-total", "50 min");
+  await phone.tap("Undo");
+  await phone.shows("period-total", "15 min");
+  await phone.tap("Undo");
+  await phone.shows("period-total", "20 min");
+
+  await setEnd(phone, "12:30", 1);
   await phone.sees("The end can’t be in the future");
   await assertAccessible(phone.page);
   await phone.field("End time").fill("8:01");
