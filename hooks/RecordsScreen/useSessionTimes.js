@@ -1,6 +1,7 @@
 import { daysBetween } from "../../rules/records/periods";
 import { startOf } from "../../rules/sessions/session";
 import { dateAt, offsetAt } from "../../rules/time/calendar";
+import { nameOfZone } from "../../rules/time/zones";
 import { useClockStore } from "../../stores/timer/clockStore";
 import { useTimeOfDay } from "../shared/useTimeOfDay";
 
@@ -15,9 +16,7 @@ export function useSessionTimes(session) {
   const start = startOf(session);
   const clock = (instant) => timeOfDay(instant, timeZone);
   const isAway = offsetAt(start, timeZone) !== offsetAt(start, phoneZone);
-  const place = isAway
-    ? `, ${timeZone.split("/").at(-1).replaceAll("_", " ")} time`
-    : "";
+  const place = isAway ? `, ${nameOfZone(timeZone)} time` : "";
 
   function range(end) {
     if (end === null) return `Since ${clock(start)}${place}`;

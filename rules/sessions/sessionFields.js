@@ -7,7 +7,7 @@ import {
   InstantSchema,
   LATEST_INSTANT,
   NOT_A_LIST,
-  TimeZoneSchema,
+  RecordedZoneSchema,
   wholeNumberSchema,
 } from "../input/fields.js";
 import { BREAK_LIMITS, FOCUS_LIMITS, MODES, MOST_EVENTS } from "./session.js";
@@ -59,7 +59,7 @@ export const SESSION_FIELDS = {
     heading: null,
   },
   timeZone: {
-    schema: orNull(TimeZoneSchema),
+    schema: orNull(RecordedZoneSchema),
     reply: textOrNull,
     heading: "Time zone",
   },

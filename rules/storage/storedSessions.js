@@ -13,7 +13,7 @@ import {
   isFinished,
 } from "../sessions/session.js";
 import { SESSION_FIELDS } from "../sessions/sessionFields.js";
-import { isTimeZone } from "../time/calendar.js";
+import { isTimeZone } from "../time/zones.js";
 
 const instant = v.pipe(v.number(), v.minValue(0), v.maxValue(LATEST_INSTANT));
 const maybeNumber = v.nullable(v.number());

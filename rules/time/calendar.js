@@ -1,73 +1,18 @@
-// Dates are "YYYY-MM-DD" text, instants are epoch milliseconds, zones are IANA names.
+// Dates are "YYYY-MM-DD" text, instants are epoch milliseconds, zones are those of zones.js.
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
 
-import { DAY, MINUTE, SECOND } from "./units.js";
+import { DAY, MINUTE } from "./units.js";
+import { offsetAt } from "./zones.js";
+
+export { offsetAt };
 
 dayjs.extend(utc);
 
-const WEEK = 7 * DAY;
-const zones = new Map();
 const datesByDayNumber = new Map();
-
-function zoneNamed(timeZone) {
-  // Intl ignores letter case, so the spellings of one zone share an entry.
-  const key = timeZone.toLowerCase();
-  if (!zones.has(key)) {
-    const clockFace = new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      hour12: false,
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-      second: "numeric",
-    });
-    zones.set(key, { clockFace, weeklyOffsets: new Map() });
-  }
-  return zones.get(key);
-}
-
-// dayjs's own timezone plugin doesn't run on Hermes, so offsets come from Intl.
-function readOffset({ clockFace }, instant) {
-  const [month, day, year, hour, minute, second] = clockFace
-    .format(instant)
-    .match(/\d+/g)
-    .map(Number);
-  const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute, second);
-  return wallClock - Math.floor(instant / SECOND) * SECOND;
-}
-
-function offsetAtWeek(zone, week) {
-  if (!zone.weeklyOffsets.has(week)) {
-    zone.weeklyOffsets.set(week, readOffset(zone, week * WEEK));
-  }
-  return zone.weeklyOffsets.get(week);
-}
 
 function dayNumberOf(date) {
   return Date.parse(date) / DAY;
-}
-
-/** Whether the platform knows this zone. */
-export function isTimeZone(timeZone) {
-  try {
-    zoneNamed(timeZone);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-/** How far a zone's clocks are ahead of UTC at an instant, in milliseconds. */
-export function offsetAt(instant, timeZone) {
-  // Intl is slow, and a week that starts and ends on one offset keeps it throughout.
-  const zone = zoneNamed(timeZone);
-  const week = Math.floor(instant / WEEK);
-  const offset = offsetAtWeek(zone, week);
-  if (offset === offsetAtWeek(zone, week + 1)) return offset;
-  return readOffset(zone, instant);
 }
 
 /** What a zone's clocks show at an instant, as a dayjs in UTC mode. */

@@ -1,5 +1,7 @@
-const MORNING = /a\.?m?\.?|午前|上午|오전/;
-const AFTERNOON = /p\.?m?\.?|午後|下午|오후/;
+import { withPlainDigits } from "../input/digits.js";
+
+const MORNING = /a\.?m?\.?|午前|上午|오전|ص/;
+const AFTERNOON = /p\.?m?\.?|午後|下午|오후|م/;
 // 9, 905, 9:05, 9.05, 9 05, 9h05, 9時5分, 9:05:00
 const CLOCK_FACE =
   /^(\d{1,2}?)(?:(\d\d)|[:.,h ](\d\d)(?::00)?|[時시](?:(\d\d?)[分분]?)?|h)?$/;
@@ -9,7 +11,7 @@ const CLOCK_FACE =
  * time, and two for a bare "9:05" from someone whose clock has twelve hours.
  */
 export function readTypedTime(text, { uses24Hours }) {
-  const typed = text.normalize("NFKC").toLowerCase();
+  const typed = withPlainDigits(text).toLowerCase();
   const [isMorning, isAfternoon] = [MORNING.test(typed), AFTERNOON.test(typed)];
   const face = typed
     .replace(isMorning ? MORNING : AFTERNOON, "")

@@ -65,7 +65,14 @@ function spoil(body, value) {
   ];
 }
 
+/** A refusal, and each rejected session of a sync, says its cause in our words and not the validator's. */
+function assertOwnWords(reply) {
+  for (const { message = "" } of [reply, ...(reply.rejected ?? [])])
+    assert.doesNotMatch(message, /Invalid |Expected |[Rr]eceived /);
+}
+
 function assertHandled({ status, body }, sent) {
+  assertOwnWords(body);
   const isClear =
     status === 200 || (status < 500 && body.error && body.message.length < 300);
   assert.ok(
@@ -164,6 +171,7 @@ test("a socket's bad messages get a clear refusal, and it stays usable", async (
         JSON.stringify(message),
       );
       assert.notEqual(reply.error, "server_error");
+      assertOwnWords(reply);
     }
     assert.deepEqual(await report("idle"), {});
     socket.close();
