@@ -1,3 +1,4 @@
+import { canonicalEmail } from "../../rules/account/email.js";
 import { newcomerProfile } from "../../rules/account/profile.js";
 import { Refusal } from "../../rules/api/refusals.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
@@ -13,15 +14,16 @@ async function verifyCredentials(
   { email, password },
   refusal = "wrong_credentials",
 ) {
-  const guesser = `${email} ${address}`;
+  const mailbox = canonicalEmail(email);
+  const guesser = `${mailbox} ${address}`;
   await limits.passwordsPerAddress.spend(address);
   await limits.guessesPerEmailAndAddress.spend(guesser, "too_many_guesses");
-  await limits.guessesPerEmail.spend(email, "too_many_guesses");
+  await limits.guessesPerEmail.spend(mailbox, "too_many_guesses");
   const user = await findUserByEmail(db, email);
   if (!(await passwords.matches(password, user?.passwordHash)))
     throw new Refusal(refusal);
   await limits.guessesPerEmailAndAddress.forget(guesser);
-  await limits.guessesPerEmail.refund(email);
+  await limits.guessesPerEmail.refund(mailbox);
   return user;
 }
 
@@ -35,20 +37,20 @@ async function register({ body, address, limits, passwords, write, now }) {
     createdAt: toIsoTime(now()),
   };
   const passwordHash = await passwords.hash(body.password);
+  const taken = () => new Refusal("email_taken", { field: "email" });
   return write(async (trx) => {
+    if (await findUserByEmail(trx, body.email)) throw taken();
     await trx
       .insertInto("users")
       .values({
         ...profile,
-        email: body.email,
+        email: canonicalEmail(body.email),
         timeZone: body.timeZone,
         passwordHash,
       })
       .onConflict((conflict) => conflict.column("email").doNothing())
       .returning("id")
-      .executeTakeFirstOrThrow(
-        () => new Refusal("email_taken", { field: "email" }),
-      );
+      .executeTakeFirstOrThrow(taken);
     return {
       token: await issueToken(trx, profile.id, now()),
       profile,

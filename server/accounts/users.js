@@ -1,10 +1,15 @@
+import { spellingsOfEmail } from "../../rules/account/email.js";
 import { animalName, cardOf } from "../../rules/account/profile.js";
 import { Refusal } from "../../rules/api/refusals.js";
 
 const selectUsers = (db) => db.selectFrom("users").selectAll();
 
-export function findUserByEmail(db, email) {
-  return selectUsers(db).where("email", "=", email).executeTakeFirst();
+/** The account with this address, however its domain is spelt. */
+export async function findUserByEmail(db, email) {
+  const users = await selectUsers(db)
+    .where("email", "in", spellingsOfEmail(email))
+    .execute();
+  return users.find((user) => user.email === email) ?? users[0];
 }
 
 export async function accountExists(db, id) {

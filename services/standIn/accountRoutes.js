@@ -1,3 +1,4 @@
+import { canonicalEmail, spellingsOfEmail } from "../../rules/account/email.js";
 import {
   describeRight,
   extendRight,
@@ -11,7 +12,8 @@ import { addAccount, findCamp, moveTo, viewCamp } from "./tables.js";
 const REFUSED_PASSWORD = "wrong";
 
 function findByEmail(tables, email) {
-  return tables.accounts.find((account) => account.email === email);
+  const spellings = spellingsOfEmail(email);
+  return tables.accounts.find((account) => spellings.includes(account.email));
 }
 
 function admit(account) {
@@ -23,12 +25,21 @@ function register({ tables, body: { email, profile, timeZone }, now }) {
   requireKindWords(profile);
   if (findByEmail(tables, email))
     throw new Refusal("email_taken", { field: "email" });
-  return admit(addAccount(tables, { ...profile, email, timeZone }, now));
+  return admit(
+    addAccount(
+      tables,
+      { ...profile, email: canonicalEmail(email), timeZone },
+      now,
+    ),
+  );
 }
 
 function accountFor({ tables, body: { email, password }, now }) {
   if (password === REFUSED_PASSWORD) throw new Refusal("wrong_credentials");
-  return findByEmail(tables, email) ?? addAccount(tables, { email }, now);
+  return (
+    findByEmail(tables, email) ??
+    addAccount(tables, { email: canonicalEmail(email) }, now)
+  );
 }
 
 function logOut({ account }) {
