@@ -1,5 +1,5 @@
 import { ANIMALS, animalName } from "../account/profile.js";
-import { hasBlockedWords, requireKindWords } from "./wordFilter.js";
+import { findBlockedWord, requireKindWords } from "./wordFilter.js";
 
 test("innocent words are left alone", () => {
   const innocent = [
@@ -31,9 +31,17 @@ test("innocent words are left alone", () => {
       "FK constraints",
     ],
     ...["shitsumon", "benkyou shita", "shukudai shite", "今日も勉強"],
+    ...["Fagner", "A55 driving test", "Anal. Chem. reading", "Porn recovery"],
+    ...[
+      "Van Dyke",
+      "Cocker spaniel",
+      "Assam",
+      "Pissarro",
+      "Rape crisis training",
+    ],
     ...ANIMALS.map(animalName),
   ];
-  expect(innocent.filter(hasBlockedWords)).toEqual([]);
+  expect(innocent.filter(findBlockedWord)).toEqual([]);
 });
 
 test("obscenities are caught, inflected or disguised", () => {
@@ -45,19 +53,32 @@ test("obscenities are caught, inflected or disguised", () => {
     "oh sh1t!",
     "bullshit",
     "shitty",
+    "faggot",
+    "a55hole",
+    "motherfucker",
+    "bitches",
+    "slutty",
+    "wanker",
     "assholes",
     "これはshitです",
   ];
-  expect(rude.filter(hasBlockedWords)).toEqual(rude);
+  expect(rude.filter(findBlockedWord)).toEqual(rude);
 });
 
-test("a refusal names the field, and private fields aren't read", () => {
+test("a refusal names the field and the word, and private fields aren't read", () => {
   expect(() =>
     requireKindWords({ password: "shit", note: "shit" }),
   ).not.toThrow();
-  expect(() => requireKindWords({ name: "Glade", purpose: "shit" })).toThrow(
+  expect(() =>
+    requireKindWords({ name: "Glade", purpose: "No Bullshit here" }),
+  ).toThrow(
     expect.objectContaining({
-      body: expect.objectContaining({ field: "purpose" }),
+      body: expect.objectContaining({
+        field: "purpose",
+        word: "Bullshit",
+        message:
+          "Please choose kinder words: the purpose can't include “Bullshit”",
+      }),
     }),
   );
 });
