@@ -10,6 +10,7 @@ import {
   NOT_A_LIST,
 } from "../input/fields.js";
 import { mapFields } from "../input/fieldTables.js";
+import { asStored } from "../input/text.js";
 import { SETTINGS_ENTRIES } from "../settings/settings.js";
 import { isGroup } from "../storage/fieldPaths.js";
 import { BACKUP_MIGRATIONS } from "../storage/migrations.js";
@@ -47,7 +48,9 @@ const SetAsideSchema = v.object({
 
 const ProfileSchema = v.object({
   ...mapFields(PROFILE_FIELDS, ({ schema, initial }) =>
-    initial === undefined ? schema : v.optional(schema, initial),
+    initial === undefined
+      ? asStored(schema)
+      : v.optional(asStored(schema), initial),
   ),
   id: IdSchema,
   createdAt: InstantSchema,
@@ -58,7 +61,10 @@ const ProfileSchema = v.object({
 const BackupSchema = v.object({
   exportedAt: InstantSchema,
   profiles: listSchema(ProfileSchema, 100),
-  presets: listSchema(PresetSchema, 1000),
+  presets: listSchema(
+    v.object(mapFields(PresetSchema.entries, asStored)),
+    1000,
+  ),
   settings: v.nullish(
     v.object({
       ...allOptional(SETTINGS_ENTRIES),

@@ -6,6 +6,10 @@ const CODE_UNITS_PER_CHARACTER = 16;
 const UNPRINTABLE =
   // eslint-disable-next-line no-control-regex -- these are what it removes
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\u202a-\u202e\u2066-\u2069\ufeff]|[\ud800-\udfff]/gu;
+// Fillers, joiners and blank patterns: parts of words and emoji, but nothing by themselves.
+const INVISIBLE =
+  /^[\s\p{Default_Ignorable_Code_Point}\u2800\ufff9-\ufffc\u{1d159}]+$/u;
+const emptyIfInvisible = v.transform((text) => text.replace(INVISIBLE, ""));
 
 /** Text as it is stored: trimmed, composed, and on one line unless asked. */
 export function cleanText(text, { isMultiline = false } = {}) {
@@ -35,4 +39,10 @@ export function textSchema(label, { min = 0, max, isMultiline = false }) {
       tooLong,
     ),
   );
+}
+
+/** A field's schema for what is already stored or backed up, where invisible text stays as it is. */
+export function asStored(schema) {
+  if (!schema.pipe?.includes(emptyIfInvisible)) return schema;
+  return v.pipe(...schema.pipe.filter((step) => step !== emptyIfInvisible));
 }
