@@ -1,20 +1,23 @@
-import * as SecureStore from "expo-secure-store";
+import { readSecret, writeSecret } from "./secrets";
 
-import { NAMESPACE } from "./namespace";
-
-const KEY = `${NAMESPACE}.token`;
-// A notification's button needs the token while the phone is locked.
-const OPTIONS = {
-  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-};
+const SEPARATOR = " ";
 
 /** The session token, or null. Rejects if the keychain can't be read just now. */
 export function readToken() {
-  return SecureStore.getItemAsync(KEY, OPTIONS);
+  return readSecret("token");
 }
 
 /** Stores the token, or removes it when given null. */
 export function writeToken(token) {
-  if (token === null) return SecureStore.deleteItemAsync(KEY, OPTIONS);
-  return SecureStore.setItemAsync(KEY, token, OPTIONS);
+  return writeSecret("token", token);
+}
+
+/** The tokens that this phone has stopped using, and the server has yet to revoke. */
+export async function readRetiredTokens() {
+  return (await readSecret("retired-tokens"))?.split(SEPARATOR) ?? [];
+}
+
+/** Replaces that list. */
+export function writeRetiredTokens(tokens) {
+  return writeSecret("retired-tokens", tokens.join(SEPARATOR) || null);
 }

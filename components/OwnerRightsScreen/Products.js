@@ -41,7 +41,12 @@ export default function Products() {
   function choose(product) {
     whenSignedIn(
       "Sign in or create an account, which your owner right will belong to.",
-      () => setChosen(product),
+      // The offer stays as it was made, so that trying it again buys it once.
+      () =>
+        setChosen({
+          ...product,
+          ownerRight: useMemberStore.getState().ownerRight,
+        }),
     );
   }
 
@@ -72,11 +77,11 @@ export default function Products() {
           text="Buy"
           title={`Buy ${TERMS[chosen.id]}?`}
           message={`${describePrice(chosen)}. ${
-            isActive
+            selectHasActiveRight(chosen)
               ? `It adds ${chosen.days} days to your owner right.`
               : `Your owner right runs for ${chosen.days} days from now.`
           }`}
-          onConfirm={() => buyRight(chosen.id)}
+          onConfirm={() => buyRight(chosen.id, chosen.ownerRight)}
           onClose={() => setChosen(null)}
         />
       )}

@@ -3,6 +3,7 @@ import { erase } from "../../stores/backup/eraseLocalData";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import Words from "../../ui/Words";
 import { formatCount } from "../../utils/format";
+import LooseEnds from "./LooseEnds";
 
 function describeLoss(count) {
   if (count === null) return "Sessions that no account has will be lost.";
@@ -32,6 +33,7 @@ export default function EraseDialog({ unsyncedCount, onClose }) {
       <Words kind="strong" isCentered>
         {describeLoss(unsyncedCount)}
       </Words>
+      <LooseEnds fate="Whatever can’t be sent now is lost." />
     </ConfirmDialog>
   );
 }

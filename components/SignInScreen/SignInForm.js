@@ -86,7 +86,13 @@ export default function SignInForm({
           New here? Choose a password of {PASSWORD_LIMITS.min} or more
           characters. By creating an account you accept the terms of use.
         </Words>
-        <OperatorContact lead="Forgotten your password?" />
+        <OperatorContact
+          lead={
+            form.error?.code === "suspended"
+              ? "Want to know why it is suspended?"
+              : "Forgotten your password?"
+          }
+        />
       </Stack>
       <AboutLinks />
     </>

@@ -83,13 +83,15 @@ export function animalName(animal) {
   return animal[0].toUpperCase() + animal.slice(1);
 }
 
+function pick(choices, random) {
+  return choices[Math.floor(random() * choices.length)];
+}
+
 /** A newcomer's profile fields. `random` gives numbers from 0 up to 1. */
-export function newcomerProfile(random) {
-  const pick = (choices) => choices[Math.floor(random() * choices.length)];
-  const animal = pick(ANIMALS);
+export function newcomerProfile(random, animal = pick(ANIMALS, random)) {
   return {
     ...mapFields(PROFILE_FIELDS, ({ initial }) => initial),
-    displayName: `${pick(MOODS)} ${animalName(animal)}`,
+    displayName: `${pick(MOODS, random)} ${animalName(animal)}`,
     animal,
   };
 }

@@ -66,8 +66,31 @@ export const ACCOUNT = fieldsDocument(
     syncCursor: v.nullable(v.string()),
     camp: v.nullable(v.looseObject({ id: v.string(), name: v.string() })),
     blocked: v.array(v.looseObject({ userId: v.string() })),
+    draftComment: v.string(),
+    logAttempt: v.nullable(v.object({ id: v.string(), date: DateSchema })),
+    otherRecords: v.nullable(
+      v.object({
+        accounts: v.array(
+          v.object({
+            userId: v.string(),
+            count: v.number(),
+            isDeleted: v.boolean(),
+          }),
+        ),
+        isSeen: v.boolean(),
+      }),
+    ),
   },
-  { accountId: null, email: null, syncCursor: null, camp: null, blocked: [] },
+  {
+    accountId: null,
+    email: null,
+    syncCursor: null,
+    camp: null,
+    blocked: [],
+    draftComment: "",
+    logAttempt: null,
+    otherRecords: null,
+  },
 );
 
 /** The months that hold sessions which the server hasn't got. */

@@ -1,22 +1,60 @@
 // Changing the password, and ending the account.
 import { callApi } from "../api/callApi";
-import { ignoreApiError } from "../api/ignoreApiError";
 import { eraseLocalData } from "../backup/eraseLocalData";
-import { syncChanges } from "../sessions/syncStore";
+import { markAllUnsynced } from "../sessions/syncStore";
 import { forgetAccount } from "./accountAccess";
 import { currentAccountId } from "./accountStore";
-import { releaseSessions } from "./formerAccounts";
 import { dismissNotice } from "./noticeStore";
+import { createPerAccountStore } from "./perAccountStores";
 
 const MAY_BE_DELETED =
   "You are signed out, so the account may be deleted already. Try signing in to check. Your records are still on this phone.";
 
-/** Also signs the account's other devices out. */
-export function changePassword(body) {
-  return callApi("POST /me/password", { body });
+/** The changes of password that got no answer, and so may have been made. */
+const useUnansweredStore = createPerAccountStore(() => ({ changes: [] }));
+
+/** Gives whether `currentPassword` was right. Throws if that isn't known. */
+async function tryChange(currentPassword, newPassword) {
+  try {
+    await callApi("POST /me/password", {
+      body: { currentPassword, newPassword },
+    });
+    return true;
+  } catch (error) {
+    if (error.code === "wrong_password") return false;
+    throw error;
+  }
 }
 
-/** Removes the account from the server. This phone's records stay, unless it `erasesLocalData`. */
+/** Also signs the account's other devices out. Trying again after a lost reply succeeds. */
+export async function changePassword(body) {
+  const { changes } = useUnansweredStore.getState();
+  try {
+    await callApi("POST /me/password", { body });
+  } catch (error) {
+    if (error.code === "offline")
+      useUnansweredStore.setState({ changes: [...changes, body] });
+    if (error.code !== "wrong_password") throw error;
+    if (!(await finishUnanswered(changes, body))) throw error;
+  }
+  useUnansweredStore.setState({ changes: [] });
+}
+
+// The password is wrong now if an unanswered change from it was made after all.
+async function finishUnanswered(changes, { currentPassword, newPassword }) {
+  const candidates = changes
+    .filter((change) => change.currentPassword === currentPassword)
+    .map((change) => change.newPassword);
+  for (const candidate of new Set(candidates)) {
+    if (await tryChange(candidate, newPassword)) return true;
+  }
+  return false;
+}
+
+/**
+ * Removes the account from the server. Unless it `erasesLocalData`, its records
+ * stay on this phone, and go to another account only if the member says so.
+ */
 export async function deleteAccount({ accountId, erasesLocalData }) {
   try {
     await callApi("DELETE /me");
@@ -28,8 +66,6 @@ export async function deleteAccount({ accountId, erasesLocalData }) {
   await forgetAccount();
   // The socket may have heard first, and taken it for an unasked sign-out.
   dismissNotice();
-  // A merge keeps whichever version has an account, so none may be under way.
-  await syncChanges().catch(ignoreApiError);
-  await releaseSessions(accountId);
   if (erasesLocalData) await eraseLocalData();
+  else await markAllUnsynced(accountId);
 }

@@ -1,7 +1,7 @@
-import { create } from "zustand";
+import { createPerAccountStore } from "./perAccountStores";
 
 /** A word about the account for the Scene to show: { message, asksForSignIn? }. */
-export const useNoticeStore = create(() => ({
+export const useNoticeStore = createPerAccountStore(() => ({
   notice: null,
   isSuspended: false,
 }));

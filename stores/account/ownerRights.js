@@ -1,5 +1,6 @@
 import { createLocalBilling } from "../../services/billing";
 import { callApi } from "../api/callApi";
+import { currentAccountId } from "./accountStore";
 import { useMemberStore } from "./memberStore";
 
 const billing = createLocalBilling(callApi);
@@ -18,8 +19,16 @@ export function listProducts() {
   return billing.getProducts();
 }
 
-export async function buyRight(productId) {
-  return takeRight(await billing.purchase(productId));
+/**
+ * `rightBefore` is the right as the member was shown it. If that already has a
+ * purchase whose reply was lost, they mean another; if not, they mean the same.
+ */
+export async function buyRight(
+  productId,
+  rightBefore = useMemberStore.getState().ownerRight,
+) {
+  const offer = `${currentAccountId()} ${rightBefore?.expiresAt}`;
+  return takeRight(await billing.purchase(productId, offer));
 }
 
 export async function restoreRight() {

@@ -1,57 +1,95 @@
-import { readToken, writeToken } from "../../device/token";
+import { writeToken } from "../../device/token";
+import { CLOCK_TOLERANCE } from "../../rules/sessions/sessionSync";
 import { ACCOUNT } from "../../rules/storage/storedData";
-import { request } from "../../services/api";
+import { SECOND } from "../../rules/time/units";
 import { callApi } from "../api/callApi";
 import { ignoreApiError } from "../api/ignoreApiError";
+import { syncChanges, syncToday } from "../sessions/syncStore";
 import { takeAccountProfile, useProfileStore } from "../settings/profileStore";
 import { readClock } from "../timer/clockStore";
-import { finish, currentSession } from "../timer/timerStore";
+import { currentSession, settleRunningSession } from "../timer/timerStore";
 import { forgetAccount } from "./accountAccess";
-import { changeAccount } from "./accountStore";
-import { adoptFromDeletedAccounts } from "./formerAccounts";
+import { changeAccount, currentAccountId } from "./accountStore";
 import {
   accountProfileIn,
   profileFieldsOf,
   refreshMember,
+  sendProfile,
 } from "./memberStore";
-import { dismissNotice } from "./noticeStore";
+import { reviewOtherRecords } from "./otherRecords";
+
+const LAST_SEND_WAIT = 5 * SECOND;
 
 async function enter(reply, { email, isNew }) {
   const { token, profile } = reply;
   await writeToken(token);
-  dismissNotice();
   // More time on another account's session would count for nobody who can see it.
-  if ((currentSession()?.userId ?? profile.id) !== profile.id) finish();
+  if ((currentSession()?.userId ?? profile.id) !== profile.id)
+    settleRunningSession();
   takeAccountProfile(accountProfileIn(reply), {
     createdAt: Date.parse(profile.createdAt),
     isNew,
   });
   changeAccount(() => ({ ...ACCOUNT.defaults, accountId: profile.id, email }));
-  adoptFromDeletedAccounts();
+  reviewOtherRecords();
   await refreshMember().catch(ignoreApiError);
+}
+
+function logIn(credentials) {
+  return callApi("POST /auth/login", { body: credentials });
 }
 
 /** Signs in, and takes the account's profile and goal. Throws an ApiError if refused. */
 export async function signIn({ email, password }) {
-  await enter(
-    await callApi("POST /auth/login", { body: { email, password } }),
-    { email },
-  );
+  await enter(await logIn({ email, password }), { email });
+}
+
+/** When each email's first unanswered registration was sent. It may have made the account. */
+const unansweredAt = new Map();
+
+async function register({ email, password }) {
+  const { now, timeZone } = readClock();
+  const profile = profileFieldsOf(useProfileStore.getState());
+  const body = { email, password, profile, timeZone };
+  const triedAt = unansweredAt.get(email);
+  try {
+    const reply = await callApi("POST /auth/register", { body });
+    return { reply, isNew: true };
+  } catch (error) {
+    if (error.code === "offline") unansweredAt.set(email, triedAt ?? now);
+    if (error.code !== "email_taken" || !triedAt) throw error;
+    const reply = await logIn({ email, password }).catch((refusal) => {
+      throw refusal.code === "wrong_credentials" ? error : refusal;
+    });
+    const createdAt = Date.parse(reply.profile.createdAt);
+    return { reply, isNew: createdAt >= triedAt - CLOCK_TOLERANCE };
+  }
 }
 
 /** Makes an account with this phone's profile and goal. Throws an ApiError if refused. */
 export async function createAccount({ email, password }) {
-  const profile = profileFieldsOf(useProfileStore.getState());
-  const body = { email, password, profile, timeZone: readClock().timeZone };
-  await enter(await callApi("POST /auth/register", { body }), {
-    email,
-    isNew: true,
+  const { reply, isNew } = await register({ email, password });
+  unansweredAt.delete(email);
+  await enter(reply, { email, isNew });
+}
+
+// A dead link or a long history mustn't keep anybody signed in.
+function sendWhatThereIsTimeFor() {
+  return new Promise((resolve) => {
+    const timeout = setTimeout(resolve, LAST_SEND_WAIT);
+    Promise.all([
+      sendProfile().catch(ignoreApiError),
+      syncToday().then(syncChanges).catch(ignoreApiError),
+    ]).then(() => {
+      clearTimeout(timeout);
+      resolve();
+    });
   });
 }
 
-/** Signs out at once, offline too, and revokes the token if the server can be reached. */
+/** Ends the running session, tries briefly to send what is unsent, and signs out, offline too. */
 export async function signOut() {
-  const token = await readToken().catch(() => null);
+  settleRunningSession();
+  if (currentAccountId()) await sendWhatThereIsTimeFor();
   await forgetAccount();
-  if (token) request("POST /auth/logout", { token }).catch(ignoreApiError);
 }

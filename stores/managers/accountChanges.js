@@ -1,14 +1,25 @@
 // Leaves nothing of one account for the next.
-import { writeToken } from "../../device/token";
+import { discardToken } from "../account/accountAccess";
 import { currentAccountId, useAccountStore } from "../account/accountStore";
 import { resetPerAccountStores } from "../account/perAccountStores";
+import { revokeRetiredTokens } from "../account/retiredTokens";
+import { selectIsOffline, useConnectionStore } from "../api/connectionStore";
+import { ignoreApiError } from "../api/ignoreApiError";
 
 export function followAccountChanges() {
+  const revoke = () => revokeRetiredTokens().catch(ignoreApiError);
+  if (currentAccountId()) revoke();
   // iOS keeps the token when the app is removed and installed again.
-  if (!currentAccountId()) writeToken(null).catch(console.warn);
+  else discardToken();
   return [
     useAccountStore.subscribe(({ accountId }, last) => {
       if (accountId !== last.accountId) resetPerAccountStores();
+    }),
+    useConnectionStore.subscribe((connection, last) => {
+      const hasNetworkAgain = connection.isNetworkUp && !last.isNetworkUp;
+      const isOnlineAgain =
+        selectIsOffline(last) && !selectIsOffline(connection);
+      if (hasNetworkAgain || isOnlineAgain) revoke();
     }),
   ];
 }

@@ -71,7 +71,9 @@ test("a session whose reply was lost stays with the account that it was sent to"
   phone.network.loseReply(SYNC);
   await app.saveSessions([session]);
   await expect(app.syncChanges()).rejects.toMatchObject({ code: "offline" });
+  phone.network.setUp(false);
   await app.signOut();
+  phone.network.setUp(true);
   await app.signUpAs(MOSS);
   expect(phone.uploadedIds()).toEqual([session.id]);
 });

@@ -41,13 +41,40 @@ export async function mapHistory(accountId, convert, onProgress) {
   return results;
 }
 
-/** How many sessions no account has a copy of. */
-export async function countUnsyncedSessions() {
+/** A Map of how many sessions each account has here, and null has of no account. */
+export async function countSessionsByAccount() {
+  const counts = new Map();
+  await mapHistory(
+    null,
+    (sessions) => {
+      for (const { userId } of sessions)
+        counts.set(userId, (counts.get(userId) ?? 0) + 1);
+    },
+    () => {},
+  );
+  return counts;
+}
+
+async function readUnsynced() {
   const shelves = await readShelves([
     OPEN_SHELF,
     ...(await listUnsyncedMonths()),
   ]);
   return Object.values(shelves)
     .flat()
-    .filter(({ syncedAt, deletedAt }) => !syncedAt && !deletedAt).length;
+    .filter(({ syncedAt }) => !syncedAt);
+}
+
+/** How many sessions no account has a copy of. */
+export async function countUnsyncedSessions() {
+  return (await readUnsynced()).filter(({ deletedAt }) => !deletedAt).length;
+}
+
+/** How many `sessions` and `deletions` an account has yet to be sent. */
+export async function countUnsentTo(accountId) {
+  const unsent = (await readUnsynced()).filter(
+    ({ userId }) => (userId ?? accountId) === accountId,
+  );
+  const deletions = unsent.filter(({ deletedAt }) => deletedAt).length;
+  return { sessions: unsent.length - deletions, deletions };
 }

@@ -40,6 +40,14 @@ async function openWithHistory(member) {
   return phone;
 }
 
+async function adopt(phone, member, count) {
+  await phone.tap("Review");
+  await phone.sees(`Add ${count} sessions to your account?`);
+  await holdsSessions(member, 0);
+  await phone.tap("Add sessions");
+  await holdsSessions(member, count);
+}
+
 test("Sign in shows each refusal in place, and links to the small print", async () => {
   const { email } = await server.api.register();
   const phone = await open();
@@ -118,7 +126,39 @@ test("signing out revokes the token and keeps the records", async () => {
   await seesScene(phone, "Your meadow");
 });
 
-test("a deleted account's sessions stay, the running one too, and go to the next account", async () => {
+test("signing out offline names what is unsent, and the next account is told where the records are", async () => {
+  const member = await server.api.register();
+  const phone = await openWithHistory(member);
+  await phone.context.setOffline(true);
+  await phone.field("Daily goal minutes").fill("90");
+  await phone.tap("Go back");
+  await phone.tap("Start");
+  await phone.tap("Settings");
+  await phone.tap("Sign out");
+  await phone.sees("Your running session will end.");
+  await phone.sees("Not sent to your account yet: 1 session, your goal.");
+  await assertAccessible(phone.page);
+  await phone.tap("Sign out");
+  await phone.button("Sign in").waitFor();
+  await phone.context.setOffline(false);
+  await eventually(() =>
+    assertRefused(member.send("GET /me"), 401, "signed_out"),
+  );
+  await phone.tap("Sign in");
+  await submitCredentials(phone, "Sign in", await server.api.register());
+  await phone.sees("This phone keeps 4 sessions of another account");
+});
+
+test("a suspended member is told whom to contact", async () => {
+  const member = await server.api.register();
+  const phone = await openAs(member);
+  await server.sql(
+    `update users set is_suspended = 1 where id = '${member.id}'`,
+  );
+  await phone.sees(/suspended.*warden@example\.com/);
+});
+
+test("a deleted account's sessions stay, the running one too, and go to the next account if it asks", async () => {
   const [member, next] = [
     await server.api.register(),
     await server.api.register(),
@@ -152,13 +192,13 @@ test("a deleted account's sessions stay, the running one too, and go to the next
         syncedAt,
         events.at(-1).kind,
       ]),
-      Array(4).fill([null, null, "finish"]),
+      Array(4).fill([member.id, null, "finish"]),
     );
   });
   await phone.tap("Settings");
   await phone.tap("Sign in");
   await submitCredentials(phone, "Sign in", next);
-  await holdsSessions(next, 4);
+  await adopt(phone, next, 4);
 });
 
 async function signInAsAnother(phone) {
@@ -166,7 +206,7 @@ async function signInAsAnother(phone) {
   await phone.tap("Settings");
   await phone.tap("Sign in");
   await submitCredentials(phone, "Sign in", next);
-  await holdsSessions(next, 3);
+  await adopt(phone, next, 3);
 }
 
 test("a deletion whose reply is lost still frees the sessions", async () => {
@@ -201,7 +241,7 @@ test("a second tab counts a deleted account's sessions for the next account", as
   await second.tap("Settings");
   await second.tap("Sign in");
   await submitCredentials(second, "Sign in", next);
-  await holdsSessions(next, 3);
+  await adopt(second, next, 3);
   await second.tap("Go back");
   await second.shows("today-minutes", "17 / 30 min");
 });
