@@ -97,10 +97,10 @@ test("a session that storage gives up late ends where the one started since bega
 
 test("a Finish made offline stands against another device's later answer", async () => {
   const { phone, app } = await signedUpPhone("kit@example.com", {
-    at: tokyo("09:00"),
+    at: tokyo("08:59"),
   });
   app.changeSetup({ mode: "countUp" });
-  app.start();
+  await doAt(phone, tokyo("09:00"), app.start);
   await letSync();
   const other = await phone.anotherPhone().open();
   const { finishAnywhere } = require("../sessions/openElsewhere");
