@@ -3,8 +3,10 @@ import { io } from "socket.io-client";
 import { SERVER_ADDRESS } from "../device/network";
 import { ACCOUNT_REFUSALS } from "../rules/api/refusals";
 import { SECOND } from "../rules/time/units";
+import { dropWhenSilent, keepsPolling } from "./socketChecks";
 
 const BACKOFF = { reconnectionDelay: 500, reconnectionDelayMax: 5 * SECOND };
+const TRANSPORTS = ["websocket", "polling"];
 
 /**
  * Keeps a socket open, reconnecting with backoff, and gives { send, close }.
@@ -17,13 +19,16 @@ export function openSocket(
 ) {
   const socket = io(address, {
     ...BACKOFF,
-    transports: ["websocket"],
+    transports: TRANSPORTS,
+    tryAllTransports: true,
     auth: { token },
     timeout: 8 * SECOND,
     forceNew: true,
   });
   let retry;
   let refusalCount = 0;
+  let isPollingFirst = false;
+  let isClosed = false;
 
   // Socket.IO gives up when it was the server that said no.
   function retryIfStopped() {
@@ -35,15 +40,25 @@ export function openSocket(
   }
 
   socket.onAny(onMessage);
-  socket.on("connect", () => {
+  const stopWatching = dropWhenSilent(socket);
+  socket.on("connect", async () => {
     refusalCount = 0;
-    onConnect();
+    const isPolling = socket.io.engine.transport.name === "polling";
+    const works = !isPolling || (await keepsPolling(socket));
+    if (isClosed) return;
+    if (works) onConnect();
+    else onUnreachable();
   });
   socket.on("disconnect", () => {
     onDrop();
     retryIfStopped();
   });
-  socket.on("connect_error", ({ data: refusal }) => {
+  socket.on("connect_error", ({ message, data: refusal }) => {
+    // Socket.IO tries polling after a WebSocket that is refused, but not after one that hangs.
+    isPollingFirst = message === "timeout" && !isPollingFirst;
+    socket.io.opts.transports = isPollingFirst
+      ? [...TRANSPORTS].reverse()
+      : TRANSPORTS;
     // A suspension may be lifted, but a revoked token stays revoked.
     if (refusal?.error !== "signed_out") retryIfStopped();
     if (ACCOUNT_REFUSALS.includes(refusal?.error)) onRefused(refusal);
@@ -53,7 +68,9 @@ export function openSocket(
   return {
     send: (event, message) => socket.emit(event, message),
     close() {
+      isClosed = true;
       clearTimeout(retry);
+      stopWatching();
       socket.offAny().off().close();
     },
   };

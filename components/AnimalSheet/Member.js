@@ -19,6 +19,12 @@ import GoalBar from "../shared/members/GoalBar";
 import PortraitTile from "../shared/pictures/PortraitTile";
 import BlockAndReport from "./BlockAndReport";
 
+const STATES = {
+  ...ACTIVITIES,
+  away: { word: "Away", tone: "night" },
+  unknown: { word: "You’re offline", tone: "night" },
+};
+
 function Figure({ label, minutes, color }) {
   return (
     <View accessible style={styles.figure}>
@@ -60,9 +66,9 @@ export default function Member({ userId, footprint: tapped }) {
     : tapped;
   const member = useMember(userId, tapped);
   if (!member)
-    return <EmptyState icon="footsteps" title="They have just left" />;
+    return <EmptyState icon="footsteps" title="They are no longer here" />;
   const { displayName, animal, bio, state, isMe } = member;
-  const { word, tone } = ACTIVITIES[state] ?? { word: "Away", tone: "night" };
+  const { word, tone } = STATES[state];
   return (
     <>
       <View style={styles.identity}>

@@ -6,7 +6,7 @@ import { usePreferencesStore } from "../../stores/settings/preferencesStore";
 import { useClockStore } from "../../stores/timer/clockStore";
 
 export function useScreenAwake() {
-  const hasSession = useActivityStore(({ state }) => state !== "idle");
+  const hasSession = useActivityStore((activity) => activity.hasSession);
   const isWanted = usePreferencesStore(
     ({ keepsScreenAwake }) => keepsScreenAwake,
   );

@@ -22,11 +22,18 @@ export function useMe() {
   );
 }
 
+/** Whether the phone is hearing who is in its camp. */
+export function useIsCampLive() {
+  const heardId = usePresenceStore(({ campId }) => campId);
+  const campId = useAccountStore(({ camp }) => camp?.id);
+  return !useIsOffline() && heardId === campId;
+}
+
 /** The other members who are in the scene. */
 export function useOthers() {
-  const { campId, members } = usePresenceStore();
-  const { accountId, camp, blocked } = useAccountStore();
-  const isLive = !useIsOffline() && campId === camp?.id;
+  const { members } = usePresenceStore();
+  const { accountId, blocked } = useAccountStore();
+  const isLive = useIsCampLive();
   return useMemo(() => {
     if (!isLive) return NOBODY;
     const hidden = new Set([accountId, ...blocked.map(({ userId }) => userId)]);

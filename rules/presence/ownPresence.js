@@ -7,10 +7,11 @@ import {
   zeroOf,
 } from "../sessions/session.js";
 import { HOUR, MINUTE, toIsoTime } from "../time/units.js";
+import { appearsIn, FRESH_FOR, LEAVING, toHundredths } from "./presence.js";
 
-/** "focus", "break" or "idle", for the session running on this phone or for none. */
-export function presenceStateOf(session) {
-  if (!session) return "idle";
+/** "focus", "break" or "idle", for the session running on this phone or for none. A rest counts as a break. */
+export function presenceStateOf({ session, restEndsAt, now }) {
+  if (!session) return restEndsAt > now ? "break" : "idle";
   return stateOf(session) === "onBreak" ? "break" : "focus";
 }
 
@@ -26,17 +27,32 @@ export function isUnderWay(session, now) {
  */
 export function presenceUpdate({
   session,
+  restEndsAt,
+  appearMode,
   todayFocusTime,
   isInForeground,
   now,
 }) {
-  const update = {
-    state: presenceStateOf(session),
-    todayMinutes: Math.floor((todayFocusTime / MINUTE) * 100) / 100,
+  const state = presenceStateOf({ session, restEndsAt, now });
+  // The server may not have heard of this appearMode yet.
+  if (!appearsIn(state, appearMode)) return LEAVING;
+  const minutes = todayFocusTime / MINUTE;
+  const update = { state, todayMinutes: toHundredths(minutes) };
+  if (state === "idle")
+    return isInForeground ? update : { ...update, isLeaving: true };
+
+  const time = session ? sessionTime(session, now) : now;
+  const until = session
+    ? (zeroOf(session) ?? breakEndOf(session) ?? time + HOUR)
+    : restEndsAt;
+  // Even an open app may fall silent, and its last check-in would outlast a zero this near.
+  const isZeroNear = state === "focus" && until - time < FRESH_FOR;
+  if (isInForeground && !isZeroNear) return update;
+  // Unrounded, so that counting on to zero comes to the very minute.
+  return {
+    state,
+    todayMinutes: minutes,
+    until: toIsoTime(until),
+    sentAt: toIsoTime(time),
   };
-  if (isInForeground) return update;
-  if (!session) return { ...update, isLeaving: true };
-  const time = sessionTime(session, now);
-  const until = zeroOf(session) ?? breakEndOf(session) ?? time + HOUR;
-  return { ...update, until: toIsoTime(until), sentAt: toIsoTime(time) };
 }

@@ -1,4 +1,5 @@
 // A check-in is { state, todayMinutes, checkedInAt, expiresAt }, on the server's clock.
+// It may have the `device` that made it, and `focusEndsAt`.
 import * as v from "valibot";
 
 import { InstantSchema } from "../input/fields.js";
@@ -14,9 +15,11 @@ export const FRESH_FOR = 2 * MINUTE;
 export const CHECK_IN_EVERY = 45 * SECOND;
 /** The furthest ahead that `until` is honoured. */
 export const LONGEST_HOLD = 180 * MINUTE;
+/** The update of a member who goes, and tells nothing else. */
+export const LEAVING = { state: "idle", todayMinutes: 0, isLeaving: true };
 
 // Whole-minute check-ins are up to a minute behind the true count.
-const MINUTES_OF_SLACK = 1.5;
+const MINUTES_OF_SLACK = { whole: 1.5, exact: 0.5 };
 // Sessions from several zones can put two days' worth of minutes on one date.
 const MOST_MINUTES = 3000;
 const NOT_MINUTES = `Must be a number from 0 to ${MOST_MINUTES}`;
@@ -42,11 +45,33 @@ export const PresenceSchema = v.object({
 export function toCheckIn(
   { state, todayMinutes, until, sentAt, isLeaving },
   now,
+  device,
 ) {
-  const hold = until && state !== "idle" ? until - (sentAt ?? now) : 0;
-  const lifetime = Math.max(FRESH_FOR, Math.min(hold, LONGEST_HOLD));
-  const expiresAt = isLeaving ? 0 : now + lifetime;
-  return { state, todayMinutes, checkedInAt: now, expiresAt };
+  const asked = until && state !== "idle" ? until - (sentAt ?? now) : 0;
+  const hold = Math.max(0, Math.min(asked, LONGEST_HOLD));
+  const expiresAt = isLeaving ? 0 : now + Math.max(FRESH_FOR, hold);
+  const checkIn = { state, todayMinutes, checkedInAt: now, expiresAt, device };
+  if (!until || state !== "focus") return checkIn;
+  return { ...checkIn, focusEndsAt: now + hold };
+}
+
+function stateAt({ state, focusEndsAt }, now) {
+  return focusEndsAt <= now ? "idle" : state;
+}
+
+/**
+ * Whether a check-in gives way to the `standing` one, which may be missing: a device
+ * can't take another's animal away by leaving, nor stop its work by being idle.
+ */
+export function givesWay(checkIn, standing) {
+  const now = checkIn.checkedInAt;
+  if (!standing?.device || !checkIn.device) return false;
+  if (standing.device === checkIn.device || standing.expiresAt <= now)
+    return false;
+  const isLeaving = checkIn.expiresAt <= now;
+  return (
+    isLeaving || (checkIn.state === "idle" && stateAt(standing, now) !== "idle")
+  );
 }
 
 /** Whether `until` keeps a check-in beyond the usual two minutes. */
@@ -54,11 +79,23 @@ export function isHeld({ checkedInAt, expiresAt }) {
   return expiresAt > checkedInAt + FRESH_FOR;
 }
 
+/** Whether a member who appears this way is seen in this state. */
+export function appearsIn(state, appearMode) {
+  return (
+    appearMode === "always" || (appearMode === "focus" && state === "focus")
+  );
+}
+
 /** Whether others see the member. `checkIn` may be missing. */
 export function isShown(checkIn, appearMode, now) {
-  if (!checkIn || checkIn.expiresAt <= now || appearMode === "never")
-    return false;
-  return appearMode === "always" || checkIn.state === "focus";
+  return (
+    checkIn?.expiresAt > now && appearsIn(stateAt(checkIn, now), appearMode)
+  );
+}
+
+/** Minutes as they travel: to two places, and never rounded up to a minute not yet done. */
+export function toHundredths(minutes) {
+  return Math.floor(Math.round(minutes * MINUTE) / (MINUTE / 100)) / 100;
 }
 
 /** Minutes counted on from a state and its minutes, after that many milliseconds. */
@@ -66,10 +103,22 @@ export function countOn({ state, todayMinutes }, elapsed) {
   return todayMinutes + (state === "focus" ? Math.max(0, elapsed) / MINUTE : 0);
 }
 
-/** Whether a state and its minutes say more than counting on from `known` for `elapsed` milliseconds would. */
-export function isNews({ state, todayMinutes }, known, elapsed) {
-  const drift = Math.abs(countOn(known, elapsed) - todayMinutes);
-  return state !== known.state || drift > MINUTES_OF_SLACK;
+/**
+ * Whether a state and its minutes say more than counting on from `known` for
+ * `elapsed` milliseconds would. `reported` is the figure that the phone gave.
+ */
+export function isNews(
+  { state, todayMinutes },
+  known,
+  elapsed,
+  reported = todayMinutes,
+) {
+  if (state !== known.state) return true;
+  if (state !== "focus")
+    return Math.floor(todayMinutes) !== Math.floor(known.todayMinutes);
+  const slack =
+    MINUTES_OF_SLACK[Number.isInteger(reported) ? "whole" : "exact"];
+  return Math.abs(countOn(known, elapsed) - todayMinutes) > slack;
 }
 
 /** Whether a check-in changes nothing that anyone sees until `before`, which may be missing, runs out. */
@@ -79,18 +128,28 @@ export function onlyRenews(checkIn, before) {
     checkIn.expiresAt >= before.expiresAt &&
     !isHeld(checkIn) &&
     !isHeld(before) &&
+    checkIn.focusEndsAt === before.focusEndsAt &&
     !isNews(checkIn, before, checkIn.checkedInAt - before.checkedInAt)
   );
 }
 
-/** A check-in's minutes by now. A held one starts again at its member's midnight. */
+/** A check-in's minutes by now, or by the end of its focus. A held one starts again at its member's midnight. */
 export function minutesOfCheckIn(checkIn, timeZone, now) {
+  const countedTo = Math.min(now, checkIn.focusEndsAt ?? now);
   const today = isHeld(checkIn) && dateAt(now, timeZone);
   if (today && today !== dateAt(checkIn.checkedInAt, timeZone)) {
     const atMidnight = { state: checkIn.state, todayMinutes: 0 };
-    return countOn(atMidnight, now - startOfDate(today, timeZone));
+    return countOn(atMidnight, countedTo - startOfDate(today, timeZone));
   }
-  return countOn(checkIn, now - checkIn.checkedInAt);
+  return countOn(checkIn, countedTo - checkIn.checkedInAt);
+}
+
+/** The { state, todayMinutes } that a check-in has come to by now. */
+export function presenceOfCheckIn(checkIn, timeZone, now) {
+  return {
+    state: stateAt(checkIn, now),
+    todayMinutes: toHundredths(minutesOfCheckIn(checkIn, timeZone, now)),
+  };
 }
 
 /**
@@ -101,7 +160,9 @@ export function checkInAfterSync(checkIn, session, { timeZone, now }) {
   if (!checkIn || !isHeld(checkIn)) return null;
   const state = session.deletedAt ? "idle" : STATE_OF_SESSION[stateOf(session)];
   const changedAt = session.deletedAt ?? lastEvent(session).at;
-  const isOldNews = changedAt < checkIn.checkedInAt - CLOCK_TOLERANCE;
+  // A rest is a break that begins just after a finish.
+  const tolerance = checkIn.state === "break" ? 0 : CLOCK_TOLERANCE;
+  const isOldNews = changedAt < checkIn.checkedInAt - tolerance;
   if (state === "focus" || state === checkIn.state || isOldNews) return null;
   return {
     state,

@@ -81,6 +81,8 @@ test.each([
   ["another state", { state: "break" }, 1, false],
   ["edited minutes", { todayMinutes: 30 }, 1, false],
   ["a hold", { until: now + HOUR }, 1, false],
+  ["a zero that is near", { until: now + 2 * MINUTE }, 1, false],
+  ["an exact count, a minute out", { todayMinutes: 9.9 }, 1, false],
   ["a leaving", { isLeaving: true }, 1, false],
   ["a return", {}, 2, false],
 ])("whether %s only renews a checkIn", (_, more, minutesLater, expected) => {

@@ -49,12 +49,14 @@ export function acceptSockets(live, { update, refresh }) {
     const acknowledge = typeof parts.at(-1) === "function" ? parts.pop() : null;
     try {
       countMessage(socket);
-      if (event !== "presence:update") {
+      if (event === "presence:update") {
+        const { userId, tokenHash } = socket.data;
+        update(userId, readRequest(PresenceSchema, parts[0]), tokenHash);
+      } else if (event !== "connection:check") {
         throw new Refusal("invalid", {
-          message: "The only event is presence:update",
+          message: "The only events are presence:update and connection:check",
         });
       }
-      update(socket.data.userId, readRequest(PresenceSchema, parts[0]));
       acknowledge?.({});
     } catch (error) {
       const { status, body } = toRefusal(error);

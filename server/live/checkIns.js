@@ -1,8 +1,12 @@
 import {
   checkInAfterSync,
+  givesWay,
   isHeld,
   toCheckIn,
 } from "../../rules/presence/presence.js";
+
+// Enough of a token's hash to tell one account's devices apart.
+const DEVICE_LENGTH = 8;
 
 /**
  * Each person's latest check-in. `refresh(userId)` loads a newcomer's account, and
@@ -22,9 +26,10 @@ export function createCheckIns({ people, now }, { refresh, share }) {
     return take(userId, checkIn);
   }
 
-  /** Takes a member's own word, as PresenceSchema has read it. */
-  function update(userId, body) {
-    return publish(userId, toCheckIn(body, now()));
+  /** Takes a member's own word, as PresenceSchema has read it, from the device with that token. */
+  function update(userId, body, tokenHash) {
+    const checkIn = toCheckIn(body, now(), tokenHash?.slice(0, DEVICE_LENGTH));
+    if (!givesWay(checkIn, latestOf(userId))) return publish(userId, checkIn);
   }
 
   /** Takes [userId, checkIn] pairs from the database or another server, unless they are outdated. */

@@ -41,7 +41,10 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
     const at = now();
     for (const person of byId.values()) {
       const { checkIn, sockets } = person;
-      if (checkIn?.expiresAt > at) continue;
+      if (checkIn?.expiresAt > at) {
+        if (checkIn.focusEndsAt <= at) roster.update(person);
+        continue;
+      }
       // A check-in to leave is kept a while, to outrank older ones from other servers.
       if (checkIn && checkIn.checkedInAt + FRESH_FOR > at) roster.hide(person);
       else if (sockets.size === 0) forget(person);

@@ -1,5 +1,5 @@
 async function putPresence({ user, body, live }) {
-  await live.update(user.id, body);
+  await live.update(user.id, body, user.tokenHash);
   return {};
 }
 

@@ -4,7 +4,8 @@ import {
   countOn,
   isNews,
   isShown,
-  minutesOfCheckIn,
+  presenceOfCheckIn,
+  toHundredths,
 } from "../../rules/presence/presence.js";
 import { send } from "./rooms.js";
 
@@ -16,10 +17,10 @@ export function createRoster({ rooms, now }) {
   let timer = null;
 
   function presenceNow(shown) {
-    const minutes = countOn(shown, now() - shown.at);
+    const countedTo = Math.min(now(), shown.focusEndsAt ?? Infinity);
     return {
       state: shown.state,
-      todayMinutes: Math.round(minutes * 100) / 100,
+      todayMinutes: toHundredths(countOn(shown, countedTo - shown.at)),
     };
   }
 
@@ -67,13 +68,15 @@ export function createRoster({ rooms, now }) {
     const { id, room, checkIn, account, card } = person;
     const at = now();
     if (!room || !isShown(checkIn, account.appearMode, at)) return hide(person);
-    const { state } = checkIn;
-    const todayMinutes = minutesOfCheckIn(checkIn, account.timeZone, at);
+    const { focusEndsAt, todayMinutes: reported } = checkIn;
+    const presence = presenceOfCheckIn(checkIn, account.timeZone, at);
     const shown = room.shown.get(id);
     const withCard = shown?.card !== card;
-    if (!withCard && !isNews({ state, todayMinutes }, shown, at - shown.at))
+    if (!withCard && !isNews(presence, shown, at - shown.at, reported)) {
+      shown.focusEndsAt = focusEndsAt;
       return;
-    room.shown.set(id, { card, state, todayMinutes, at });
+    }
+    room.shown.set(id, { card, ...presence, focusEndsAt, at });
     noteChange(room, id, withCard);
   }
 

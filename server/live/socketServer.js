@@ -5,7 +5,8 @@ import { SECOND } from "../../rules/time/units.js";
 
 export function createSocketServer() {
   return new Server({
-    transports: ["websocket"],
+    // Polling is for networks that block WebSockets.
+    transports: ["websocket", "polling"],
     serveClient: false,
     // Pings are a good part of an idle member's cost. Proxies allow a minute of silence.
     pingInterval: 45 * SECOND,
@@ -16,6 +17,8 @@ export function createSocketServer() {
 /** Closes the connections without a goodbye, so that clients come back by themselves. */
 export function dropSockets({ engine }) {
   engine.use((request, response, next) => next(new Error("Closing")));
-  for (const { transport } of Object.values(engine.clients))
-    transport.socket.terminate();
+  for (const client of Object.values(engine.clients)) {
+    if (client.transport.name === "polling") client.close(true);
+    else client.transport.socket.terminate();
+  }
 }

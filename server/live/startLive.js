@@ -1,3 +1,4 @@
+import { LEAVING } from "../../rules/presence/presence.js";
 import { SECOND } from "../../rules/time/units.js";
 import { logError } from "../http/toRefusal.js";
 import { acceptSockets } from "./acceptSockets.js";
@@ -12,8 +13,6 @@ import { createRooms } from "./rooms.js";
 import { createRoster } from "./roster.js";
 import { createSocketServer, dropSockets } from "./socketServer.js";
 import { createTurns, repeat } from "./turns.js";
-
-const LEAVING = { state: "idle", todayMinutes: 0, isLeaving: true };
 
 /** Starts the live side of a server: presence, fires and word of changes. */
 export async function startLive(services, { reviewEvery }) {
@@ -59,7 +58,8 @@ export async function startLive(services, { reviewEvery }) {
   return {
     attach: (httpServer) => io.attach(httpServer),
     update: checkIns.update,
-    leaveRoster: (userId) => checkIns.update(userId, LEAVING),
+    leaveRoster: (userId, tokenHash) =>
+      checkIns.update(userId, LEAVING, tokenHash),
     isHolding: checkIns.isHolding,
     noteSyncedSession: checkIns.noteSyncedSession,
     presenceOf: roster.presenceOf,

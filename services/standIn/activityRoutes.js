@@ -5,7 +5,7 @@ import { decideLog, MOST_OWN_DATES } from "../../rules/firewood/firewood.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
 import {
   isShown,
-  minutesOfCheckIn,
+  presenceOfCheckIn,
   toCheckIn,
 } from "../../rules/presence/presence.js";
 import {
@@ -26,10 +26,9 @@ export function memberCard(member, campId, now) {
   return {
     userId: id,
     ...cardOf(member),
-    state: isThere ? checkIn.state : null,
-    todayMinutes: isThere
-      ? minutesOfCheckIn(checkIn, member.timeZone, now)
-      : null,
+    ...(isThere
+      ? presenceOfCheckIn(checkIn, member.timeZone, now)
+      : { state: null, todayMinutes: null }),
   };
 }
 

@@ -4,16 +4,24 @@ import { IS_DEMO } from "../../services/backend";
 
 export { OFFLINE_MESSAGE } from "../../services/api";
 
-/** `socket` is the live connection while it is up. Nothing counts as offline until it has failed. */
+/**
+ * `socket` is the live connection while it is up. Nothing counts as offline until it
+ * has failed. Requests and the socket fail apart, as a network may let only one through.
+ */
 export const useConnectionStore = create(() => ({
   isDemo: IS_DEMO,
   isNetworkUp: true,
   isServerReachable: true,
+  hasSocketFailed: false,
   socket: null,
 }));
 
-export function selectIsOffline({ isNetworkUp, isServerReachable }) {
-  return !isNetworkUp || !isServerReachable;
+export function selectIsOffline({
+  isNetworkUp,
+  isServerReachable,
+  hasSocketFailed,
+}) {
+  return !isNetworkUp || !isServerReachable || hasSocketFailed;
 }
 
 export function noteReachable(isServerReachable) {

@@ -40,10 +40,13 @@ export function followCatchUp() {
   return [
     retryWith(catchUp),
     useConnectionStore.subscribe(
-      ({ isNetworkUp, isServerReachable, socket }, last) => {
+      ({ isNetworkUp, isServerReachable, hasSocketFailed, socket }, last) => {
         if (isNetworkUp && !last.isNetworkUp) catchUp();
         if (socket && !last.socket) catchUp();
         if (!isServerReachable && last.isServerReachable)
+          retryLater(new ApiError());
+        // Sessions can sync without a socket.
+        if (hasSocketFailed && !last.hasSocketFailed)
           retryLater(new ApiError());
       },
     ),

@@ -1,11 +1,11 @@
 // Checks in with the camp on each change, and at intervals.
-import { presenceStateOf } from "../../rules/presence/ownPresence";
 import { CHECK_IN_EVERY } from "../../rules/presence/presence";
 import { useAccountStore } from "../account/accountStore";
 import { useConnectionStore } from "../api/connectionStore";
 import { useActivityStore } from "../presence/activityStore";
 import { checkIn } from "../presence/presenceStore";
 import { useTodayStore } from "../sessions/todayStore";
+import { useProfileStore } from "../settings/profileStore";
 import { useClockStore } from "../timer/clockStore";
 import { currentSession } from "../timer/timerStore";
 
@@ -19,10 +19,13 @@ export function followPresence() {
     useAccountStore.subscribe(({ camp }, last) => {
       if (camp?.id !== last.camp?.id) checkIn();
     }),
+    useProfileStore.subscribe(({ appearMode }, last) => {
+      if (appearMode !== last.appearMode) checkIn();
+    }),
     // The others count a running minute on by themselves, but not an edit or a midnight.
     useTodayStore.subscribe(({ minutes }, last) => {
       const ranOn =
-        presenceStateOf(currentSession()) === "focus" &&
+        useActivityStore.getState().state === "focus" &&
         minutes === last.minutes + 1;
       if (minutes !== last.minutes && !ranOn) checkIn();
     }),

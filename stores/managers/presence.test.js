@@ -1,4 +1,5 @@
 import { CHECK_IN_EVERY } from "../../rules/presence/presence";
+import { MINUTE } from "../../rules/time/units";
 import {
   letSync,
   openCamp,
@@ -45,4 +46,37 @@ test("an idle device says nothing while another runs the account's session", asy
   await phone.runUntil(Date.now() + 2 * CHECK_IN_EVERY);
   expect(checkInsOf(tablet)).toEqual([]);
   expect(checkInsOf(phone).at(-1).state).toBe("focus");
+});
+
+test("Never, chosen offline, tells the camp nothing on reconnecting, and Always shows at once", async () => {
+  const { phone, app } = await campingPhone();
+  phone.network.setUp(false);
+  app.start();
+  app.editProfile({ appearMode: "never" });
+  await letSync();
+  phone.network.setUp(true);
+  await letSync();
+  expect(checkInsOf(phone).length).toBeGreaterThan(0);
+  expect(checkInsOf(phone).filter(({ isLeaving }) => !isLeaving)).toEqual([]);
+  app.editProfile({ appearMode: "always" });
+  await letSync();
+  expect(checkInsOf(phone).at(-1).state).toBe("focus");
+});
+
+test("a rest is told as a break, until it is over", async () => {
+  const { phone, app } = await campingPhone();
+  app.startRest();
+  await letSync();
+  expect(checkInsOf(phone).at(-1).state).toBe("break");
+  await phone.runUntil(Date.now() + 5 * MINUTE);
+  expect(checkInsOf(phone).at(-1).state).toBe("idle");
+});
+
+test("an open device brings the animal back when another leaves with it", async () => {
+  const { phone, app } = await campingPhone();
+  const { id, token } = phone.server.accountOf(FERN);
+  const body = { state: "idle", todayMinutes: 0, isLeaving: true };
+  await phone.server.send("PUT /presence", { body, token });
+  await letSync();
+  expect(app.usePresenceStore.getState().members[id].state).toBe("idle");
 });

@@ -6,7 +6,7 @@ import { connectRealtime } from "../../services/realtime";
 import { heedRefusal } from "../account/accountAccess";
 import { currentAccountId, useAccountStore } from "../account/accountStore";
 import { noteSuspension } from "../account/noticeStore";
-import { noteReachable, useConnectionStore } from "../api/connectionStore";
+import { useConnectionStore } from "../api/connectionStore";
 import { clearPresence } from "../presence/presenceStore";
 import { useClockStore } from "../timer/clockStore";
 import { LIVE_EVENTS } from "./liveEvents";
@@ -18,6 +18,11 @@ let generation = 0;
 function noteDrop() {
   useConnectionStore.setState({ socket: null });
   clearPresence();
+}
+
+function noteFailure(hasSocketFailed) {
+  if (useConnectionStore.getState().hasSocketFailed !== hasSocketFailed)
+    useConnectionStore.setState({ hasSocketFailed });
 }
 
 function disconnect() {
@@ -47,11 +52,15 @@ async function connect() {
       useConnectionStore.setState({
         socket: connection,
         isServerReachable: true,
+        hasSocketFailed: false,
       });
     },
     onDrop: noteDrop,
-    onUnreachable: () => noteReachable(false),
-    onRefused: heedRefusal,
+    onUnreachable: () => noteFailure(true),
+    onRefused(refusal) {
+      noteFailure(false);
+      heedRefusal(refusal);
+    },
   });
 }
 
@@ -64,7 +73,9 @@ export function followSocket() {
   return [
     disconnect,
     useAccountStore.subscribe(({ accountId }, last) => {
-      if (accountId !== last.accountId) connect();
+      if (accountId === last.accountId) return;
+      noteFailure(false);
+      connect();
     }),
     useConnectionStore.subscribe(({ isNetworkUp }, last) => {
       if (!isNetworkUp && last.isNetworkUp) disconnect();

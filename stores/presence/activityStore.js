@@ -2,5 +2,8 @@
 // your campmates and the screen's lock. A tap is drawn and stored before they stir.
 import { create } from "zustand";
 
-/** `state` is "focus", "break" or "idle". */
-export const useActivityStore = create(() => ({ state: "idle" }));
+/** `state` is "focus", "break" or "idle". A rest is a break with no session. */
+export const useActivityStore = create(() => ({
+  state: "idle",
+  hasSession: false,
+}));

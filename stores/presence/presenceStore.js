@@ -8,8 +8,9 @@ import { callApi } from "../api/callApi";
 import { useConnectionStore } from "../api/connectionStore";
 import { ignoreApiError } from "../api/ignoreApiError";
 import { sessionsNearToday, todayFocusTime } from "../sessions/todayStore";
+import { useProfileStore } from "../settings/profileStore";
 import { readClock, useClockStore } from "../timer/clockStore";
-import { currentSession } from "../timer/timerStore";
+import { currentSession, useTimerStore } from "../timer/timerStore";
 
 /** `members` is by userId, for the camp `campId`. */
 export const usePresenceStore = create(() => ({ campId: null, members: {} }));
@@ -19,11 +20,9 @@ export function takePresenceList(message) {
     campId: message.isFull ? message.campId : campId,
     members: foldPresenceList(members, message, Date.now()),
   }));
-  // Another of the account's phones may have spoken just before it learned of this session.
-  const own = message.members?.find(
-    ({ userId }) => userId === currentAccountId(),
-  );
-  if (own?.state === "idle" && currentSession()) checkIn();
+  // Another of the account's devices spoke last, and has left.
+  const isOpen = useClockStore.getState().isInForeground;
+  if (isOpen && message.gone?.includes(currentAccountId())) checkIn();
 }
 
 export function clearPresence() {
@@ -47,6 +46,8 @@ export async function checkIn({
   const { isInForeground } = useClockStore.getState();
   const body = presenceUpdate({
     session,
+    restEndsAt: useTimerStore.getState().restEndsAt,
+    appearMode: useProfileStore.getState().appearMode,
     todayFocusTime: todayFocusTime(clock),
     isInForeground,
     now,

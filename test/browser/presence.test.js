@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { LEAVING } from "../../rules/presence/presence.js";
 import { MINUTE, SECOND } from "../../rules/time/units.js";
 import { tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
@@ -171,4 +172,32 @@ test("a lifted suspension brings the camp back by itself", async () => {
   );
   await worker.shows("working-count", "0 working");
   await worker.stopsSeeing("This account is suspended");
+});
+
+test("an open sheet keeps the newest profile offline, and doesn't outlive a ban", async () => {
+  const {
+    camp,
+    owner,
+    members: [member],
+  } = await server.api.campOf(2);
+  const watcher = await openAs(owner, { time: server.clock.now() });
+  await member.ask("PUT /presence", { state: "focus", todayMinutes: 5 });
+  await watcher.page.getByTestId(`animal-${member.id}`).click();
+  const inSheet = (words) =>
+    watcher.page
+      .getByRole("dialog")
+      .getByText(words, { exact: true })
+      .waitFor();
+  await member.ask("PATCH /me", { bio: "Newly written" });
+  await inSheet("Newly written");
+  await watcher.context.setOffline(true);
+  await inSheet("You’re offline");
+  await inSheet("Newly written");
+  await watcher.context.setOffline(false);
+  await inSheet("Working");
+
+  await member.ask("PUT /presence", LEAVING);
+  await inSheet("Away");
+  await owner.ask(`POST /camps/${camp.id}/ban`, { userId: member.id });
+  await inSheet("They are no longer here");
 });

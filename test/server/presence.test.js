@@ -4,7 +4,9 @@ import { test } from "node:test";
 import { HOUR, MINUTE, SECOND } from "../../rules/time/units.js";
 import { assertRefused } from "./support/api.js";
 import { sentSession } from "./support/sessions.js";
+import { createSocket } from "./support/socket.js";
 import { sharedServer } from "./support/suite.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 const server = sharedServer();
 const fromNow = (milliseconds) => new Date(server.clock.now() + milliseconds);
@@ -190,4 +192,45 @@ test("signing out takes the animal away at once", async () => {
   await watcher.sees(member);
   await member.ask("POST /auth/logout");
   await watcher.losesSightOf(member);
+});
+
+test("a device that idles or leaves doesn't disturb the animal that another has working", async () => {
+  const { member, card } = await watchedCamp();
+  const tablet = await server.api.logIn(member);
+  await put(tablet, "idle");
+  await put(member, "focus", { until: fromNow(HOUR) });
+  for (const more of [{}, { isLeaving: true }]) {
+    await put(tablet, "idle", more);
+    assert.equal((await card()).state, "focus");
+  }
+  await put(tablet, "break");
+  assert.equal((await card()).state, "break");
+});
+
+test("a rest's hold outlasts the sync of the finish before it", async () => {
+  const { member, card } = await watchedCamp();
+  const finishedAt = server.clock.now() - SECOND;
+  await put(member, "break", { until: fromNow(5 * MINUTE) });
+  await member.sync([
+    sentSession([
+      ["start", finishedAt - MINUTE],
+      ["finish", finishedAt],
+    ]),
+  ]);
+  assert.equal((await card()).state, "break");
+});
+
+test("a socket that can only poll is in its camp, and is dropped when the server stops", async () => {
+  const { owner, member, watcher } = await watchedCamp();
+  const poller = createSocket(server.address, member.token, {
+    transports: ["polling"],
+  });
+  await poller.entered;
+  assert.deepEqual(await poller.socket.emitWithAck("connection:check"), {});
+  await poller.checkIn("focus");
+  await watcher.sees(member);
+  await put(owner, "break");
+  await poller.sees(owner);
+  await server.restart();
+  await waitUntil(() => poller.socket.disconnected);
 });

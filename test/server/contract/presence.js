@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { HOUR, MINUTE, toIsoTime } from "../../../rules/time/units.js";
+import { HOUR, MINUTE, SECOND, toIsoTime } from "../../../rules/time/units.js";
 import { finishedSession, sentSession } from "../support/sessions.js";
 import { waitUntil } from "../support/waitUntil.js";
 
@@ -32,6 +32,48 @@ export const CASES = {
     assert.equal(Math.floor(card.member.todayMinutes), 6);
     clock.advance(MINUTE);
     await seesState(undefined);
+  },
+
+  async "stops work and minutes at an `until` within the two minutes"({
+    campOf,
+    clock,
+  }) {
+    const {
+      owner,
+      members: [member],
+    } = await campOf(2);
+    const listener = owner.listen();
+    const seen = (state) =>
+      waitUntil(
+        () =>
+          listener.members[member.id]?.state === state &&
+          listener.members[member.id],
+      );
+    await member.ask("PUT /presence", {
+      state: "focus",
+      todayMinutes: 2.8,
+      sentAt: toIsoTime(clock.now()),
+      until: toIsoTime(clock.now() + 12 * SECOND),
+    });
+    await seen("focus");
+    clock.advance(100 * SECOND);
+    assert.equal((await seen("idle")).todayMinutes, 3);
+  },
+
+  async "passes on a correction of one minute to an idle member's total"({
+    campOf,
+  }) {
+    const {
+      owner,
+      members: [member],
+    } = await campOf(2);
+    const listener = owner.listen();
+    for (const todayMinutes of [25, 24]) {
+      await member.ask("PUT /presence", { state: "idle", todayMinutes });
+      await waitUntil(
+        () => listener.members[member.id]?.todayMinutes === todayMinutes,
+      );
+    }
   },
 
   async "ends a hold when the newest session finishes, and not for an older one"({
