@@ -5,18 +5,24 @@ function catchBack() {
   if (!history.state?.catchesBack) history.pushState({ catchesBack: true }, "");
 }
 
+function isDialogOpen() {
+  return document.querySelector("[aria-modal]") !== null;
+}
+
 function onPopState() {
   if (history.state?.catchesBack) return;
   // With nothing left to close, the entry was stale, and Back means leaving.
   if (listeners.length === 0) return history.back();
   catchBack();
-  listeners.at(-1)();
+  // As on Android, Back goes to an open dialog, which may be too busy to close.
+  if (isDialogOpen())
+    document.dispatchEvent(new KeyboardEvent("keyup", { key: "Escape" }));
+  else listeners.at(-1)();
 }
 
 function onKey({ key, target }) {
   // A dialog closes itself, and Escape in a field may only be ending its composition.
-  const isTaken =
-    document.querySelector("[aria-modal]") || target.matches("input, textarea");
+  const isTaken = isDialogOpen() || target.matches("input, textarea");
   if (key === "Escape" && !isTaken) listeners.at(-1)?.();
 }
 

@@ -3,7 +3,7 @@ import AppSheet from "../components/shared/navigation/AppSheet";
 
 export default function CampersSheet() {
   return (
-    <AppSheet title="Here now" hasOwnList>
+    <AppSheet title="Here now" hasOwnList tellsOfOffline>
       <Campers />
     </AppSheet>
   );

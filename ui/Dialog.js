@@ -1,3 +1,4 @@
+import { cloneElement } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,11 +10,16 @@ import {
 import { COLORS } from "../constants/colors";
 import { CORNERS } from "../constants/corners";
 import { SPACING } from "../constants/spacing";
+import { useEscapeWhileComposing } from "./composing";
 import Headline from "./Headline";
 import { IsInSheet } from "./IsInSheet";
-import TapShield from "./TapShield";
+import TapShield, { useShieldOnArrival } from "./TapShield";
 
-/** A centred question, shown while it is mounted. `buttons` share a row equally. */
+/**
+ * A centred question, shown while it is mounted. `buttons` share a row equally.
+ * While one is busy the dialog can't be left or changed, as a request that has
+ * gone can't be called back.
+ */
 export default function Dialog({
   icon,
   tone,
@@ -23,19 +29,22 @@ export default function Dialog({
   onClose,
   children,
 }) {
+  const isBusy = buttons.some((button) => button?.props?.isBusy);
+  useShieldOnArrival();
+  useEscapeWhileComposing();
   return (
     <Modal
       transparent
       statusBarTranslucent
       aria-label={title}
-      onRequestClose={() => onClose?.()}
+      onRequestClose={() => !isBusy && onClose?.()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           contentContainerStyle={styles.centering}
           keyboardShouldPersistTaps="handled"
         >
-          <View style={styles.panel}>
+          <View style={[styles.panel, isBusy && styles.held]}>
             <View style={styles.question}>
               <Headline
                 kind="heading"
@@ -49,7 +58,9 @@ export default function Dialog({
             <View style={styles.buttons}>
               {buttons.map((button, index) => (
                 <View key={index} style={styles.button}>
-                  {button}
+                  {isBusy && button
+                    ? cloneElement(button, { isDisabled: true })
+                    : button}
                 </View>
               ))}
             </View>
@@ -77,6 +88,7 @@ const styles = StyleSheet.create({
     padding: SPACING.large,
     width: "100%",
   },
+  held: { pointerEvents: "none" },
   question: {
     alignItems: "center",
     gap: SPACING.small,

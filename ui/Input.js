@@ -18,7 +18,12 @@ export default function Input({ label, isInvalid, style, ...props }) {
       keyboardAppearance="dark"
       placeholderTextColor={COLORS.hintText}
       selectionColor={COLORS.focus}
-      style={[styles.box, isInvalid && styles.invalid, style]}
+      style={[
+        styles.box,
+        props.readOnly && styles.readOnly,
+        isInvalid && styles.invalid,
+        style,
+      ]}
       {...props}
     />
   );
@@ -35,6 +40,11 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACING.medium,
     paddingVertical: SPACING.medium,
+  },
+  readOnly: {
+    backgroundColor: COLORS.clear,
+    borderStyle: "dashed",
+    color: COLORS.quietText,
   },
   invalid: { borderColor: COLORS.danger },
 });

@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { useCallback } from "react";
+import { createContext, use } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,14 +10,18 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS } from "../constants/colors";
 import { CORNERS } from "../constants/corners";
 import { READING_WIDTH, SPACING } from "../constants/spacing";
+import { DRAG_SLOP } from "../constants/touch";
 import { useTakesFocus } from "./focus";
 import GlyphButton from "./GlyphButton";
 import { IsInSheet } from "./IsInSheet";
 import { usePagePadding } from "./Page";
-import TapShield from "./TapShield";
+import { shieldScreen, useShieldOnArrival } from "./TapShield";
 import Words from "./Words";
 
 const TALL = ["100%"];
+// Left to take every direction, the sheet would steal a slider's drag.
+const UP_OR_DOWN = [-DRAG_SLOP, DRAG_SLOP];
+const SIDEWAYS = [-3 * DRAG_SLOP, 3 * DRAG_SLOP];
 const SLIDE = { duration: 220 };
 
 function Backdrop(props) {
@@ -26,6 +30,7 @@ function Backdrop(props) {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <BottomSheetBackdrop
         {...props}
+        onPress={shieldScreen}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         accessible={false}
@@ -35,19 +40,26 @@ function Backdrop(props) {
   );
 }
 
-function Heading({ title, onClose }) {
+// The handle takes no props of ours, and one made anew would lose its state.
+const HeadingProps = createContext(null);
+
+function Heading() {
+  const { title, notices, onClose } = use(HeadingProps);
   return (
-    <View style={styles.header}>
-      <Words
-        kind="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
-        style={styles.title}
-      >
-        {title}
-      </Words>
-      <GlyphButton label="Close" icon="close" onPress={onClose} />
-    </View>
+    <>
+      <View style={styles.header}>
+        <Words
+          kind="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
+          {title}
+        </Words>
+        <GlyphButton label="Close" icon="close" onPress={onClose} />
+      </View>
+      <View style={styles.notices}>{notices}</View>
+    </>
   );
 }
 
@@ -58,16 +70,20 @@ function Background({ style }) {
 /**
  * A bottom sheet, open while it is mounted. It fits its content and scrolls,
  * unless it `hasOwnList`: then it is tall, and its child is a SheetList.
+ * `notices` stay under the heading.
  * Keep the state of inputs inside its children, or typing loses letters.
  */
-export default function Sheet({ title, hasOwnList, onClose, children }) {
+export default function Sheet({
+  title,
+  notices,
+  hasOwnList,
+  onClose,
+  children,
+}) {
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const padding = usePagePadding();
-  const Handle = useCallback(
-    () => <Heading title={title} onClose={onClose} />,
-    [title, onClose],
-  );
+  useShieldOnArrival();
   return (
     <View
       role="dialog"
@@ -77,41 +93,44 @@ export default function Sheet({ title, hasOwnList, onClose, children }) {
       {...useTakesFocus(true)}
     >
       <GestureHandlerRootView>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          animationConfigs={SLIDE}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          containerStyle={{
-            marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2),
-          }}
-          enableDynamicSizing={!hasOwnList}
-          enablePanDownToClose
-          handleComponent={Handle}
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          keyboardBlurBehavior="restore"
-          onClose={onClose}
-          snapPoints={hasOwnList ? TALL : undefined}
-          topInset={top + SPACING.large}
-        >
-          <IsInSheet value>
-            {hasOwnList ? (
-              children
-            ) : (
-              <BottomSheetScrollView
-                keyboardShouldPersistTaps="handled"
-                tabIndex={0}
-              >
-                <View style={[padding, styles.content]}>{children}</View>
-              </BottomSheetScrollView>
-            )}
-          </IsInSheet>
-        </BottomSheet>
+        <HeadingProps value={{ title, notices, onClose }}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            activeOffsetY={UP_OR_DOWN}
+            failOffsetX={SIDEWAYS}
+            animationConfigs={SLIDE}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            containerStyle={{
+              marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2),
+            }}
+            enableDynamicSizing={!hasOwnList}
+            enablePanDownToClose
+            handleComponent={Heading}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            keyboardBlurBehavior="restore"
+            onClose={onClose}
+            snapPoints={hasOwnList ? TALL : undefined}
+            topInset={top + SPACING.large}
+          >
+            <IsInSheet value>
+              {hasOwnList ? (
+                children
+              ) : (
+                <BottomSheetScrollView
+                  keyboardShouldPersistTaps="handled"
+                  tabIndex={0}
+                >
+                  <View style={[padding, styles.content]}>{children}</View>
+                </BottomSheetScrollView>
+              )}
+            </IsInSheet>
+          </BottomSheet>
+        </HeadingProps>
       </GestureHandlerRootView>
-      <TapShield />
     </View>
   );
 }
@@ -130,5 +149,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.small,
   },
   title: { flex: 1 },
+  notices: { gap: SPACING.tight, paddingHorizontal: SPACING.large },
   content: { gap: SPACING.large },
 });

@@ -24,6 +24,7 @@ export default function SwitchRow({
   return (
     <Touchable
       role="switch"
+      secondTap="counts"
       label={label}
       accessibilityHint={detail}
       aria-checked={value}

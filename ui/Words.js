@@ -19,6 +19,7 @@ export default function Words({
       role={level && "heading"}
       aria-level={level}
       style={[
+        styles.bounded,
         styles[kind],
         color && { color },
         isCentered && styles.centered,
@@ -30,6 +31,8 @@ export default function Words({
 }
 
 const styles = StyleSheet.create({
+  // In a browser, a word wider than its parent would otherwise not break.
+  bounded: { maxWidth: "100%" },
   title: {
     color: COLORS.text,
     fontFamily: PIXEL_FONT,

@@ -1,4 +1,4 @@
 /** A phone already presses as the finger lifts. */
-export function pressOnRelease(onPress) {
-  return { onPress };
+export function pressOnRelease(handlers) {
+  return handlers;
 }

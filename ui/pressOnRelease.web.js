@@ -16,12 +16,15 @@ function isOnButton({ currentTarget, nativeEvent }) {
 }
 
 /** Props that show a press as the finger lands, and act as it lifts. */
-export function pressOnRelease(onPress) {
+export function pressOnRelease({ onPressIn, onPress }) {
   return {
     onPress,
     ref: takeTouches,
     delayPressIn: 0,
-    onPressIn: () => (hasFingerMoved = false),
+    onPressIn(event) {
+      hasFingerMoved = false;
+      onPressIn(event);
+    },
     onPressMove: () => (hasFingerMoved = true),
     onPressOut(event) {
       if (event.nativeEvent?.type !== "touchend") return;

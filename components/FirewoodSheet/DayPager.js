@@ -68,12 +68,14 @@ export default function DayPager({
         </Words>
         <GlyphButton
           label="Earlier footprints"
+          secondTap="counts"
           icon="chevron-back"
           isDisabled={!earlierDate}
           onPress={() => onChoose(earlierDate)}
         />
         <GlyphButton
           label="Later footprints"
+          secondTap="counts"
           icon="chevron-forward"
           isDisabled={!laterDate}
           onPress={() => onChoose(laterDate)}

@@ -60,6 +60,7 @@ export default function ChartCard({
           onPressIn={({ nativeEvent: { locationX, locationY } }) =>
             (touch.current = { locationX, locationY })
           }
+          secondTap="counts"
           onPress={press}
           style={StyleSheet.absoluteFill}
         />

@@ -17,6 +17,7 @@ export default function Pager({
     <View style={styles.pager}>
       <GlyphButton
         label={`Previous ${unit}`}
+        secondTap="counts"
         icon="chevron-back"
         isDisabled={!onEarlier}
         onPress={onEarlier}
@@ -33,6 +34,7 @@ export default function Pager({
       {children}
       <GlyphButton
         label={`Next ${unit}`}
+        secondTap="counts"
         icon="chevron-forward"
         isDisabled={!onLater}
         onPress={onLater}

@@ -4,8 +4,10 @@ import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useDialPhase } from "../../hooks/SceneScreen/useDial";
 import { useJustEnded } from "../../hooks/SceneScreen/useJustEnded";
-import { useSingleTap } from "../../hooks/SceneScreen/useSingleTap";
+import { useRanOutAt } from "../../hooks/shared/useRanOutAt";
+import { SECOND } from "../../rules/time/units";
 import { openSheet } from "../../stores/navigation/navigationStore";
+import { useClockStore } from "../../stores/timer/clockStore";
 import {
   finish,
   resume,
@@ -14,7 +16,7 @@ import {
   stopRest,
   takeBreak,
 } from "../../stores/timer/timerStore";
-import { pressOnRelease } from "../../ui/pressOnRelease";
+import BriefCover from "../../ui/BriefCover";
 import RoundControl from "./RoundControl";
 
 const MAIN_SIZE = 84;
@@ -54,6 +56,17 @@ const SETUP_CONTROL = (
   />
 );
 
+/** At zero Break turns into Start again by itself, and a finger on its way can't stop in time. */
+function ZeroGuard() {
+  const ranOutAt = useRanOutAt();
+  const isNews = useClockStore(
+    ({ now }) => ranOutAt !== null && now - ranOutAt < SECOND,
+  );
+  return isNews && <BriefCover />;
+}
+
+const ZERO_GUARD = <ZeroGuard />;
+
 function controlsFor(phase, hasJustEnded) {
   if (phase === "focus") return [BREAK, FINISH];
   if (phase === "rest") return [START_AGAIN, SKIP_REST];
@@ -64,7 +77,6 @@ function controlsFor(phase, hasJustEnded) {
 }
 
 export default function Controls() {
-  const once = useSingleTap();
   const [{ action: mainAction, ...main }, { action: sideAction, ...side }] =
     controlsFor(useDialPhase(), useJustEnded());
   return (
@@ -73,13 +85,11 @@ export default function Controls() {
       <RoundControl
         {...main}
         size={MAIN_SIZE}
-        {...pressOnRelease(once("main", mainAction))}
+        pressesOnRelease
+        onPress={() => mainAction()}
       />
-      <RoundControl
-        {...side}
-        size={SIDE_SIZE}
-        onPress={once("side", sideAction)}
-      />
+      <RoundControl {...side} size={SIDE_SIZE} onPress={() => sideAction()} />
+      {ZERO_GUARD}
     </View>
   );
 }

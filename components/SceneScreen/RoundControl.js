@@ -20,6 +20,8 @@ export default function RoundControl({
   return (
     <Touchable
       label={label}
+      meaning={label}
+      secondTap="ignored"
       style={[
         styles.control,
         { width: size, height: size, backgroundColor: fill ?? COLORS.glass },

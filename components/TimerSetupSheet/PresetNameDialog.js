@@ -1,13 +1,14 @@
 import { useState } from "react";
 import * as v from "valibot";
 
-import { PresetLabelSchema } from "../../rules/timer/timerSetup";
+import { freeLabelSchema } from "../../rules/timer/timerSetup";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import TextField from "../../ui/TextField";
 
 export default function PresetNameDialog({
   label,
   firstName,
+  others,
   onName,
   onClose,
   ...props
@@ -16,7 +17,7 @@ export default function PresetNameDialog({
   const [error, setError] = useState(null);
 
   function submit() {
-    const { issues, output } = v.safeParse(PresetLabelSchema, name);
+    const { issues, output } = v.safeParse(freeLabelSchema(others), name);
     if (issues) return setError(issues[0].message);
     onName(output);
     onClose();

@@ -21,7 +21,7 @@ function lengthsOf({ focusMinutes, breakMinutes }) {
   return `${focusMinutes} min, ${breakMinutes} min break`;
 }
 
-function PresetRow({ preset, isInUse }) {
+function PresetRow({ preset, others, isInUse }) {
   const [asking, setAsking] = useState(null);
   const { id, label, focusMinutes, breakMinutes } = preset;
   const stopAsking = () => setAsking(null);
@@ -58,6 +58,7 @@ function PresetRow({ preset, isInUse }) {
           title="Rename this preset"
           label="Rename"
           firstName={label}
+          others={others}
           onName={(name) => renamePreset(id, name)}
           onClose={stopAsking}
         />
@@ -89,6 +90,7 @@ export default function Presets() {
         <PresetRow
           key={preset.id}
           preset={preset}
+          others={presets.filter((other) => other !== preset)}
           isInUse={isCountdown && lengthsOf(preset) === lengthsOf(setup)}
         />
       ))}
@@ -109,6 +111,7 @@ export default function Presets() {
           message={lengthsOf(setup)}
           label="Save preset"
           firstName={`${setup.focusMinutes} + ${setup.breakMinutes}`}
+          others={presets}
           onName={savePreset}
           onClose={() => setIsNaming(false)}
         />

@@ -15,6 +15,18 @@ export const FocusMinutesSchema = wholeNumberSchema("Focus", FOCUS_LIMITS);
 export const BreakMinutesSchema = wholeNumberSchema("Break", BREAK_LIMITS);
 export const PresetLabelSchema = textSchema("Preset name", { min: 1, max: 40 });
 
+/** A name for a preset, which none of the `others` may have, in capitals or not. */
+export function freeLabelSchema(others) {
+  const fold = (label) => label.normalize("NFKC").toLowerCase();
+  return v.pipe(
+    PresetLabelSchema,
+    v.check(
+      (label) => others.every((other) => fold(other.label) !== fold(label)),
+      "Another preset has this name",
+    ),
+  );
+}
+
 export const SetupSchema = v.object({
   mode: v.picklist(MODES),
   focusMinutes: FocusMinutesSchema,

@@ -1,4 +1,3 @@
-import Slider from "@react-native-community/slider";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import * as v from "valibot";
@@ -13,6 +12,7 @@ import { useClockStore } from "../../../stores/timer/clockStore";
 import GlyphButton from "../../../ui/GlyphButton";
 import Input from "../../../ui/Input";
 import Problem from "../../../ui/Problem";
+import Slider from "../../../ui/Slider";
 import Words from "../../../ui/Words";
 
 /**
@@ -41,6 +41,11 @@ export default function MinutesField({
     setDraft(null);
     onProblemChange?.(false);
     onChange(Math.min(limits.max, Math.max(limits.min, Math.round(minutes))));
+  }
+
+  function preview(minutes) {
+    if (minutes === null) return setDraft(null);
+    setDraft({ text: String(minutes), isSliding: true, valueAfter: value });
   }
 
   function type(typed) {
@@ -88,29 +93,23 @@ export default function MinutesField({
         <GlyphButton
           label={`Shorten ${label.toLowerCase()}`}
           icon="remove"
+          secondTap="counts"
           style={styles.stepper}
           onPress={() => choose(shownValue - step)}
         />
         {/* The box and the two buttons serve screen readers and keyboards. */}
         <View aria-hidden style={styles.grow}>
           <Slider
-            value={value}
-            minimumValue={limits.min}
-            maximumValue={limits.max}
-            step={1}
-            minimumTrackTintColor={COLORS.focus}
-            maximumTrackTintColor={COLORS.line}
-            thumbTintColor={COLORS.text}
-            onValueChange={(minutes) =>
-              setDraft({ text: String(minutes), valueAfter: value })
-            }
-            onSlidingComplete={choose}
-            style={styles.slider}
+            value={draft?.isSliding ? shownValue : value}
+            limits={limits}
+            onPreview={preview}
+            onChoose={choose}
           />
         </View>
         <GlyphButton
           label={`Lengthen ${label.toLowerCase()}`}
           icon="add"
+          secondTap="counts"
           style={styles.stepper}
           onPress={() => choose(shownValue + step)}
         />
@@ -131,5 +130,4 @@ const styles = StyleSheet.create({
     width: 84,
   },
   stepper: { backgroundColor: COLORS.veil },
-  slider: { height: 44 },
 });

@@ -3,8 +3,9 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useNavigationStore } from "../../../stores/navigation/navigationStore";
 import Page from "../../../ui/Page";
 import StorageNotice from "../notices/StorageNotice";
+import ZeroNotice from "../notices/ZeroNotice";
 
-/** A page of the stack. `notices` join the one about storage. */
+/** A page of the stack. `notices` join those about storage and the timer. */
 export default function AppPage({ notices, ...props }) {
   const navigation = useNavigation();
   const isTopPage = useIsFocused();
@@ -16,6 +17,7 @@ export default function AppPage({ notices, ...props }) {
       notices={
         <>
           <StorageNotice />
+          <ZeroNotice />
           {notices}
         </>
       }

@@ -6,6 +6,7 @@ import {
   useNavigationStore,
 } from "../../../stores/navigation/navigationStore";
 import Layer from "../../../ui/Layer";
+import TapShield from "../../../ui/TapShield";
 import SessionEndDialog from "../../SceneScreen/SessionEndDialog";
 import PageStack from "./PageStack";
 
@@ -28,6 +29,7 @@ export default function Overlays({ pages, sheets }) {
         <SheetStack sheets={sheets} openSheets={openSheets} />
       )}
       <SessionEndDialog />
+      <TapShield />
     </>
   );
 }

@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { COLORS } from "../../../constants/colors";
 import { useBackButton } from "../../../hooks/shared/useBackButton";
@@ -51,20 +52,26 @@ export default function PageStack({ pages }) {
   return (
     <Layer isInUse={isPageOpen && openSheets.length === 0}>
       {isPageOpen && <GoesBack navigation={navigation} />}
-      <NavigationContainer
-        ref={navigation}
-        theme={THEME}
-        documentTitle={{ enabled: false }}
-        onReady={() => setIsReady(true)}
-        onStateChange={({ index }) => notePagesChanged(index > 0)}
-      >
-        <Stack.Navigator screenOptions={OPTIONS}>
-          <Stack.Screen name="Scene" component={WindowOnScene} />
-          {Object.entries(pages).map(([name, getComponent]) => (
-            <Stack.Screen key={name} name={name} getComponent={getComponent} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
+      <GestureHandlerRootView>
+        <NavigationContainer
+          ref={navigation}
+          theme={THEME}
+          documentTitle={{ enabled: false }}
+          onReady={() => setIsReady(true)}
+          onStateChange={({ index }) => notePagesChanged(index > 0)}
+        >
+          <Stack.Navigator screenOptions={OPTIONS}>
+            <Stack.Screen name="Scene" component={WindowOnScene} />
+            {Object.entries(pages).map(([name, getComponent]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={getComponent}
+              />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </GestureHandlerRootView>
     </Layer>
   );
 }

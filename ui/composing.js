@@ -1,0 +1,2 @@
+/** A phone's keyboard keeps its own Escape. */
+export function useEscapeWhileComposing() {}
