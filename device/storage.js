@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
 
 // multiSet is atomic only on Android, so a change of several keys is staged
 // first, and counts from the moment that this one key lists it.
@@ -79,3 +80,16 @@ export function listKeys() {
 export function onChangeElsewhere() {
   return () => {};
 }
+
+/** The longest text that can be read back. Android reads a value through a window of 2 MiB. */
+export function mostTextLength() {
+  return Platform.OS === "android" ? 2_090_000 : Infinity;
+}
+
+/** Whether the system leaves storage alone when it needs room. A phone always does. */
+export async function isStorageKept() {
+  return true;
+}
+
+/** Asks that it be left alone, and resolves with the answer. */
+export const askToKeepStorage = isStorageKept;

@@ -71,3 +71,18 @@ export function onChangeElsewhere(listener) {
   tabs.addEventListener("message", onMessage);
   return () => tabs.removeEventListener("message", onMessage);
 }
+
+/** The longest text that can be read back. */
+export function mostTextLength() {
+  return Infinity;
+}
+
+/** Whether the browser leaves storage alone when it needs room. On plain HTTP it can't be asked. */
+export async function isStorageKept() {
+  return Boolean(await navigator.storage?.persisted());
+}
+
+/** Asks that it be left alone, and resolves with the answer. */
+export async function askToKeepStorage() {
+  return Boolean(await navigator.storage?.persist());
+}

@@ -11,6 +11,7 @@ import Card from "../../ui/Card";
 import GlyphButton from "../../ui/GlyphButton";
 import Words from "../../ui/Words";
 import { formatCount } from "../../utils/format";
+import { restoreLines } from "../../utils/restoreLines";
 
 const FREE_SOME_SPACE = "Storage may be full. Free some space, then try again.";
 const sessions = (count) => formatCount(count, "session");
@@ -36,13 +37,7 @@ const TASKS = {
       "Couldn’t restore",
       "The file couldn’t be read, or storage is full. Nothing is lost, and it is safe to try again.",
     ],
-    done: ({ count, updatedCount, unchangedCount, otherAccountCount }) => [
-      `Added ${sessions(count)}`,
-      updatedCount > 0 && `Updated ${sessions(updatedCount)}.`,
-      unchangedCount > 0 && `You already had ${sessions(unchangedCount)}.`,
-      otherAccountCount > 0 &&
-        `Sign out to see ${sessions(otherAccountCount)} from another account.`,
-    ],
+    done: restoreLines,
   },
   erase: {
     doing: "Erasing",
@@ -54,8 +49,10 @@ const TASKS = {
 function linesOf({ task, progress, result, refusal, hasFailed }) {
   const { doing, failure, done } = TASKS[task];
   if (progress !== null) return [`${doing}… ${Math.floor(progress * 100)}%`];
-  if (refusal)
-    return ["Backup not recognised", refusal, "Nothing was changed."];
+  if (refusal) {
+    const title = task === "restore" ? "Backup not recognised" : failure[0];
+    return [title, refusal, "Nothing was changed."];
+  }
   return hasFailed ? failure : done(result);
 }
 

@@ -9,6 +9,7 @@ import Button from "../../ui/Button";
 import ButtonRow from "../../ui/ButtonRow";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";
+import BackupAdvice from "./BackupAdvice";
 import EraseDialog from "./EraseDialog";
 
 function TaskButton({ task, onPress, ...props }) {
@@ -43,6 +44,7 @@ export default function BackupSection() {
         A backup is one file with your sessions, profile, presets and settings.
         Restoring adds to what is here, and removes nothing.
       </Words>
+      <BackupAdvice />
       <ButtonRow>
         <TaskButton
           task="backUp"

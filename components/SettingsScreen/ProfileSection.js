@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/spacing";
@@ -9,6 +10,7 @@ import {
 import Choice from "../../ui/Choice";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";
+import UnsavedGuard from "../shared/forms/UnsavedGuard";
 import AnimalPicker from "./AnimalPicker";
 import ProfileTextField from "./ProfileTextField";
 
@@ -33,18 +35,22 @@ const APPEARANCES = [
 export default function ProfileSection() {
   const animal = useProfileStore((profile) => profile.animal);
   const appearMode = useProfileStore((profile) => profile.appearMode);
+  const [isNameUnsaved, setNameUnsaved] = useState(false);
+  const [isBioUnsaved, setBioUnsaved] = useState(false);
   return (
     <HeadedSection title="Profile">
       <ProfileTextField
         name="displayName"
         label="Name"
         limits={NAME_LIMITS}
+        onUnsaved={setNameUnsaved}
         autoCorrect={false}
       />
       <ProfileTextField
         name="bio"
         label="Bio"
         limits={BIO_LIMITS}
+        onUnsaved={setBioUnsaved}
         placeholder="What you work on"
       />
       <AnimalPicker
@@ -65,6 +71,7 @@ export default function ProfileSection() {
           {APPEARANCES.find(({ value }) => value === appearMode).detail}
         </Words>
       </View>
+      <UnsavedGuard isEdited={isNameUnsaved || isBioUnsaved} />
     </HeadedSection>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import * as v from "valibot";
 
 import { ProfileFieldsSchema } from "../../rules/account/profile";
@@ -10,14 +10,24 @@ import {
 } from "../../stores/settings/profileStore";
 import TextField from "../../ui/TextField";
 
-/** A field of the profile, saved as it is typed. While the text isn't allowed, the old value stands. */
-export default function ProfileTextField({ name, limits, ...props }) {
+/**
+ * A field of the profile, saved as it is typed. While the text isn't allowed,
+ * the old value stands, and `onUnsaved(true)` says that leaving would lose words.
+ */
+export default function ProfileTextField({
+  name,
+  limits,
+  onUnsaved,
+  ...props
+}) {
   const value = useProfileStore((profile) => profile[name]);
   const refusal = useMemberStore(({ refusedFields }) => refusedFields[name]);
   const [typed, setTyped] = useState(null);
   // A change from elsewhere, such as a restore, replaces what was typed.
   const draft = typed?.valueAfter === value ? typed : null;
   const text = draft?.text ?? value;
+  const isUnsaved = Boolean(draft?.problem) && visibleLength(text) > 0;
+  useEffect(() => onUnsaved(isUnsaved), [onUnsaved, isUnsaved]);
 
   function type(newText) {
     const { output, issues } = v.safeParse(

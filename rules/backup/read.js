@@ -24,9 +24,6 @@ import {
 } from "./format.js";
 import { readSessions } from "./readSessions.js";
 
-// Android can't read back a longer value, so it stays in the file.
-const MOST_SET_ASIDE_LENGTH = 2_000_000;
-
 const EditTimesSchema = v.nullish(v.record(v.string(), InstantSchema), {});
 
 // A setting that the file lacks stays as it is on the phone: its default, unless changed there.
@@ -54,16 +51,16 @@ const ProfileSchema = v.object({
   ),
   id: IdSchema,
   createdAt: InstantSchema,
-  pastGoals: v.nullish(pastGoalsSchema(20_000), []),
+  pastGoals: v.nullish(pastGoalsSchema(Infinity), []),
   editedAt: EditTimesSchema,
 });
 
 const BackupSchema = v.object({
   exportedAt: InstantSchema,
   profiles: listSchema(ProfileSchema, 100),
-  presets: listSchema(
+  presets: v.array(
     v.object(mapFields(PresetSchema.entries, asStored)),
-    1000,
+    NOT_A_LIST,
   ),
   settings: v.nullish(
     v.object({
@@ -72,7 +69,7 @@ const BackupSchema = v.object({
     }),
     {},
   ),
-  setAside: v.nullish(listSchema(SetAsideSchema, 10_000), []),
+  setAside: v.nullish(v.array(SetAsideSchema, NOT_A_LIST), []),
   sessions: v.custom(Array.isArray, NOT_A_LIST),
   events: v.array(v.looseObject({ sessionId: IdSchema }), NOT_A_LIST),
 });
@@ -144,9 +141,7 @@ export async function readBackup(text, { timeZone, onProgress }) {
   if (issues) throw new BackupError(describeIssues(issues));
   const { exportedAt, profiles, presets, settings } = output;
   const sessions = await readSessions(output, { timeZone, onProgress });
-  const setAside = output.setAside
-    .filter(belongsInBackup)
-    .filter(({ text }) => text.length <= MOST_SET_ASIDE_LENGTH);
+  const setAside = output.setAside.filter(belongsInBackup);
   return {
     exportedAt,
     profile: profiles[0],

@@ -4,12 +4,9 @@ import * as v from "valibot";
 import { describeIssues, InstantSchema } from "../input/fields.js";
 import { EVENT_KINDS, isFinished } from "../sessions/session.js";
 import { ExchangedSessionSchema } from "../sessions/sessionExchange.js";
-import { monthOf } from "../storage/sessionShelves.js";
 import { BackupError } from "./format.js";
 
 const SESSIONS_PER_STEP = 1000;
-// Keeps a month's shelf under the 2 MB that Android can read back.
-const MOST_EVENTS_IN_A_MONTH = 10_000;
 
 // These repeat what the events say, and the events are believed.
 const SummarySchema = v.object(
@@ -86,7 +83,6 @@ export async function readSessions(
   { timeZone, onProgress },
 ) {
   const groups = groupedBySession(events);
-  const eventCounts = new Map();
   const read = new Map();
   for (const [index, record] of sessions.entries()) {
     const place = `sessions.${index}`;
@@ -94,10 +90,6 @@ export async function readSessions(
       throw new BackupError(`${place}.id: An earlier session has the same id`);
     const ownEvents = groups.get(record?.id) ?? [];
     const session = readSession(record, place, ownEvents, events);
-    const month = monthOf(session);
-    eventCounts.set(month, (eventCounts.get(month) ?? 0) + ownEvents.length);
-    if (eventCounts.get(month) > MOST_EVENTS_IN_A_MONTH)
-      throw new BackupError(`events: ${month} has more than 10,000`);
     read.set(session.id, {
       ...session,
       timeZone: session.timeZone ?? timeZone,

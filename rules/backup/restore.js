@@ -8,21 +8,22 @@ import {
   lastEvent,
   LONGEST_OPEN,
   startOf,
-  withEnd,
+  withPresumedEnd,
   zeroOf,
 } from "../sessions/session.js";
+import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
 import { editTimeOf, withFieldsFrom } from "../storage/editTimes.js";
 import { PREFERENCES } from "../storage/storedData.js";
 import { dateAt } from "../time/calendar.js";
 import { DAY } from "../time/units.js";
+import { pastGoalsKeeping } from "./restoreGoals.js";
 
 /** The session, ended if it is open: at `instant`, or at its zero or 12 hours if that came first. */
 export function endedBy(session, instant, newId) {
   if (isFinished(session)) return session;
   const limit = zeroOf(session) ?? startOf(session) + LONGEST_OPEN;
   const end = Math.max(lastEvent(session).at, Math.min(instant, limit));
-  // Dated at that end, so that its real end wins if the account has it.
-  return withEnd(session, end, { now: end, newId });
+  return withPresumedEnd(session, end, newId);
 }
 
 function isNewer(saved, held) {
@@ -30,15 +31,20 @@ function isNewer(saved, held) {
   return !isFinished(held) || saved.updatedAt > held.updatedAt;
 }
 
-/** The sessions to store: those that are `added` or brought back, and those `updated`. */
+/** The sessions to store: those that are `added` or brought back, and those `updated`. Any from the `future` are left out. */
 export function restoredSessions(heldSessions, backup, { now, newId }) {
   const heldById = new Map(heldSessions.map((held) => [held.id, held]));
-  const [added, updated] = [[], []];
+  const [added, updated, future] = [[], [], []];
+  const savedAt = Math.min(backup.exportedAt, now);
   for (const saved of backup.sessions) {
     const held = heldById.get(saved.id);
+    if (lastEvent(saved).at > now + CLOCK_TOLERANCE) {
+      if (!held || held.deletedAt || isNewer(saved, held)) future.push(saved);
+      continue;
+    }
     if (!held) {
       // Marked as restored, since the account may hold its deletion.
-      added.push(asRestored(endedBy(saved, backup.exportedAt, newId), now));
+      added.push(asRestored(endedBy(saved, savedAt, newId), now));
       continue;
     }
     const { userId, deletedAt, restoredAt } = held;
@@ -48,7 +54,7 @@ export function restoredSessions(heldSessions, backup, { now, newId }) {
     if (deletedAt) added.push(asRestored(newest, now));
     else if (newest !== held) updated.push(newest);
   }
-  return { added, updated };
+  return { added, updated, future };
 }
 
 function isTaken(path, held, saved) {
@@ -78,7 +84,7 @@ function pastGoalsOf(
 
 /** The profile to store. While signed in it is the account's, and takes only past goals. */
 export function restoredProfile(held, backup, place) {
-  const { isSignedIn } = place;
+  const { isSignedIn, lived } = place;
   const saved = backup.profile;
   if (!saved) return held;
   const names = isSignedIn ? [] : PROFILE_FIELD_NAMES;
@@ -88,7 +94,9 @@ export function restoredProfile(held, backup, place) {
     ...withNewerFields(held, saved, names),
     id,
     createdAt,
-    pastGoals: takesGoal ? saved.pastGoals : pastGoalsOf(held, backup, place),
+    pastGoals: takesGoal
+      ? pastGoalsKeeping(lived, held, saved)
+      : pastGoalsOf(held, backup, place),
     ...(isSignedIn &&
       saved.createdAt < held.createdAt && { goalsUnsentFrom: ALL_DAYS }),
   };

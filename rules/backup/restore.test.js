@@ -7,5 +7,6 @@ test("a session that was running in the backup doesn't count as an update", () =
   expect(restoredSessions([running], backup, { now: tokyo("09:20") })).toEqual({
     added: [],
     updated: [],
+    future: [],
   });
 });

@@ -2,7 +2,10 @@ import { eraseDocuments } from "../../device/documents";
 import { removeSharedFiles } from "../../device/files";
 import { signOut } from "../account/signIn";
 import { startOver } from "../launch/loadStores";
-import { finishEarlierWrites, whenStored } from "../storage/storageStore";
+import {
+  finishEarlierWrites,
+  unlessStorageFails,
+} from "../storage/storageStore";
 import { runTask } from "./backupStore";
 
 /**
@@ -10,10 +13,11 @@ import { runTask } from "./backupStore";
  * hears of no deletions and keeps its history. Rejects if storage fails.
  */
 export async function eraseLocalData() {
-  await signOut();
-  await whenStored();
+  await unlessStorageFails(signOut());
+  await finishEarlierWrites();
   await eraseDocuments();
-  await startOver();
+  // All is erased by now, even if the new profile has to wait for its write.
+  await unlessStorageFails(startOver()).catch(console.warn);
   removeSharedFiles();
 }
 

@@ -1,7 +1,8 @@
 import { pickFile } from "../../device/files";
 import { newId } from "../../device/ids";
-import { updateShelves } from "../../device/sessionArchive";
+import { findOverfullShelf, updateShelves } from "../../device/sessionArchive";
 import { addSetAside } from "../../device/setAside";
+import { mostTextLength } from "../../device/storage";
 import { BackupError, MOST_BACKUP_BYTES } from "../../rules/backup/format";
 import { readBackup } from "../../rules/backup/read";
 import {
@@ -9,9 +10,15 @@ import {
   restoredProfile,
   restoredSessions,
 } from "../../rules/backup/restore";
+import { livedDays } from "../../rules/backup/restoreGoals";
+import {
+  preferencesReport,
+  profileReport,
+} from "../../rules/backup/restoreReport";
 import { countsFor, monthOf, shelve } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { adoptFromDeletedAccounts } from "../account/formerAccounts";
+import { mapHistory } from "../sessions/wholeHistory";
 import { preferencesDocument } from "../settings/preferencesStore";
 import { profileDocument } from "../settings/profileStore";
 import { finishEarlierWrites } from "../storage/storageStore";
@@ -26,7 +33,7 @@ const SHARE_OF_CHECKING = 0.8;
 async function checkFile(file) {
   try {
     if (file.size > MOST_BACKUP_BYTES)
-      throw new BackupError("The file is over 100 MB, too large for a backup.");
+      throw new BackupError("The file is over 500 MB, too large for a backup.");
     return await readBackup(await file.readText(), {
       timeZone: readClock().timeZone,
       onProgress(fraction) {
@@ -40,38 +47,89 @@ async function checkFile(file) {
   }
 }
 
-async function storeBackup(backup) {
-  await finishEarlierWrites();
-  const { now, timeZone } = readClock();
-  const { accountId } = useAccountStore.getState();
-  const place = { isSignedIn: Boolean(accountId), timeZone };
-  let added, updated;
+async function findLivedDays(clock) {
+  const months = await mapHistory(
+    null,
+    (month) => month,
+    () => {},
+  );
+  return livedDays(months.flat(), clock);
+}
+
+function requireRoom(shelves) {
+  const month = findOverfullShelf(shelves);
+  if (month)
+    throw new BackupError(
+      `${month} has more sessions than Android can store for one month.`,
+    );
+  return shelves;
+}
+
+async function merge(backup, isSignedIn) {
+  const clock = readClock();
+  const { now, today, timeZone } = clock;
+  const lived = isSignedIn ? null : await findLivedDays(clock);
+  const merged = {};
+
+  function mergeSessions(shelves) {
+    const held = Object.values(shelves).flat();
+    merged.sessions = restoredSessions(held, backup, { now, newId });
+    const { added, updated } = merged.sessions;
+    return requireRoom(shelve(shelves, [...added, ...updated]).changed);
+  }
+
+  function mergeProfile(held) {
+    const place = { isSignedIn, timeZone, lived };
+    const profile = restoredProfile(held, backup, place);
+    merged.profile = profileReport(held, profile, backup, today);
+    return profile;
+  }
+
+  function mergePreferences(held) {
+    const preferences = restoredPreferences(held, backup);
+    merged.preferences = preferencesReport(held, preferences, backup);
+    return preferences;
+  }
+
   await updateShelves(
     [...new Set(backup.sessions.map(monthOf))],
-    (shelves) => {
-      const held = Object.values(shelves).flat();
-      ({ added, updated } = restoredSessions(held, backup, { now, newId }));
-      return shelve(shelves, [...added, ...updated]).changed;
-    },
+    mergeSessions,
     [
-      [profileDocument, (held) => restoredProfile(held, backup, place)],
-      [preferencesDocument, (held) => restoredPreferences(held, backup)],
+      [profileDocument, mergeProfile],
+      [preferencesDocument, mergePreferences],
     ],
   );
+  return merged;
+}
+
+async function storeBackup(backup) {
+  await finishEarlierWrites();
+  const { accountId } = useAccountStore.getState();
+  const isSignedIn = Boolean(accountId);
+  const { sessions, ...reports } = await merge(backup, isSignedIn);
   await reloadEverything();
-  if (backup.setAside.length > 0) {
-    await addSetAside(backup.setAside);
+  const setAside = backup.setAside.filter(
+    ({ text }) => text.length <= mostTextLength(),
+  );
+  if (setAside.length > 0) {
+    await addSetAside(setAside);
     await recoverSetAside();
   }
+  const { added, updated, future } = sessions;
   const foreign = added.filter((session) => !countsFor(session, accountId));
   const deletedIds = foreign.length ? await adoptFromDeletedAccounts() : [];
   return {
+    ...reports,
+    isSignedIn,
     count: added.length,
     updatedCount: updated.length,
-    unchangedCount: backup.sessions.length - added.length - updated.length,
+    futureCount: future.length,
+    unchangedCount:
+      backup.sessions.length - added.length - updated.length - future.length,
     otherAccountCount: foreign.filter(
       ({ userId }) => !deletedIds.includes(userId),
     ).length,
+    unstoredCount: backup.setAside.length - setAside.length,
   };
 }
 

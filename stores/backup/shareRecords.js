@@ -26,7 +26,10 @@ export function backUp() {
         now,
       }),
     });
-    const count = parts.reduce((sum, part) => sum + part.sessions.length, 0);
+    const count = parts.reduce(
+      (sum, part) => sum + part.sessions.length + part.setAside.length,
+      0,
+    );
     return { count };
   });
 }

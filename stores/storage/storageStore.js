@@ -13,6 +13,7 @@ export const useStorageStore = create(() => ({
 
 let lastJob = Promise.resolve();
 let endWait = null;
+const waitsToEnd = new Set();
 
 function wait(milliseconds) {
   return new Promise((resolve) => {
@@ -34,6 +35,7 @@ async function untilDone(job) {
     } catch (error) {
       console.warn("Storage failed", error);
       useStorageStore.setState({ isFailing: true });
+      waitsToEnd.forEach((giveUp) => giveUp());
       await wait(delay);
     }
   }
@@ -49,11 +51,19 @@ export function whenStored() {
   return lastJob;
 }
 
+/** Waits for work that includes queued writes, but rejects once they fail, as they are retried without end. */
+export function unlessStorageFails(work) {
+  return new Promise((resolve, reject) => {
+    const giveUp = () => reject(new Error("Storage is failing"));
+    if (useStorageStore.getState().isFailing) giveUp();
+    waitsToEnd.add(giveUp);
+    work.then(resolve, reject).finally(() => waitsToEnd.delete(giveUp));
+  });
+}
+
 /** Like whenStored, but rejects while writes fail: waiting would also hold up a backup, when it is needed most. */
-export async function finishEarlierWrites() {
-  if (useStorageStore.getState().isFailing)
-    throw new Error("Storage is failing");
-  await whenStored();
+export function finishEarlierWrites() {
+  return unlessStorageFails(whenStored());
 }
 
 export function retryStorageNow() {

@@ -60,9 +60,24 @@ test("a value out of range is explained in place, and the old one stands", async
   await phone.sees("Daily goal must be a whole number from 10 to 960");
   await assertAccessible(phone.page);
   await phone.tap("Go back");
+  await phone.tap("Discard");
   await phone.shows("today-minutes", "0 / 60 min");
   await phone.tap("Settings");
   assert.equal(await phone.field("Name").inputValue(), name);
+});
+
+test("leaving with an over-long bio asks first, and the words stay to be shortened", async () => {
+  const phone = await open();
+  await phone.tap("Settings");
+  await phone.field("Bio").fill("b".repeat(61));
+  await phone.tap("Go back");
+  await phone.sees("Discard your changes?");
+  await phone.tap("Cancel");
+  assert.equal(await phone.field("Bio").inputValue(), "b".repeat(61));
+  await phone.field("Bio").fill("b".repeat(60));
+  await phone.tap("Go back");
+  await phone.tap("Settings");
+  assert.equal(await phone.field("Bio").inputValue(), "b".repeat(60));
 });
 
 test("a goal counts once it is typed, even if the page or the app is left without a blur", async () => {

@@ -120,3 +120,27 @@ test("once visited, the app opens with its server gone", async (t) => {
   await phone.tap("Start");
   await phone.shows("timer-digits", /^24:/);
 });
+
+for (const isGiven of [true, false]) {
+  test(`lasting storage is asked for as the first session ends, and is ${isGiven ? "given" : "refused, as Settings says"}`, async () => {
+    const phone = await open({ time: NINE });
+    await phone.page.evaluate((answer) => {
+      globalThis.timesAsked = 0;
+      navigator.storage.persist = async () => ++globalThis.timesAsked && answer;
+      navigator.storage.persisted = async () =>
+        globalThis.timesAsked > 0 && answer;
+    }, isGiven);
+    const timesAsked = () => phone.page.evaluate(() => globalThis.timesAsked);
+    await phone.tap("Start");
+    await phone.page.clock.fastForward(3 * MINUTE);
+    assert.equal(await timesAsked(), 0);
+    await phone.tap("Finish");
+    await eventually(async () => assert.equal(await timesAsked(), 1));
+    await phone.tap("Settings");
+    await phone.sees("Your data");
+    const advice = phone.page.getByTestId("storage-advice");
+    await eventually(async () =>
+      assert.equal(await advice.count(), isGiven ? 0 : 1),
+    );
+  });
+}
