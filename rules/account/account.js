@@ -1,8 +1,6 @@
 import * as v from "valibot";
 
-import { pastGoalsSchema } from "../goals/goals.js";
-import { MOST_SYNCED_GOALS } from "../goals/goalSync.js";
-import { DateSchema, TimeZoneSchema } from "../input/fields.js";
+import { TimeZoneSchema } from "../input/fields.js";
 import { cleanText } from "../input/text.js";
 import { ProfileFieldsSchema } from "./profile.js";
 
@@ -51,15 +49,6 @@ export const RegistrationSchema = v.object({
   ),
   timeZone: v.nullish(TimeZoneSchema, "UTC"),
 });
-
-export const ProfileChangeSchema = v.partial(
-  v.object({
-    ...ProfileFieldsSchema.entries,
-    timeZone: TimeZoneSchema,
-    pastGoals: pastGoalsSchema(MOST_SYNCED_GOALS),
-    pastGoalsFrom: DateSchema,
-  }),
-);
 
 export const PasswordChangeSchema = v.object({
   currentPassword: PasswordSchema,

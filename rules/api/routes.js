@@ -5,10 +5,10 @@ import * as v from "valibot";
 import {
   CredentialsSchema,
   PasswordChangeSchema,
-  ProfileChangeSchema,
   RegistrationSchema,
 } from "../account/account.js";
 import { ReceiptSchema } from "../account/ownerRight.js";
+import { ProfileChangeSchema } from "../account/profileChange.js";
 import {
   CampChangeSchema,
   InviteSchema,

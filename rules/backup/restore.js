@@ -11,6 +11,7 @@ import {
   withPresumedEnd,
   zeroOf,
 } from "../sessions/session.js";
+import { mergeVersions } from "../sessions/sessionMerge.js";
 import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
 import { editTimeOf, withFieldsFrom } from "../storage/editTimes.js";
 import { PREFERENCES } from "../storage/storedData.js";
@@ -27,8 +28,7 @@ export function endedBy(session, instant, newId) {
 }
 
 function isNewer(saved, held) {
-  if (!isFinished(saved)) return false;
-  return !isFinished(held) || saved.updatedAt > held.updatedAt;
+  return isFinished(saved) && mergeVersions(held, saved).events !== held.events;
 }
 
 /** The sessions to store: those that are `added` or brought back, and those `updated`. Any from the `future` are left out. */

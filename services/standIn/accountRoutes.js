@@ -4,8 +4,8 @@ import {
   extendRight,
   isNewReceipt,
 } from "../../rules/account/ownerRight.js";
+import { accountAfterChange } from "../../rules/account/profileChange.js";
 import { Refusal } from "../../rules/api/refusals.js";
-import { goalsAfterChange } from "../../rules/goals/goalSync.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
 import { addAccount, findCamp, moveTo, viewCamp } from "./tables.js";
 
@@ -67,8 +67,8 @@ function readAccount(call) {
 
 function changeProfile({ account, body, now }) {
   requireKindWords(body);
-  const pastGoals = goalsAfterChange(account, body, now);
-  return { profile: Object.assign(account, body, { pastGoals }), pastGoals };
+  Object.assign(account, accountAfterChange(account, body, now));
+  return { ...account, profile: account };
 }
 
 function changePassword({ body }) {

@@ -1,3 +1,4 @@
+import { goalOn } from "../../rules/goals/goals";
 import {
   letSync,
   openCamp,
@@ -43,4 +44,54 @@ test("a refused field doesn't hold up the others", async () => {
   expect(Object.keys(app.useMemberStore.getState().refusedFields)).toEqual([
     "bio",
   ]);
+});
+
+test.each([
+  ["the earlier edit", [1, 0]],
+  ["the later edit", [0, 1]],
+])(
+  "two devices edited offline agree on each later edit and on the past, when %s arrives last",
+  async (_, order) => {
+    const { phone, app } = await fernsPhone();
+    const phones = [phone, phone.anotherPhone()];
+    const apps = [app, await phones[1].open()];
+    await apps[1].signInAs("fern@example.com");
+    phones.forEach(({ network }) => network.setUp(false));
+    phone.jumpTo(tokyo("2027-01-27T12:00"));
+    await apps[0].editProfile({ goalMinutes: 45, bio: "A", displayName: "A" });
+    phone.jumpTo(tokyo("2027-01-28T12:00"));
+    await apps[1].editProfile({ goalMinutes: 120, bio: "B" });
+    phone.jumpTo(tokyo("2027-01-30T12:00"));
+    for (const index of order) {
+      phones[index].network.setUp(true);
+      await letSync();
+    }
+    await letSync();
+    for (const { useProfileStore } of apps) {
+      const profile = useProfileStore.getState();
+      expect(profile).toMatchObject({
+        goalMinutes: 120,
+        bio: "B",
+        displayName: "A",
+        unsentFields: [],
+        goalsUnsentFrom: null,
+      });
+      expect(
+        [26, 27, 28, 29].map((day) =>
+          goalOn(`2027-01-${day}`, profile, "2027-01-30"),
+        ),
+      ).toEqual([60, 45, 120, 120]);
+    }
+  },
+);
+
+test("an edit outranks what this phone has seen, even if its clock is behind", async () => {
+  const { phone, app } = await fernsPhone();
+  app.editProfile({ bio: "First" });
+  await letSync();
+  phone.jumpTo(tokyo("11:00"));
+  app.editProfile({ bio: "Second" });
+  phone.jumpTo(tokyo("12:01"));
+  await letSync();
+  expect(phone.server.accountOf("fern@example.com").bio).toBe("Second");
 });

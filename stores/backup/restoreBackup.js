@@ -17,7 +17,7 @@ import {
 } from "../../rules/backup/restoreReport";
 import { countsFor, monthOf, shelve } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
-import { adoptFromDeletedAccounts } from "../account/formerAccounts";
+import { reviewOtherRecords } from "../account/otherRecords";
 import { mapHistory } from "../sessions/wholeHistory";
 import { preferencesDocument } from "../settings/preferencesStore";
 import { profileDocument } from "../settings/profileStore";
@@ -117,7 +117,7 @@ async function storeBackup(backup) {
   }
   const { added, updated, future } = sessions;
   const foreign = added.filter((session) => !countsFor(session, accountId));
-  const deletedIds = foreign.length ? await adoptFromDeletedAccounts() : [];
+  if (foreign.length > 0) await reviewOtherRecords();
   return {
     ...reports,
     isSignedIn,
@@ -126,9 +126,7 @@ async function storeBackup(backup) {
     futureCount: future.length,
     unchangedCount:
       backup.sessions.length - added.length - updated.length - future.length,
-    otherAccountCount: foreign.filter(
-      ({ userId }) => !deletedIds.includes(userId),
-    ).length,
+    otherAccountCount: foreign.length,
     unstoredCount: backup.setAside.length - setAside.length,
   };
 }

@@ -17,8 +17,6 @@ export function followFirstRecords() {
   }
 
   askOnce();
-  const stops = [useTimerStore, useBackupStore].map((store) =>
-    store.subscribe(askOnce),
-  );
-  return () => stops.forEach((stop) => stop());
+  useTimerStore.subscribe(askOnce);
+  useBackupStore.subscribe(askOnce);
 }

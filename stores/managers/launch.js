@@ -15,6 +15,7 @@ import {
 import { lookAtClock, currentSession } from "../timer/timerStore";
 import { followActivity } from "./activity";
 import { followAlerts } from "./alerts";
+import { followFirstRecords } from "./lastingStorage";
 import { followOtherTabs } from "./otherTabs";
 import { startTicker } from "./ticker";
 import { followToday } from "./today";
@@ -41,6 +42,7 @@ async function open() {
   await tryThenPersist(loadToday);
   followToday();
   followAlerts();
+  followFirstRecords();
   keepProfile();
   persist(recoverSetAside);
 }

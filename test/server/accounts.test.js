@@ -38,6 +38,7 @@ test("an email and a password alone make an account with a generated profile", a
   assert.deepEqual(await server.api.asMember(signedIn).ask("GET /me"), {
     profile: signedIn.profile,
     pastGoals: [],
+    editedAt: {},
     email: "new@example.com",
     timeZone: "UTC",
     camp: null,

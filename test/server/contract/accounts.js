@@ -8,6 +8,32 @@ import { pluck } from "../support/contractClient.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 export const CASES = {
+  async "keeps each profile field's later edit"({ register, clock }) {
+    const member = await register();
+    clock.advance(DAY);
+    const daysAgo = (days) => new Date(clock.now() - days * DAY).toISOString();
+    const change = (body) => member.ask("PATCH /me", body);
+    await change({ bio: "Later", editedAt: { bio: daysAgo(0.2) } });
+    const { profile, editedAt } = await change({
+      bio: "Earlier",
+      displayName: "Fern",
+      editedAt: { bio: daysAgo(0.5), displayName: daysAgo(0.5) },
+    });
+    assert.deepEqual([profile.bio, profile.displayName], ["Later", "Fern"]);
+    assert.deepEqual((await member.ask("GET /me")).editedAt, editedAt);
+
+    await change({ bio: "Fast clock", editedAt: { bio: daysAgo(-9) } });
+    const next = await change({
+      bio: "Next",
+      editedAt: { bio: daysAgo(-0.1) },
+    });
+    assert.equal(next.profile.bio, "Next");
+    assert.equal((await change({ bio: "Undated" })).profile.bio, "Undated");
+    await member.isRefused("invalid", "PATCH /me", {
+      editedAt: { bio: "soon" },
+    });
+  },
+
   async "signs up, in and out"({ stranger, register, callerWith }) {
     assert.equal((await stranger.ask("GET /health")).status, "ok");
     assert.ok((await stranger.ask("GET /server-info")).acceptsLocalReceipts);
