@@ -68,7 +68,7 @@ export default function SignInForm({
         />
         <Problem>
           {form.error?.code === "blocked_words"
-            ? "Others would see your name and bio. Please choose kinder words for them in Settings."
+            ? `${form.problem}. Others would see it, so change it in Settings.`
             : form.problem}
         </Problem>
         <Button
