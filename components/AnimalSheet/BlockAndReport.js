@@ -1,18 +1,41 @@
 import { useState } from "react";
 
+import { useAccountStore } from "../../stores/account/accountStore";
+import { useMemberStore } from "../../stores/account/memberStore";
+import { selectHasActiveRight } from "../../stores/account/ownerRights";
+import { banMember } from "../../stores/camps/camps";
 import { blockMember } from "../../stores/camps/safety";
 import Button from "../../ui/Button";
 import ButtonRow from "../../ui/ButtonRow";
 import RequestDialog from "../shared/forms/RequestDialog";
+import BanDialog from "../shared/members/BanDialog";
 import ReportDialog from "../shared/members/ReportDialog";
 
-/** With a `footprint`, the report is about its comment, and otherwise about the profile. */
+function reportTargets(targetUserId, footprint) {
+  const profile = { label: "Name or bio", targetType: "profile", targetUserId };
+  if (!footprint) return [profile];
+  return [
+    { label: "Comment", targetType: "firewood", targetId: footprint.id },
+    profile,
+  ];
+}
+
+/** Block, Report, and for the camp's owner Ban. `onBlocked` follows a block or a ban. */
 export default function BlockAndReport({ member, footprint, onBlocked }) {
   const [asking, setAsking] = useState(null);
   const { userId, displayName } = member;
+  const ownCampId = useAccountStore(
+    ({ camp, accountId }) => camp?.ownerId === accountId && camp.id,
+  );
+  const hasRight = useMemberStore(selectHasActiveRight);
 
   async function block() {
     await blockMember(userId);
+    onBlocked?.();
+  }
+
+  async function ban() {
+    await banMember(ownCampId, userId);
     onBlocked?.();
   }
 
@@ -26,6 +49,20 @@ export default function BlockAndReport({ member, footprint, onBlocked }) {
           onPress={() => setAsking("report")}
         />
       </ButtonRow>
+      {ownCampId && hasRight && (
+        <Button
+          label="Ban from camp"
+          look="danger"
+          onPress={() => setAsking("ban")}
+        />
+      )}
+      {asking === "ban" && (
+        <BanDialog
+          member={member}
+          onConfirm={ban}
+          onClose={() => setAsking(null)}
+        />
+      )}
       {asking === "block" && (
         <RequestDialog
           icon="ban"
@@ -40,12 +77,8 @@ export default function BlockAndReport({ member, footprint, onBlocked }) {
       {asking === "report" && (
         <ReportDialog
           label="Report"
-          title={footprint ? "Report this comment?" : `Report ${displayName}?`}
-          target={{
-            targetUserId: userId,
-            targetType: footprint ? "firewood" : "profile",
-            targetId: footprint?.id ?? userId,
-          }}
+          title={`Report ${displayName}?`}
+          targets={reportTargets(userId, footprint)}
           onClose={() => setAsking(null)}
         />
       )}

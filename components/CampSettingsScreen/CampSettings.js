@@ -21,7 +21,7 @@ import Stack from "../../ui/Stack";
 import Strip from "../../ui/Strip";
 import { underHeading } from "../../utils/listRows";
 import CampForm from "../shared/forms/CampForm";
-import RequestDialog from "../shared/forms/RequestDialog";
+import BanDialog from "../shared/members/BanDialog";
 import QueryState from "../shared/notices/QueryState";
 import PageList from "../shared/PageList";
 import CloseCamp from "./CloseCamp";
@@ -36,6 +36,16 @@ function LapsedNotice() {
       Your owner right has ended. The camp runs on, and its settings are
       read-only.
     </Strip>
+  );
+}
+
+function HiddenNotice() {
+  return (
+    <EmptyState
+      icon="eye-off"
+      title="A moderator has hidden this camp"
+      message="Nobody can find or join it, and its settings are locked. Its members stay, and you can still ban them or close it."
+    />
   );
 }
 
@@ -81,13 +91,19 @@ function OwnedCamp({ camp }) {
         ListHeaderComponent={
           <Stack gap="section">
             {isKnown && isReadOnly && <LapsedNotice />}
-            <CampForm
-              camp={camp}
-              label="Save"
-              isReadOnly={isReadOnly}
-              onSubmit={(fields) => editCamp(camp, fields)}
-            />
-            <InviteCode camp={camp} isReadOnly={isReadOnly} />
+            {camp.isHidden ? (
+              <HiddenNotice />
+            ) : (
+              <>
+                <CampForm
+                  camp={camp}
+                  label="Save"
+                  isReadOnly={isReadOnly}
+                  onSubmit={(fields) => editCamp(camp, fields)}
+                />
+                <InviteCode camp={camp} isReadOnly={isReadOnly} />
+              </>
+            )}
           </Stack>
         }
         ListFooterComponent={
@@ -98,13 +114,8 @@ function OwnedCamp({ camp }) {
         }
       />
       {banning && (
-        <RequestDialog
-          icon="ban"
-          label={`Ban ${banning.displayName}`}
-          text="Ban"
-          title={`Ban ${banning.displayName}?`}
-          message="They leave the camp at once, and can’t find or rejoin it until you unban them."
-          isDangerous
+        <BanDialog
+          member={banning}
           onConfirm={() => changeStanding(banMember, banning)}
           onClose={() => setBanning(null)}
         />

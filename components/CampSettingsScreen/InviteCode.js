@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Platform, Share, StyleSheet } from "react-native";
 
+import { formatInviteCode, invitationTo } from "../../rules/camps/camp";
 import { replaceInviteCode } from "../../stores/camps/camps";
 import Button from "../../ui/Button";
 import ButtonRow from "../../ui/ButtonRow";
@@ -14,12 +15,9 @@ const CAN_SHARE = Platform.OS !== "web";
 
 export default function InviteCode({ camp, isReadOnly }) {
   const [isAsking, setIsAsking] = useState(false);
-  const code = camp.inviteCode.match(/.{1,5}/g).join("-");
 
   function share() {
-    Share.share({
-      message: `Join ${camp.name} in Focus Camp with the invite code ${code}`,
-    }).catch(console.warn);
+    Share.share({ message: invitationTo(camp) }).catch(console.warn);
   }
 
   return (
@@ -32,7 +30,7 @@ export default function InviteCode({ camp, isReadOnly }) {
           isCentered
           style={styles.code}
         >
-          {code}
+          {formatInviteCode(camp.inviteCode)}
         </Words>
         <Words kind="small" isCentered>
           Anyone with it can join, from “Use a code” in Camps.

@@ -14,11 +14,23 @@ import Words from "../../ui/Words";
 import FirePicture from "../shared/pictures/FirePicture";
 
 const FIRE_SIZE = 48;
+const MOST_LINES = 4;
 
-function describeCompany({ memberCount, memberCap, isPublic }) {
-  const seats = `${memberCount} / ${memberCap} members`;
+function describeCompany({ memberCount, memberCap, isPublic, isHidden }) {
+  // An owner gets into a full camp too.
+  const seats =
+    memberCount > memberCap
+      ? `${memberCount} members`
+      : `${memberCount} / ${memberCap} members`;
+  if (isHidden) return `${seats} · Hidden by a moderator`;
   if (memberCount >= memberCap) return `${seats} · Full`;
   return isPublic ? seats : `${seats} · Private`;
+}
+
+// Many short lines run on as a paragraph, so every word shows and the card stays short.
+function fitToCard(description) {
+  const lines = description.split("\n").filter((line) => line.trim());
+  return lines.join(lines.length > MOST_LINES ? " " : "\n");
 }
 
 /** `joining` is that of useJoining. */
@@ -66,7 +78,7 @@ export default function CampCard({ camp: listed, joining, onLeave, onReport }) {
       }
     >
       {Boolean(camp.description) && (
-        <Words kind="small">{camp.description}</Words>
+        <Words kind="small">{fitToCard(camp.description)}</Words>
       )}
       <View style={styles.lastLine}>
         <Words kind="small" style={styles.company}>

@@ -126,7 +126,7 @@ export default function Camps() {
         <ReportDialog
           label={`Report ${reported.name}`}
           title={`Report ${reported.name}?`}
-          target={{ targetType: "camp", targetId: reported.id }}
+          targets={[{ targetType: "camp", targetId: reported.id }]}
           onClose={() => setReported(null)}
         />
       )}

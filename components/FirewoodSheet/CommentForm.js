@@ -6,6 +6,7 @@ import { SPACING } from "../../constants/spacing";
 import { useMe } from "../../hooks/shared/useCampers";
 import { COMMENT_LIMITS, CommentSchema } from "../../rules/firewood/firewood";
 import { cleanText, visibleLength } from "../../rules/input/text";
+import { useAccountStore } from "../../stores/account/accountStore";
 import {
   addFirewood,
   keepDraft,
@@ -16,6 +17,7 @@ import {
   useNavigationStore,
 } from "../../stores/navigation/navigationStore";
 import { useTodayStore } from "../../stores/sessions/todayStore";
+import { useClockStore } from "../../stores/timer/clockStore";
 import Button from "../../ui/Button";
 import TextField from "../../ui/TextField";
 import Words from "../../ui/Words";
@@ -24,7 +26,9 @@ import FootprintCard from "../shared/members/FootprintCard";
 export default function CommentForm({ isDisabled }) {
   const me = useMe();
   const minutesThatDay = useTodayStore(({ minutes }) => minutes);
-  const { draft, isSending, problem } = useFirewoodStore();
+  const draft = useAccountStore(({ draftComment }) => draftComment);
+  const { isSending, problem } = useFirewoodStore();
+  const today = useClockStore((clock) => clock.today);
   const [hasTried, setHasTried] = useState(false);
   const { issues, output: comment } = v.safeParse(CommentSchema, draft);
   const isBlank = !cleanText(draft);
@@ -47,7 +51,7 @@ export default function CommentForm({ isDisabled }) {
         placeholder="One line about your day"
         value={draft}
         counter={`${visibleLength(draft)} / ${COMMENT_LIMITS.max}`}
-        error={mistake || problem}
+        error={mistake || (problem?.date === today && problem.message)}
         returnKeyType="send"
         onChangeText={keepDraft}
         onSubmitEditing={submit}

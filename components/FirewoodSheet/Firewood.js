@@ -11,6 +11,7 @@ import FootprintCard from "../shared/members/FootprintCard";
 import AppSheet from "../shared/navigation/AppSheet";
 import QueryState from "../shared/notices/QueryState";
 import DayPager from "./DayPager";
+import FireNotes from "./FireNotes";
 import FireSummary from "./FireSummary";
 import OwnLog from "./OwnLog";
 import SoloFire from "./SoloFire";
@@ -52,6 +53,7 @@ function CampFire() {
       ListHeaderComponent={
         <View style={styles.header}>
           <FireSummary fire={fire} />
+          <FireNotes />
           <OwnLog />
           <DayPager {...day} />
         </View>

@@ -2,8 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
-import { useFirewoodState } from "../../hooks/shared/useFire";
+import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
 import { addDays } from "../../rules/time/calendar";
+import { useAccountStore } from "../../stores/account/accountStore";
 import { useMemberStore } from "../../stores/account/memberStore";
 import { OFFLINE_MESSAGE } from "../../stores/api/connectionStore";
 import { useFirewoodStore } from "../../stores/firewood/firewoodStore";
@@ -43,10 +44,21 @@ function Daytime() {
   );
 }
 
+// The member's day and the camp's can differ, and today's fire may be without their log.
+function describeWhereItWent(footprint, campId, fireDate) {
+  if (!footprint) return "";
+  if (footprint.campId !== campId) return "It went on another camp’s fire. ";
+  if (footprint.campDate < fireDate) return "The camp’s day has turned since. ";
+  return "";
+}
+
 function AlreadyAdded() {
+  const campId = useAccountStore(({ camp }) => camp?.id);
+  const { fire } = useFire();
   const { lastLogDate, lastFootprint } = useMemberStore();
   const today = useClockStore((clock) => clock.today);
   const nextDate = addDays(lastLogDate, 1);
+  const where = describeWhereItWent(lastFootprint, campId, fire?.fireDate);
   const when =
     nextDate === addDays(today, 1)
       ? "tomorrow"
@@ -57,7 +69,7 @@ function AlreadyAdded() {
         icon="checkmark"
         tone="goal"
         title="You’ve already added today’s log"
-        detail={`You can add another ${when}, once night falls.`}
+        detail={`${where}You can add another ${when}, once night falls.`}
       />
       {lastFootprint && <FootprintCard isOwn footprint={lastFootprint} />}
     </>
@@ -80,7 +92,7 @@ const CLOSED = { daytime: Daytime, added: AlreadyAdded, offline: Offline };
 /** The form for today's log, or why it is closed and what to do next. */
 export default function OwnLog() {
   const state = useFirewoodState();
-  const hasDraft = useFirewoodStore(({ draft }) => draft !== "");
+  const hasDraft = useAccountStore(({ draftComment }) => draftComment !== "");
   const isSending = useFirewoodStore((firewood) => firewood.isSending);
   const Closed = !isSending && CLOSED[state];
   const showsForm = !Closed || (state === "offline" && hasDraft);

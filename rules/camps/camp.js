@@ -22,10 +22,6 @@ export const CAMP_DEFAULTS = {
   memberCap: CAP_LIMITS.max,
 };
 
-// No 0, 1, I, L or O, which are misread.
-const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
-const CODE_LENGTH = 10;
-
 /** The settings that an owner may change. A camp's zone is fixed at its creation. */
 export const CampFieldsSchema = v.object({
   name: textSchema("Name", CAMP_NAME_LIMITS),
@@ -47,16 +43,34 @@ export const NewCampSchema = v.pipe(
   v.transform((fields) => ({ ...CAMP_DEFAULTS, ...fields })),
 );
 
-/** Reads a code as people type it: any case, spaces, dashes or full-width letters. */
+// No 0, 1, I, L or O, which are misread.
+const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+const CODE_LENGTH = 10;
+const HALF_CODE = `[${CODE_ALPHABET}]{${CODE_LENGTH / 2}}`;
+const DASH = "[-\u2010-\u2015]";
+const TOO_LONG = "This is too long for an invite code";
+
+// An ordinary word can look like a code, so one among other text needs a lead-in or its dash.
+const CODES_IN_TEXT = [
+  `(?:/JOIN/|CODE:?\\s+)(${HALF_CODE}${DASH}?${HALF_CODE})\\b`,
+  `\\b(${HALF_CODE}${DASH}${HALF_CODE})\\b`,
+].map((pattern) => new RegExp(pattern, "g"));
+
+function readCode(typed) {
+  const text = typed.normalize("NFKC").toUpperCase();
+  // The last, because the camp's name comes first and can hold anything.
+  const found = CODES_IN_TEXT.map((pattern) =>
+    [...text.matchAll(pattern)].pop(),
+  ).find(Boolean);
+  return (found?.[1] ?? text).replace(/[^A-Z0-9]/g, "");
+}
+
+/** Reads a code as people type it, in any case or width, or finds it in a pasted invitation or link. */
 const TypedCodeSchema = v.pipe(
   v.string("Invite code must be text"),
-  v.maxLength(64, "This is too long for an invite code"),
-  v.transform((text) =>
-    text
-      .normalize("NFKC")
-      .toUpperCase()
-      .replace(/[^A-Z0-9]/g, ""),
-  ),
+  v.maxLength(2000, TOO_LONG),
+  v.transform(readCode),
+  v.maxLength(64, TOO_LONG),
 );
 
 export const JoinSchema = v.object({ inviteCode: v.nullish(TypedCodeSchema) });
@@ -69,6 +83,17 @@ export const InviteSchema = v.object({
 export function newInviteCode(randomBelow) {
   const pick = () => CODE_ALPHABET[randomBelow(CODE_ALPHABET.length)];
   return Array.from({ length: CODE_LENGTH }, pick).join("");
+}
+
+/** A code as it is shown, in two halves. */
+export function formatInviteCode(inviteCode) {
+  const middle = CODE_LENGTH / 2;
+  return `${inviteCode.slice(0, middle)}-${inviteCode.slice(middle)}`;
+}
+
+/** The message that an owner shares. */
+export function invitationTo({ name, inviteCode }) {
+  return `Join ${name} in Focus Camp with the invite code ${formatInviteCode(inviteCode)}`;
 }
 
 /** Refuses unless this member may create one more camp. */
@@ -90,8 +115,9 @@ export function requireMayManage({ camp, userId, right, now }) {
 }
 
 /** Refuses a change of settings that the camp's members don't fit. */
-export function requireCapFits({ memberCap }, { memberCount }) {
-  if (memberCap < memberCount) {
+export function requireCapFits({ memberCap }, camp) {
+  // An owner's return can leave a camp one over its present cap.
+  if (memberCap !== camp.memberCap && memberCap < camp.memberCount) {
     throw new Refusal("cap_too_low", { field: "memberCap" });
   }
 }
@@ -107,10 +133,11 @@ export function requireMaySee({ camp, userId, status, inviteCode }) {
   }
 }
 
-/** Refuses unless this member may join. Joining your own camp again always succeeds. */
+/** Refuses unless this member may join. Its members and its owner always may, even if it is full. */
 export function requireMayJoin({ camp, userId, status, inviteCode }) {
   requireMaySee({ camp, userId, status, inviteCode });
-  if (status !== "active" && camp.memberCount >= camp.memberCap) {
+  if (status === "active" || camp.ownerId === userId) return;
+  if (camp.memberCount >= camp.memberCap) {
     throw new Refusal("camp_full");
   }
 }

@@ -1,5 +1,6 @@
 import { readRequest } from "../api/request.js";
 import {
+  invitationTo,
   InviteSchema,
   NewCampSchema,
   newInviteCode,
@@ -33,7 +34,8 @@ test.each([
   ["joins", { camp: secret, inviteCode: "CODE" }],
   ["joins", { camp: secret, userId: "owner" }],
   ["banned", { camp: full, inviteCode: "CODE", status: "banned" }],
-  ["camp_full", { camp: full, userId: "owner" }],
+  ["camp_full", { camp: full, inviteCode: "CODE" }],
+  ["joins", { camp: full, userId: "owner" }],
   ["joins", { camp: full, status: "active" }],
 ])("%s: %j", (outcome, attempt) => {
   expect(outcomeOf(attempt)).toBe(outcome);
@@ -59,4 +61,21 @@ test("an invite code is read as people type it", () => {
   expect(
     readRequest(InviteSchema, { inviteCode: " zzzzz-ＺＺｚｚｚ\n" }),
   ).toEqual({ inviteCode });
+});
+
+const invitation = (name) => invitationTo({ name, inviteCode: "AB2CDEF3GH" });
+
+test.each([
+  invitation("Pine Hollow"),
+  invitation("Department"),
+  invitation("code 22222-33333"),
+  invitation("👨‍👩‍👧‍👦".repeat(30)),
+  `Ana: “${invitation("松林")}”.\nSee you there, department!`,
+  "https://camps.example/join/AB2CDEF3GH",
+  "Come! https://study-games.example/join/ab2cd-ef3gh?from=chat",
+  "it is ab2cd–ef3gh, I think",
+])("the code is found in %j", (inviteCode) => {
+  expect(readRequest(InviteSchema, { inviteCode })).toEqual({
+    inviteCode: "AB2CDEF3GH",
+  });
 });

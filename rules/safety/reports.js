@@ -9,7 +9,7 @@ export const NOTE_LIMITS = { max: 200, isMultiline: true };
 export const MOST_REPORTS_A_DAY = 20;
 
 const TEXT_FIELDS = {
-  profile: ["displayName", "bio"],
+  profile: ["displayName", "bio", "earlierNames"],
   firewood: ["comment"],
   camp: ["name", "purpose", "description"],
 };

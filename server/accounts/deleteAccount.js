@@ -20,7 +20,7 @@ async function findTouchedCampIds(trx, userId) {
   return rows.map(({ campId }) => campId);
 }
 
-/** Removes an account. The database's foreign keys remove all that was its own. */
+/** Removes an account. The database's foreign keys remove all that was its own, and unsign its reports. */
 export async function deleteAccount({ write, live, now }, userId) {
   const campIds = await write(async (trx) => {
     await lockUser(trx, userId);

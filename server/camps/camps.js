@@ -88,6 +88,7 @@ export function describeCamp(camp, viewerId, now) {
     ...(camp.isHidden ? HIDDEN_TEXT : {}),
     ...describeFire(camp, now),
     isPublic: Boolean(camp.isPublic),
+    isHidden: Boolean(camp.isHidden) || undefined,
     inviteCode: isOwner ? camp.inviteCode : undefined,
   };
 }

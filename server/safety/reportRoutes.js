@@ -7,6 +7,8 @@ import { lockUser } from "../accounts/users.js";
 import { countRows } from "../database/queries.js";
 import { newId } from "../newId.js";
 
+const MOST_EARLIER_NAMES = 10;
+
 // A camp outlives its owner's account, so a report of one is tied to no account.
 const TARGETS = {
   profile: { table: "users", author: "id", missing: "member_not_found" },
@@ -28,6 +30,21 @@ function countReportsToday(trx, { id, timeZone }, now) {
   );
 }
 
+// A footprint keeps the name that it was left under, which may be the one reported.
+async function withEarlierNames(trx, user) {
+  const rows = await trx
+    .selectFrom("firewood")
+    .select("displayName")
+    .where("userId", "=", user.id)
+    .where("displayName", "!=", user.displayName)
+    .groupBy("displayName")
+    .orderBy(({ fn }) => fn.max("date"), "desc")
+    .limit(MOST_EARLIER_NAMES)
+    .execute();
+  const names = rows.map(({ displayName }) => `On footprints: ${displayName}`);
+  return { ...user, earlierNames: names.join("\n") };
+}
+
 function sendReport({ user, body, write, now }) {
   const { table, author, missing } = TARGETS[body.targetType];
   return write(async (trx) => {
@@ -45,7 +62,12 @@ function sendReport({ user, body, write, now }) {
       id: newId(),
       reporterId: user.id,
       targetUserId,
-      reportedText: reportedText(body.targetType, target),
+      reportedText: reportedText(
+        body.targetType,
+        body.targetType === "profile"
+          ? await withEarlierNames(trx, target)
+          : target,
+      ),
       createdAt: toIsoTime(now()),
     };
     await trx.insertInto("reports").values(report).execute();

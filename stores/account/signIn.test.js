@@ -14,7 +14,7 @@ test("signing out revokes the token, and leaves nothing of the account for the n
   await letSync();
   expect(phone.network.sentTo("POST /auth/logout")).toMatchObject([{ token }]);
   expect(phone.keychain.size).toBe(0);
-  expect(app.useFirewoodStore.getState().draft).toBe("");
+  expect(app.useAccountStore.getState().draftComment).toBe("");
   expect(app.useMemberStore.getState().isKnown).toBe(false);
 });
 

@@ -1,10 +1,17 @@
 // The camp's fire and today's footprints, live.
+import isEqual from "fast-deep-equal";
+
 import { showNow } from "../../device/notifier";
-import { currentAccountId, useAccountStore } from "../account/accountStore";
+import {
+  changeAccount,
+  currentAccountId,
+  useAccountStore,
+} from "../account/accountStore";
 import { createPerAccountStore } from "../account/perAccountStores";
 import { callApi } from "../api/callApi";
 import { ignoreApiError } from "../api/ignoreApiError";
 import { oneAtATime } from "../api/oneAtATime";
+import { queryClient } from "../api/queryClient";
 import { usePreferencesStore } from "../settings/preferencesStore";
 
 const MOST_NEW_LOGS = 20;
@@ -52,6 +59,15 @@ export const refreshFootprints = oneAtATime(async () => {
   });
 });
 
+// The stored camp is all that a launch without the network knows of the fire.
+function keepFire(campId, fire) {
+  const withFire = ({ camp }) => ({
+    camp: camp?.id === campId ? { ...camp, ...fire } : camp,
+  });
+  const account = useAccountStore.getState();
+  if (!isEqual(withFire(account).camp, account.camp)) changeAccount(withFire);
+}
+
 /** Takes the fire as it is on entering a camp, or a null `campId` outside one. */
 export function enterFire(campId, fire) {
   const last = useFireStore.getState();
@@ -62,6 +78,7 @@ export function enterFire(campId, fire) {
     campId,
     fire,
   });
+  keepFire(campId, fire);
   refreshFootprints().catch(ignoreApiError);
 }
 
@@ -93,6 +110,8 @@ export function takeFireLevel({ campId, footprint, isListStale, ...fire }) {
   const isNewDay = fire.fireDate !== last.fire.fireDate;
   if (isNewDay || isListStale) enterFire(campId, fire);
   else useFireStore.setState({ fire });
+  keepFire(campId, fire);
+  if (isListStale) queryClient.invalidateQueries({ queryKey: ["footprints"] });
   if (!footprint) return;
   const { accountId, blocked } = useAccountStore.getState();
   if (blocked.some(({ userId }) => userId === footprint.userId)) return;

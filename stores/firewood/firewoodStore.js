@@ -1,6 +1,9 @@
 // The member's own log: the comment being written, and its sending.
 import { newId } from "../../device/ids";
+import { hasAddedLog } from "../../rules/firewood/firewood";
+import { cleanText } from "../../rules/input/text";
 import { toIsoTime } from "../../rules/time/units";
+import { changeAccount, useAccountStore } from "../account/accountStore";
 import {
   refreshMember,
   sendProfile,
@@ -13,16 +16,32 @@ import { syncChanges } from "../sessions/syncStore";
 import { readClock, updateClock } from "../timer/clockStore";
 import { takeFireLevel, takeFootprint, useFireStore } from "./fireStore";
 
-/** `draft` outlives the sheet, and `attempt` a failed send, so a retry that day makes one log. */
+const NOTHING_UNSENT = { draftComment: "", logAttempt: null };
+
+/**
+ * `problem` is { message, date }. The account store keeps the `draftComment`, and
+ * the `logAttempt` of a send without an answer, so a retry that day makes one log.
+ */
 export const useFirewoodStore = createPerAccountStore(() => ({
-  draft: "",
-  attempt: null,
   isSending: false,
   problem: null,
 }));
 
-export function keepDraft(draft) {
-  useFirewoodStore.setState({ draft, problem: null });
+export function keepDraft(draftComment) {
+  changeAccount(() => ({ draftComment }));
+  useFirewoodStore.setState({ problem: null });
+}
+
+/** Ends an attempt once the server tells of that day's log. Says whether the draft was that log. */
+export function settleLogAttempt() {
+  const { draftComment, logAttempt } = useAccountStore.getState();
+  const { lastFootprint } = useMemberStore.getState();
+  if (useFirewoodStore.getState().isSending || !logAttempt) return false;
+  if (!hasAddedLog(lastFootprint?.date, logAttempt.date)) return false;
+  const isPublished = lastFootprint.comment === cleanText(draftComment);
+  changeAccount(() => (isPublished ? NOTHING_UNSENT : { logAttempt: null }));
+  useFirewoodStore.setState({ problem: null });
+  return isPublished;
 }
 
 function describe({ code, message, details }) {
@@ -36,13 +55,10 @@ function describe({ code, message, details }) {
 export async function addFirewood(comment) {
   if (useFirewoodStore.getState().isSending) return false;
   const { today } = readClock();
-  const { attempt } = useFirewoodStore.getState();
-  const id = attempt?.date === today ? attempt.id : newId();
-  useFirewoodStore.setState({
-    attempt: { id, date: today },
-    isSending: true,
-    problem: null,
-  });
+  const { logAttempt } = useAccountStore.getState();
+  const id = logAttempt?.date === today ? logAttempt.id : newId();
+  changeAccount(() => ({ logAttempt: { id, date: today } }));
+  useFirewoodStore.setState({ isSending: true, problem: null });
   try {
     // The server works out night from the goal and the sessions that it has.
     await Promise.all([sendProfile(), syncChanges()]);
@@ -56,13 +72,18 @@ export async function addFirewood(comment) {
     if (fireBefore === useFireStore.getState().fire)
       takeFireLevel({ campId: footprint.campId, ...fire });
     takeFootprint(footprint);
+    changeAccount(() => NOTHING_UNSENT);
     useFirewoodStore.setState(useFirewoodStore.getInitialState());
     return true;
   } catch (error) {
-    useFirewoodStore.setState({ isSending: false, problem: describe(error) });
+    useFirewoodStore.setState({
+      isSending: false,
+      problem: { message: describe(error), date: today },
+    });
     if (["already_added", "no_camp"].includes(error.code))
       refreshMember().catch(ignoreApiError);
-    return false;
+    // The socket may have told of the log whose reply was lost.
+    return settleLogAttempt();
   }
 }
 

@@ -1,4 +1,8 @@
-import { openCamp, signedUpPhone } from "../../test/support/onlinePhone";
+import {
+  letSync,
+  openCamp,
+  signedUpPhone,
+} from "../../test/support/onlinePhone";
 import { sessionOf, tokyo } from "../../test/support/sessions";
 
 async function campAtNight() {
@@ -25,4 +29,40 @@ test("a log whose reply was lost is sent again as the same log", async () => {
   const [first, second] = phone.network.sentTo("POST /firewood");
   expect(second.body.id).toBe(first.body.id);
   expect(phone.server.tables.footprints).toHaveLength(1);
+});
+
+const draftOf = (app) => app.useAccountStore.getState().draftComment;
+
+test("an unsent comment is kept through a restart, and not for the next account", async () => {
+  const { phone, app } = await campAtNight();
+  app.keepDraft("Read two chapters");
+  await letSync();
+  const again = await phone.open();
+  expect(draftOf(again)).toBe("Read two chapters");
+  await again.signOut();
+  await again.signUpAs("moss@example.com");
+  expect(draftOf(again)).toBe("");
+});
+
+test.each([
+  ["at once", async ({ app }) => app],
+  ["after a restart", ({ phone }) => phone.open()],
+])("a log whose reply was lost doesn't come back: %s", async (_, goOn) => {
+  const { phone, app } = await campAtNight();
+  app.keepDraft(" Done ");
+  phone.network.loseReply("POST /firewood");
+  await app.addFirewood("Done");
+  const later = await goOn({ phone, app });
+  await letSync();
+  expect(draftOf(later)).toBe("");
+  expect(later.useFirewoodStore.getState().problem).toBeNull();
+});
+
+test("a restart without the network knows that the fire is lit", async () => {
+  const { phone, app } = await campAtNight();
+  await app.addFirewood("Done");
+  await letSync();
+  phone.network.setUp(false);
+  const { camp } = (await phone.open()).useAccountStore.getState();
+  expect(camp).toMatchObject({ fireLevel: 3, logCount: 1 });
 });

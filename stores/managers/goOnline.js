@@ -2,6 +2,7 @@ import { followAccountChanges } from "./accountChanges";
 import { followCatchUp } from "./catchUp";
 import { followLocalChanges } from "./localChanges";
 import { followNetwork } from "./network";
+import { followOwnLog } from "./ownLog";
 import { followPresence } from "./presence";
 import { followSocket } from "./socket";
 
@@ -14,6 +15,7 @@ const MANAGERS = [
   followCatchUp,
   followLocalChanges,
   followPresence,
+  followOwnLog,
 ];
 
 /** Starts the managers that need the server, each of which gives its ways to stop. Returns a function that stops them all. */

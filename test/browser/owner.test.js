@@ -230,3 +230,18 @@ test("My camps reaches the camps that one isn't in, and a fourth is explained", 
   await phone.field("Search camps").fill("trio");
   await listsCamps(phone, ["Trio One", "Trio Three"]);
 });
+
+test("a description of 100 lines makes a short card, and a hidden camp tells its owner", async () => {
+  const { camp, owner } = await server.api.campOf(1, {
+    description: Array(100).fill("a").join("\n"),
+  });
+  const phone = await openAs(owner);
+  await phone.tap("Camps");
+  const card = await phone.page.getByTestId("camp").first().boundingBox();
+  assert.ok(card.height < 300, `The card is ${card.height} high`);
+
+  await server.sql(`update camps set is_hidden = 1 where id = '${camp.id}'`);
+  await phone.tap(`Manage ${camp.name}`);
+  await phone.sees("A moderator has hidden this camp");
+  assert.equal(await phone.button("Save").count(), 0);
+});

@@ -126,3 +126,31 @@ test("a long blocked list has a page of its own", async () => {
   await phone.stopsSeeing("Pest 1");
   assert.equal((await member.ask("GET /blocks")).blocks.length, 5);
 });
+
+test("from a departed member's footprint, an owner reports the name and bans them", async () => {
+  const {
+    camp,
+    owner,
+    members: [pest],
+  } = await server.api.campOf(2, { timeZone: "Europe/London" });
+  await pest.ask("PATCH /me", { displayName: "Pest", bio: "Buy my course" });
+  await pest.addLog("Cheap pills here");
+  await pest.ask(`POST /camps/${camp.id}/leave`);
+  const phone = await openAs(owner, { time: server.clock.now() });
+  await phone.page.getByTestId("fire").click();
+  await phone.sees(/day turns at 0?9:00/);
+  await phone.sees("their logs no longer count");
+  await phone.page.getByTestId("footprint").click();
+  await phone.tap("Report");
+  await phone.tap("Name or bio");
+  await phone.tap("Report");
+  await phone.tap("OK");
+  const [report] = await reportsBy(owner);
+  assert.equal(report.reported_text, "Pest\nBuy my course");
+
+  await phone.tap("Ban from camp");
+  await phone.tap("Ban Pest");
+  await phone.sees("No footprints yet");
+  const { banned } = await owner.ask(`GET /camps/${camp.id}/members`);
+  assert.equal(banned[0].userId, pest.id);
+});

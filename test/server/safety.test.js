@@ -212,3 +212,21 @@ test("a suspended member's card can't be read", async () => {
   );
   await assertRefused(owner.send(route), 404, "member_not_found");
 });
+
+test("a report outlives its reporter's account, and has the name on the footprints", async () => {
+  const {
+    owner: pest,
+    members: [reporter],
+  } = await server.api.campOf(2);
+  await pest.ask("PATCH /me", { displayName: "Buy pills" });
+  await pest.addLog();
+  await pest.ask("PATCH /me", { displayName: "Fern", bio: "Hello" });
+  await reporter.ask("POST /reports", reportOf(pest));
+  await reporter.ask("DELETE /me");
+  const reports = await server.sql(
+    `select reporter_id, reported_text from open_reports where target_user_id = '${pest.id}'`,
+  );
+  assert.deepEqual(reports.map(Object.values), [
+    [null, "Fern\nHello\nOn footprints: Buy pills"],
+  ]);
+});

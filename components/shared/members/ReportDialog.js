@@ -19,13 +19,16 @@ const REASONS = REPORT_REASONS.map((value) => ({
   label: REASON_NAMES[value],
 }));
 
-/** `target` is a report's { targetType, targetId, targetUserId? }. */
-export default function ReportDialog({ label, title, target, onClose }) {
+/** Each of `targets` is a report's { targetType, targetId or targetUserId }. Of several, one is chosen by its `label`. */
+export default function ReportDialog({ label, title, targets, onClose }) {
+  const [chosenType, setChosenType] = useState(targets[0].targetType);
+  const target =
+    targets.find(({ targetType }) => targetType === chosenType) ?? targets[0];
   const form = useForm({ ...target, reason: REASONS[0].value, note: "" });
   const [isSent, setIsSent] = useState(false);
 
-  async function send({ reason, note }) {
-    await sendReport({ ...target, reason, note });
+  async function send(report) {
+    await sendReport(report);
     setIsSent(true);
   }
 
@@ -61,6 +64,17 @@ export default function ReportDialog({ label, title, target, onClose }) {
       ]}
       onClose={onClose}
     >
+      {targets.length > 1 && (
+        <Choice
+          label="What to report"
+          options={targets.map((each) => ({
+            value: each.targetType,
+            label: each.label,
+          }))}
+          value={target.targetType}
+          onChange={setChosenType}
+        />
+      )}
       <Choice
         label="Reason"
         options={REASONS}

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 
+import { invitationTo } from "../../../rules/camps/camp.js";
 import { PASSWORD } from "../support/api.js";
 import { pluck } from "../support/contractClient.js";
 
@@ -43,6 +44,20 @@ export const CASES = {
       [["Café 18"], null],
     );
     assert.deepEqual((await search({ q: "%" })).camps, []);
+  },
+
+  async "lets an owner back into their full camp"({ campOf }) {
+    const { id, camp, owner } = await campOf(2, { memberCap: 2 });
+    const { owner: newcomer } = await campOf(1);
+    await owner.ask("POST /camps/:id/leave", { id });
+    await newcomer.ask("POST /camps/join", {
+      inviteCode: invitationTo(camp),
+    });
+    await owner.ask("POST /camps/:id/join", { id });
+    const edited = await owner.ask("PATCH /camps/:id", { id, memberCap: 2 });
+    assert.equal(edited.camp.memberCount, 3);
+    await newcomer.ask("POST /camps/:id/leave", { id });
+    await newcomer.isRefused("camp_full", "POST /camps/:id/join", { id });
   },
 
   async "keeps a member in place when a join is refused"({ campOf }) {
