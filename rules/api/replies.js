@@ -51,6 +51,7 @@ const Camp = v.object({
   timeZone: text,
   ...fire,
   inviteCode: v.optional(text),
+  isHidden: v.optional(flag),
 });
 const Footprint = v.object({
   id: text,
