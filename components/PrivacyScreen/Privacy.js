@@ -15,7 +15,7 @@ const SECTIONS = {
     "No member sees your email or your sessions. The operator can read what the server keeps, including the copy of the text that a report is about.",
   ],
   Deleting: [
-    "Delete account, in Settings, removes your account and all of its data from the server. Camps that you created run on without an owner. Without the app, use the page /delete-account on the server.",
+    "Delete account, in Settings, removes your account and all of its data from the server. Reports that you sent stay with the moderator, without your name. Camps that you created run on without an owner. Without the app, use the page /delete-account on the server.",
     "Erase local data removes everything from this phone.",
   ],
 };

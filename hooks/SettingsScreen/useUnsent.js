@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 
 import { useAccountStore } from "../../stores/account/accountStore";
-import { useFirewoodStore } from "../../stores/firewood/firewoodStore";
 import { useSyncStore } from "../../stores/sessions/syncStore";
 import { countUnsentTo } from "../../stores/sessions/wholeHistory";
 import { useProfileStore } from "../../stores/settings/profileStore";
@@ -20,7 +19,7 @@ export function useUnsent() {
   const accountId = useAccountStore((account) => account.accountId);
   const progress = useSyncStore((sync) => sync.progress);
   const { unsentFields, goalsUnsentFrom } = useProfileStore();
-  const hasDraft = useFirewoodStore(({ draft }) => Boolean(draft));
+  const hasDraft = useAccountStore(({ draftComment }) => Boolean(draftComment));
   const [{ sessions, deletions }, setCounts] = useState({});
   const isSyncing = progress !== null;
 

@@ -3,6 +3,7 @@ import * as v from "valibot";
 
 import { requireActiveRight } from "../account/ownerRight.js";
 import { Refusal } from "../api/refusals.js";
+import { withPlainDigits } from "../input/digits.js";
 import {
   IdSchema,
   TimeZoneSchema,
@@ -57,7 +58,7 @@ const CODES_IN_TEXT = [
 ].map((pattern) => new RegExp(pattern, "g"));
 
 function readCode(typed) {
-  const text = typed.normalize("NFKC").toUpperCase();
+  const text = withPlainDigits(typed).toUpperCase();
   // The last, because the camp's name comes first and can hold anything.
   const found = CODES_IN_TEXT.map((pattern) =>
     [...text.matchAll(pattern)].pop(),

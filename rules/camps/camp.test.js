@@ -73,6 +73,7 @@ test.each([
   `Ana: “${invitation("松林")}”.\nSee you there, department!`,
   "https://camps.example/join/AB2CDEF3GH",
   "Come! https://study-games.example/join/ab2cd-ef3gh?from=chat",
+  "AB٢CD-EF٣GH",
   "it is ab2cd–ef3gh, I think",
 ])("the code is found in %j", (inviteCode) => {
   expect(readRequest(InviteSchema, { inviteCode })).toEqual({

@@ -12,7 +12,7 @@ import {
 import { createPerAccountStore } from "../account/perAccountStores";
 import { callApi } from "../api/callApi";
 import { ignoreApiError } from "../api/ignoreApiError";
-import { syncChanges } from "../sessions/syncStore";
+import { syncToday } from "../sessions/syncStore";
 import { readClock, updateClock } from "../timer/clockStore";
 import { takeFireLevel, takeFootprint, useFireStore } from "./fireStore";
 
@@ -57,11 +57,14 @@ export async function addFirewood(comment) {
   const { today } = readClock();
   const { logAttempt } = useAccountStore.getState();
   const id = logAttempt?.date === today ? logAttempt.id : newId();
-  changeAccount(() => ({ logAttempt: { id, date: today } }));
+  changeAccount(() => ({
+    draftComment: comment,
+    logAttempt: { id, date: today },
+  }));
   useFirewoodStore.setState({ isSending: true, problem: null });
   try {
     // The server works out night from the goal and the sessions that it has.
-    await Promise.all([sendProfile(), syncChanges()]);
+    await Promise.all([sendProfile(), syncToday()]);
     const fireBefore = useFireStore.getState().fire;
     const { now, timeZone } = updateClock({ rereadZone: true });
     const { footprint, ...fire } = await callApi("POST /firewood", {

@@ -23,6 +23,9 @@ test("the session that brought night is sent before the log", async () => {
 
 test("a log whose reply was lost is sent again as the same log", async () => {
   const { phone, app } = await campAtNight();
+  // Without a socket, nothing else tells of the log.
+  phone.network.setReachable(false);
+  phone.network.setReachable(true);
   phone.network.loseReply("POST /firewood");
   expect(await app.addFirewood("Done")).toBe(false);
   expect(await app.addFirewood("Done")).toBe(true);
@@ -45,13 +48,21 @@ test("an unsent comment is kept through a restart, and not for the next account"
 });
 
 test.each([
-  ["at once", async ({ app }) => app],
+  [
+    "on reconnecting",
+    async ({ app }) => {
+      await jest.advanceTimersByTimeAsync(60000);
+      return app;
+    },
+  ],
   ["after a restart", ({ phone }) => phone.open()],
 ])("a log whose reply was lost doesn't come back: %s", async (_, goOn) => {
   const { phone, app } = await campAtNight();
-  app.keepDraft(" Done ");
+  phone.network.setReachable(false);
+  phone.network.setReachable(true);
   phone.network.loseReply("POST /firewood");
   await app.addFirewood("Done");
+  expect(draftOf(app)).toBe("Done");
   const later = await goOn({ phone, app });
   await letSync();
   expect(draftOf(later)).toBe("");
@@ -65,4 +76,11 @@ test("a restart without the network knows that the fire is lit", async () => {
   phone.network.setUp(false);
   const { camp } = (await phone.open()).useAccountStore.getState();
   expect(camp).toMatchObject({ fireLevel: 3, logCount: 1 });
+});
+
+test("a log whose reply was lost counts as added when the socket tells of it", async () => {
+  const { phone, app } = await campAtNight();
+  phone.network.loseReply("POST /firewood");
+  expect(await app.addFirewood("Done")).toBe(true);
+  expect(draftOf(app)).toBe("");
 });
