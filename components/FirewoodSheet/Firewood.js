@@ -66,7 +66,12 @@ function CampFire() {
 export default function Firewood() {
   const campId = useAccountStore(({ camp }) => camp?.id);
   return (
-    <AppSheet key={campId} title="Firewood" hasOwnList={Boolean(campId)}>
+    <AppSheet
+      key={campId}
+      title="Firewood"
+      hasOwnList={Boolean(campId)}
+      tellsOfOffline
+    >
       {campId ? <CampFire /> : <SoloFire />}
     </AppSheet>
   );
