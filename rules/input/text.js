@@ -33,6 +33,7 @@ export function textSchema(label, { min = 0, max, isMultiline = false }) {
   return v.pipe(
     v.string(`${label} must be text`),
     v.transform((text) => cleanText(text, { isMultiline })),
+    emptyIfInvisible,
     v.minLength(min, `${label} can't be empty`),
     v.check(
       (text) => text.length <= mostCodeUnits && countGraphemes(text) <= max,

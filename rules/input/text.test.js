@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { readTypedNumber } from "./fields.js";
-import { cleanText, textSchema, visibleLength } from "./text.js";
+import { asStored, cleanText, textSchema, visibleLength } from "./text.js";
 
 const FAMILY = "👨‍👩‍👧‍👦";
 const schema = textSchema("Comment", { min: 1, max: 40 });
@@ -31,4 +31,31 @@ test("numbers are read as people type them", () => {
   expect(
     [" 25 ", "２５", "025", "", "2 5", "1e1", "-5"].map(readTypedNumber),
   ).toEqual([25, 25, 25, NaN, NaN, NaN, NaN]);
+});
+
+test("digits of every script are read", () => {
+  expect(readTypedNumber("٣٠")).toBe(30);
+  for (const numberingSystem of "arab arabext deva beng thai mymr khmr tibt adlm".split(
+    " ",
+  )) {
+    const typed = (9876543210).toLocaleString("en", {
+      numberingSystem,
+      useGrouping: false,
+    });
+    expect([typed, readTypedNumber(typed)]).toEqual([typed, 9876543210]);
+  }
+});
+
+test.each(["\u3164", "\u200d", "\u2800 \uffa0", "\ufe0f\u00ad", "\u{e0041}"])(
+  "invisible text (%#) is empty when typed, and kept when already stored",
+  (text) => {
+    expect(problemWith(text)).toBe("Comment can't be empty");
+    expect(v.parse(textSchema("Bio", { max: 60 }), text)).toBe("");
+    expect(v.parse(asStored(schema), text)).toBe(text);
+  },
+);
+
+test("joiners inside words and emoji stay", () => {
+  for (const text of ["می\u200cخواهم", "❤️", FAMILY])
+    expect(v.parse(schema, text)).toBe(text);
 });

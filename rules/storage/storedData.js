@@ -8,6 +8,8 @@ import {
 } from "../account/profile.js";
 import { ALL_DAYS } from "../goals/goals.js";
 import { DateSchema } from "../input/fields.js";
+import { mapFields } from "../input/fieldTables.js";
+import { asStored } from "../input/text.js";
 import { DEFAULT_SETTINGS, SETTINGS_ENTRIES } from "../settings/settings.js";
 import { PresetSchema } from "../timer/timerSetup.js";
 import { datedDocument, fieldsDocument } from "./fieldsDocument.js";
@@ -21,7 +23,7 @@ export const SHELF_PREFIX = "sessions/";
 export const PROFILE = datedDocument(
   "profile",
   {
-    ...ProfileFieldsSchema.entries,
+    ...mapFields(ProfileFieldsSchema.entries, asStored),
     id: v.string(),
     createdAt: v.number(),
     pastGoals: v.array(
@@ -40,7 +42,7 @@ export const PREFERENCES = datedDocument(
   "preferences",
   {
     ...SETTINGS_ENTRIES,
-    presets: v.array(v.looseObject(PresetSchema.entries)),
+    presets: v.array(v.looseObject(mapFields(PresetSchema.entries, asStored))),
   },
   { ...DEFAULT_SETTINGS, presets: [] },
 );
