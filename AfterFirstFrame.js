@@ -5,11 +5,11 @@ import Company from "./components/SceneScreen/Company";
 import SceneNotices from "./components/SceneScreen/SceneNotices";
 import Scenery from "./components/SceneScreen/Scenery";
 import Overlays from "./components/shared/navigation/Overlays";
-import { keepOfflineCopy } from "./device/offlineCopy";
 import { CAMP_PAGES } from "./screens/campPages";
 import { OWN_PAGES } from "./screens/ownPages";
 import { SHEETS } from "./screens/sheets";
 import { goOnline } from "./stores/managers/goOnline";
+import { followUpgrades } from "./stores/managers/upgrade";
 
 export { tellServer } from "./stores/managers/localChanges";
 
@@ -19,6 +19,6 @@ export const sceneParts = { Scenery, Company, Notices: SceneNotices };
 
 export function OverScene() {
   useEffect(() => goOnline(), []);
-  useEffect(() => keepOfflineCopy(), []);
+  useEffect(() => followUpgrades(), []);
   return <Overlays pages={PAGES} sheets={SHEETS} />;
 }
