@@ -58,6 +58,9 @@ export async function requestPermission() {
   return notifee ? permissionIn(await notifee.requestPermission()) : "denied";
 }
 
+/** Why notifications can't be had at all. On a phone they always can. */
+export const whyNoNotifications = null;
+
 /** Opens the place where a refused permission can be given; null where there is none. */
 export const openPermissionSettings = () => Linking.openSettings();
 

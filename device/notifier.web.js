@@ -1,5 +1,21 @@
 // The Notifier in a browser, where alerts need the tab to stay open.
+import { SECOND } from "../rules/time/units";
+import { playSound, prepareSound } from "./sound";
+import { showNewsInTab } from "./tabTitle";
+
 const pending = new Map();
+
+/** Why notifications can't be had at all: "insecure", "unsupported", or null if they can. */
+export const whyNoNotifications = findObstacle();
+
+function findObstacle() {
+  if (!window.isSecureContext) return "insecure";
+  return window.Notification ? null : "unsupported";
+}
+
+function isAllowed() {
+  return window.Notification?.permission === "granted";
+}
 
 function permissionNamed(name) {
   return name === "default" ? "unasked" : name;
@@ -22,7 +38,7 @@ export const openPermissionSettings = null;
 
 /** Shows an alert at once. `details` is { id, title }. */
 export async function showNow(text, { id, title }) {
-  if (window.Notification?.permission !== "granted") return;
+  if (!isAllowed()) return;
   const options = { body: text, tag: id, renotify: true, icon: "/favicon.ico" };
   try {
     new Notification(title, options).onclick = () => window.focus();
@@ -33,18 +49,44 @@ export async function showNow(text, { id, title }) {
   }
 }
 
-/** Sets an alert for an instant, in place of any pending one with the same id. */
-export async function scheduleAt(time, text, details) {
-  clearTimeout(pending.get(details.id));
-  pending.set(
-    details.id,
-    setTimeout(() => showNow(text, details), time - Date.now()),
-  );
+// A hidden tab's chained timers run only once a minute. A message breaks the chain.
+function pause(milliseconds) {
+  return new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => {
+      port1.close();
+      resolve();
+    };
+    setTimeout(() => port2.postMessage(null), milliseconds);
+  });
 }
 
-/** Cancels a pending alert. One already shown stays. */
+// Timers stand still while the computer sleeps, so the clock is read every second.
+async function deliverAt(time, text, details) {
+  const alert = { time };
+  pending.set(details.id, alert);
+  do {
+    await pause(Math.min(time - Date.now(), SECOND));
+    if (pending.get(details.id) !== alert) return;
+    if (!isAllowed()) prepareSound("chime");
+  } while (Date.now() < time);
+
+  showNewsInTab(details.title);
+  if (isAllowed()) await showNow(text, details);
+  else playSound("chime");
+}
+
+/**
+ * Sets an alert for an instant, in place of any pending one with the same id.
+ * It shows in the tab's title too, and chimes where it can't be a notification.
+ */
+export async function scheduleAt(time, text, details) {
+  deliverAt(time, text, details).catch(console.warn);
+}
+
+/** Cancels a pending alert. One whose time has come is on its way, and stays. */
 export async function cancel(id) {
-  clearTimeout(pending.get(id));
+  if (pending.get(id)?.time > Date.now()) pending.delete(id);
 }
 
 /** Browsers have no ongoing notification. */

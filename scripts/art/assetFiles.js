@@ -1,13 +1,14 @@
 import { POSE_STRIPS } from "../../art/animalSheets.js";
 import { icons, pictureSheets, sceneSheets } from "../../art/catalogue.js";
 import { enlarged } from "../../art/picture.js";
+import { soundFiles } from "./soundFiles.js";
 
 // Phones can only scale an image smoothly, so sheets are stored about as large as they show.
 const SCENE_SCALE = 6;
 const PICTURE_SCALE = 8;
 
 export const ASSETS = new URL("../../assets/", import.meta.url);
-export const SHEET_FOLDERS = ["scene", "pictures"];
+export const BUILT_FOLDERS = ["scene", "pictures", "sounds"];
 
 function sheetFiles(folder, sheets, scale, moreExports = []) {
   const entries = Object.entries(sheets);
@@ -34,11 +35,11 @@ function sheetFiles(folder, sheets, scale, moreExports = []) {
       path: `${folder}/${name}.png`,
       draw: () => enlarged(sheet, scale),
     })),
-    { path: `${folder}/sheets.js`, text: index.join("\n") },
+    { path: `${folder}/sheets.js`, content: index.join("\n") },
   ];
 }
 
-/** Every built file under assets/, as `{ path, text }` or `{ path, draw }`. */
+/** Every built file under assets/, as `{ path, content }` or `{ path, draw }`. */
 export function assetFiles() {
   return [
     ...sheetFiles("scene", sceneSheets(), SCENE_SCALE, [
@@ -47,6 +48,7 @@ export function assetFiles() {
       `export const POSE_STRIPS = ${JSON.stringify(POSE_STRIPS)};`,
     ]),
     ...sheetFiles("pictures", pictureSheets(), PICTURE_SCALE),
+    ...soundFiles(),
     ...Object.entries(icons()).map(([name, picture]) => ({
       path: `${name}.png`,
       draw: () => picture,

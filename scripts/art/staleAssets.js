@@ -3,13 +3,13 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 
 import { PNG } from "pngjs";
 
-import { assetFiles, ASSETS, SHEET_FOLDERS } from "./assetFiles.js";
+import { assetFiles, ASSETS, BUILT_FOLDERS } from "./assetFiles.js";
 
 // PNGs are compared by their pixels, since zlib's versions pack them differently.
-function isCurrent({ path, text, draw }) {
+function isCurrent({ path, content, draw }) {
   const location = new URL(path, ASSETS);
   if (!existsSync(location)) return false;
-  if (text) return readFileSync(location, "utf8") === text;
+  if (content) return readFileSync(location).equals(Buffer.from(content));
   const [picture, stored] = [draw(), PNG.sync.read(readFileSync(location))];
   return (
     picture.width === stored.width &&
@@ -19,7 +19,7 @@ function isCurrent({ path, text, draw }) {
 
 const current = new Set();
 const names = new Set(
-  SHEET_FOLDERS.flatMap((folder) =>
+  BUILT_FOLDERS.flatMap((folder) =>
     readdirSync(new URL(folder, ASSETS)).map((name) => `${folder}/${name}`),
   ),
 );

@@ -61,10 +61,11 @@ export async function ensureChromium() {
   });
 }
 
-export async function launchChromium() {
+export async function launchChromium({ args = [], env } = {}) {
   const { chromium } = await import("playwright-core");
   return chromium.launch({
     executablePath: await findChromium(),
-    args: ["--disable-quic"],
+    args: ["--disable-quic", ...args],
+    env,
   });
 }

@@ -40,7 +40,7 @@ async function writeServiceWorker(folder) {
   const { generateSW } = await import("workbox-build");
   await generateSW({
     globDirectory: folder,
-    globPatterns: ["**/*.{js,html,css,png,ttf,ico}"],
+    globPatterns: ["**/*.{js,html,css,png,ttf,ico,wav}"],
     // The default leaves out node_modules, which is where Expo puts the fonts.
     globIgnores: [],
     swDest: path.join(folder, "sw.js"),
