@@ -9,23 +9,11 @@ import Words from "../../ui/Words";
 export default function LooseEnds({ fate }) {
   const isRunning = useHistoryStore(selectCurrentSession) !== null;
   const unsent = useUnsent();
-  return (
-    <>
-      {isRunning && (
-        <Words kind="strong" isCentered>
-          Your running session will end.
-        </Words>
-      )}
-      {unsent.length > 0 && (
-        <>
-          <Words kind="strong" isCentered>
-            {`Not sent to your account yet: ${unsent.join(", ")}.`}
-          </Words>
-          <Words kind="small" isCentered>
-            {fate}
-          </Words>
-        </>
-      )}
-    </>
-  );
+  const sentences = [
+    isRunning && "Your running session will end.",
+    unsent.length > 0 &&
+      `Not sent to your account yet: ${unsent.join(", ")}. ${fate}`,
+  ].filter(Boolean);
+  if (sentences.length === 0) return null;
+  return <Words isCentered>{sentences.join(" ")}</Words>;
 }
