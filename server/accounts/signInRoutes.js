@@ -78,7 +78,7 @@ async function logIn(call) {
 async function logOut({ user, write, live }) {
   await write((trx) => revokeToken(trx, user.tokenHash));
   await live.announce({ kind: "account", userId: user.id });
-  live.leaveRoster(user.id);
+  live.leaveRoster(user.id, user.tokenHash);
   return {};
 }
 

@@ -205,6 +205,8 @@ test("a device that idles or leaves doesn't disturb the animal that another has 
   }
   await put(tablet, "break");
   assert.equal((await card()).state, "break");
+  await member.ask("POST /auth/logout");
+  assert.equal((await card()).state, "break");
 });
 
 test("a rest's hold outlasts the sync of the finish before it", async () => {
