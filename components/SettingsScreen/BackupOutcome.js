@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING, TOUCH_TARGET } from "../../constants/spacing";
@@ -13,6 +13,8 @@ import Words from "../../ui/Words";
 import { formatCount } from "../../utils/format";
 import { restoreLines } from "../../utils/restoreLines";
 
+// It stays above the page, which a long report in large text must leave room for.
+const MOST_SHARE_OF_SCREEN = 0.5;
 const FREE_SOME_SPACE = "Storage may be full. Free some space, then try again.";
 const sessions = (count) => formatCount(count, "session");
 
@@ -59,6 +61,7 @@ function linesOf({ task, progress, result, refusal, hasFailed }) {
 /** How far a backup, restore, export or erase has got, and then how it ended. */
 export default function BackupOutcome() {
   const state = useBackupStore();
+  const { height } = useWindowDimensions();
   useEffect(() => dismissOutcome, []);
   if (!state.task) return null;
   const [title, ...details] = linesOf(state).filter(Boolean);
@@ -72,7 +75,11 @@ export default function BackupOutcome() {
       testID="backup-outcome"
       style={styles.card}
     >
-      <View style={styles.words}>
+      <ScrollView
+        tabIndex={0}
+        style={{ maxHeight: height * MOST_SHARE_OF_SCREEN }}
+        contentContainerStyle={styles.words}
+      >
         <Words kind="strong" color={COLORS[tone]} maxFontSizeMultiplier={1.4}>
           {title}
         </Words>
@@ -81,7 +88,7 @@ export default function BackupOutcome() {
             {detail}
           </Words>
         ))}
-      </View>
+      </ScrollView>
       {state.progress === null && (
         <GlyphButton label="Close" icon="close" onPress={dismissOutcome} />
       )}
@@ -99,5 +106,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.tight,
     paddingVertical: 0,
   },
-  words: { flex: 1, paddingVertical: SPACING.small },
+  words: { gap: SPACING.small, paddingVertical: SPACING.small },
 });
