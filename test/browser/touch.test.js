@@ -3,10 +3,11 @@ import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { MINUTE } from "../../rules/time/units.js";
+import { sessionOf, tokyo } from "../support/sessions.js";
 import { fingerOn, middleOf } from "./support/finger.js";
 import { withServerAndPhones } from "./support/member.js";
 import { eventually } from "./support/phone.js";
-import { storedEventKinds } from "./support/storage.js";
+import { storedEventKinds, storing } from "./support/storage.js";
 
 const { server, open, openAs } = withServerAndPhones({
   at: "2027-01-12T12:00+09:00",
@@ -82,6 +83,27 @@ test("a double tap that closes a dialog reaches nothing beneath, and on a steppe
   await holds(phone, "Focus", "27");
   await holds(phone, "Break", "5");
   assert.equal(await page.locator("input:focus").count(), 0);
+});
+
+test("a double tap on Delete session opens no other, and one on Export gives one file", async () => {
+  const sessions = [1, 2, 3, 4, 5, 6, 7, 8].map((hour) =>
+    sessionOf({ start: tokyo(`0${hour}:00`), end: tokyo(`0${hour}:30`) }),
+  );
+  const { phone, page, finger } = await openWithFinger(null, {
+    prepare: storing(server.address, { sessions }),
+  });
+  await phone.tap("Records");
+  await page.getByTestId("session-row").nth(4).click();
+  await finger.doubleTap(await middleOf(phone.button("Delete session")));
+  await phone.button("Undo").waitFor();
+  assert.equal(await page.getByRole("dialog").count(), 0);
+
+  await phone.tap("Go back");
+  await phone.tap("Settings");
+  const files = [];
+  page.on("download", (file) => files.push(file.suggestedFilename()));
+  await finger.doubleTap(await middleOf(phone.button("Export as CSV")));
+  await eventually(() => assert.match(files.join(), /^[^,]+\.csv$/));
 });
 
 test("a tap aimed at Break as zero arrives starts nothing, and a restart after Finish doesn't wait", async () => {
