@@ -9,8 +9,8 @@ import {
   startOf,
 } from "./session.js";
 
-// Half of the longest day, so that every time of day has a near reading.
-const NEAR = 12.5 * HOUR;
+// How far past the present end a time with no date may reach, on that end's date and on the next.
+const REACH = { sameDate: 18 * HOUR, nextDate: 12 * HOUR };
 
 /** When the first of the `others` that begins after a session begins; Infinity without one. */
 export function nextStartAfter(session, others) {
@@ -42,18 +42,20 @@ function instantsShowing(date, minutesOfDay, timeZone) {
   return isRepeat ? [first, second] : [first];
 }
 
-// A time typed without a date is near the present end, or on the day of the start.
+// The readings of a time typed with no date, those on the present end's date first.
 function instantsNear(present, session, minutesOfDay) {
   const { timeZone } = session;
-  const startDate = dateAt(startOf(session), timeZone);
-  return [-1, 0, 1]
-    .map((days) => addDays(dateAt(present, timeZone), days))
-    .filter((date) => date >= startDate)
-    .flatMap((date) =>
-      instantsShowing(date, minutesOfDay, timeZone).filter(
-        (at) => date === startDate || Math.abs(at - present) <= NEAR,
-      ),
-    );
+  const date = dateAt(present, timeZone);
+  const on = (days) =>
+    instantsShowing(addDays(date, days), minutesOfDay, timeZone);
+  const within = (reach) => (at) => at - present <= reach;
+  if (date === dateAt(startOf(session), timeZone))
+    return [...on(0), ...on(1).filter(within(REACH.nextDate))];
+  return [
+    ...on(0).filter(within(REACH.sameDate)),
+    ...on(-1),
+    ...on(1).filter(within(REACH.nextDate)),
+  ];
 }
 
 // Seconds can't be typed, so the end takes those that make the focus whole minutes.
@@ -87,11 +89,14 @@ export function chooseEnd(session, { date, times }, limits) {
         ? present
         : instantWithin(at, session, limits),
     )
-    .sort((a, b) => Math.abs(a - present) - Math.abs(b - present))
     .map((endAt) => ({
       endAt,
       problem:
         endAt === present ? null : findEndProblem(session, endAt, limits),
     }));
-  return choices.find(({ problem }) => !problem) ?? choices[0];
+  const distance = ({ endAt }) => Math.abs(endAt - present);
+  const [nearest] = choices
+    .filter(({ problem }) => !problem)
+    .sort((a, b) => distance(a) - distance(b));
+  return nearest ?? choices[0];
 }

@@ -140,7 +140,7 @@ test("a session across midnight is one row, and its days follow each new end", a
   await phone.tap("Undo");
   await phone.shows("period-total", "20 min");
 
-  await setEnd(phone, "12:30", 1);
+  await setEnd(phone, "13:00", 1);
   await phone.sees("The end can’t be in the future");
   await assertAccessible(phone.page);
   await phone.field("End time").fill("8:01");

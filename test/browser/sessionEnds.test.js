@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { toExchangedSession } from "../../rules/sessions/sessionExchange.js";
 import { HOUR } from "../../rules/time/units.js";
 import { sessionOf, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
@@ -14,7 +15,7 @@ const { server, open, openAs } = withServerAndPhones();
 async function secondDeviceAt(time) {
   server.clock.set(tokyo(time));
   const { owner } = await server.api.campOf(1);
-  await owner.sync([sessionOf({ start: tokyo("09:00") })]);
+  await owner.sync([toExchangedSession(sessionOf({ start: tokyo("09:00") }))]);
   return { owner, phone: await openAs(owner, { time: tokyo(time) }) };
 }
 

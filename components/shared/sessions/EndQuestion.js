@@ -51,12 +51,14 @@ export default function EndQuestion({
   const timeOfDay = useTimeOfDay();
   const { now, today } = useClockStore();
   const { suggested, latest } = endChoices(session, now);
-  const [endAt, setEndAt] = useState(suggested);
-  const [hasProblem, setHasProblem] = useState(false);
   const start = startOf(session);
+  // Discarding would also undo a real finish that the other device has yet to send.
+  const min = isElsewhere ? 1 : 0;
+  const [endAt, setEndAt] = useState(Math.max(suggested, start + min * MINUTE));
+  const [hasProblem, setHasProblem] = useState(false);
   const { timeZone } = session;
   const words = WORDS[reason];
-  const isEmpty = endAt === start;
+  const isEmpty = endAt - start < MINUTE;
 
   function moment(instant) {
     const day =
@@ -97,7 +99,7 @@ export default function EndQuestion({
       <MinutesField
         label="Length"
         value={wholeMinutes(endAt - start)}
-        limits={{ min: 0, max: wholeMinutes(latest - start) }}
+        limits={{ min, max: wholeMinutes(latest - start) }}
         step={5}
         onChange={(minutes) => setEndAt(start + minutes * MINUTE)}
         onProblemChange={setHasProblem}
