@@ -87,7 +87,7 @@ function readerOf(timeZone) {
 }
 
 /** How far this machine's own clock is ahead of UTC at an instant, in milliseconds. */
-export function ownOffsetAt(instant) {
+function ownOffsetAt(instant) {
   return 0 - new Date(instant).getTimezoneOffset() * MINUTE;
 }
 
@@ -120,6 +120,12 @@ export function zoneOfOffset(offset) {
   if (offset % HOUR !== 0) return offsetAsText(offset);
   // These names have their signs the other way round.
   return `Etc/GMT${offset > 0 ? "-" : "+"}${Math.abs(offset) / HOUR}`;
+}
+
+/** The zone that this machine reports, or its clock's offset if that name is of no use. */
+export function usableZone(reportedName, now) {
+  if (reportedName && isKnownZone(reportedName)) return reportedName;
+  return zoneOfOffset(ownOffsetAt(now));
 }
 
 /** A zone as people call it: "New York", or "UTC+09:00" where it has no place. */

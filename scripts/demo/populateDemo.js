@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { ANIMALS } from "../../rules/account/profile.js";
 import { SECOND } from "../../rules/time/units.js";
+import { usableZone } from "../../rules/time/zones.js";
 import { COMMENTS, NAMES, PURSUITS, SAMPLE_CAMPS } from "./cast.js";
 import { pick, registerSampleMember } from "./sampleMember.js";
 
@@ -28,7 +29,10 @@ async function pitchCamp({ size, logs, ...fields }, members) {
     transactionId: randomUUID(),
   });
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const { camp } = await owner.post("/camps", { ...fields, timeZone });
+  const { camp } = await owner.post("/camps", {
+    ...fields,
+    timeZone: usableZone(timeZone, Date.now()),
+  });
   for (const member of others) await member.post(`/camps/${camp.id}/join`);
   for (const [index, member] of members.slice(0, logs).entries()) {
     await member.addLog(nth(COMMENTS, index + size));

@@ -2,12 +2,14 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import fc from "fast-check";
+import * as v from "valibot";
 
 import {
   MOST_BODY_BYTES,
   MOST_SOCKET_MESSAGE_BYTES,
 } from "../../rules/api/limits.js";
 import { ROUTES } from "../../rules/api/routes.js";
+import { describeIssues } from "../../rules/input/fields.js";
 import { assertRefused } from "./support/api.js";
 import { sampleRequest } from "./support/sampleRequests.js";
 import { sharedServer } from "./support/suite.js";
@@ -155,6 +157,20 @@ for (const [
   });
 }
 
+test("every field of every route refuses a wrong type in our own words", () => {
+  const wrongTypes = [7, "x", true, {}, [7], [{}], [[]]];
+  for (const { body, query } of Object.values(ROUTES)) {
+    const schema = body ?? query;
+    for (const [name, field] of Object.entries(schema?.entries ?? {})) {
+      const causes = wrongTypes
+        .flatMap((value) => v.safeParse(field, value).issues ?? [])
+        .map((issue) => describeIssues([issue]));
+      assert.notDeepEqual(causes, [], `${name} takes anything`);
+      for (const message of causes) assertOwnWords({ message });
+    }
+  }
+});
+
 test("a socket's bad messages get a clear refusal, and it stays usable", async () => {
   const member = await server.api.register();
   const spoilt = oddValues(1)
@@ -163,7 +179,7 @@ test("a socket's bad messages get a clear refusal, and it stays usable", async (
     )
     .filter((message) => JSON.stringify(message).length < 1000);
   while (spoilt.length > 0) {
-    const { socket, report } = await member.connect();
+    const { socket, checkIn } = await member.connect();
     for (const message of spoilt.splice(0, 25)) {
       const reply = await socket.emitWithAck("presence:update", message);
       assert.ok(
@@ -173,7 +189,7 @@ test("a socket's bad messages get a clear refusal, and it stays usable", async (
       assert.notEqual(reply.error, "server_error");
       assertOwnWords(reply);
     }
-    assert.deepEqual(await report("idle"), {});
+    assert.deepEqual(await checkIn("idle"), {});
     socket.close();
   }
 });
