@@ -22,6 +22,7 @@ import Button from "../../ui/Button";
 import TextField from "../../ui/TextField";
 import Words from "../../ui/Words";
 import FootprintCard from "../shared/members/FootprintCard";
+import { useUnheardQuestion } from "../shared/sessions/UnheardQuestion";
 
 export default function CommentForm({ isDisabled }) {
   const me = useMe();
@@ -29,6 +30,7 @@ export default function CommentForm({ isDisabled }) {
   const draft = useAccountStore(({ draftComment }) => draftComment);
   const { isSending, problem } = useFirewoodStore();
   const today = useClockStore((clock) => clock.today);
+  const { question, askFirst } = useUnheardQuestion();
   const [hasTried, setHasTried] = useState(false);
   const { issues, output: comment } = v.safeParse(CommentSchema, draft);
   const isBlank = !cleanText(draft);
@@ -37,8 +39,10 @@ export default function CommentForm({ isDisabled }) {
   async function submit() {
     setHasTried(true);
     if (issues || isDisabled) return;
+    const runningIds = await askFirst();
+    if (!runningIds) return;
     const { openSheets } = useNavigationStore.getState();
-    if (!(await addFirewood(comment))) return;
+    if (!(await addFirewood(comment, runningIds))) return;
     Keyboard.dismiss();
     // The rest of the ceremony is in the scene.
     if (openSheets === useNavigationStore.getState().openSheets) closeSheet();
@@ -69,6 +73,7 @@ export default function CommentForm({ isDisabled }) {
         isOwn
         footprint={{ ...me, minutesThatDay, comment: cleanText(draft) }}
       />
+      {question}
     </View>
   );
 }

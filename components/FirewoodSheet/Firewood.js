@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/spacing";
 import { useFootprintDay } from "../../hooks/FirewoodSheet/useFootprintDay";
-import { useFire } from "../../hooks/shared/useFire";
+import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { openSheet } from "../../stores/navigation/navigationStore";
 import EmptyState from "../../ui/EmptyState";
@@ -65,12 +65,13 @@ function CampFire() {
 
 export default function Firewood() {
   const campId = useAccountStore(({ camp }) => camp?.id);
+  const state = useFirewoodState();
   return (
     <AppSheet
       key={campId}
       title="Firewood"
       hasOwnList={Boolean(campId)}
-      tellsOfOffline
+      tellsOfOffline={state === "offline"}
     >
       {campId ? <CampFire /> : <SoloFire />}
     </AppSheet>

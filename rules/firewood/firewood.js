@@ -5,11 +5,13 @@ import {
   DateSchema,
   IdSchema,
   InstantSchema,
+  NOT_A_LIST,
   TimeZoneSchema,
 } from "../input/fields.js";
 import { textSchema } from "../input/text.js";
 import { focusOnDate } from "../records/days.js";
 import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
+import { vouchedFor } from "../sessions/unheard.js";
 import { dateAt } from "../time/calendar.js";
 import { wholeMinutes } from "../time/units.js";
 
@@ -24,6 +26,12 @@ export const FirewoodSchema = v.object({
   timeZone: v.nullish(TimeZoneSchema),
   id: v.nullish(IdSchema),
   sentAt: v.nullish(InstantSchema),
+  runningIds: v.nullish(
+    v.pipe(
+      v.array(IdSchema, NOT_A_LIST),
+      v.maxLength(100, "At most 100 sessions"),
+    ),
+  ),
 });
 
 export const FootprintsQuerySchema = v.object({
@@ -37,7 +45,8 @@ export function hasAddedLog(lastLogDate, today) {
 
 /**
  * What a member's log records, { date, minutesThatDay, goalMinutes }, or a
- * thrown refusal. Sessions without a zone are dated in `timeZone`.
+ * thrown refusal. Sessions without a zone are dated in `timeZone`, and
+ * `runningIds` are the open ones that the member vouches for.
  */
 export function decideLog({
   sessions,
@@ -45,6 +54,7 @@ export function decideLog({
   lastLogDate,
   timeZone,
   sentAt,
+  runningIds,
   now,
 }) {
   const date = dateAt(now, timeZone);
@@ -56,7 +66,11 @@ export function decideLog({
   // A running session began on the phone's clock, so it is read on that clock too.
   const isPlausible = sentAt && Math.abs(sentAt - now) <= CLOCK_TOLERANCE;
   const minutesThatDay = wholeMinutes(
-    focusOnDate(zoned, date, isPlausible ? sentAt : now),
+    focusOnDate(
+      vouchedFor(zoned, runningIds),
+      date,
+      isPlausible ? sentAt : now,
+    ),
   );
   if (minutesThatDay < goalMinutes) {
     throw new Refusal("daytime", { minutesLeft: goalMinutes - minutesThatDay });

@@ -36,7 +36,7 @@ async function lockOwnCamp(trx, userId) {
 async function storeLog(
   trx,
   user,
-  { comment, id = null, sentAt, ...body },
+  { comment, id = null, sentAt, runningIds, ...body },
   clock,
 ) {
   const camp = await lockOwnCamp(trx, user.id);
@@ -49,7 +49,15 @@ async function storeLog(
   );
   const { goalMinutes, lastLogDate } = user;
   const footprint = {
-    ...decideLog({ sessions, goalMinutes, lastLogDate, timeZone, sentAt, now }),
+    ...decideLog({
+      sessions,
+      goalMinutes,
+      lastLogDate,
+      timeZone,
+      sentAt,
+      runningIds,
+      now,
+    }),
     id: newId(),
     campId: camp.id,
     userId: user.id,

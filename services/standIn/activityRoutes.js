@@ -53,13 +53,14 @@ function readMember(call) {
 function addLog({
   tables,
   account,
-  body: { id, comment, timeZone, sentAt },
+  body: { id, comment, timeZone, sentAt, runningIds },
   now,
 }) {
   if (!account.campId) throw new Refusal("no_camp");
   const zone = { timeZone: timeZone ?? account.timeZone };
   const log = decideLog({
     sentAt,
+    runningIds,
     ...account,
     ...zone,
     now,

@@ -51,8 +51,8 @@ function describe({ code, message, details }) {
   return `The camp counts ${details.minutesLeft} min more until your night. Check the phone’s clock, and try again soon.`;
 }
 
-/** Adds today's log with a valid comment. Resolves with whether this call added it. */
-export async function addFirewood(comment) {
+/** Adds today's log with a valid comment, counting the open sessions of `runningIds`. Resolves with whether this call added it. */
+export async function addFirewood(comment, runningIds) {
   if (useFirewoodStore.getState().isSending) return false;
   const { today } = readClock();
   const { logAttempt } = useAccountStore.getState();
@@ -68,7 +68,7 @@ export async function addFirewood(comment) {
     const fireBefore = useFireStore.getState().fire;
     const { now, timeZone } = updateClock({ rereadZone: true });
     const { footprint, ...fire } = await callApi("POST /firewood", {
-      body: { id, comment, timeZone, sentAt: toIsoTime(now) },
+      body: { id, comment, timeZone, sentAt: toIsoTime(now), runningIds },
     });
     noteOwnLog(footprint);
     // If the socket has spoken since, its count is the newer.

@@ -3,6 +3,7 @@ import { beforeEach, test } from "node:test";
 
 import { DAY, HOUR, MINUTE } from "../../rules/time/units.js";
 import { PASSWORD } from "../server/support/api.js";
+import { sentSession } from "../server/support/sessions.js";
 import { sessionOf, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
 import { signedInAs, withServerAndPhones } from "./support/member.js";
@@ -243,4 +244,28 @@ test("the keyboard alone finds a camp, joins it, adds a log and blocks a member"
   await phone.button("Cancel").waitFor();
   await press("Block");
   await phone.counts(`animal-${owner.id}`, 0);
+});
+
+test("minutes that only another device could vouch for are asked about first", async () => {
+  const { camp, owner } = await server.api.campOf(1);
+  await owner.ask("POST /sessions/sync", {
+    sessions: [sentSession([["start", tokyo("17:00")]])],
+  });
+  const phone = await openAs(owner, { time: server.clock.now() });
+  await openFire(phone);
+  await phone.field("Comment").fill("Long day");
+  await phone.tap("Add firewood");
+  await phone.sees("Did this session run on?");
+  await phone.tap("Cancel");
+  assert.deepEqual(await commentsIn(camp, owner), []);
+
+  await phone.page.reload();
+  await openFire(phone);
+  assert.equal(await phone.field("Comment").inputValue(), "Long day");
+  await phone.tap("Add firewood");
+  await phone.field("Length").fill("75");
+  await phone.tap("Trim");
+  await phone.shows("log-bubble", /Long day/);
+  const { lastFootprint } = await owner.ask("GET /me");
+  assert.equal(lastFootprint.minutesThatDay, 75);
 });

@@ -1,8 +1,19 @@
 import assert from "node:assert/strict";
 
-import { DAY } from "../../../rules/time/units.js";
+import { DAY, MINUTE } from "../../../rules/time/units.js";
+import { sentSession } from "../support/sessions.js";
 
 export const CASES = {
+  async "counts an open session only if it is vouched for"({ campOf, clock }) {
+    const { owner } = await campOf(1);
+    const session = sentSession([["start", clock.now() - 70 * MINUTE]]);
+    await owner.ask("POST /sessions/sync", { sessions: [session] });
+    const logWith = (runningIds) => ({ comment: "Done", runningIds });
+    await owner.isRefused("daytime", "POST /firewood", logWith([]));
+    const added = await owner.ask("POST /firewood", logWith([session.id]));
+    assert.equal(added.footprint.minutesThatDay, 70);
+  },
+
   async "takes one log a day, at night"({ campOf, register, clock }) {
     const {
       id,
