@@ -5,10 +5,10 @@ import BriefCover from "./BriefCover";
 import TapShield from "./TapShield";
 import Touchable from "./Touchable";
 
-function tap(name, timeStamp) {
+function tap(name, timeStamp, pageY = 200) {
   fireEvent.press(screen.getByRole("button", { name }), {
     timeStamp,
-    nativeEvent: { pageX: 100, pageY: 200 },
+    nativeEvent: { pageX: 100, pageY },
   });
 }
 
@@ -24,6 +24,14 @@ test.each([
   render(<Touchable label="Go" secondTap={secondTap} onPress={onPress} />);
   for (const timeStamp of [1000, 1120, 1000 + DOUBLE_TAP]) tap("Go", timeStamp);
   expect(onPress).toHaveBeenCalledTimes(times);
+});
+
+test("a button that has moved takes a tap at its new place at once", () => {
+  const onPress = jest.fn();
+  render(<Touchable label="Retry" onPress={onPress} />);
+  tap("Retry", 1000);
+  tap("Retry", 1200, 260);
+  expect(onPress).toHaveBeenCalledTimes(2);
 });
 
 test("a tap's place is covered for the length of a double tap", () => {
