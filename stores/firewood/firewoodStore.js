@@ -32,16 +32,15 @@ export function keepDraft(draftComment) {
   useFirewoodStore.setState({ problem: null });
 }
 
-/** Ends an attempt once the server tells of that day's log. Says whether the draft was that log. */
+/** Ends an attempt once the server tells of that day's log. A draft that wasn't that log stays. */
 export function settleLogAttempt() {
   const { draftComment, logAttempt } = useAccountStore.getState();
   const { lastFootprint } = useMemberStore.getState();
-  if (useFirewoodStore.getState().isSending || !logAttempt) return false;
-  if (!hasAddedLog(lastFootprint?.date, logAttempt.date)) return false;
+  if (useFirewoodStore.getState().isSending || !logAttempt) return;
+  if (!hasAddedLog(lastFootprint?.date, logAttempt.date)) return;
   const isPublished = lastFootprint.comment === cleanText(draftComment);
   changeAccount(() => (isPublished ? NOTHING_UNSENT : { logAttempt: null }));
   useFirewoodStore.setState({ problem: null });
-  return isPublished;
 }
 
 function describe({ code, message, details }) {
@@ -86,7 +85,8 @@ export async function addFirewood(comment, runningIds) {
     if (["already_added", "no_camp"].includes(error.code))
       refreshMember().catch(ignoreApiError);
     // The socket may have told of the log whose reply was lost.
-    return settleLogAttempt();
+    settleLogAttempt();
+    return false;
   }
 }
 

@@ -263,7 +263,7 @@ test("minutes that only another device could vouch for are asked about first", a
   await openFire(phone);
   assert.equal(await phone.field("Comment").inputValue(), "Long day");
   await phone.tap("Add firewood");
-  await phone.field("Length").fill("75");
+  await phone.field("Length minutes").fill("75");
   await phone.tap("Trim");
   await phone.shows("log-bubble", /Long day/);
   const { lastFootprint } = await owner.ask("GET /me");
