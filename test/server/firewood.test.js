@@ -197,7 +197,12 @@ test("a session whose times were corrected counts on its new day", async () => {
   const { owner } = await server.api.campOf(1);
   const id = "misdated";
   await owner.sync([finishedSession("2026-12-12T11:00+09:00", 60, { id })]);
-  await owner.sync([finishedSession("2027-01-12T11:00+09:00", 60, { id })]);
+  await owner.sync([
+    finishedSession("2027-01-12T11:00+09:00", 60, {
+      id,
+      updatedAt: "2027-01-12T02:30:00.000Z",
+    }),
+  ]);
   const { footprint } = await owner.ask("POST /firewood", { comment: "Fixed" });
   assert.equal(footprint.minutesThatDay, 60);
 });
