@@ -6,6 +6,8 @@ import {
   StyleSheet,
   View,
 } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { COLORS } from "../constants/colors";
 import { CORNERS } from "../constants/corners";
@@ -14,13 +16,10 @@ import { useEscapeWhileComposing } from "./composing";
 import Headline from "./Headline";
 import { IsInSheet } from "./IsInSheet";
 import TapShield, { useShieldOnArrival } from "./TapShield";
+import { useDialogTurn } from "./useDialogTurn";
+import { useDismissedKeyboard } from "./useDismissedKeyboard";
 
-/**
- * A centred question, shown while it is mounted. `buttons` share a row equally.
- * While one is busy the dialog can't be left or changed, as a request that has
- * gone can't be called back.
- */
-export default function Dialog({
+function ShownDialog({
   icon,
   tone,
   title,
@@ -30,7 +29,9 @@ export default function Dialog({
   children,
 }) {
   const isBusy = buttons.some((button) => button?.props?.isBusy);
+  const { top, bottom } = useSafeAreaInsets();
   useShieldOnArrival();
+  useDismissedKeyboard();
   useEscapeWhileComposing();
   return (
     <Modal
@@ -39,37 +40,55 @@ export default function Dialog({
       aria-label={title}
       onRequestClose={() => !isBusy && onClose?.()}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          contentContainerStyle={styles.centering}
-          keyboardShouldPersistTaps="handled"
-        >
-          <View style={[styles.panel, isBusy && styles.held]}>
-            <View style={styles.question}>
-              <Headline
-                kind="heading"
-                icon={icon}
-                tone={tone}
-                title={title}
-                message={message}
-              />
+      {/* On Android a modal is a window of its own, where a slider needs its own root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <ScrollView
+            contentContainerStyle={[
+              styles.centering,
+              {
+                paddingTop: top + SPACING.large,
+                paddingBottom: bottom + SPACING.large,
+              },
+            ]}
+            keyboardShouldPersistTaps="handled"
+          >
+            <View style={[styles.panel, isBusy && styles.held]}>
+              <View style={styles.question}>
+                <Headline
+                  kind="heading"
+                  icon={icon}
+                  tone={tone}
+                  title={title}
+                  message={message}
+                />
+              </View>
+              <IsInSheet value={false}>{children}</IsInSheet>
+              <View style={styles.buttons}>
+                {buttons.map((button, index) => (
+                  <View key={index} style={styles.button}>
+                    {isBusy && button
+                      ? cloneElement(button, { isDisabled: true })
+                      : button}
+                  </View>
+                ))}
+              </View>
             </View>
-            <IsInSheet value={false}>{children}</IsInSheet>
-            <View style={styles.buttons}>
-              {buttons.map((button, index) => (
-                <View key={index} style={styles.button}>
-                  {isBusy && button
-                    ? cloneElement(button, { isDisabled: true })
-                    : button}
-                </View>
-              ))}
-            </View>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
       <TapShield />
     </Modal>
   );
+}
+
+/**
+ * A centred question, shown while it is mounted. `buttons` share a row equally.
+ * While one is busy the dialog can't be left or changed, as a request that has
+ * gone can't be called back.
+ */
+export default function Dialog(props) {
+  return useDialogTurn() && <ShownDialog {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -78,7 +97,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     flexGrow: 1,
     justifyContent: "center",
-    padding: SPACING.large,
+    paddingHorizontal: SPACING.large,
   },
   panel: {
     backgroundColor: COLORS.sheet,

@@ -16,6 +16,7 @@ import GlyphButton from "./GlyphButton";
 import { IsInSheet } from "./IsInSheet";
 import { usePagePadding } from "./Page";
 import { shieldScreen, useShieldOnArrival } from "./TapShield";
+import { useDismissedKeyboard } from "./useDismissedKeyboard";
 import Words from "./Words";
 
 const TALL = ["100%"];
@@ -84,6 +85,7 @@ export default function Sheet({
   const { width } = useWindowDimensions();
   const padding = usePagePadding();
   useShieldOnArrival();
+  useDismissedKeyboard();
   return (
     <View
       role="dialog"
