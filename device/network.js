@@ -4,11 +4,14 @@ import NetInfo from "@react-native-community/netinfo";
 export const SERVER_ADDRESS =
   process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, "") || null;
 
-/** Calls `listener(isUp)` soon and on each change; returns a function that stops it. */
+/**
+ * Calls `listener(isUp, kind)` soon and on each change, where the kind is such
+ * as "wifi" or "cellular". Returns a function that stops it.
+ */
 export function onNetworkChange(listener) {
   // Otherwise iOS polls Google. Failed requests tell us about reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  return NetInfo.addEventListener(({ isConnected }) =>
-    listener(isConnected !== false),
+  return NetInfo.addEventListener(({ isConnected, type }) =>
+    listener(isConnected !== false, type),
   );
 }

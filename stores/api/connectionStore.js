@@ -11,6 +11,7 @@ export { OFFLINE_MESSAGE } from "../../services/api";
 export const useConnectionStore = create(() => ({
   isDemo: IS_DEMO,
   isNetworkUp: true,
+  networkKind: null,
   isServerReachable: true,
   hasSocketFailed: false,
   socket: null,

@@ -1,12 +1,15 @@
-// Keeps the connection store told of whether the phone has a network.
+// Keeps the connection store told of whether the phone has a network, and of which kind.
 import { onNetworkChange } from "../../device/network";
 import { IS_DEMO } from "../../services/backend";
 import { useConnectionStore } from "../api/connectionStore";
 
 export function followNetwork() {
   return [
-    onNetworkChange((isUp) =>
-      useConnectionStore.setState({ isNetworkUp: isUp || IS_DEMO }),
+    onNetworkChange((isUp, networkKind = null) =>
+      useConnectionStore.setState({
+        isNetworkUp: isUp || IS_DEMO,
+        networkKind,
+      }),
     ),
   ];
 }

@@ -77,8 +77,11 @@ export function followSocket() {
       noteFailure(false);
       connect();
     }),
-    useConnectionStore.subscribe(({ isNetworkUp }, last) => {
-      if (!isNetworkUp && last.isNetworkUp) disconnect();
+    useConnectionStore.subscribe(({ isNetworkUp, networkKind }, last) => {
+      if (!last.isNetworkUp) return;
+      if (!isNetworkUp) disconnect();
+      // A socket stays tied to the network that it was opened on, and dies with it in silence.
+      else if (last.networkKind && networkKind !== last.networkKind) connect();
     }),
     // Rather than wait out a dropped socket's backoff, let the catch-up open a new one.
     useClockStore.subscribe(({ isInForeground }, last) => {

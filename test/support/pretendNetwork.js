@@ -12,6 +12,7 @@ export function createNetwork(server) {
   let listeners = [];
   let isUp = true;
   let isReachable = true;
+  let kind = "wifi";
   let life = 0;
 
   async function send(route, options) {
@@ -28,12 +29,15 @@ export function createNetwork(server) {
   // As socketTransport: it keeps trying, and tells of each failure and drop.
   function openSocket({ onDrop, onUnreachable, onMessage, ...options }) {
     let link = null;
+    let linkKind;
     let timeout;
     function dial() {
       if (isUp && isReachable) {
+        linkKind = kind;
         link = server.openSocket({
           ...options,
-          onMessage: (event, message) => onMessage(event, overTheWire(message)),
+          onMessage: (event, message) =>
+            linkKind === kind && onMessage(event, overTheWire(message)),
         });
         return;
       }
@@ -42,7 +46,7 @@ export function createNetwork(server) {
     }
     const socket = {
       send(event, body) {
-        if (!link) return;
+        if (!link || linkKind !== kind) return;
         log.push({
           route: event,
           body: overTheWire(body),
@@ -79,7 +83,13 @@ export function createNetwork(server) {
     setUp(value) {
       isUp = value;
       if (!isUp) sockets.forEach((socket) => socket.drop());
-      listeners.forEach((listener) => listener(isUp));
+      listeners.forEach((listener) => listener(isUp, isUp ? kind : "none"));
+    },
+
+    /** The phone moves to another kind of network with no gap. Open sockets go dead, and aren't told. */
+    switchTo(value) {
+      kind = value;
+      listeners.forEach((listener) => listener(isUp, kind));
     },
 
     /** Dead Wi-Fi: nothing gets through, and the phone isn't told. */
@@ -119,7 +129,7 @@ export function createNetwork(server) {
         },
         onNetworkChange(listener) {
           listeners.push(listener);
-          listener(isUp);
+          listener(isUp, isUp ? kind : "none");
           return () =>
             (listeners = listeners.filter((other) => other !== listener));
         },
