@@ -12,12 +12,14 @@ import { ACTIVITIES } from "../../utils/describeCamp";
 import PortraitTile from "../shared/pictures/PortraitTile";
 
 const STATES = Object.keys(ACTIVITIES);
+// On a phone, localeCompare builds one of these for each comparison.
+const NAME_ORDER = new Intl.Collator();
 
 // By what they are doing and then by name: never by minutes, as there is no ranking.
 function inListOrder(first, second) {
   return (
     STATES.indexOf(first.state) - STATES.indexOf(second.state) ||
-    first.displayName.localeCompare(second.displayName)
+    NAME_ORDER.compare(first.displayName, second.displayName)
   );
 }
 
