@@ -28,13 +28,19 @@ export async function shareFile({ name, mimeType, text }) {
   await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
 }
 
+// The picker can take a second to appear, and refuses a tap made meanwhile.
+function ignoreSecondPick(error) {
+  if (error.code !== "ERR_PICKING_IN_PROGRESS") throw error;
+  return { assets: null };
+}
+
 /** Asks for a file. Gives { size, readText, release }, or null if none was chosen. */
 export async function pickFile() {
   // Android often labels JSON as something else, so every type is offered.
   const { assets } = await getDocumentAsync({
     type: "*/*",
     copyToCacheDirectory: true,
-  });
+  }).catch(ignoreSecondPick);
   if (!assets) return null;
   const copy = new File(assets[0].uri);
   return {

@@ -16,6 +16,8 @@ import { restoreLines } from "../../utils/restoreLines";
 // It stays above the page, which a long report in large text must leave room for.
 const MOST_SHARE_OF_SCREEN = 0.5;
 const FREE_SOME_SPACE = "Storage may be full. Free some space, then try again.";
+// The share sheet doesn't say whether it was cancelled.
+const ONLY_IF_SAVED = "The file is kept only where you saved or sent it.";
 const sessions = (count) => formatCount(count, "session");
 
 const TASKS = {
@@ -24,14 +26,13 @@ const TASKS = {
     failure: ["Couldn’t back up", FREE_SOME_SPACE],
     done: ({ count }) => [
       `Backup ready, with ${sessions(count)}`,
-      // The share sheet doesn't say whether it was cancelled.
-      "The file is kept only where you saved or sent it.",
+      ONLY_IF_SAVED,
     ],
   },
   export: {
     doing: "Exporting",
     failure: ["Couldn’t export", FREE_SOME_SPACE],
-    done: ({ count }) => [`Exported ${sessions(count)}`],
+    done: ({ count }) => [`Exported ${sessions(count)}`, ONLY_IF_SAVED],
   },
   restore: {
     doing: "Restoring",

@@ -3,22 +3,36 @@ import { createPhone, settle } from "./phone";
 
 function mockFiles(phone) {
   const files = (phone.files = new Map());
+  const folders = new Set();
+  let isPicking = false;
+  // As in expo-file-system, a folder must be made once before use, and only what exists can be deleted.
   class File {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join("/");
+      this.folder = parts[0].uri;
     }
     get exists() {
-      return this.contents().length > 0;
+      return folders.has(this.uri) || files.has(this.uri);
     }
     get size() {
       return files.get(this.uri).length;
     }
     contents = () =>
       [...files.keys()].filter((uri) => uri.startsWith(this.uri));
-    create() {}
-    write = (text) => files.set(this.uri, text);
+    create() {
+      if (this.exists) throw new Error("It already exists");
+      folders.add(this.uri);
+    }
+    write(text) {
+      if (!folders.has(this.folder)) throw new Error("No such directory");
+      files.set(this.uri, text);
+    }
     text = async () => files.get(this.uri).toString();
-    delete = () => this.contents().forEach((uri) => files.delete(uri));
+    delete() {
+      if (!this.exists) throw new Error("It does not exist");
+      folders.delete(this.uri);
+      this.contents().forEach((uri) => files.delete(uri));
+    }
   }
   jest.doMock("expo-file-system", () => ({
     File,
@@ -26,12 +40,24 @@ function mockFiles(phone) {
     Paths: { cache: "cache" },
   }));
   jest.doMock("expo-sharing", () => ({
-    shareAsync: async (uri) => (phone.shared = files.get(uri)),
+    // Both phones resolve with nothing, whether or not the sheet was cancelled.
+    async shareAsync(uri) {
+      phone.shared = phone.cancelsShare ? undefined : files.get(uri);
+    },
   }));
   jest.doMock("expo-document-picker", () => ({
     async getDocumentAsync() {
-      if (phone.picked === null) return { canceled: true, assets: null };
-      files.set("cache/picked", phone.picked);
+      if (isPicking)
+        throw Object.assign(
+          new Error("Different document picking in progress"),
+          { code: "ERR_PICKING_IN_PROGRESS" },
+        );
+      isPicking = true;
+      const picked = await Promise.resolve(phone.picked).finally(
+        () => (isPicking = false),
+      );
+      if (picked === null) return { canceled: true, assets: null };
+      files.set("cache/picked", picked);
       return { canceled: false, assets: [{ uri: "cache/picked" }] };
     },
   }));
