@@ -13,7 +13,8 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, before, test } from "node:test";
 
-import { ROOT, runExpo } from "../../scripts/support/run.js";
+import { prebuild } from "../../scripts/support/prebuild.js";
+import { ROOT } from "../../scripts/support/run.js";
 
 const project = mkdtempSync(path.join(tmpdir(), "focus-camp-prebuild-"));
 const RESOURCES = "android/app/src/main/res";
@@ -37,9 +38,47 @@ before(async () => {
     path.join(project, "node_modules"),
     "junction",
   );
-  await runExpo(["prebuild", "--no-install"], { cwd: project });
+  // The second run meets projects that exist, as each `npm run ios` after the first does.
+  await prebuild("all", project);
+  await prebuild("all", project);
 });
 after(() => rmSync(project, { recursive: true }));
+
+test("package.json is left alone, so a server never installs React Native", () => {
+  assert.equal(
+    read("package.json"),
+    readFileSync(path.join(ROOT, "package.json"), "utf8"),
+  );
+  const { dependencies } = JSON.parse(read("package.json"));
+  assert.deepEqual(
+    Object.keys(dependencies).filter((name) => /react|expo/.test(name)),
+    [],
+  );
+});
+
+test("iOS starts React Native from a scene", () => {
+  assert.match(
+    read("ios/FocusCamp/Info.plist"),
+    /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+  );
+  const delegate = read("ios/FocusCamp/AppDelegate.swift");
+  assert.match(delegate, /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /startReactNative/);
+});
+
+test("iOS lets the alert at zero through Focus", () => {
+  assert.match(
+    read("ios/FocusCamp/FocusCamp.entitlements"),
+    /usernotifications\.time-sensitive<\/key>\s*<true\/>/,
+  );
+});
+
+test("Android's navigation bar has no pale strip", () => {
+  const [theme] = read(`${RESOURCES}/values/styles.xml`).match(
+    /<style name="AppTheme".*?<\/style>/s,
+  );
+  assert.match(theme, /"android:enforceNavigationBarContrast"[^>]*>false</);
+});
 
 test("Android asks for what alerts need, and nothing else", () => {
   const asked = [
