@@ -129,6 +129,11 @@ export default [
           ...missing,
           message: "Phones don't have it.",
         })),
+        {
+          property: "localeCompare",
+          message:
+            "Phones build a collator for each call. Keep one Intl.Collator.",
+        },
       ],
     },
   },
