@@ -1,3 +1,7 @@
+import preset from "jest-expo/jest-preset.js";
+
+const SCRIPTS = "\\.[jt]sx?$";
+const [babel, babelOptions] = preset.transform[SCRIPTS];
 const UNTRANSPILED = [
   "(jest-)?react-native",
   "@react-native",
@@ -19,6 +23,13 @@ export default {
   testMatch: ["**/*.test.js"],
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/(?!support/)"],
   modulePathIgnorePatterns: ["<rootDir>/(dist|data|\\.cache)/"],
+  // Metro turns import() into a require, and Jest by itself refuses it.
+  transform: {
+    [SCRIPTS]: [
+      babel,
+      { ...babelOptions, plugins: ["@babel/plugin-transform-dynamic-import"] },
+    ],
+  },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],
   testTimeout: 60_000,
 };

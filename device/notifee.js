@@ -45,7 +45,12 @@ export function prepareNotifee() {
     notifee.setNotificationCategories(
       BUTTON_SETS.map((actions) => ({
         id: categoryOf(actions),
-        actions: actions.map((id) => ({ id, title: ACTION_TITLES[id] })),
+        // React Native starts only with a scene, so a button must open the app to be heard.
+        actions: actions.map((id) => ({
+          id,
+          title: ACTION_TITLES[id],
+          foreground: true,
+        })),
       })),
     ),
   ]).catch((error) => {

@@ -1,6 +1,7 @@
 // The Notifier: it delivers what rules/timer/alerts asks for, and decides nothing.
 import { Linking, Platform } from "react-native";
 
+import { SECOND } from "../rules/time/units";
 import {
   ACTION_TITLES,
   ALERT_CHANNEL,
@@ -13,15 +14,26 @@ import {
 
 const STATUS_ID = "session-status";
 
+// Android reads a notification's words as HTML, and campmates write some of them.
+function asPlainText(text) {
+  if (Platform.OS !== "android") return text;
+  return text?.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+}
+
+// iOS drops the milliseconds, which would ring early, or never within this second.
+function triggerTimeOf(time) {
+  return Platform.OS === "ios" ? Math.ceil(time / SECOND) * SECOND : time;
+}
+
 function notificationOf(
   text,
-  { id, title, actions = [], sessionId = "" },
+  { id, title, actions = [], sessionId = "", isUrgent },
   android,
 ) {
   return {
     id,
     title,
-    body: text,
+    body: asPlainText(text),
     data: { sessionId },
     android: {
       channelId: ALERT_CHANNEL,
@@ -31,10 +43,12 @@ function notificationOf(
         title: ACTION_TITLES[action],
         pressAction: { id: action },
       })),
+      ...(isUrgent && { category: library.AndroidCategory.ALARM }),
       ...android,
     },
     ios: {
       sound: "default",
+      ...(isUrgent && { interruptionLevel: "timeSensitive" }),
       ...(actions.length > 0 && { categoryId: categoryOf(actions) }),
     },
   };
@@ -64,11 +78,21 @@ export const whyNoNotifications = null;
 /** Opens the place where a refused permission can be given; null where there is none. */
 export const openPermissionSettings = () => Linking.openSettings();
 
-/** Shows an alert at once. `details` is { id, title, actions?, sessionId? }. */
+// iOS rejects alerts without permission. That is the user's choice, and no fault.
+async function ignoreIfNotPermitted(error) {
+  if ((await readPermission()) === "granted") throw error;
+}
+
+/**
+ * Shows an alert at once. `details` is { id, title, actions?, sessionId?, isUrgent? },
+ * and an urgent one asks to pass Focus and Do Not Disturb.
+ */
 export async function showNow(text, details) {
   if (!notifee) return;
   await prepareNotifee();
-  await notifee.displayNotification(notificationOf(text, details));
+  await notifee
+    .displayNotification(notificationOf(text, details))
+    .catch(ignoreIfNotPermitted);
 }
 
 /** Sets an alert for an instant, in place of any pending one with the same id. */
@@ -82,15 +106,17 @@ export async function scheduleAt(time, text, details) {
   // notifee throws on a time that has passed, and drops exact alarms that aren't allowed.
   if (time <= Date.now()) return showNow(text, details);
   const mayBeExact = android?.alarm !== AndroidNotificationSetting.DISABLED;
-  await notifee.createTriggerNotification(notificationOf(text, details), {
-    type: TriggerType.TIMESTAMP,
-    timestamp: time,
-    alarmManager: {
-      type: mayBeExact
-        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-        : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
-    },
-  });
+  await notifee
+    .createTriggerNotification(notificationOf(text, details), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: triggerTimeOf(time),
+      alarmManager: {
+        type: mayBeExact
+          ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+          : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+      },
+    })
+    .catch(ignoreIfNotPermitted);
 }
 
 /** Cancels a pending alert. One already shown stays. */

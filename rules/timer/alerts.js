@@ -35,6 +35,7 @@ function sessionAlerts(session, today, now) {
       title: "Session complete",
       text: `${session.plannedMinutes} min of focus. Nicely done.`,
       actions: ["startAgain"],
+      isUrgent: true,
       sessionId,
     },
     {
@@ -44,6 +45,7 @@ function sessionAlerts(session, today, now) {
       title: "Break is over",
       text: "Your session is waiting when you are ready.",
       actions: ["resume", "finish"],
+      isUrgent: true,
       sessionId,
     },
     {
@@ -53,6 +55,7 @@ function sessionAlerts(session, today, now) {
       title: "Night has fallen",
       text: `You reached today's goal of ${today.goalMinutes} min.`,
       actions: [],
+      isUrgent: false,
       sessionId,
     },
   ];
@@ -66,12 +69,14 @@ function restAlert({ restEndsAt, lastEnded }) {
     title: "Rest is over",
     text: "Ready for another session?",
     actions: ["startAgain"],
+    isUrgent: true,
     sessionId: lastEnded?.sessionId,
   };
 }
 
 /**
- * The alerts { id, at, title, text, actions, sessionId } still to come.
+ * The alerts { id, at, title, text, actions, isUrgent, sessionId } still to come.
+ * Only a timer running out is urgent enough to break into Do Not Disturb.
  * `today` is { focusTime, goalMinutes, endsAt }; `allowed` holds the switches.
  */
 export function wantedAlerts({ session, timer, today, allowed, now }) {

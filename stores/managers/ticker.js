@@ -1,5 +1,5 @@
 // Looks at the clock each time the digits change, and on leaving and returning.
-import { onForegroundChange } from "../../device/appState";
+import { isInForeground, onForegroundChange } from "../../device/appState";
 import { useHistoryStore } from "../sessions/historyStore";
 import { updateClock, useClockStore } from "../timer/clockStore";
 import { currentDial } from "../timer/currentDial";
@@ -18,10 +18,12 @@ export function startTicker() {
     timeout = setTimeout(() => tick(), currentDial().changesIn);
   }
 
-  onForegroundChange((isInForeground) => {
+  // The app's code may have loaded before it came forward, with nothing listening yet.
+  useClockStore.setState({ isInForeground: isInForeground() });
+  onForegroundChange((isSeen) => {
     updateClock({ rereadZone: true });
-    useClockStore.setState({ isInForeground });
-    tick({ mustMark: !isInForeground });
+    useClockStore.setState({ isInForeground: isSeen });
+    tick({ mustMark: !isSeen });
   });
   useHistoryStore.subscribe(planTick);
   useTimerStore.subscribe(planTick);

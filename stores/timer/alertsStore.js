@@ -21,7 +21,9 @@ const STILL_NEWS = 5 * SECOND;
 /** `permission` is "granted", "denied" or "unasked", and null until it is known. */
 export const useAlertsStore = create(() => ({ permission: null }));
 
-let scheduled = null;
+let scheduled = [];
+// What the system holds is in doubt at launch, and after it has rejected a call.
+let isInDoubt = true;
 let shownStatus;
 let lastDelivery = Promise.resolve();
 let isWaiting = false;
@@ -44,21 +46,30 @@ function wantedNow() {
   return { now, alerts, status: wantedStatus(session, now) };
 }
 
+function noteFailure(error) {
+  isInDoubt = true;
+  console.warn("Notifications failed", error);
+}
+
 async function deliver({ afresh }) {
   const { now, alerts, status } = wantedNow();
   const before = scheduled;
-  const isUnknown = afresh || before === null;
+  const isUnknown = afresh || isInDoubt;
+  isInDoubt = false;
   scheduled = alerts;
   for (const id of ALERT_IDS) {
     const [wanted, held] = [alerts, before].map((list) =>
-      list?.find((alert) => alert.id === id),
+      list.find((alert) => alert.id === id),
     );
     // One whose time has just come is being shown, and cancelling would race with that.
     const isBeingShown =
       held && held.at <= now && (!afresh || now - held.at < STILL_NEWS);
     if (!isUnknown && isEqual(wanted, held)) continue;
-    if (wanted) await notifier.scheduleAt(wanted.at, wanted.text, wanted);
-    else if (!isBeingShown) await notifier.cancel(id);
+    if (wanted)
+      await notifier
+        .scheduleAt(wanted.at, wanted.text, wanted)
+        .catch(noteFailure);
+    else if (!isBeingShown) await notifier.cancel(id).catch(noteFailure);
   }
   if (isUnknown || !isEqual(status, shownStatus))
     await notifier.showStatus(status);
@@ -74,10 +85,7 @@ export function refreshAlerts({ afresh = false } = {}) {
       isWaiting = false;
       return deliver({ afresh });
     })
-    .catch((error) => {
-      scheduled = null;
-      console.warn("Notifications failed", error);
-    });
+    .catch(noteFailure);
   return lastDelivery;
 }
 
@@ -98,7 +106,7 @@ export function checkAlertPermission() {
 
 /** Whether an alert has just come due, between two readings of the clock. */
 export function hasAlertComeDue(since, now) {
-  return (scheduled ?? []).some(
+  return scheduled.some(
     ({ at }) => at > since && at <= now && now - at < STILL_NEWS,
   );
 }

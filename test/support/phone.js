@@ -1,35 +1,14 @@
 // The app's stores on a pretend phone: its storage, clock and pending
 // notifications outlast a kill, and its memory doesn't.
-import notifeeMock from "@notifee/react-native/jest-mock";
+import {
+  buttonPress,
+  createNativeNotifee,
+  NOTIFEE_EVENT,
+  show,
+} from "./nativeNotifee";
 
-function createNotifee(phone) {
-  const life = phone.life;
-  const whileAlive =
-    (call) =>
-    (...values) =>
-      life === phone.life ? call(...values) : new Promise(() => {});
-  return {
-    ...notifeeMock,
-    createChannels: async (channels) => (phone.channels = channels),
-    getNotificationSettings: async () => phone.notificationSettings,
-    requestPermission: jest.fn(async () => phone.notificationSettings),
-    createTriggerNotification: whileAlive(async (notification, trigger) => {
-      if (trigger.timestamp <= Date.now())
-        throw new Error("The time has passed");
-      phone.triggers.set(notification.id, { notification, trigger });
-    }),
-    cancelTriggerNotification: whileAlive(async (id) =>
-      phone.triggers.delete(id),
-    ),
-    displayNotification: whileAlive(async (notification) =>
-      phone.displayed.set(notification.id, notification),
-    ),
-    cancelDisplayedNotification: whileAlive(async (id) =>
-      phone.displayed.delete(id),
-    ),
-    onBackgroundEvent: (handler) => (phone.onNotificationEvent = handler),
-  };
-}
+// notifee holds each event back this long on iOS.
+const IOS_EVENT_DELAY = 1000;
 
 /** AsyncStorage as on iOS, where a write of several keys can stop between any two. */
 function createStorage(phone) {
@@ -71,11 +50,14 @@ export function createPhone({
   if (!beside) jest.useFakeTimers({ now: at });
   const phone = {
     sharingClock: beside?.sharingClock ?? [],
+    os,
     timeZone,
     life: 0,
     disk: new Map(),
     writesLeft: Infinity,
     isDiskFull: false,
+    channels: [],
+    categories: [],
     triggers: new Map(),
     displayed: new Map(),
     notificationSettings: { authorizationStatus: 1, android: { alarm: 1 } },
@@ -83,28 +65,31 @@ export function createPhone({
   };
   phone.sharingClock.push(phone);
   let appStateListeners = [];
+  let headlessTasks = {};
+  let ReactNative;
 
-  /** Starts the app from nothing, and gives a `require` for its modules. */
-  phone.open = async function open() {
+  function startProcess(appState) {
     phone.kill();
     jest.resetModules();
-    const ReactNative = require("react-native");
+    ReactNative = require("react-native");
     // These are looked up at each use, which would find those of a phone opened later.
     for (const name of ["AppState", "Platform", "Vibration"])
       Object.defineProperty(ReactNative, name, { value: ReactNative[name] });
-    phone.notifee = createNotifee(phone);
+    Object.defineProperty(ReactNative, "AppRegistry", {
+      value: {
+        registerComponent() {},
+        registerHeadlessTask: (name, getTask) =>
+          (headlessTasks[name] = getTask),
+      },
+    });
+    phone.notifee = createNativeNotifee(phone);
     jest.doMock("@react-native-async-storage/async-storage", () =>
       createStorage(phone),
     );
-    jest.doMock("@notifee/react-native", () => ({
-      ...require("@notifee/react-native/jest-mock"),
-      __esModule: true,
-      default: phone.notifee,
-    }));
-    ReactNative.NativeModules.NotifeeApiModule = {};
+    ReactNative.NativeModules.NotifeeApiModule = phone.notifee;
     ReactNative.Platform.OS = os;
     ReactNative.Vibration.vibrate = phone.vibrate;
-    ReactNative.AppState.currentState = "active";
+    ReactNative.AppState.currentState = appState;
     ReactNative.AppState.addEventListener = (_, listener) => {
       appStateListeners.push(listener);
       return { remove() {} };
@@ -117,7 +102,40 @@ export function createPhone({
     jest.doMock("../../device/fonts", () => ({ loadFonts: async () => {} }));
     // Frames come at once, so that opening the app takes no time.
     global.requestAnimationFrame = (callback) => callback();
+  }
 
+  function runEntryFile(appState) {
+    startProcess(appState);
+    jest.doMock("../../App", () => () => null);
+    require("../../index");
+  }
+
+  /**
+   * Presses a shown notification's button with the app dead. Android runs
+   * index.js with no screen, and ends it the moment that its task resolves.
+   * iOS runs it only for a button that opens the app.
+   */
+  phone.pressWhileDead = async function pressWhileDead(id, title) {
+    const { event, opensApp } = buttonPress(phone, id, title);
+    if (os === "android") {
+      runEntryFile("background");
+      const running = headlessTasks[NOTIFEE_EVENT]()(event).then(phone.kill);
+      await settle();
+      await running;
+    } else if (opensApp) {
+      runEntryFile("active");
+      await jest.advanceTimersByTimeAsync(IOS_EVENT_DELAY);
+      ReactNative.DeviceEventEmitter.emit(NOTIFEE_EVENT, event);
+      await settle();
+    }
+  };
+
+  /** Gives an event to the task that Android runs while the app is in the background. */
+  phone.onNotificationEvent = (event) => headlessTasks[NOTIFEE_EVENT]()(event);
+
+  /** Starts the app from nothing, and gives its stores. Its code may load `from` the background, as it comes forward. */
+  phone.open = async function open({ from = "active" } = {}) {
+    startProcess(from);
     const { listMonths, readShelves } = require("../../device/sessionArchive");
     const app = {
       ...require("../../stores/timer/timerStore"),
@@ -134,6 +152,8 @@ export function createPhone({
       },
     };
     const launching = require("../../stores/managers/launch").launch();
+    ReactNative.AppState.currentState = "active";
+    appStateListeners.forEach((listener) => listener("active"));
     await settle();
     await launching;
     await settle();
@@ -144,6 +164,7 @@ export function createPhone({
     phone.life++;
     phone.writesLeft = Infinity;
     appStateListeners = [];
+    headlessTasks = {};
     // Timers can't be told apart, so beside another phone a dead app's run on, and reach nothing.
     if (phone.sharingClock.length > 1) return;
     const now = Date.now();
@@ -152,6 +173,7 @@ export function createPhone({
   };
 
   phone.setAppState = function setAppState(state) {
+    ReactNative.AppState.currentState = state;
     appStateListeners.forEach((listener) => listener(state));
     return settle();
   };
@@ -163,8 +185,10 @@ export function createPhone({
   /** The clock shows another time, and no timer has run. Alerts that were due have fired. */
   phone.jumpTo = function jumpTo(instant) {
     jest.setSystemTime(instant);
-    for (const [id, { trigger }] of phone.triggers) {
-      if (trigger.timestamp <= instant) phone.triggers.delete(id);
+    for (const [id, { notification, trigger }] of phone.triggers) {
+      if (trigger.timestamp > instant) continue;
+      phone.triggers.delete(id);
+      show(phone, notification);
     }
   };
 
