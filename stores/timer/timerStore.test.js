@@ -70,7 +70,9 @@ test("a countdown that reaches zero while the app is dead ends at that instant",
     "finish",
   ]);
   expect(again.today().minutes).toBe(25);
-  expect([...phone.triggers.keys(), ...phone.displayed.keys()]).toEqual([]);
+  expect(phone.pendingAlerts()).toEqual({});
+  // The two alerts that rang stay in the tray, and the countdown has gone.
+  expect([...phone.displayed.keys()]).toEqual(["break-end", "session-end"]);
 });
 
 test("a countdown across the spring clock change lasts its length", async () => {
