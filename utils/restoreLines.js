@@ -4,6 +4,7 @@ const FIELD_WORDS = {
   displayName: "name",
   goalMinutes: "daily goal",
   appearMode: "when you appear",
+  dayEndHour: "when your day ends",
 };
 
 const wordsFor = (name) => FIELD_WORDS[name] ?? name;

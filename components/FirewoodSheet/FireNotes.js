@@ -1,6 +1,7 @@
 import { useFire } from "../../hooks/shared/useFire";
 import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
 import { nextMidnight } from "../../rules/time/calendar";
+import { endOfDayAt } from "../../rules/time/memberDay";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { useClockStore } from "../../stores/timer/clockStore";
 import Words from "../../ui/Words";
@@ -10,9 +11,10 @@ export default function FireNotes() {
   const { fire, footprints } = useFire();
   const timeOfDay = useTimeOfDay();
   const campZone = useAccountStore(({ camp }) => camp?.timeZone);
-  const turnsAt = useClockStore(({ now, timeZone }) => {
+  const turnsAt = useClockStore((clock) => {
+    const { now, timeZone } = clock;
     const campMidnight = nextMidnight(now, campZone ?? timeZone);
-    return campMidnight !== nextMidnight(now, timeZone) && campMidnight;
+    return campMidnight !== endOfDayAt(now, clock) && campMidnight;
   });
   const authors = new Set(footprints?.map(({ userId }) => userId));
   const notes = [

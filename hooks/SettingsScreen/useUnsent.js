@@ -12,6 +12,7 @@ const FIELD_WORDS = {
   bio: "your bio",
   goalMinutes: "your goal",
   appearMode: "when you appear",
+  dayEndHour: "when your day ends",
 };
 
 /** In words, all that the signed-in account hasn't been sent. */

@@ -3,6 +3,7 @@ import * as v from "valibot";
 import { wholeNumberSchema } from "../input/fields.js";
 import { fieldsWhere, mapFields } from "../input/fieldTables.js";
 import { textSchema } from "../input/text.js";
+import { DAY_END_LIMITS } from "../time/memberDay.js";
 
 export const ANIMALS = [
   "fox",
@@ -22,6 +23,8 @@ export const APPEAR_MODES = ["always", "focus", "never"];
 export const NAME_LIMITS = { min: 1, max: 20 };
 export const BIO_LIMITS = { max: 60 };
 export const GOAL_LIMITS = { min: 10, max: 960 };
+
+export const DayEndSchema = wholeNumberSchema("Day’s end", DAY_END_LIMITS);
 
 const MOODS = ["Quiet", "Sunny", "Mossy", "Gentle", "Misty", "Cosy", "Brave"];
 
@@ -61,6 +64,7 @@ export const PROFILE_FIELDS = {
     initial: "always",
     reply: v.string(),
   },
+  dayEndHour: { schema: DayEndSchema, initial: 0 },
 };
 
 /** The fields that campmates get. */

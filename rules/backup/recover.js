@@ -5,7 +5,7 @@ import { isFinished } from "../sessions/session.js";
 import { editTimeOf, withFieldsFrom } from "../storage/editTimes.js";
 import { OPEN_SHELF, shelve } from "../storage/sessionShelves.js";
 import { PREFERENCES } from "../storage/storedData.js";
-import { dateAt } from "../time/calendar.js";
+import { dayAt } from "../time/memberDay.js";
 import { endedBy, joinedPresets, restoredProfile } from "./restore.js";
 
 // A field that couldn't be read kept its time and lost its value, so a tie goes to the saved one.
@@ -26,14 +26,14 @@ export function recoveredPreferences(held, saved) {
 
 /** The profile to store. Of the two, the one made later was a stopgap, and gives only its edits. */
 export function recoveredProfile(held, saved, place) {
-  const { isSignedIn, timeZone, now } = place;
+  const { isSignedIn, now } = place;
   if (saved.createdAt < held.createdAt)
     return restoredProfile(held, { profile: saved, exportedAt: now }, place);
   if (isSignedIn) return held;
   const merged = withEditedFields(held, saved, PROFILE_FIELD_NAMES);
   const isStopgap = saved.createdAt > held.createdAt;
   if (!isStopgap || merged.goalMinutes === held.goalMinutes) return merged;
-  const changedOn = dateAt(editTimeOf(saved, "goalMinutes"), timeZone);
+  const changedOn = dayAt(editTimeOf(saved, "goalMinutes"), place);
   return { ...merged, pastGoals: goalsJoinedAt(changedOn, held, saved) };
 }
 

@@ -15,7 +15,7 @@ import { mergeVersions } from "../sessions/sessionMerge.js";
 import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
 import { editTimeOf, withFieldsFrom } from "../storage/editTimes.js";
 import { PREFERENCES } from "../storage/storedData.js";
-import { dateAt } from "../time/calendar.js";
+import { dayAt } from "../time/memberDay.js";
 import { DAY } from "../time/units.js";
 import { pastGoalsKeeping } from "./restoreGoals.js";
 
@@ -71,7 +71,7 @@ function withNewerFields(held, saved, paths) {
 function pastGoalsOf(
   held,
   { profile: saved, exportedAt },
-  { isSignedIn, timeZone },
+  { isSignedIn, ...calendar },
 ) {
   if (saved.createdAt >= held.createdAt) return held.pastGoals;
   // An account may know of changes that came after the backup.
@@ -79,7 +79,7 @@ function pastGoalsOf(
     held.createdAt,
     isSignedIn ? exportedAt + DAY : Infinity,
   );
-  return goalsJoinedAt(dateAt(until, timeZone), saved, held);
+  return goalsJoinedAt(dayAt(until, calendar), saved, held);
 }
 
 /** The profile to store. While signed in it is the account's, and takes only past goals. */

@@ -3,21 +3,22 @@ import isEqual from "fast-deep-equal";
 
 import { changesOf, pastGoalsFromChanges } from "../goals/goals.js";
 import { lastEvent, startOf } from "../sessions/session.js";
-import { addDays, dateAt } from "../time/calendar.js";
+import { addDays } from "../time/calendar.js";
+import { dayAt } from "../time/memberDay.js";
 
 /**
  * The past days that a phone's sessions reach over, as { from, until }, or null.
  * Unless all were restored from elsewhere, the days of rest since count too.
  */
-export function livedDays(sessions, { today, timeZone }) {
+export function livedDays(sessions, { today, ...calendar }) {
   if (sessions.length === 0) return null;
   let [first, last] = [Infinity, 0];
   for (const session of sessions) {
     first = Math.min(first, startOf(session));
     last = Math.max(last, lastEvent(session).at);
   }
-  const from = dateAt(first, timeZone);
-  const dayAfter = addDays(dateAt(last, timeZone), 1);
+  const from = dayAt(first, calendar);
+  const dayAfter = addDays(dayAt(last, calendar), 1);
   const isInUse = sessions.some(({ restoredAt }) => !restoredAt);
   const until = isInUse || dayAfter > today ? today : dayAfter;
   return from < until ? { from, until } : null;

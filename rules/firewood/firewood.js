@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { DayEndSchema } from "../account/profile.js";
 import { Refusal } from "../api/refusals.js";
 import {
   DateSchema,
@@ -12,7 +13,7 @@ import { textSchema } from "../input/text.js";
 import { focusOnDate } from "../records/days.js";
 import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
 import { vouchedFor } from "../sessions/unheard.js";
-import { dateAt } from "../time/calendar.js";
+import { dayAt } from "../time/memberDay.js";
 import { wholeMinutes } from "../time/units.js";
 
 export const COMMENT_LIMITS = { min: 1, max: 40 };
@@ -24,6 +25,8 @@ export const CommentSchema = textSchema("Comment", COMMENT_LIMITS);
 export const FirewoodSchema = v.object({
   comment: CommentSchema,
   timeZone: v.nullish(TimeZoneSchema),
+  // Older apps send none, and their days end at midnight whatever the account says.
+  dayEndHour: v.nullish(DayEndSchema),
   id: v.nullish(IdSchema),
   sentAt: v.nullish(InstantSchema),
   runningIds: v.nullish(
@@ -38,7 +41,7 @@ export const FootprintsQuerySchema = v.object({
   date: v.optional(v.union([v.literal(""), DateSchema], "Must be a date")),
 });
 
-/** Whether the log of this date is spent. Travelling west doesn't give a date twice. */
+/** Whether the log of this date is spent. Neither travelling west nor a later day's end gives a date twice. */
 export function hasAddedLog(lastLogDate, today) {
   return Boolean(lastLogDate) && lastLogDate >= today;
 }
@@ -53,11 +56,12 @@ export function decideLog({
   goalMinutes,
   lastLogDate,
   timeZone,
+  dayEndHour,
   sentAt,
   runningIds,
   now,
 }) {
-  const date = dateAt(now, timeZone);
+  const date = dayAt(now, { timeZone, dayEndHour });
   if (hasAddedLog(lastLogDate, date)) throw new Refusal("already_added");
   const zoned = sessions.map((session) => ({
     ...session,

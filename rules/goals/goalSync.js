@@ -1,6 +1,6 @@
 // How past goals travel between phones and their account. A phone speaks only
 // for the days since `goalsUnsentFrom`, so one that was long offline undoes nothing older.
-import { dateAt } from "../time/calendar.js";
+import { dayAt } from "../time/memberDay.js";
 import {
   ALL_DAYS,
   changesOf,
@@ -33,7 +33,7 @@ export function goalsAfterChange(account, change, now) {
   if ((goalMinutes ?? account.goalMinutes) === account.goalMinutes)
     return account.pastGoals;
   const [today, firstDay] = [now, Date.parse(account.createdAt)].map(
-    (instant) => dateAt(instant, account.timeZone),
+    (instant) => dayAt(instant, account),
   );
   if (firstDay === today && account.pastGoals.length === 0) return [];
   return withGoalRetired(account, today).slice(-MOST_SYNCED_GOALS);
@@ -44,7 +44,7 @@ export function goalsAfterChange(account, change, now) {
  * been set at `heldAt`. Each day has the goal last chosen on either side.
  */
 export function goalsAfterRivalChange(account, change, { heldAt, sentAt }) {
-  const dayOf = (instant) => dateAt(instant, account.timeZone);
+  const dayOf = (instant) => dayAt(instant, account);
   const { pastGoals = [], goalMinutes } = change;
   const from =
     change.pastGoalsFrom ?? (change.pastGoals ? ALL_DAYS : dayOf(sentAt));
@@ -69,8 +69,9 @@ export function goalsAfterRivalChange(account, change, { heldAt, sentAt }) {
  * A phone's { pastGoals, goalsUnsentFrom } on signing in: the account's, but
  * for the days that were lived here under a goal chosen here.
  */
-export function goalsOnSigningIn(profile, account, { today, timeZone }) {
-  const installedOn = dateAt(profile.createdAt, timeZone);
+export function goalsOnSigningIn(profile, account, clock) {
+  const { today } = clock;
+  const installedOn = dayAt(profile.createdAt, clock);
   const chosenOn = profile.goalsUnsentFrom ?? today;
   const from = chosenOn > installedOn ? chosenOn : installedOn;
   if (from >= today)

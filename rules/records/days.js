@@ -1,12 +1,13 @@
 import { focusSpans, LONGEST_SESSION } from "../sessions/session.js";
-import { dateAt, nextMidnight } from "../time/calendar.js";
+import { DAY_END_LIMITS, dayAt, endOfDayAt } from "../time/memberDay.js";
 import { DAY, HOUR } from "../time/units.js";
 
 const FURTHEST_FROM_UTC = 14 * HOUR;
+const LATEST_DAY_END = DAY + DAY_END_LIMITS.max * HOUR;
 
 /**
- * Focus as pieces { date, from, to, timeZone } that never overlap or cross a
- * midnight. Each is dated in the zone where its session began.
+ * Focus as pieces { date, from, to, session } that never overlap or cross a
+ * day's end. Each is dated by the zone and the day's end that its session began under.
  */
 export function focusPieces(sessions, now) {
   const spans = [];
@@ -23,15 +24,15 @@ export function focusPieces(sessions, now) {
   const pieces = [];
   let countedUpTo = -Infinity;
   for (const span of spans) {
-    const { timeZone } = span.session;
+    const { session } = span;
     let from = Math.max(span.from, countedUpTo);
     while (from < span.to) {
-      const date = dateAt(from, timeZone);
-      const staysOnDate = date === dateAt(span.to - 1, timeZone);
+      const date = dayAt(from, session);
+      const staysOnDate = date === dayAt(span.to - 1, session);
       const to = staysOnDate
         ? span.to
-        : Math.min(span.to, nextMidnight(from, timeZone));
-      pieces.push({ date, from, to, timeZone });
+        : Math.min(span.to, endOfDayAt(from, session));
+      pieces.push({ date, from, to, session });
       from = countedUpTo = to;
     }
   }
@@ -52,11 +53,11 @@ export function focusOnDate(sessions, date, now) {
   return focusByDate(sessions, now).get(date) ?? 0;
 }
 
-/** The instants { from, to } that a range of dates can cover, in any zone. */
+/** The instants { from, to } that a range of dates can cover, in any zone and with any day's end. */
 export function reachOfDates(firstDate, lastDate = firstDate) {
   return {
     from: Date.parse(firstDate) - FURTHEST_FROM_UTC,
-    to: Date.parse(lastDate) + DAY + FURTHEST_FROM_UTC,
+    to: Date.parse(lastDate) + LATEST_DAY_END + FURTHEST_FROM_UTC,
   };
 }
 

@@ -2,8 +2,9 @@
 // the milliseconds by date that days.js works out.
 import { goalOn } from "../goals/goals.js";
 import { endOf, focusSpans, lastEvent, startOf } from "../sessions/session.js";
-import { dateAt, offsetAt } from "../time/calendar.js";
-import { DAY, HOUR, wholeMinutes } from "../time/units.js";
+import { offsetAt } from "../time/calendar.js";
+import { dayAt } from "../time/memberDay.js";
+import { HOUR, wholeMinutes } from "../time/units.js";
 import { focusPieces } from "./days.js";
 import { datesIn, WEEK_DAYS, weekEnding } from "./periods.js";
 
@@ -66,15 +67,22 @@ export function rollingAverages({ firstDate, lastDate }, ledger) {
   });
 }
 
-/** The milliseconds of focus in each of a date's 24 hours, by the clock that was on the wall. */
+/**
+ * The milliseconds of focus in each hour since a date's midnight, by the clock
+ * that was on the wall. A day that ended at 04:00 has 28 of them.
+ */
 export function focusByHour(sessions, date, now) {
-  const hours = Array(24).fill(0);
-  for (const piece of focusPieces(sessions, now)) {
-    if (piece.date !== date) continue;
+  const pieces = focusPieces(sessions, now).filter((one) => one.date === date);
+  const lateHours = pieces.map(({ session }) => session.dayEndHour ?? 0);
+  const hours = Array(24 + Math.max(0, ...lateHours)).fill(0);
+  for (const piece of pieces) {
     for (let from = piece.from; from < piece.to;) {
-      const timeOfDay = (from + offsetAt(from, piece.timeZone)) % DAY;
+      const timeOfDay =
+        from + offsetAt(from, piece.session.timeZone) - Date.parse(date);
       const to = Math.min(piece.to, from + HOUR - (timeOfDay % HOUR));
-      hours[Math.floor(timeOfDay / HOUR)] += to - from;
+      // Clocks that jump over the day's end can show a later hour before it comes.
+      const hour = Math.min(Math.floor(timeOfDay / HOUR), hours.length - 1);
+      hours[hour] += to - from;
       from = to;
     }
   }
@@ -101,11 +109,10 @@ export function latestMomentOf(session, now) {
 export function sessionsIn({ firstDate, lastDate }, sessions, now) {
   const listed = [];
   for (const session of sessions) {
-    const { timeZone } = session;
     const start = startOf(session);
     const lastInstant = Math.max(start, latestMomentOf(session, now) - 1);
-    if (dateAt(lastInstant, timeZone) < firstDate) continue;
-    const date = dateAt(start, timeZone);
+    if (dayAt(lastInstant, session) < firstDate) continue;
+    const date = dayAt(start, session);
     if (date <= lastDate)
       listed.push({ session, date: date < firstDate ? firstDate : date });
   }

@@ -1,6 +1,7 @@
 // Which ends a member may give a session.
 import { latestMomentOf } from "../records/records.js";
-import { addDays, dateAt, instantAt, offsetAt } from "../time/calendar.js";
+import { addDays, offsetAt } from "../time/calendar.js";
+import { dayAt, instantOnDay } from "../time/memberDay.js";
 import { DAY, HOUR, MINUTE, wholeMinutes } from "../time/units.js";
 import {
   focusTimeWithEnd,
@@ -34,8 +35,9 @@ export function findEndProblem(session, endAt, { nextStart, now }) {
 }
 
 // When clocks go back, an hour's times happen twice.
-function instantsShowing(date, minutesOfDay, timeZone) {
-  const first = instantAt(date, minutesOfDay, timeZone);
+function instantsShowing(date, minutesOfDay, session) {
+  const { timeZone } = session;
+  const first = instantOnDay(date, minutesOfDay, session);
   const laterOffset = offsetAt(first + DAY, timeZone);
   const second = first + offsetAt(first, timeZone) - laterOffset;
   const isRepeat = second > first && offsetAt(second, timeZone) === laterOffset;
@@ -44,12 +46,11 @@ function instantsShowing(date, minutesOfDay, timeZone) {
 
 // The readings of a time typed with no date, those on the present end's date first.
 function instantsNear(present, session, minutesOfDay) {
-  const { timeZone } = session;
-  const date = dateAt(present, timeZone);
+  const date = dayAt(present, session);
   const on = (days) =>
-    instantsShowing(addDays(date, days), minutesOfDay, timeZone);
+    instantsShowing(addDays(date, days), minutesOfDay, session);
   const within = (reach) => (at) => at - present <= reach;
-  if (date === dateAt(startOf(session), timeZone))
+  if (date === dayAt(startOf(session), session))
     return [...on(0), ...on(1).filter(within(REACH.nextDate))];
   return [
     ...on(0).filter(within(REACH.sameDate)),
@@ -70,7 +71,7 @@ function instantWithin(minuteAt, session, limits) {
 }
 
 /**
- * The end meant by the `times` of day that were read from typing, and a `date`
+ * The end meant by the `times` of day that were read from typing, and a member's `date`
  * if one was chosen, as { endAt, problem }. Of several, it is an allowed one,
  * and the nearest to the present end. The minute that the session ends in
  * already changes nothing.
@@ -81,7 +82,7 @@ export function chooseEnd(session, { date, times }, limits) {
   const choices = times
     .flatMap((minutes) =>
       date
-        ? instantsShowing(date, minutes, session.timeZone)
+        ? instantsShowing(date, minutes, session)
         : instantsNear(present, session, minutes),
     )
     .map((at) =>

@@ -2,6 +2,7 @@
 // backups and the CSV all follow this one table.
 import * as v from "valibot";
 
+import { DayEndSchema } from "../account/profile.js";
 import {
   IdSchema,
   InstantSchema,
@@ -76,6 +77,8 @@ export const SESSION_FIELDS = {
     ),
     heading: null,
   },
+  // The hour at which its member's day ended when it began. Without it, midnight.
+  dayEndHour: { schema: v.nullish(DayEndSchema), isMark: true, heading: null },
   updatedAt: timeMark(v.string()),
   deletedAt: timeMark(textOrNull),
   restoredAt: timeMark(textOrNull),

@@ -47,6 +47,12 @@ function clockMarks(first, second) {
   return seenAt ? { seenAt, clockSkew } : {};
 }
 
+// It never changes, but an older app's edit comes without it.
+function dayEndMark(first, second) {
+  const dayEndHour = latest(first.dayEndHour, second.dayEndHour);
+  return dayEndHour ? { dayEndHour } : {};
+}
+
 /** Whether two versions agree on everything that syncs. */
 export function isSameVersion(first, second) {
   return (
@@ -71,6 +77,7 @@ export function mergeVersions(held, incoming) {
   const merged = {
     ...(outranks(incoming, held) ? incoming : held),
     ...clockMarks(held, incoming),
+    ...dayEndMark(held, incoming),
     userId: held.userId ?? incoming.userId,
     restoredAt,
     deletedAt: deletedAt > restoredAt ? deletedAt : null,

@@ -3,6 +3,7 @@ import Papa from "papaparse";
 import { fieldsWhere } from "../input/fieldTables.js";
 import { latestMomentOf } from "../records/records.js";
 import { wallClockAt } from "../time/calendar.js";
+import { dayAt } from "../time/memberDay.js";
 import { SECOND, wholeMinutes } from "../time/units.js";
 import { endOf, focusTime, startOf, stateOf } from "./session.js";
 import { SESSION_FIELDS } from "./sessionFields.js";
@@ -35,12 +36,13 @@ const HEADINGS = [
 ];
 
 function rowOf(session, now) {
-  const local = (instant, pattern = "YYYY-MM-DD HH:mm:ss") =>
-    instant && wallClockAt(instant, session.timeZone).format(pattern);
+  const local = (instant) =>
+    instant &&
+    wallClockAt(instant, session.timeZone).format("YYYY-MM-DD HH:mm:ss");
   const start = startOf(session);
   const focus = focusTime(session, now);
   const cells = {
-    Date: local(start, "YYYY-MM-DD"),
+    Date: dayAt(start, session),
     Start: local(start),
     End: local(endOf(session)),
     "Focus minutes": wholeMinutes(focus),

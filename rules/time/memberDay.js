@@ -10,6 +10,12 @@ export function startOfDay(date, { timeZone, dayEndHour }) {
   return instantAt(date, (dayEndHour ?? 0) * 60, timeZone);
 }
 
+/** The instant when clocks show a time on a member's date, whose small hours come last. */
+export function instantOnDay(date, minutesOfDay, { timeZone, dayEndHour }) {
+  const isLate = minutesOfDay < (dayEndHour ?? 0) * 60;
+  return instantAt(isLate ? addDays(date, 1) : date, minutesOfDay, timeZone);
+}
+
 /** The member's date at an instant. All that counts by the member's day asks this. */
 export function dayAt(instant, calendar) {
   const date = dateAt(instant, calendar.timeZone);

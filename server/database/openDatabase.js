@@ -5,6 +5,7 @@ import { CamelCasePlugin, Kysely, Migrator, sql } from "kysely";
 import { OperatorError } from "../OperatorError.js";
 import { addCampRequests } from "./migrations/campRequests.js";
 import { renameCheckIns } from "./migrations/checkIns.js";
+import { addDayEnd } from "./migrations/dayEnd.js";
 import { keepReportsOfDeletedAccounts } from "./migrations/lastingReports.js";
 import { createModerationAids } from "./migrations/moderationAids.js";
 import { addPastGoals } from "./migrations/pastGoals.js";
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   "005-check-ins": renameCheckIns,
   "006-profile-edit-times": addProfileEditTimes,
   "007-lasting-reports": keepReportsOfDeletedAccounts,
+  "008-day-end": addDayEnd,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;

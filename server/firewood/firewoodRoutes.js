@@ -4,6 +4,7 @@ import { fireLevelOf } from "../../rules/firewood/fire.js";
 import { decideLog } from "../../rules/firewood/firewood.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
 import { dateAt } from "../../rules/time/calendar.js";
+import { dayAt } from "../../rules/time/memberDay.js";
 import { toIsoTime } from "../../rules/time/units.js";
 import { lockUser, publicName, updateUser } from "../accounts/users.js";
 import {
@@ -42,10 +43,11 @@ async function storeLog(
   const camp = await lockOwnCamp(trx, user.id);
   const now = clock();
   const timeZone = body.timeZone ?? user.timeZone;
+  const calendar = { timeZone, dayEndHour: body.dayEndHour };
   const sessions = await findSessionsTouching(
     trx,
     user.id,
-    dateAt(now, timeZone),
+    dayAt(now, calendar),
   );
   const { goalMinutes, lastLogDate } = user;
   const footprint = {
@@ -53,7 +55,7 @@ async function storeLog(
       sessions,
       goalMinutes,
       lastLogDate,
-      timeZone,
+      ...calendar,
       sentAt,
       runningIds,
       now,

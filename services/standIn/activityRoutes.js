@@ -53,7 +53,7 @@ function readMember(call) {
 function addLog({
   tables,
   account,
-  body: { id, comment, timeZone, sentAt, runningIds },
+  body: { id, comment, timeZone, dayEndHour, sentAt, runningIds },
   now,
 }) {
   if (!account.campId) throw new Refusal("no_camp");
@@ -63,6 +63,7 @@ function addLog({
     runningIds,
     ...account,
     ...zone,
+    dayEndHour,
     now,
   });
   Object.assign(account, zone);

@@ -41,11 +41,11 @@ function recoverSessions(shelf, { value, isDamaged }) {
 }
 
 function recoverFields(name, document, saved) {
-  const { now, timeZone } = readClock();
+  const clock = readClock();
   const isSignedIn = Boolean(useAccountStore.getState().accountId);
   return updateDocuments([document], ([held]) => {
     if (document === profileDocument)
-      return [recoveredProfile(held, saved, { isSignedIn, timeZone, now })];
+      return [recoveredProfile(held, saved, { ...clock, isSignedIn })];
     if (document === preferencesDocument)
       return [recoveredPreferences(held, saved)];
     // The others say how things stand now, which only a standby knows better.

@@ -67,7 +67,7 @@ function requireRoom(shelves) {
 
 async function merge(backup, isSignedIn) {
   const clock = readClock();
-  const { now, today, timeZone } = clock;
+  const { now, today } = clock;
   const lived = isSignedIn ? null : await findLivedDays(clock);
   const merged = {};
 
@@ -79,7 +79,7 @@ async function merge(backup, isSignedIn) {
   }
 
   function mergeProfile(held) {
-    const place = { isSignedIn, timeZone, lived };
+    const place = { ...clock, isSignedIn, lived };
     const profile = restoredProfile(held, backup, place);
     merged.profile = profileReport(held, profile, backup, today);
     return profile;

@@ -65,9 +65,16 @@ export async function addFirewood(comment, runningIds) {
     // The server works out night from the goal and the sessions that it has.
     await Promise.all([sendProfile(), syncToday()]);
     const fireBefore = useFireStore.getState().fire;
-    const { now, timeZone } = updateClock({ rereadZone: true });
+    const { now, timeZone, dayEndHour } = updateClock({ rereadZone: true });
     const { footprint, ...fire } = await callApi("POST /firewood", {
-      body: { id, comment, timeZone, sentAt: toIsoTime(now), runningIds },
+      body: {
+        id,
+        comment,
+        timeZone,
+        dayEndHour,
+        sentAt: toIsoTime(now),
+        runningIds,
+      },
     });
     noteOwnLog(footprint);
     // If the socket has spoken since, its count is the newer.

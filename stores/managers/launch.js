@@ -15,6 +15,7 @@ import {
 import { lookAtClock, currentSession } from "../timer/timerStore";
 import { followActivity } from "./activity";
 import { followAlerts } from "./alerts";
+import { followDayEnd } from "./dayEnd";
 import { followFirstRecords } from "./lastingStorage";
 import { followOtherTabs } from "./otherTabs";
 import { startTicker } from "./ticker";
@@ -32,6 +33,7 @@ async function open() {
   onNewerData(() => noteNewerData(true));
   followOtherTabs();
   await Promise.all([tryThenPersist(loadTimer), loadFonts()]);
+  followDayEnd();
   // The first reading of the zone is slow, and an idle timer can be drawn without it.
   if (currentSession()) lookAtClock();
   followActivity();

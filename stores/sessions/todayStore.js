@@ -11,7 +11,7 @@ import {
   startOf,
 } from "../../rules/sessions/session";
 import { countsFor, OPEN_SHELF } from "../../rules/storage/sessionShelves";
-import { dateAt } from "../../rules/time/calendar";
+import { dayAt } from "../../rules/time/memberDay";
 import { wholeMinutes } from "../../rules/time/units";
 import { useAccountStore } from "../account/accountStore";
 import { useProfileStore } from "../settings/profileStore";
@@ -51,7 +51,7 @@ const summaryOf = memoizeOne((shelves, accountId, today) => {
     .filter((session) => countsFor(session, accountId));
   const touchesToday = (session) =>
     [startOf(session), lastFocusOf(session)].some(
-      (at) => dateAt(at, session.timeZone) === today,
+      (at) => dayAt(at, session) === today,
     );
   const finishedCount = sessions.filter(isFinished).filter(touchesToday).length;
   return { sessions, finishedCount };

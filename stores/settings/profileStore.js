@@ -8,7 +8,7 @@ import { fieldsWhere, mapFields } from "../../rules/input/fieldTables";
 import { startOf } from "../../rules/sessions/session";
 import { editTimeOf } from "../../rules/storage/editTimes";
 import { PROFILE } from "../../rules/storage/storedData";
-import { startOfDate } from "../../rules/time/calendar";
+import { startOfDay } from "../../rules/time/memberDay";
 import { useHistoryStore } from "../sessions/historyStore";
 import { createStoredStore } from "../storage/createStoredStore";
 import { readClock } from "../timer/clockStore";
@@ -28,8 +28,7 @@ export {
 
 /** Whether any earlier day was lived under the present goal. */
 function hasPast({ createdAt, pastGoals }, today) {
-  const { timeZone } = readClock();
-  const dayStart = startOfDate(today, timeZone);
+  const dayStart = startOfDay(today, readClock());
   const sessions = Object.values(useHistoryStore.getState().shelves).flat();
   return (
     createdAt < dayStart ||

@@ -10,6 +10,7 @@ export const SAMPLE_SESSION_FIELDS = {
   breakMinutes: 7,
   timeZone: "Asia/Kathmandu",
   trimmedBreaks: [tokyo("09:50"), tokyo("09:55")],
+  dayEndHour: 3,
   updatedAt: tokyo("10:01"),
   deletedAt: tokyo("10:03"),
   restoredAt: tokyo("10:02"),
@@ -22,6 +23,7 @@ export const SAMPLE_PROFILE = {
   bio: "Café studies",
   goalMinutes: 95,
   appearMode: "focus",
+  dayEndHour: 4,
 };
 
 export const SAMPLE_SETTINGS = {

@@ -3,7 +3,8 @@ import { useState } from "react";
 import { useTimeOfDay } from "../../../hooks/shared/useTimeOfDay";
 import { focusTimeWithEnd, startOf } from "../../../rules/sessions/session";
 import { endChoices } from "../../../rules/sessions/sessionClock";
-import { dateAt, wallClockAt } from "../../../rules/time/calendar";
+import { wallClockAt } from "../../../rules/time/calendar";
+import { dayAt } from "../../../rules/time/memberDay";
 import { MINUTE, wholeMinutes } from "../../../rules/time/units";
 import { finishAnywhere } from "../../../stores/sessions/openElsewhere";
 import { discardSession } from "../../../stores/sessions/recordsStore";
@@ -62,7 +63,7 @@ export default function EndQuestion({
 
   function moment(instant) {
     const day =
-      dateAt(instant, timeZone) === today
+      dayAt(instant, session) === today
         ? ""
         : wallClockAt(instant, timeZone).format(" [on] ddd D MMM");
     return timeOfDay(instant, timeZone) + day;
