@@ -6,6 +6,7 @@ export const STATUS_CHANNEL = "running-session";
 export const ACTION_TITLES = {
   startAgain: "Start again",
   break: "Break",
+  addMinutes: "Add 5 minutes",
   resume: "Resume",
   finish: "Finish",
 };

@@ -101,6 +101,11 @@ export function sessionTime(session, now) {
   return now + (session.clockSkew ?? 0);
 }
 
+/** An instant of the session's clock as the phone's clock shows it. Null stays null. */
+export function onPhoneClock(session, instant) {
+  return instant === null ? null : instant - (session.clockSkew ?? 0);
+}
+
 /** The stretches { from, to } spent focusing, up to `now`. */
 export function focusSpans(session, now) {
   const spans = closedSpans(session);
@@ -140,10 +145,11 @@ export function beginSession({ setup, userId, timeZone, now, newId }) {
   };
 }
 
-function withEvents(session, events, now) {
+/** The session with some fields changed at `now`. */
+export function withChanges(session, fields, now) {
   // A change must outrank the version it was made from, whatever the clock says.
   const updatedAt = Math.max(now, session.updatedAt + 1);
-  return { ...session, events, updatedAt, syncedAt: null };
+  return { ...session, ...fields, updatedAt, syncedAt: null };
 }
 
 /** The session with one more event, or the same one if that event can't come next. */
@@ -154,7 +160,7 @@ export function withEvent(session, kind, { now, newId }) {
   const at = Math.max(sessionTime(session, now), lastEvent(session).at);
   if (kind === "finish") return withFinish(session, at, newId);
   const events = [...session.events, { id: newId(), kind, at }];
-  return withEvents(session, events, now);
+  return withChanges(session, { events }, now);
 }
 
 // Every start and end of a break, those that an earlier end cut off included.
@@ -211,7 +217,7 @@ export function withPresumedEnd(session, endAt, newId) {
 export function withEnd(session, endAt, { now, newId }) {
   const edited = ended(session, endAt, newId);
   const editedAt = Math.max(now, endOf(edited) + FINISH_DATING_SLACK);
-  return withEvents(edited, edited.events, editedAt);
+  return withChanges(edited, {}, editedAt);
 }
 
 /** The milliseconds of focus that the session would have with this end. */

@@ -2,10 +2,12 @@
 // restoring all follow these two objects.
 import * as v from "valibot";
 
-import { DEFAULT_SETUP, SetupSchema } from "../timer/timerSetup.js";
+import { DEFAULT_SETUP, PresetSchema, SetupSchema, SUPPLIED_PRESETS } from "../timer/timerSetup.js";
 
 export const SETTINGS_ENTRIES = {
   setup: SetupSchema,
+  // Apart from the member's own, so that older storage gains them and a deleted one stays away.
+  suppliedPresets: v.array(PresetSchema),
   notifications: v.object({
     sessionEnd: v.boolean(),
     fireLit: v.boolean(),
@@ -16,6 +18,7 @@ export const SETTINGS_ENTRIES = {
 
 export const DEFAULT_SETTINGS = {
   setup: DEFAULT_SETUP,
+  suppliedPresets: SUPPLIED_PRESETS,
   notifications: { sessionEnd: true, fireLit: true, goalReached: true },
   keepsScreenAwake: true,
 };

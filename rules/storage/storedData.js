@@ -11,6 +11,7 @@ import { DateSchema } from "../input/fields.js";
 import { mapFields } from "../input/fieldTables.js";
 import { asStored } from "../input/text.js";
 import { DEFAULT_SETTINGS, SETTINGS_ENTRIES } from "../settings/settings.js";
+import { SetSchema } from "../timer/sets.js";
 import { PresetSchema } from "../timer/timerSetup.js";
 import { datedDocument, fieldsDocument } from "./fieldsDocument.js";
 import { STORAGE_MIGRATIONS } from "./migrations.js";
@@ -54,9 +55,23 @@ export const TIMER = fieldsDocument(
       v.object({ sessionId: v.string(), dayEndsAt: v.number() }),
     ),
     restEndsAt: v.nullable(v.number()),
+    restMinutes: v.nullable(v.number()),
+    setSoFar: v.nullable(
+      v.object({ done: v.number(), size: v.number(), lapsesAt: v.number() }),
+    ),
+    upNext: v.nullable(
+      v.looseObject({
+        id: v.string(),
+        plannedMinutes: v.number(),
+        set: SetSchema,
+      }),
+    ),
+    unattended: v.array(
+      v.object({ id: v.string(), startedAt: v.number(), place: v.number() }),
+    ),
     hasAskedForAlerts: v.boolean(),
   },
-  { lastEnded: null, restEndsAt: null, hasAskedForAlerts: false },
+  { lastEnded: null, restEndsAt: null, restMinutes: null, setSoFar: null, upNext: null, unattended: [], hasAskedForAlerts: false },
 );
 
 /** The signed-in account, and what the server last said of it, for use offline. */

@@ -5,6 +5,7 @@ import {
   stateOf,
 } from "../sessions/session.js";
 import { HOUR, MINUTE, SECOND } from "../time/units.js";
+import { SET_LAPSES_AFTER } from "./sets.js";
 
 function countdown(phase, left, minutes) {
   const shown = Math.max(0, left);
@@ -17,18 +18,19 @@ function countdown(phase, left, minutes) {
 }
 
 /**
- * What the dial shows: its `phase` (ready, focus, break, breakOver or rest),
+ * What the dial shows: its `phase` (ready, focus, break, breakOver, rest or restOver),
  * `seconds`, `progress` from 0 to 1, and the milliseconds until it `changesIn`.
  */
-export function readDial({ session, restEndsAt, setup, now }) {
+export function readDial({ session, restEndsAt, restMinutes, setup, now }) {
   if (!session) {
     if (restEndsAt > now)
-      return countdown("rest", restEndsAt - now, setup.breakMinutes);
+      return countdown("rest", restEndsAt - now, restMinutes ?? setup.breakMinutes);
+    const isRestOver = restEndsAt && now - restEndsAt < SET_LAPSES_AFTER;
     const seconds = setup.mode === "remaining" ? setup.focusMinutes * 60 : 0;
     return {
-      phase: "ready",
+      phase: isRestOver ? "restOver" : "ready",
       seconds,
-      progress: 0,
+      progress: isRestOver ? 1 : 0,
       changesIn: SECOND - (now % SECOND),
     };
   }
@@ -40,6 +42,11 @@ export function readDial({ session, restEndsAt, setup, now }) {
       session.breakMinutes,
     );
   }
+  return readFocus(session, now);
+}
+
+/** The dial of a session's focus, which stands still during a break. */
+export function readFocus(session, now) {
   const focused = focusTime(session, now);
   if (session.mode === "remaining") {
     const { plannedMinutes } = session;

@@ -3,13 +3,27 @@ import * as v from "valibot";
 import { IdSchema, wholeNumberSchema } from "../input/fields.js";
 import { textSchema } from "../input/text.js";
 import { BREAK_LIMITS, FOCUS_LIMITS, MODES } from "../sessions/session.js";
+import { LongRestSchema, SetSizeSchema } from "./sets.js";
 
 export const MOST_PRESETS = 30;
 export const DEFAULT_SETUP = {
   mode: "remaining",
   focusMinutes: 25,
   breakMinutes: 5,
+  setSize: 4,
+  longRestMinutes: 15,
+  startsRests: false,
+  startsSessions: false,
 };
+export const SUPPLIED_PRESETS = [
+  { focusMinutes: 25, breakMinutes: 5, setSize: 4, longRestMinutes: 15 },
+  { focusMinutes: 50, breakMinutes: 10, setSize: 3, longRestMinutes: 30 },
+  { focusMinutes: 90, breakMinutes: 20, setSize: 2, longRestMinutes: 45 },
+].map((lengths) => ({
+  id: `supplied-${lengths.focusMinutes}`,
+  label: `${lengths.focusMinutes}/${lengths.breakMinutes}`,
+  ...lengths,
+}));
 
 export const FocusMinutesSchema = wholeNumberSchema("Focus", FOCUS_LIMITS);
 export const BreakMinutesSchema = wholeNumberSchema("Break", BREAK_LIMITS);
@@ -31,6 +45,10 @@ export const SetupSchema = v.object({
   mode: v.picklist(MODES),
   focusMinutes: FocusMinutesSchema,
   breakMinutes: BreakMinutesSchema,
+  setSize: SetSizeSchema,
+  longRestMinutes: LongRestSchema,
+  startsRests: v.boolean(),
+  startsSessions: v.boolean(),
 });
 
 export const PresetSchema = v.object({
@@ -38,4 +56,21 @@ export const PresetSchema = v.object({
   label: PresetLabelSchema,
   focusMinutes: FocusMinutesSchema,
   breakMinutes: BreakMinutesSchema,
+  setSize: v.nullish(SetSizeSchema),
+  longRestMinutes: v.nullish(LongRestSchema),
 });
+
+/** What a preset keeps of a setup. One saved without a set has the default one. */
+export function presetLengths({
+  focusMinutes,
+  breakMinutes,
+  setSize,
+  longRestMinutes,
+}) {
+  return {
+    focusMinutes,
+    breakMinutes,
+    setSize: setSize ?? DEFAULT_SETUP.setSize,
+    longRestMinutes: longRestMinutes ?? DEFAULT_SETUP.longRestMinutes,
+  };
+}

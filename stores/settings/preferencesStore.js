@@ -1,5 +1,6 @@
 import { newId } from "../../device/ids";
 import { PREFERENCES } from "../../rules/storage/storedData";
+import { presetLengths } from "../../rules/timer/timerSetup";
 import { createStoredStore } from "../storage/createStoredStore";
 
 export const storedPreferences = createStoredStore(PREFERENCES);
@@ -12,25 +13,30 @@ export function changeSetup(fields) {
 }
 
 export function savePreset(label) {
-  const { focusMinutes, breakMinutes } = useStore.getState().setup;
-  const preset = { id: newId(), label, focusMinutes, breakMinutes };
+  const lengths = presetLengths(useStore.getState().setup);
+  const preset = { id: newId(), label, ...lengths };
   return change(({ presets }) => ({
     presets: [...presets.filter(({ id }) => id !== preset.id), preset],
   }));
 }
 
-export function renamePreset(id, label) {
-  return change(({ presets }) => ({
-    presets: presets.map((preset) =>
-      preset.id === id ? { ...preset, label } : preset,
-    ),
+function changeAllPresets(edit) {
+  return change(({ presets, suppliedPresets }) => ({
+    presets: edit(presets),
+    suppliedPresets: edit(suppliedPresets),
   }));
 }
 
+export function renamePreset(id, label) {
+  return changeAllPresets((presets) =>
+    presets.map((preset) => (preset.id === id ? { ...preset, label } : preset)),
+  );
+}
+
 export function deletePreset(id) {
-  return change(({ presets }) => ({
-    presets: presets.filter((preset) => preset.id !== id),
-  }));
+  return changeAllPresets((presets) =>
+    presets.filter((preset) => preset.id !== id),
+  );
 }
 
 export function allowNotification(kind, isAllowed) {

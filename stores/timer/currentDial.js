@@ -5,9 +5,11 @@ import { currentSession, useTimerStore } from "./timerStore";
 
 /** The dial as of the clock's last reading. */
 export function currentDial() {
+  const { restEndsAt, restMinutes } = useTimerStore.getState();
   return readDial({
     session: currentSession(),
-    restEndsAt: useTimerStore.getState().restEndsAt,
+    restEndsAt,
+    restMinutes,
     setup: usePreferencesStore.getState().setup,
     now: useClockStore.getState().now,
   });

@@ -1,11 +1,12 @@
 // The timer's actions. The session itself lives in the history store.
 import { newId } from "../../device/ids";
+import { withAddedMinutes } from "../../rules/sessions/addedMinutes";
 import {
   beginSession,
   isFinished,
-  lastFocusOf,
   settledAtZero,
   startOf,
+  withChanges,
   withEnd,
   withEvent,
   withFinish,
@@ -20,9 +21,8 @@ import {
   reasonToAskForEnd,
 } from "../../rules/sessions/sessionClock";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
-import { TIMER } from "../../rules/storage/storedData";
-import { nextMidnight } from "../../rules/time/calendar";
-import { MINUTE } from "../../rules/time/units";
+import { setForStart } from "../../rules/timer/sets";
+import { NO_REST } from "../../rules/timer/turns";
 import { useAccountStore } from "../account/accountStore";
 import {
   saveNewSession,
@@ -31,15 +31,14 @@ import {
   useHistoryStore,
 } from "../sessions/historyStore";
 import { sessionsNearToday } from "../sessions/todayStore";
-import { usePreferencesStore } from "../settings/preferencesStore";
-import { createStoredStore } from "../storage/createStoredStore";
+import { changeSetup, usePreferencesStore } from "../settings/preferencesStore";
 import { takeClockLag } from "./clockLag";
 import { updateClock, useClockStore } from "./clockStore";
+import { beginDueSession, noteEnded, stopRest } from "./setStore";
+import { changeTimer, useTimerStore } from "./storedTimer";
 
-export const storedTimer = createStoredStore(TIMER);
-const { useStore, change } = storedTimer;
-
-export { change as changeTimer, useStore as useTimerStore };
+export { startRest, stopRest } from "./setStore";
+export { changeTimer, storedTimer, useTimerStore } from "./storedTimer";
 
 export function currentSession() {
   return selectCurrentSession(useHistoryStore.getState());
@@ -74,18 +73,15 @@ function editCurrentSession(edit, { mustMark = false } = {}) {
   );
   const edited = isFinished(current) ? current : edit(current, moment);
   if (edited === session) return;
+  // First, so that after a kill in between the session is still open and ends again.
+  if (isFinished(edited)) noteEnded(edited);
   saveSessions([edited], { areOwn: true });
-  if (!isFinished(edited)) return;
-  const lastEnded = {
-    sessionId: edited.id,
-    dayEndsAt: nextMidnight(lastFocusOf(edited), edited.timeZone),
-  };
-  change(() => ({ lastEnded, restEndsAt: null }));
 }
 
-/** Reads the clock, ending a countdown at its zero. `mustMark` stores how far the session has got. */
+/** Reads the clock, and takes every turn whose time has come. `mustMark` stores how far the session has got. */
 export function lookAtClock(options) {
-  editCurrentSession((session) => session, options);
+  do editCurrentSession((session) => session, options);
+  while (!currentSession() && beginDueSession());
 }
 
 function addEvent(kind) {
@@ -102,14 +98,19 @@ export function start() {
   const { now, timeZone } = useClockStore.getState();
   const { setup } = usePreferencesStore.getState();
   const userId = useAccountStore.getState().accountId;
-  const previousId = useStore.getState().lastEnded?.sessionId;
+  const { lastEnded, setSoFar, restEndsAt, unattended } = useTimerStore.getState();
+  const previousId = lastEnded?.sessionId;
   const session = begunAfter(
     previousId && sessionsNearToday().find(({ id }) => id === previousId),
-    beginSession({ setup, userId, timeZone, now, newId }),
+    {
+      ...beginSession({ setup, userId, timeZone, now, newId }),
+      set: setForStart({ setup, setSoFar, now }),
+    },
   );
   takeClockLag(session.id);
   saveNewSession(session);
-  if (useStore.getState().restEndsAt) stopRest();
+  if (restEndsAt || unattended.length > 0)
+    changeTimer(() => ({ ...NO_REST, unattended: [] }));
 }
 
 export function takeBreak() {
@@ -122,6 +123,10 @@ export function resume() {
 
 export function finish() {
   addEvent("finish");
+}
+
+export function addMinutes() {
+  editCurrentSession(withAddedMinutes);
 }
 
 export function finishAt(endAt) {
@@ -144,28 +149,51 @@ export function settleRunningSession() {
         )
       : withEvent(session, "finish", moment),
   );
+  if (useTimerStore.getState().upNext) stopRest();
 }
 
 export function carryOn() {
   editCurrentSession((session, { now }) => carriedOn(session, now));
 }
 
-export function startRest() {
-  const { breakMinutes } = usePreferencesStore.getState().setup;
-  const restEndsAt = updateClock().now + breakMinutes * MINUTE;
-  change(() => ({ restEndsAt }));
+// Changes the set of the running session, or of the one that is up next.
+function changeSetUnderWay(fields) {
+  lookAtClock();
+  editCurrentSession((session, { now }) =>
+    session.set
+      ? withChanges(session, { set: { ...session.set, ...fields } }, now)
+      : session,
+  );
+  const { now } = useClockStore.getState();
+  changeTimer(({ upNext, restEndsAt }) => {
+    // A rest that is already over mustn't begin a session in the past.
+    const isWaiting = upNext && (restEndsAt ?? Infinity) > now;
+    return {
+      upNext: isWaiting ? { ...upNext, set: { ...upNext.set, ...fields } } : null,
+    };
+  });
 }
 
-export function stopRest() {
-  change(() => ({ restEndsAt: null }));
+/** Sets `startsRests` or `startsSessions`, for the run under way too. */
+export function switchAutomatic(switches) {
+  changeSetup(switches);
+  changeSetUnderWay(switches);
 }
 
-const BUTTON_ACTIONS = { startAgain: start, break: takeBreak, resume, finish };
+/** Makes the running session, or else the next, the first of its set. */
+export function restartSet() {
+  changeSetUnderWay({ place: 1 });
+  changeTimer(({ setSoFar }) => ({
+    setSoFar: setSoFar && { ...setSoFar, done: 0 },
+  }));
+}
+
+const BUTTON_ACTIONS = { startAgain: start, break: takeBreak, resume, finish, addMinutes };
 
 /** Does what a notification's button asks, unless a newer session has come since. */
 export function pressNotificationButton({ action, sessionId }) {
   lookAtClock();
   const newestId =
-    currentSession()?.id ?? useStore.getState().lastEnded?.sessionId;
+    currentSession()?.id ?? useTimerStore.getState().lastEnded?.sessionId;
   if (sessionId === newestId) BUTTON_ACTIONS[action]?.();
 }

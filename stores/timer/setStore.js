@@ -1,0 +1,121 @@
+// The time between sessions: rests, the set so far, and sessions that begin by themselves.
+// Each turn's two writes are ordered so that a kill between them only repeats the turn.
+import {
+  asDeleted,
+  isFinished,
+  lastFocusOf,
+} from "../../rules/sessions/session";
+import { monthAt } from "../../rules/storage/sessionShelves";
+import { nextMidnight } from "../../rules/time/calendar";
+import { SECOND } from "../../rules/time/units";
+import { isComplete, liveSet } from "../../rules/timer/sets";
+import {
+  begunFrom,
+  NO_REST,
+  restFrom,
+  sessionAfterRest,
+  timerAfter,
+} from "../../rules/timer/turns";
+import { useAccountStore } from "../account/accountStore";
+import {
+  loadShelves,
+  saveSessions,
+  useHistoryStore,
+} from "../sessions/historyStore";
+import { usePreferencesStore } from "../settings/preferencesStore";
+import { persist } from "../storage/storageStore";
+import { updateClock, useClockStore } from "./clockStore";
+import { changeTimer, useTimerStore } from "./storedTimer";
+
+const SEEN_IF_WITHIN = 5 * SECOND;
+
+function heldSessions(ids) {
+  return Object.values(useHistoryStore.getState().shelves)
+    .flat()
+    .filter((session) => ids.includes(session.id));
+}
+
+function forThisAccount(session) {
+  const { accountId } = useAccountStore.getState();
+  return { ...session, userId: accountId ?? session.userId };
+}
+
+/** Moves the timer on from a finished session: to its rest, its pip and what comes next. */
+export function noteEnded(session) {
+  const lastEnded = {
+    sessionId: session.id,
+    dayEndsAt: nextMidnight(lastFocusOf(session), session.timeZone),
+  };
+  changeTimer(() => ({ lastEnded, ...timerAfter(session) }));
+}
+
+function noteUnattended(session, startedAt) {
+  const entry = { id: session.id, startedAt, place: session.set.place };
+  changeTimer(({ unattended }) => ({
+    unattended: [...unattended.filter(({ id }) => id !== entry.id), entry],
+  }));
+}
+
+/** Begins the session that follows a rest by itself, if its time has come. Says whether it had. */
+export function beginDueSession() {
+  const timer = useTimerStore.getState();
+  const { now, isInForeground } = useClockStore.getState();
+  const due = timer.restEndsAt <= now && sessionAfterRest(timer);
+  if (!due) return false;
+  // Another device may have begun it, or called it off.
+  const [held] = heldSessions([due.id]);
+  if (!held && (!isInForeground || now - timer.restEndsAt > SEEN_IF_WITHIN))
+    noteUnattended(due, timer.restEndsAt);
+  saveSessions([held ?? forThisAccount(due)], { areOwn: true });
+  if (held && isFinished(held) && !held.deletedAt) noteEnded(held);
+  else changeTimer(() => NO_REST);
+  return true;
+}
+
+export function startRest() {
+  const { setup } = usePreferencesStore.getState();
+  const { now } = updateClock();
+  changeTimer(({ setSoFar, upNext }) => {
+    const live = liveSet(setSoFar, now);
+    const isLong = isComplete(live);
+    const rest = restFrom(
+      now,
+      isLong ? setup.longRestMinutes : setup.breakMinutes,
+    );
+    return { ...rest, upNext: live && upNext };
+  });
+}
+
+/** Ends the rest, and with it an automatic run. */
+export function stopRest() {
+  const timer = useTimerStore.getState();
+  // Stored as deleted, so that the account's other devices don't begin it either.
+  if (sessionAfterRest(timer) && useAccountStore.getState().accountId) {
+    const { now } = updateClock();
+    const calledOff = forThisAccount(begunFrom(timer.upNext, now));
+    saveSessions([asDeleted(calledOff, now)]);
+  }
+  changeTimer(() => NO_REST);
+}
+
+/** Keeps the sessions that began unattended, and stops naming them. */
+export function keepUnattended() {
+  changeTimer(() => ({ unattended: [] }));
+}
+
+/** Deletes the sessions that began unattended, and takes the set back to before them. */
+export async function discardUnattended() {
+  const { unattended } = useTimerStore.getState();
+  if (unattended.length === 0) return;
+  const months = new Set(unattended.map(({ startedAt }) => monthAt(startedAt)));
+  await persist(() => loadShelves([...months]));
+  const { now } = updateClock();
+  const sessions = heldSessions(unattended.map(({ id }) => id));
+  const done = unattended[0].place - 1;
+  saveSessions(sessions.map((session) => asDeleted(session, now)));
+  changeTimer(({ setSoFar }) => ({
+    ...NO_REST,
+    setSoFar: setSoFar && { ...setSoFar, done },
+    unattended: [],
+  }));
+}
