@@ -37,6 +37,7 @@ const BREAK = {
 };
 const RESUME = { ...START, label: "Resume", action: resume };
 const FINISH = { label: "Finish", icon: "stop", action: finish };
+const NO_FINISH = { ...FINISH, isDisabled: true };
 const REST = { label: "Rest", icon: "cafe", action: startRest };
 const SKIP_REST = {
   label: "Skip rest",
@@ -70,10 +71,9 @@ const ZERO_GUARD = <ZeroGuard />;
 function controlsFor(phase, hasJustEnded) {
   if (phase === "focus") return [BREAK, FINISH];
   if (phase === "rest") return [START_AGAIN, SKIP_REST];
+  if (phase === "restOver") return [START_AGAIN, NO_FINISH];
   if (phase !== "ready") return [RESUME, FINISH];
-  return hasJustEnded
-    ? [START_AGAIN, REST]
-    : [START, { ...FINISH, isDisabled: true }];
+  return hasJustEnded ? [START_AGAIN, REST] : [START, NO_FINISH];
 }
 
 export default function Controls() {

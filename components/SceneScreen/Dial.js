@@ -9,6 +9,7 @@ import { useProfileStore } from "../../stores/settings/profileStore";
 import Words from "../../ui/Words";
 import DialRing from "./DialRing";
 import Digits from "./Digits";
+import SetPips from "./SetPips";
 
 const PHASES = {
   ready: { title: "Ready", color: COLORS.text },
@@ -16,6 +17,7 @@ const PHASES = {
   break: { title: "On a break", color: COLORS.fire },
   breakOver: { title: "Break is over", color: COLORS.fire },
   rest: { title: "Resting", color: COLORS.fire },
+  restOver: { title: "Rest is over", color: COLORS.fire },
 };
 
 function TodayMinutes({ style }) {
@@ -63,6 +65,7 @@ export default function Dial({ size }) {
       <Title style={lineStyle} />
       <Digits dialSize={size} />
       <TodayMinutes style={lineStyle} />
+      <SetPips dialSize={size} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import {
   RecordedZoneSchema,
   wholeNumberSchema,
 } from "../input/fields.js";
+import { SetSchema } from "../timer/sets.js";
 import { BREAK_LIMITS, FOCUS_LIMITS, MODES, MOST_EVENTS } from "./session.js";
 
 const orNull = (schema) => v.nullish(schema, null);
@@ -79,6 +80,14 @@ export const SESSION_FIELDS = {
   },
   // The hour at which its member's day ended when it began. Without it, midnight.
   dayEndHour: { schema: v.nullish(DayEndSchema), isMark: true, heading: null },
+  set: { schema: v.nullish(SetSchema), heading: null },
+  // How many of `plannedMinutes` were added while it ran.
+  addedMinutes: {
+    schema: v.nullish(
+      wholeNumberSchema("Added minutes", { ...FOCUS_LIMITS, min: 0 }),
+    ),
+    heading: null,
+  },
   updatedAt: timeMark(v.string()),
   deletedAt: timeMark(textOrNull),
   restoredAt: timeMark(textOrNull),

@@ -1,3 +1,4 @@
+import { withMinutesAddedIn } from "./addedMinutes.js";
 import { endOf, isFinished, originOfEnd } from "./session.js";
 import { SESSION_FIELDS } from "./sessionFields.js";
 
@@ -67,15 +68,18 @@ export function isSameVersion(first, second) {
  * Two versions of one session as one, the same in any order: a deletion beats
  * an edit, a later restore beats the deletion, an edit beats a finish, which
  * beats running, the earlier of two finishes stands, and otherwise the later
- * change wins. `syncedAt` survives only on a version that the server is known
+ * change wins. Minutes added in either stay.
+ * `syncedAt` survives only on a version that the server is known
  * to hold. `held` may be missing.
  */
 export function mergeVersions(held, incoming) {
   if (!held) return incoming;
   const restoredAt = latest(held.restoredAt, incoming.restoredAt);
   const deletedAt = latest(held.deletedAt, incoming.deletedAt);
+  const holder = withMinutesAddedIn(incoming, held);
+  const challenger = withMinutesAddedIn(held, incoming);
   const merged = {
-    ...(outranks(incoming, held) ? incoming : held),
+    ...(outranks(challenger, holder) ? challenger : holder),
     ...clockMarks(held, incoming),
     ...dayEndMark(held, incoming),
     userId: held.userId ?? incoming.userId,

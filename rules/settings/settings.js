@@ -2,7 +2,12 @@
 // restoring all follow these two objects.
 import * as v from "valibot";
 
-import { DEFAULT_SETUP, PresetSchema, SetupSchema, SUPPLIED_PRESETS } from "../timer/timerSetup.js";
+import {
+  DEFAULT_SETUP,
+  PresetSchema,
+  SetupSchema,
+  SUPPLIED_PRESETS,
+} from "../timer/timerSetup.js";
 
 export const SETTINGS_ENTRIES = {
   setup: SetupSchema,

@@ -71,7 +71,15 @@ export const TIMER = fieldsDocument(
     ),
     hasAskedForAlerts: v.boolean(),
   },
-  { lastEnded: null, restEndsAt: null, restMinutes: null, setSoFar: null, upNext: null, unattended: [], hasAskedForAlerts: false },
+  {
+    lastEnded: null,
+    restEndsAt: null,
+    restMinutes: null,
+    setSoFar: null,
+    upNext: null,
+    unattended: [],
+    hasAskedForAlerts: false,
+  },
 );
 
 /** The signed-in account, and what the server last said of it, for use offline. */

@@ -24,7 +24,11 @@ function countdown(phase, left, minutes) {
 export function readDial({ session, restEndsAt, restMinutes, setup, now }) {
   if (!session) {
     if (restEndsAt > now)
-      return countdown("rest", restEndsAt - now, restMinutes ?? setup.breakMinutes);
+      return countdown(
+        "rest",
+        restEndsAt - now,
+        restMinutes ?? setup.breakMinutes,
+      );
     const isRestOver = restEndsAt && now - restEndsAt < SET_LAPSES_AFTER;
     const seconds = setup.mode === "remaining" ? setup.focusMinutes * 60 : 0;
     return {

@@ -12,7 +12,11 @@ import {
   noteSetAsideData,
   persist,
 } from "../storage/storageStore";
-import { lookAtClock, currentSession } from "../timer/timerStore";
+import {
+  currentSession,
+  lookAtClock,
+  useTimerStore,
+} from "../timer/timerStore";
 import { followActivity } from "./activity";
 import { followAlerts } from "./alerts";
 import { followDayEnd } from "./dayEnd";
@@ -35,7 +39,7 @@ async function open() {
   await Promise.all([tryThenPersist(loadTimer), loadFonts()]);
   followDayEnd();
   // The first reading of the zone is slow, and an idle timer can be drawn without it.
-  if (currentSession()) lookAtClock();
+  if (currentSession() || useTimerStore.getState().restEndsAt) lookAtClock();
   followActivity();
   useLaunchStore.setState({ isTimerReady: true });
   if (isInForeground()) await afterNextFrame();

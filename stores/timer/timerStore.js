@@ -98,7 +98,8 @@ export function start() {
   const { now, timeZone } = useClockStore.getState();
   const { setup } = usePreferencesStore.getState();
   const userId = useAccountStore.getState().accountId;
-  const { lastEnded, setSoFar, restEndsAt, unattended } = useTimerStore.getState();
+  const { lastEnded, setSoFar, restEndsAt, unattended } =
+    useTimerStore.getState();
   const previousId = lastEnded?.sessionId;
   const session = begunAfter(
     previousId && sessionsNearToday().find(({ id }) => id === previousId),
@@ -169,7 +170,9 @@ function changeSetUnderWay(fields) {
     // A rest that is already over mustn't begin a session in the past.
     const isWaiting = upNext && (restEndsAt ?? Infinity) > now;
     return {
-      upNext: isWaiting ? { ...upNext, set: { ...upNext.set, ...fields } } : null,
+      upNext: isWaiting
+        ? { ...upNext, set: { ...upNext.set, ...fields } }
+        : null,
     };
   });
 }
@@ -188,7 +191,13 @@ export function restartSet() {
   }));
 }
 
-const BUTTON_ACTIONS = { startAgain: start, break: takeBreak, resume, finish, addMinutes };
+const BUTTON_ACTIONS = {
+  startAgain: start,
+  break: takeBreak,
+  resume,
+  finish,
+  addMinutes,
+};
 
 /** Does what a notification's button asks, unless a newer session has come since. */
 export function pressNotificationButton({ action, sessionId }) {

@@ -11,6 +11,14 @@ export const SAMPLE_SESSION_FIELDS = {
   timeZone: "Asia/Kathmandu",
   trimmedBreaks: [tokyo("09:50"), tokyo("09:55")],
   dayEndHour: 3,
+  set: {
+    place: 2,
+    size: 3,
+    longRestMinutes: 20,
+    startsRests: true,
+    startsSessions: true,
+  },
+  addedMinutes: 5,
   updatedAt: tokyo("10:01"),
   deletedAt: tokyo("10:03"),
   restoredAt: tokyo("10:02"),
@@ -27,7 +35,18 @@ export const SAMPLE_PROFILE = {
 };
 
 export const SAMPLE_SETTINGS = {
-  setup: { mode: "countUp", focusMinutes: 50, breakMinutes: 10 },
+  setup: {
+    mode: "countUp",
+    focusMinutes: 50,
+    breakMinutes: 10,
+    setSize: 3,
+    longRestMinutes: 20,
+    startsRests: true,
+    startsSessions: true,
+  },
+  suppliedPresets: [
+    { id: "supplied-50", label: "Essay", focusMinutes: 50, breakMinutes: 10 },
+  ],
   notifications: { sessionEnd: false, fireLit: false, goalReached: false },
   keepsScreenAwake: false,
 };

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+
+import { COLORS } from "../../constants/colors";
+import { usePips } from "../../hooks/SceneScreen/usePips";
+import { describeSet } from "../../utils/setWords";
+
+function lookOf(index, { done, isFocusing }) {
+  if (index < done) return styles.done;
+  return index === done && isFocusing ? styles.present : styles.toCome;
+}
+
+/** A pip for each session of the set, at the foot of the dial. With no set under way there are none. */
+export default function SetPips({ dialSize }) {
+  const pips = usePips();
+  if (pips.size === 0) return null;
+  const side = Math.round(dialSize / (pips.size > 5 ? 32 : 24));
+  const shape = { width: side, height: side, borderWidth: side > 6 ? 2 : 1 };
+  return (
+    <View
+      role="img"
+      aria-label={describeSet(pips)}
+      accessible
+      testID="set-pips"
+      style={[styles.row, { bottom: dialSize * 0.135, gap: side / 2 }]}
+    >
+      {Array.from({ length: pips.size }, (_, index) => (
+        <View key={index} style={[shape, lookOf(index, pips)]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", position: "absolute" },
+  done: { backgroundColor: COLORS.goal, borderColor: COLORS.goal },
+  present: { borderColor: COLORS.focus },
+  toCome: { backgroundColor: COLORS.unlit, borderColor: COLORS.clear },
+});
