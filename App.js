@@ -1,9 +1,11 @@
+import { ErrorBoundary } from "react-error-boundary";
 import { StatusBar, StyleSheet } from "react-native";
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from "react-native-safe-area-context";
 
+import BrokenView from "./components/shared/faults/BrokenView";
 import { COLORS } from "./constants/colors";
 import { useAfterFirstFrame } from "./hooks/shared/useAfterFirstFrame";
 import SceneScreen from "./screens/SceneScreen";
@@ -20,10 +22,10 @@ export default function App() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.app}>
       <StatusBar barStyle="light-content" />
       {isTimerReady && (
-        <>
+        <ErrorBoundary FallbackComponent={BrokenView}>
           <SceneScreen laterParts={rest?.sceneParts} />
           {rest && <rest.OverScene />}
-        </>
+        </ErrorBoundary>
       )}
     </SafeAreaProvider>
   );

@@ -45,9 +45,3 @@ export function lightAt({ dayProgress, isNight }) {
   if (isNight) return "night";
   return Object.keys(LIGHTS).find((name) => dayProgress < LIGHTS[name].until);
 }
-
-/** Flat colours that stand in for the scene until it has loaded. */
-export function firstFrameColors(time) {
-  const { sky, grass } = LIGHTS[lightAt(time)];
-  return { sky, grass };
-}

@@ -3,7 +3,7 @@ import SceneLayer from "../components/SceneScreen/SceneLayer";
 
 export default function SceneScreen({ laterParts }) {
   return (
-    <SceneLayer>
+    <SceneLayer canBeCovered={Boolean(laterParts)}>
       <Scene {...laterParts} />
     </SceneLayer>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, Text } from "react-native";
 
 import { COLORS } from "../constants/colors";
 import { ICON_FONT } from "../constants/typography";
+import { textLine } from "../utils/textLine";
 
 /** An Ionicon as decoration: its neighbour or its button carries the name. */
 export default function Icon({ name, size = 22, color = COLORS.text }) {
@@ -14,7 +15,8 @@ export default function Icon({ name, size = 22, color = COLORS.text }) {
       selectable={false}
       style={[
         styles.icon,
-        { color, fontSize: size, height: size, lineHeight: size, width: size },
+        textLine({ fontFamily: ICON_FONT, fontSize: size, height: size }),
+        { color, width: size },
       ]}
     >
       {String.fromCodePoint(GLYPHS[name])}
@@ -23,5 +25,5 @@ export default function Icon({ name, size = 22, color = COLORS.text }) {
 }
 
 const styles = StyleSheet.create({
-  icon: { flexShrink: 0, fontFamily: ICON_FONT, includeFontPadding: false },
+  icon: { flexShrink: 0, includeFontPadding: false },
 });

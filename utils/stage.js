@@ -1,7 +1,7 @@
 import { SPACING, TOUCH_TARGET } from "../constants/spacing";
 
 const CONTROLS_HEIGHT = 84;
-/** In less room than this, as in a zoomed browser, the Scene scrolls. */
+/** In less room than this, as in split screen or a zoomed browser, the Scene scrolls. */
 export const SMALLEST_STAGE = { width: 300, height: 500 };
 
 /**

@@ -4,6 +4,7 @@ import { COLORS } from "../../constants/colors";
 import { PIXEL_FONT } from "../../constants/typography";
 import { useDial } from "../../hooks/SceneScreen/useDial";
 import { formatDigits } from "../../utils/format";
+import { textLine } from "../../utils/textLine";
 
 const SHARE_OF_DIAL_BY_LENGTH = { 5: 0.41, 7: 0.315 };
 const SMALLEST_SHARE = 0.27;
@@ -21,7 +22,12 @@ export default function Digits({ dialSize }) {
       allowFontScaling={false}
       style={[
         styles.digits,
-        { fontSize, lineHeight: Math.round(dialSize * 0.34), width: dialSize },
+        textLine({
+          fontFamily: PIXEL_FONT,
+          fontSize,
+          height: Math.round(dialSize * 0.34),
+        }),
+        { width: dialSize },
       ]}
     >
       {text}
@@ -32,7 +38,6 @@ export default function Digits({ dialSize }) {
 const styles = StyleSheet.create({
   digits: {
     color: COLORS.brightText,
-    fontFamily: PIXEL_FONT,
     fontVariant: ["tabular-nums"],
     includeFontPadding: false,
     textAlign: "center",

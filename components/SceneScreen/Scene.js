@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   useSafeAreaFrame,
@@ -8,11 +8,14 @@ import {
 import { SPACING } from "../../constants/spacing";
 import { useScreenAwake } from "../../hooks/SceneScreen/useScreenAwake";
 import { SMALLEST_STAGE, stageFor } from "../../utils/stage";
+import Dispensable from "../shared/faults/Dispensable";
+import MissingPartNotice from "../shared/faults/MissingPartNotice";
 import StorageNotice from "../shared/notices/StorageNotice";
 import Controls from "./Controls";
 import Dial from "./Dial";
-import PlainGround from "./PlainGround";
+import MeadowStill from "./MeadowStill";
 import SceneHeader from "./SceneHeader";
+import SceneWindow, { sceneSize } from "./SceneWindow";
 import TimerNote from "./TimerNote";
 
 function ScreenAwake() {
@@ -25,6 +28,7 @@ export default function Scene({ Scenery, Company, Notices = StorageNotice }) {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const stage = useMemo(() => stageFor(frame, insets), [frame, insets]);
+  const [hasWorld, setHasWorld] = useState(false);
   const isCramped =
     frame.width < SMALLEST_STAGE.width || frame.height < SMALLEST_STAGE.height;
   const sides = {
@@ -32,39 +36,51 @@ export default function Scene({ Scenery, Company, Notices = StorageNotice }) {
     paddingRight: insets.right + SPACING.small,
   };
   return (
-    <View role="main" style={[styles.window, isCramped && styles.scrolling]}>
+    <SceneWindow isCramped={isCramped}>
       <View style={styles.scene}>
-        <PlainGround horizon={stage.top} />
+        <Dispensable>
+          <MeadowStill
+            size={sceneSize(frame)}
+            stage={stage}
+            isCovered={hasWorld}
+          />
+        </Dispensable>
         <View style={[styles.top, sides, { paddingTop: stage.headerTop }]}>
           <SceneHeader Company={Company} />
           <View style={[styles.notices, { minHeight: stage.dialGap }]}>
-            <Notices />
+            <Dispensable>
+              <Notices />
+            </Dispensable>
+            <MissingPartNotice />
           </View>
           <View style={styles.centred}>
             <Dial size={stage.dialSize} />
           </View>
         </View>
         <View style={[styles.bottom, { paddingBottom: stage.controlsBottom }]}>
-          <TimerNote />
+          <Dispensable>
+            <TimerNote />
+          </Dispensable>
           <Controls />
         </View>
         {/* Last, so that the keyboard and screen readers reach the timer first. */}
-        {Scenery && <Scenery stage={stage} />}
+        {Scenery && (
+          <Dispensable>
+            <Scenery stage={stage} onWorldShown={setHasWorld} />
+          </Dispensable>
+        )}
         <ScreenAwake />
       </View>
-    </View>
+    </SceneWindow>
   );
 }
 
 const overlay = { pointerEvents: "box-none", zIndex: 1 };
 
 const styles = StyleSheet.create({
-  window: { flex: 1 },
-  scrolling: { overflow: "scroll" },
   scene: {
     flex: 1,
     minHeight: SMALLEST_STAGE.height,
-    minWidth: SMALLEST_STAGE.width,
     justifyContent: "space-between",
     overflow: "hidden",
   },

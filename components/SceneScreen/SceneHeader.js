@@ -7,6 +7,7 @@ import { useAccountStore } from "../../stores/account/accountStore";
 import { openPage } from "../../stores/navigation/navigationStore";
 import GlyphButton from "../../ui/GlyphButton";
 import Words from "../../ui/Words";
+import Dispensable from "../shared/faults/Dispensable";
 
 const PAGES = {
   Records: "stats-chart",
@@ -22,14 +23,17 @@ export default function SceneHeader({ Company }) {
       {campName ?? "Your meadow"}
     </Words>
   );
+  const place = <View style={styles.place}>{name}</View>;
   return (
     <View style={styles.header}>
       {Company && campName ? (
-        <Company campName={campName} style={styles.place}>
-          {name}
-        </Company>
+        <Dispensable fallback={place}>
+          <Company campName={campName} style={styles.place}>
+            {name}
+          </Company>
+        </Dispensable>
       ) : (
-        <View style={styles.place}>{name}</View>
+        place
       )}
       <View style={styles.pages}>
         {Object.entries(PAGES).map(([page, icon]) => (

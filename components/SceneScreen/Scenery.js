@@ -1,5 +1,8 @@
-import { memo, useCallback, useDeferredValue } from "react";
+import { memo, useCallback, useDeferredValue, useEffect } from "react";
 
+import { SHEETS } from "../../assets/scene/sheets";
+import { lightAt } from "../../constants/sky";
+import { useHasFetched } from "../../hooks/SceneScreen/useHasFetched";
 import { useSky } from "../../hooks/SceneScreen/useSky";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
@@ -12,6 +15,7 @@ import { useClockStore } from "../../stores/timer/clockStore";
 import World from "./world/World";
 
 const NONE = [];
+const GROUND = ["glow", "backdrop", "camp"];
 const SettledWorld = memo(World);
 
 function openAnimal(userId) {
@@ -23,7 +27,7 @@ function openFirewood() {
 }
 
 /** Gives the World what the stores know. */
-export default function Scenery({ stage }) {
+function LiveWorld({ stage }) {
   const { dayProgress, isNight } = useSky();
   const { fire, footprints, newLogs } = useFire();
   const me = useDeferredValue(useMe());
@@ -59,4 +63,17 @@ export default function Scenery({ stage }) {
       onPressFootprint={openFootprint}
     />
   );
+}
+
+/** The World waits for its ground, or its flat colours would hide the still meanwhile. */
+export default function Scenery({ stage, onWorldShown }) {
+  const light = lightAt(useSky());
+  const hasGround = useHasFetched(
+    GROUND.map((name) => SHEETS[`${name}-${light}`].source),
+  );
+  useEffect(() => {
+    onWorldShown(hasGround);
+    return () => onWorldShown(false);
+  }, [hasGround, onWorldShown]);
+  return hasGround && <LiveWorld stage={stage} />;
 }

@@ -1,14 +1,17 @@
 import { POSE_STRIPS } from "../../art/animalSheets.js";
 import { icons, pictureSheets, sceneSheets } from "../../art/catalogue.js";
 import { enlarged } from "../../art/picture.js";
+import { stillSheets } from "../../art/still.js";
 import { soundFiles } from "./soundFiles.js";
 
 // Phones can only scale an image smoothly, so sheets are stored about as large as they show.
 const SCENE_SCALE = 6;
 const PICTURE_SCALE = 8;
+// A still is seen for a moment, and must load at once.
+const STILL_SCALE = 2;
 
 export const ASSETS = new URL("../../assets/", import.meta.url);
-export const BUILT_FOLDERS = ["scene", "pictures", "sounds"];
+export const BUILT_FOLDERS = ["scene", "stills", "pictures", "sounds"];
 
 function sheetFiles(folder, sheets, scale, moreExports = []) {
   const entries = Object.entries(sheets);
@@ -41,12 +44,14 @@ function sheetFiles(folder, sheets, scale, moreExports = []) {
 
 /** Every built file under assets/, as `{ path, content }` or `{ path, draw }`. */
 export function assetFiles() {
+  const scene = sceneSheets();
   return [
-    ...sheetFiles("scene", sceneSheets(), SCENE_SCALE, [
+    ...sheetFiles("scene", scene, SCENE_SCALE, [
       "",
       "// prettier-ignore",
       `export const POSE_STRIPS = ${JSON.stringify(POSE_STRIPS)};`,
     ]),
+    ...sheetFiles("stills", stillSheets(scene), STILL_SCALE),
     ...sheetFiles("pictures", pictureSheets(), PICTURE_SCALE),
     ...soundFiles(),
     ...Object.entries(icons()).map(([name, picture]) => ({

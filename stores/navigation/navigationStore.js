@@ -1,12 +1,15 @@
 // What lies over the Scene: a stack of pages, and above it a stack of sheets.
 import { create } from "zustand";
 
-export const useNavigationStore = create(() => ({
+const NOTHING_OPEN = {
   hasUsedPages: false,
   requestedPage: null,
+  pageStack: undefined,
   isPageOpen: false,
   openSheets: [],
-}));
+};
+
+export const useNavigationStore = create(() => NOTHING_OPEN);
 
 export function selectIsSceneCovered({ isPageOpen, openSheets }) {
   return isPageOpen || openSheets.length > 0;
@@ -20,8 +23,16 @@ export function openPage(name, params) {
   });
 }
 
-export function notePagesChanged(isPageOpen) {
-  useNavigationStore.setState({ isPageOpen });
+/**
+ * Keeps the navigator's state for the next one to begin with. Android mounts
+ * the app anew when the font size or language changes, and this store lives on.
+ */
+export function notePagesChanged(pageStack) {
+  useNavigationStore.setState({ pageStack, isPageOpen: pageStack.index > 0 });
+}
+
+export function closePagesAndSheets() {
+  useNavigationStore.setState(NOTHING_OPEN);
 }
 
 export function noteRequestHandled() {

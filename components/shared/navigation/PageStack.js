@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { COLORS } from "../../../constants/colors";
@@ -15,6 +16,7 @@ import {
   useNavigationStore,
 } from "../../../stores/navigation/navigationStore";
 import Layer from "../../../ui/Layer";
+import BrokenPage from "../faults/BrokenPage";
 
 const Stack = createNativeStackNavigator();
 const THEME = {
@@ -32,6 +34,12 @@ function WindowOnScene() {
   return null;
 }
 
+function guardPage({ children }) {
+  return (
+    <ErrorBoundary FallbackComponent={BrokenPage}>{children}</ErrorBoundary>
+  );
+}
+
 function GoesBack({ navigation }) {
   useBackButton(navigation.goBack);
   return null;
@@ -41,7 +49,8 @@ function GoesBack({ navigation }) {
 export default function PageStack({ pages }) {
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  const { requestedPage, isPageOpen, openSheets } = useNavigationStore();
+  const { requestedPage, pageStack, isPageOpen, openSheets } =
+    useNavigationStore();
 
   useEffect(() => {
     if (!isReady || !requestedPage) return;
@@ -58,9 +67,10 @@ export default function PageStack({ pages }) {
           theme={THEME}
           documentTitle={{ enabled: false }}
           onReady={() => setIsReady(true)}
-          onStateChange={({ index }) => notePagesChanged(index > 0)}
+          initialState={pageStack}
+          onStateChange={notePagesChanged}
         >
-          <Stack.Navigator screenOptions={OPTIONS}>
+          <Stack.Navigator screenOptions={OPTIONS} screenLayout={guardPage}>
             <Stack.Screen name="Scene" component={WindowOnScene} />
             {Object.entries(pages).map(([name, getComponent]) => (
               <Stack.Screen
