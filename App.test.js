@@ -42,12 +42,17 @@ jest.mock("./screens/TimerSetupSheet", () =>
   mockBreakable("./screens/TimerSetupSheet", "sheet"),
 );
 jest.mock("./device/fonts", () => ({ loadFonts: async () => {} }));
-// Jest can't run import().
-jest.mock("./hooks/shared/useAfterFirstFrame", () => {
-  const real = jest.requireActual("./hooks/shared/useAfterFirstFrame");
-  const load = async () => require("./AfterFirstFrame");
-  return { useAfterFirstFrame: () => real.useAfterFirstFrame(load) };
-});
+// The package's mock leaves out the handle, which holds Close.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+  default: ({ handleComponent: Handle, children }) => (
+    <>
+      <Handle />
+      {children}
+    </>
+  ),
+}));
 
 const MISSING = /Part of the app couldn’t be shown/;
 const BROKEN = "This couldn’t be shown";

@@ -6,6 +6,7 @@ import {
   useFaultStore,
 } from "../../stores/launch/faultStore";
 import { launch } from "../../stores/managers/launch";
+import { closePagesAndSheets } from "../../stores/navigation/navigationStore";
 
 const RETRY_DELAY = 3000;
 
@@ -30,6 +31,8 @@ export function useAfterFirstFrame(load) {
         if (!isWanted) return;
         console.warn("Loading the scenery failed", error);
         notePartMissing();
+        // What was asked for meanwhile would otherwise spring open much later.
+        closePagesAndSheets();
         timeout = setTimeout(attempt, RETRY_DELAY);
       }
     }
