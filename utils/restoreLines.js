@@ -3,6 +3,7 @@ import { formatCount } from "./format";
 const FIELD_WORDS = {
   displayName: "name",
   goalMinutes: "daily goal",
+  subjectList: "list of subjects",
   appearMode: "when you appear",
   dayEndHour: "when your day ends",
 };

@@ -15,6 +15,7 @@ import { mergeVersions } from "../sessions/sessionMerge.js";
 import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
 import { editTimeOf, withFieldsFrom } from "../storage/editTimes.js";
 import { PREFERENCES } from "../storage/storedData.js";
+import { hasSameSubject } from "../subjects/subject.js";
 import { dayAt } from "../time/memberDay.js";
 import { DAY } from "../time/units.js";
 import { pastGoalsKeeping } from "./restoreGoals.js";
@@ -28,7 +29,11 @@ export function endedBy(session, instant, newId) {
 }
 
 function isNewer(saved, held) {
-  return isFinished(saved) && mergeVersions(held, saved).events !== held.events;
+  const merged = mergeVersions(held, saved);
+  return (
+    isFinished(saved) &&
+    (merged.events !== held.events || !hasSameSubject(merged, held))
+  );
 }
 
 /** The sessions to store: those that are `added` or brought back, and those `updated`. Any from the `future` are left out. */

@@ -26,6 +26,11 @@ const TIME_FIELDS = Object.keys(SESSION_FIELDS).filter(
   (name) => SESSION_FIELDS[name].isTime,
 );
 
+// Written plainly, the undecodable character would be taken for damage.
+function asJson(value) {
+  return JSON.stringify(value).replaceAll(UNDECODABLE, "\\ufffd");
+}
+
 function datedFields(document, names, datedPaths = names) {
   return {
     ...Object.fromEntries(names.map((name) => [name, document[name]])),
@@ -55,7 +60,7 @@ function asSetAside(session) {
  */
 export function backupPart(sessions) {
   const exchanged = sessions.filter(hasReadableTimes).map(toExchangedSession);
-  const lines = (records) => records.map((record) => JSON.stringify(record));
+  const lines = (records) => records.map(asJson);
   return {
     sessions: lines(exchanged.map(({ events, ...session }) => session)),
     events: lines(exchanged.flatMap(({ events }) => events)),
@@ -72,7 +77,7 @@ export function writeBackup({
   now,
 }) {
   const settingNames = Object.keys(SETTINGS_ENTRIES);
-  const head = JSON.stringify({
+  const head = asJson({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt: toIsoTime(nearestInstant(now)),
@@ -92,8 +97,7 @@ export function writeBackup({
       ...setAside.filter(belongsInBackup),
       ...parts.flatMap((part) => part.setAside),
     ],
-    // Written plainly, this character would be taken for damage.
-  }).replaceAll(UNDECODABLE, "\\ufffd");
+  });
   const linesOf = (name) => parts.flatMap((part) => part[name]);
   const [sessions, events] = [linesOf("sessions"), linesOf("events")];
   const bytes = [...sessions, ...events].reduce(

@@ -39,14 +39,23 @@ export function withRenamedSubject(session, name) {
   return withSubject(session, name, session.subjectEditedAt ?? 0);
 }
 
-/** { subject, subjectEditedAt } of whichever version chose its subject later, or nothing if neither has. */
+/** { subject, subjectEditedAt } of whichever version chose its subject later, both undefined if neither has. */
 export function laterSubject(first, second) {
   const lead = (first.subjectEditedAt ?? 0) - (second.subjectEditedAt ?? 0);
   const isFirst = lead
     ? lead > 0
     : (first.subject ?? "") > (second.subject ?? "");
-  const { subject = null, subjectEditedAt } = isFirst ? first : second;
-  return subject || subjectEditedAt ? { subject, subjectEditedAt } : {};
+  const { subject, subjectEditedAt } = isFirst ? first : second;
+  const none = subjectEditedAt ? null : undefined;
+  return { subject: subject ?? none, subjectEditedAt };
+}
+
+/** Whether two versions agree on their subject, and on when it was chosen. */
+export function hasSameSubject(first, second) {
+  return (
+    (first.subject ?? null) === (second.subject ?? null) &&
+    first.subjectEditedAt === second.subjectEditedAt
+  );
 }
 
 /** Another program may name a subject without dating it. Then it is as old as its version. */

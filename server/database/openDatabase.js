@@ -10,6 +10,7 @@ import { keepReportsOfDeletedAccounts } from "./migrations/lastingReports.js";
 import { createModerationAids } from "./migrations/moderationAids.js";
 import { addPastGoals } from "./migrations/pastGoals.js";
 import { addProfileEditTimes } from "./migrations/profileEditTimes.js";
+import { addSubjectList } from "./migrations/subjectList.js";
 import { createTables } from "./migrations/tables.js";
 import { connectPostgres } from "./postgres.js";
 import { connectSqlite } from "./sqlite.js";
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   "006-profile-edit-times": addProfileEditTimes,
   "007-lasting-reports": keepReportsOfDeletedAccounts,
   "008-day-end": addDayEnd,
+  "009-subject-list": addSubjectList,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;
