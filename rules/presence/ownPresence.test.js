@@ -25,7 +25,8 @@ test.each([true, false])(
         now,
       });
       const checkIn = toCheckIn(v.parse(PresenceSchema, update), now);
-      const seenAt = (at) => presenceOfCheckIn(checkIn, "Asia/Tokyo", at);
+      const seenAt = (at) =>
+        presenceOfCheckIn(checkIn, { timeZone: "Asia/Tokyo" }, at);
       expect(seenAt(start + MINUTE - 1)).toEqual({
         state: "focus",
         todayMinutes: 2.99,

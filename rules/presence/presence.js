@@ -5,7 +5,7 @@ import * as v from "valibot";
 import { InstantSchema } from "../input/fields.js";
 import { lastEvent, stateOf } from "../sessions/session.js";
 import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
-import { dateAt, startOfDate } from "../time/calendar.js";
+import { dayAt, startOfDay } from "../time/memberDay.js";
 import { MINUTE, SECOND } from "../time/units.js";
 
 export const PRESENCE_STATES = ["focus", "break", "idle"];
@@ -133,22 +133,22 @@ export function onlyRenews(checkIn, before) {
   );
 }
 
-/** A check-in's minutes by now, or by the end of its focus. A held one starts again at its member's midnight. */
-export function minutesOfCheckIn(checkIn, timeZone, now) {
+/** A check-in's minutes by now, or by the end of its focus. A held one starts again when its member's day ends. */
+export function minutesOfCheckIn(checkIn, calendar, now) {
   const countedTo = Math.min(now, checkIn.focusEndsAt ?? now);
-  const today = isHeld(checkIn) && dateAt(now, timeZone);
-  if (today && today !== dateAt(checkIn.checkedInAt, timeZone)) {
-    const atMidnight = { state: checkIn.state, todayMinutes: 0 };
-    return countOn(atMidnight, countedTo - startOfDate(today, timeZone));
+  const today = isHeld(checkIn) && dayAt(now, calendar);
+  if (today && today !== dayAt(checkIn.checkedInAt, calendar)) {
+    const atDayStart = { state: checkIn.state, todayMinutes: 0 };
+    return countOn(atDayStart, countedTo - startOfDay(today, calendar));
   }
   return countOn(checkIn, countedTo - checkIn.checkedInAt);
 }
 
 /** The { state, todayMinutes } that a check-in has come to by now. */
-export function presenceOfCheckIn(checkIn, timeZone, now) {
+export function presenceOfCheckIn(checkIn, calendar, now) {
   return {
     state: stateAt(checkIn, now),
-    todayMinutes: toHundredths(minutesOfCheckIn(checkIn, timeZone, now)),
+    todayMinutes: toHundredths(minutesOfCheckIn(checkIn, calendar, now)),
   };
 }
 
@@ -156,7 +156,7 @@ export function presenceOfCheckIn(checkIn, timeZone, now) {
  * The check-in that replaces a held one when the account's newest session has
  * just synced a break, finish or deletion; otherwise null.
  */
-export function checkInAfterSync(checkIn, session, { timeZone, now }) {
+export function checkInAfterSync(checkIn, session, { calendar, now }) {
   if (!checkIn || !isHeld(checkIn)) return null;
   const state = session.deletedAt ? "idle" : STATE_OF_SESSION[stateOf(session)];
   const changedAt = session.deletedAt ?? lastEvent(session).at;
@@ -166,7 +166,7 @@ export function checkInAfterSync(checkIn, session, { timeZone, now }) {
   if (state === "focus" || state === checkIn.state || isOldNews) return null;
   return {
     state,
-    todayMinutes: minutesOfCheckIn(checkIn, timeZone, now),
+    todayMinutes: minutesOfCheckIn(checkIn, calendar, now),
     checkedInAt: now,
     expiresAt: checkIn.checkedInAt + FRESH_FOR,
   };

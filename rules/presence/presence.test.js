@@ -8,7 +8,7 @@ import {
   toCheckIn,
 } from "./presence.js";
 
-const TOKYO = "Asia/Tokyo";
+const TOKYO = { timeZone: "Asia/Tokyo" };
 const now = tokyo("09:00");
 const focus = { state: "focus", todayMinutes: 10 };
 
@@ -53,7 +53,7 @@ test("a held member's minutes run on, and start again at their midnight", () => 
 
 describe("a synced session", () => {
   const held = toCheckIn({ ...focus, until: now + HOUR }, now);
-  const later = { timeZone: TOKYO, now: tokyo("09:20") };
+  const later = { calendar: TOKYO, now: tokyo("09:20") };
   const onBreak = sessionOf({ start: now, breaks: [[later.now]] });
 
   test.each([

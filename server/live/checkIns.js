@@ -56,8 +56,10 @@ export function createCheckIns({ people, now }, { refresh, share }) {
   function noteSyncedSession(userId, session) {
     const { checkIn, account } = people.byId.get(userId) ?? {};
     if (!account) return;
-    const { timeZone } = account;
-    const next = checkInAfterSync(checkIn, session, { timeZone, now: now() });
+    const next = checkInAfterSync(checkIn, session, {
+      calendar: account,
+      now: now(),
+    });
     if (next) publish(userId, next);
   }
 

@@ -69,7 +69,7 @@ export function createRoster({ rooms, now }) {
     const at = now();
     if (!room || !isShown(checkIn, account.appearMode, at)) return hide(person);
     const { focusEndsAt, todayMinutes: reported } = checkIn;
-    const presence = presenceOfCheckIn(checkIn, account.timeZone, at);
+    const presence = presenceOfCheckIn(checkIn, account, at);
     const shown = room.shown.get(id);
     const withCard = shown?.card !== card;
     if (!withCard && !isNews(presence, shown, at - shown.at, reported)) {

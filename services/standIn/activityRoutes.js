@@ -27,7 +27,7 @@ export function memberCard(member, campId, now) {
     userId: id,
     ...cardOf(member),
     ...(isThere
-      ? presenceOfCheckIn(checkIn, member.timeZone, now)
+      ? presenceOfCheckIn(checkIn, member, now)
       : { state: null, todayMinutes: null }),
   };
 }

@@ -32,9 +32,9 @@ function endHeldCheckIn(account, changed, now) {
     account.sessions.every((other) => startOf(other) <= startOf(session)),
   );
   if (!newest) return;
-  const { checkIn, timeZone } = account;
+  const { checkIn } = account;
   account.checkIn =
-    checkInAfterSync(checkIn, newest, { timeZone, now }) ?? checkIn;
+    checkInAfterSync(checkIn, newest, { calendar: account, now }) ?? checkIn;
 }
 
 function sync({ account, body, now }) {
