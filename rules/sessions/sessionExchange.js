@@ -3,6 +3,7 @@ import * as v from "valibot";
 
 import { IdSchema, InstantSchema, NOT_A_LIST } from "../input/fields.js";
 import { mapFields } from "../input/fieldTables.js";
+import { withDatedSubject } from "../subjects/subject.js";
 import { toIsoTime } from "../time/units.js";
 import {
   endOf,
@@ -50,10 +51,10 @@ export const ExchangedSessionSchema = v.pipe(
       addIssue({ message });
       return NEVER;
     }
-    return {
+    return withDatedSubject({
       ...session,
       updatedAt: session.updatedAt ?? lastEvent(session).at,
-    };
+    });
   }),
 );
 

@@ -1,5 +1,6 @@
 // How a server answers a sync. Each change to an account's sessions takes its
 // next version number, and a phone's cursor is the last one that it has seen.
+import { withEchoedSubjectRedated } from "../subjects/subject.js";
 import { toExchangedSession } from "./sessionExchange.js";
 import { isSameVersion, mergeVersions } from "./sessionMerge.js";
 import {
@@ -31,7 +32,10 @@ export function mergeUpload(uploaded, { held, tally, now }) {
       turnedAway.push(rejection(incoming.id, "too_many_sessions"));
       continue;
     }
-    const winner = mergeVersions(before, incoming);
+    const winner = mergeVersions(
+      before,
+      withEchoedSubjectRedated(before, incoming),
+    );
     if (before && isSameVersion(before, winner)) continue;
     if (!before) sessionCount++;
     // Versions keep up with the clock, so that once the database is restored from
