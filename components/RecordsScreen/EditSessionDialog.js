@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useEndDraft } from "../../hooks/RecordsScreen/useEndDraft";
 import { useSessionTimes } from "../../hooks/RecordsScreen/useSessionTimes";
 import { endOf, focusTimeWithEnd, startOf } from "../../rules/sessions/session";
-import { dateAt } from "../../rules/time/calendar";
+import { dayAt } from "../../rules/time/memberDay";
 import { useHistoryStore } from "../../stores/sessions/historyStore";
 import {
   changeEnd,
@@ -31,7 +31,7 @@ export default function EditSessionDialog({ session: opened, onClose }) {
   const [isChecked, setIsChecked] = useState(false);
   const { endAt } = draft;
   const start = startOf(session);
-  const startDay = nameOfDay(dateAt(start, session.timeZone), today);
+  const startDay = nameOfDay(dayAt(start, session), today);
 
   function save() {
     setIsChecked(true);

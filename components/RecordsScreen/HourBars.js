@@ -11,9 +11,17 @@ import Plot from "./Plot";
 
 const HOURS_PER_LABEL = 6;
 
-/** `hours` holds the milliseconds of focus in each hour of a day. */
-export default function HourBars({ hours }) {
+// A day that ends late begins late, unless its end was changed and it has focus before then.
+function firstHourOf(sinceMidnight) {
+  const endHour = sinceMidnight.length - 24;
+  return sinceMidnight.findIndex((time, hour) => time > 0 || hour === endHour);
+}
+
+/** `hours` holds the milliseconds of focus in each hour from a date's midnight to its day's end. */
+export default function HourBars({ hours: sinceMidnight }) {
   const timeOfDay = useTimeOfDay();
+  const firstHour = firstHourOf(sinceMidnight);
+  const hours = sinceMidnight.slice(firstHour);
   const most = Math.max(...hours);
   const busiest = hours.indexOf(most);
   const { index, choose, step } = useChosenIndex(hours.length - 1, busiest);
@@ -21,7 +29,8 @@ export default function HourBars({ hours }) {
     count: hours.length,
     most: Math.max(60, wholeMinutes(most)),
   });
-  const clock = (hour) => timeOfDay(hour * HOUR, "UTC").replace(":00 ", " ");
+  const clock = (hour) =>
+    timeOfDay((firstHour + hour) * HOUR, "UTC").replace(":00 ", " ");
   const describe = (hour) =>
     `${clock(hour)} – ${clock(hour + 1)}: ${wholeMinutes(hours[hour])} min`;
   return (

@@ -8,7 +8,8 @@ import {
   startOf,
 } from "../../rules/sessions/session";
 import { chooseEnd } from "../../rules/sessions/sessionEnd";
-import { addDays, dateAt } from "../../rules/time/calendar";
+import { addDays } from "../../rules/time/calendar";
+import { dayAt } from "../../rules/time/memberDay";
 import { readTypedTime } from "../../rules/time/typedTime";
 import { findNextStart } from "../../stores/sessions/recordsStore";
 import { useClockStore } from "../../stores/timer/clockStore";
@@ -18,7 +19,6 @@ import { useSessionTimes } from "./useSessionTimes";
 export function useEndDraft(session) {
   const now = useClockStore((clock) => clock.now);
   const { clock } = useSessionTimes(session);
-  const { timeZone } = session;
   const start = startOf(session);
   const present = latestMomentOf(session, now);
   const [uses24Hours] = useState(uses24HourClock);
@@ -35,7 +35,7 @@ export function useEndDraft(session) {
     { date: chosenDate, times },
     { nextStart, now },
   );
-  const date = chosenDate ?? dateAt(endAt ?? present, timeZone);
+  const date = chosenDate ?? dayAt(endAt ?? present, session);
   const explanations = {
     notATime: () => `Type a time such as ${clock(present)}`,
     beforeStart: () => `The end must be after the start, at ${clock(start)}`,
@@ -52,7 +52,7 @@ export function useEndDraft(session) {
     endAt: problem ? null : endAt,
     problem: explanations[problem]?.(),
     type: setTyped,
-    showEarlier: date > dateAt(start, timeZone) ? stepBy(-1) : undefined,
-    showLater: date < dateAt(latest, timeZone) ? stepBy(1) : undefined,
+    showEarlier: date > dayAt(start, session) ? stepBy(-1) : undefined,
+    showLater: date < dayAt(latest, session) ? stepBy(1) : undefined,
   };
 }

@@ -1,6 +1,7 @@
 import { daysBetween } from "../../rules/records/periods";
 import { startOf } from "../../rules/sessions/session";
-import { dateAt, offsetAt } from "../../rules/time/calendar";
+import { offsetAt } from "../../rules/time/calendar";
+import { dayAt } from "../../rules/time/memberDay";
 import { nameOfZone } from "../../rules/time/zones";
 import { useClockStore } from "../../stores/timer/clockStore";
 import { useTimeOfDay } from "../shared/useTimeOfDay";
@@ -20,7 +21,7 @@ export function useSessionTimes(session) {
 
   function range(end) {
     if (end === null) return `Since ${clock(start)}${place}`;
-    const days = daysBetween(dateAt(start, timeZone), dateAt(end, timeZone));
+    const days = daysBetween(dayAt(start, session), dayAt(end, session));
     const laterDay = days > 0 ? ` (+${days})` : "";
     return `${clock(start)} – ${clock(end)}${laterDay}${place}`;
   }
