@@ -11,6 +11,7 @@ import {
   RecordedZoneSchema,
   wholeNumberSchema,
 } from "../input/fields.js";
+import { SessionSubjectSchema } from "../subjects/subject.js";
 import { SetSchema } from "../timer/sets.js";
 import { BREAK_LIMITS, FOCUS_LIMITS, MODES, MOST_EVENTS } from "./session.js";
 
@@ -87,6 +88,18 @@ export const SESSION_FIELDS = {
       wholeNumberSchema("Added minutes", { ...FOCUS_LIMITS, min: 0 }),
     ),
     heading: null,
+  },
+  subject: {
+    schema: v.nullish(SessionSubjectSchema),
+    isMark: true,
+    heading: "Subject",
+  },
+  subjectEditedAt: {
+    ...timeMark(),
+    schema: v.pipe(
+      v.nullish(InstantSchema),
+      v.transform((instant) => instant ?? undefined),
+    ),
   },
   updatedAt: timeMark(v.string()),
   deletedAt: timeMark(textOrNull),

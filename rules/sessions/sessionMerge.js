@@ -1,3 +1,4 @@
+import { hasSameSubject, laterSubject } from "../subjects/subject.js";
 import { withMinutesAddedIn } from "./addedMinutes.js";
 import { endOf, isFinished, originOfEnd } from "./session.js";
 import { SESSION_FIELDS } from "./sessionFields.js";
@@ -60,6 +61,7 @@ export function isSameVersion(first, second) {
     first.updatedAt === second.updatedAt &&
     first.deletedAt === second.deletedAt &&
     first.restoredAt === second.restoredAt &&
+    hasSameSubject(first, second) &&
     fingerprint(first) === fingerprint(second)
   );
 }
@@ -82,6 +84,7 @@ export function mergeVersions(held, incoming) {
     ...(outranks(challenger, holder) ? challenger : holder),
     ...clockMarks(held, incoming),
     ...dayEndMark(held, incoming),
+    ...laterSubject(held, incoming),
     userId: held.userId ?? incoming.userId,
     restoredAt,
     deletedAt: deletedAt > restoredAt ? deletedAt : null,

@@ -2,6 +2,7 @@
 // restoring all follow these two objects.
 import * as v from "valibot";
 
+import { SubjectSchema } from "../subjects/subject.js";
 import {
   DEFAULT_SETUP,
   PresetSchema,
@@ -19,6 +20,7 @@ export const SETTINGS_ENTRIES = {
     goalReached: v.boolean(),
   }),
   keepsScreenAwake: v.boolean(),
+  subject: v.nullable(SubjectSchema),
 };
 
 export const DEFAULT_SETTINGS = {
@@ -26,4 +28,5 @@ export const DEFAULT_SETTINGS = {
   suppliedPresets: SUPPLIED_PRESETS,
   notifications: { sessionEnd: true, fireLit: true, goalReached: true },
   keepsScreenAwake: true,
+  subject: null,
 };

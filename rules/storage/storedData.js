@@ -35,8 +35,14 @@ export const PROFILE = datedDocument(
       ALL_DAYS,
     ),
     unsentFields: v.array(v.picklist(PROFILE_FIELD_NAMES)),
+    appliedRenamings: v.string(),
   },
-  { pastGoals: [], goalsUnsentFrom: null, unsentFields: [] },
+  {
+    pastGoals: [],
+    goalsUnsentFrom: null,
+    unsentFields: [],
+    appliedRenamings: "",
+  },
 );
 
 export const PREFERENCES = datedDocument(

@@ -119,8 +119,16 @@ export function renamingsOf(entries) {
 export function knownSubjects(entries, sessions) {
   const find = subjectFinder(entries);
   const known = new Set(entries);
+  const { compare } = new Intl.Collator(undefined, { numeric: true });
   for (const { subject } of sessions) if (subject) known.add(find(subject));
   return [...known]
     .filter(({ name }) => name)
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compare(first.name, second.name));
+}
+
+/** What a remembered subject is called now, or null if there is none or it has been put away. */
+export function offeredName(listText, remembered) {
+  if (!remembered) return null;
+  const found = subjectFinder(readSubjectList(listText))(remembered);
+  return found.isPutAway ? null : found.name;
 }

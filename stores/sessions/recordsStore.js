@@ -50,7 +50,7 @@ export function selectLatestVersion({ shelves }, session) {
   );
 }
 
-function latestVersion(session) {
+export function latestVersion(session) {
   return selectLatestVersion(useHistoryStore.getState(), session);
 }
 

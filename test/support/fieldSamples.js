@@ -19,6 +19,8 @@ export const SAMPLE_SESSION_FIELDS = {
     startsSessions: true,
   },
   addedMinutes: 5,
+  subject: "Café 数学 \ufffd",
+  subjectEditedAt: tokyo("09:10"),
   updatedAt: tokyo("10:01"),
   deletedAt: tokyo("10:03"),
   restoredAt: tokyo("10:02"),
@@ -49,4 +51,5 @@ export const SAMPLE_SETTINGS = {
   ],
   notifications: { sessionEnd: false, fireLit: false, goalReached: false },
   keepsScreenAwake: false,
+  subject: "Maths",
 };
