@@ -129,7 +129,14 @@ export function lastFocusOf(session) {
 }
 
 /** A new running session. `newId` makes a fresh id. */
-export function beginSession({ setup, userId, timeZone, now, newId }) {
+export function beginSession({
+  setup,
+  userId,
+  timeZone,
+  dayEndHour,
+  now,
+  newId,
+}) {
   return {
     id: newId(),
     userId,
@@ -137,6 +144,7 @@ export function beginSession({ setup, userId, timeZone, now, newId }) {
     plannedMinutes: setup.mode === "remaining" ? setup.focusMinutes : null,
     breakMinutes: setup.breakMinutes,
     timeZone,
+    ...(dayEndHour > 0 && { dayEndHour }),
     updatedAt: now,
     deletedAt: null,
     restoredAt: null,

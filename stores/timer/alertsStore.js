@@ -3,7 +3,7 @@ import isEqual from "fast-deep-equal";
 import { create } from "zustand";
 
 import * as notifier from "../../device/notifier";
-import { nextMidnight } from "../../rules/time/calendar";
+import { endOfDayAt } from "../../rules/time/memberDay";
 import { SECOND } from "../../rules/time/units";
 import {
   ALERT_IDS,
@@ -30,7 +30,7 @@ let isWaiting = false;
 
 function wantedNow() {
   // An alert that has just come due must vibrate before it is dropped from the list.
-  const { now, timeZone } = updateClock();
+  const { now, ...calendar } = updateClock();
   const session = currentSession();
   const alerts = wantedAlerts({
     session,
@@ -38,7 +38,7 @@ function wantedNow() {
     today: {
       focusTime: todayFocusTime(),
       goalMinutes: useProfileStore.getState().goalMinutes,
-      endsAt: nextMidnight(now, timeZone),
+      endsAt: endOfDayAt(now, calendar),
     },
     allowed: usePreferencesStore.getState().notifications,
     now,

@@ -6,7 +6,7 @@ import {
   lastFocusOf,
 } from "../../rules/sessions/session";
 import { monthAt } from "../../rules/storage/sessionShelves";
-import { nextMidnight } from "../../rules/time/calendar";
+import { endOfDayAt } from "../../rules/time/memberDay";
 import { SECOND } from "../../rules/time/units";
 import { isComplete, liveSet } from "../../rules/timer/sets";
 import {
@@ -44,7 +44,7 @@ function forThisAccount(session) {
 export function noteEnded(session) {
   const lastEnded = {
     sessionId: session.id,
-    dayEndsAt: nextMidnight(lastFocusOf(session), session.timeZone),
+    dayEndsAt: endOfDayAt(lastFocusOf(session), session),
   };
   changeTimer(() => ({ lastEnded, ...timerAfter(session) }));
 }

@@ -95,7 +95,7 @@ function addEvent(kind) {
 export function start() {
   lookAtClock();
   if (currentSession()) return;
-  const { now, timeZone } = useClockStore.getState();
+  const { now, timeZone, dayEndHour } = useClockStore.getState();
   const { setup } = usePreferencesStore.getState();
   const userId = useAccountStore.getState().accountId;
   const { lastEnded, setSoFar, restEndsAt, unattended } =
@@ -104,7 +104,7 @@ export function start() {
   const session = begunAfter(
     previousId && sessionsNearToday().find(({ id }) => id === previousId),
     {
-      ...beginSession({ setup, userId, timeZone, now, newId }),
+      ...beginSession({ setup, userId, timeZone, dayEndHour, now, newId }),
       set: setForStart({ setup, setSoFar, now }),
     },
   );
