@@ -11,6 +11,7 @@ import HeadedSection from "../../ui/HeadedSection";
 import SwitchRow from "../../ui/SwitchRow";
 import Words from "../../ui/Words";
 import MinutesField from "../shared/forms/MinutesField";
+import DayEndField from "./DayEndField";
 
 export default function FocusSection() {
   const goal = useProfileStore(({ goalMinutes }) => goalMinutes);
@@ -30,6 +31,7 @@ export default function FocusSection() {
       <Words kind="small">
         Night falls when you reach it. Past days keep the goal that they had.
       </Words>
+      <DayEndField />
       <SwitchRow
         label="Keep the screen awake"
         detail="While a session runs"

@@ -21,6 +21,9 @@ export const anyZone = fc.constantFrom(
   "Pacific/Pago_Pago",
 );
 
+/** Midnight, which older sessions leave unsaid, or any later end of the day. */
+export const anyDayEnd = fc.constantFrom(undefined, 1, 2, 3, 4, 5, 6);
+
 const CLOCK_CHANGES = [
   "2027-03-14",
   "2027-03-28",
