@@ -1,9 +1,49 @@
 import assert from "node:assert/strict";
 
 import { DAY, MINUTE } from "../../../rules/time/units.js";
-import { sentSession } from "../support/sessions.js";
+import { tokyo } from "../../support/sessions.js";
+import { finishedSession, sentSession } from "../support/sessions.js";
+
+const lateNight = (time) => tokyo(`2027-01-13T${time}`);
 
 export const CASES = {
+  async "dates a log by the day's end that is sent, and never gives a date twice"({
+    campOf,
+    clock,
+  }) {
+    const { owner } = await campOf(1);
+    clock.advance(lateNight("01:36") - clock.now());
+    const { profile } = await owner.ask("PATCH /me", { dayEndHour: 4 });
+    assert.equal(profile.dayEndHour, 4);
+    const sessions = [finishedSession(clock.now(), 336, { dayEndHour: 4 })];
+    await owner.ask("POST /sessions/sync", { sessions });
+    const logUntil = (dayEndHour) => ({ comment: "Done", dayEndHour });
+    await owner.isRefused("daytime", "POST /firewood", logUntil(0));
+    const { footprint } = await owner.ask("POST /firewood", logUntil(4));
+    assert.deepEqual(
+      [footprint.date, footprint.campDate, footprint.minutesThatDay],
+      ["2027-01-12", "2027-01-13", 336],
+    );
+    await owner.isRefused("already_added", "POST /firewood", logUntil(6));
+    // The evening's minutes are the 12th's for good, so they can't earn the 13th too.
+    await owner.isRefused("daytime", "POST /firewood", logUntil(1));
+  },
+
+  async "keeps an older app's day at midnight, whatever the account's"({
+    campOf,
+    clock,
+  }) {
+    const { owner } = await campOf(1);
+    clock.advance(lateNight("01:36") - clock.now());
+    await owner.ask("PATCH /me", { dayEndHour: 4 });
+    await owner.focusFor(70);
+    const { footprint } = await owner.ask("POST /firewood", { comment: "Hi" });
+    assert.deepEqual(
+      [footprint.date, footprint.minutesThatDay],
+      ["2027-01-13", 70],
+    );
+  },
+
   async "counts an open session only if it is vouched for"({ campOf, clock }) {
     const { owner } = await campOf(1);
     const session = sentSession([["start", clock.now() - 70 * MINUTE]]);

@@ -1,10 +1,39 @@
 import assert from "node:assert/strict";
 
 import { HOUR, MINUTE, SECOND, toIsoTime } from "../../../rules/time/units.js";
+import { tokyo } from "../../support/sessions.js";
 import { finishedSession, sentSession } from "../support/sessions.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 export const CASES = {
+  async "counts held minutes on until the member's day ends"({
+    campOf,
+    clock,
+  }) {
+    const {
+      id,
+      owner,
+      members: [member],
+    } = await campOf(2);
+    clock.advance(tokyo("23:30") - clock.now());
+    await member.ask("PATCH /me", { dayEndHour: 1 });
+    await member.ask("PUT /presence", {
+      state: "focus",
+      todayMinutes: 10,
+      until: toIsoTime(clock.now() + 3 * HOUR),
+    });
+    async function minutesAnHourOn() {
+      clock.advance(HOUR);
+      const card = await owner.ask("GET /camps/:id/members/:userId", {
+        id,
+        userId: member.id,
+      });
+      return Math.floor(card.member.todayMinutes);
+    }
+    assert.equal(await minutesAnHourOn(), 70);
+    assert.equal(await minutesAnHourOn(), 30);
+  },
+
   async "shows presence for two minutes, as appearMode allows"({
     campOf,
     clock,
