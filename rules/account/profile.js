@@ -3,6 +3,7 @@ import * as v from "valibot";
 import { wholeNumberSchema } from "../input/fields.js";
 import { fieldsWhere, mapFields } from "../input/fieldTables.js";
 import { textSchema } from "../input/text.js";
+import { NO_SUBJECTS, SubjectListSchema } from "../subjects/subjectList.js";
 import { DAY_END_LIMITS } from "../time/memberDay.js";
 
 export const ANIMALS = [
@@ -65,6 +66,7 @@ export const PROFILE_FIELDS = {
     reply: v.string(),
   },
   dayEndHour: { schema: DayEndSchema, initial: 0 },
+  subjectList: { schema: SubjectListSchema, initial: NO_SUBJECTS },
 };
 
 /** The fields that campmates get. */

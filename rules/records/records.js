@@ -69,10 +69,11 @@ export function rollingAverages({ firstDate, lastDate }, ledger) {
 
 /**
  * The milliseconds of focus in each hour since a date's midnight, by the clock
- * that was on the wall. A day that ended at 04:00 has 28 of them.
+ * that was on the wall. A day that ended at 04:00 has 28 of them. Only the
+ * focus of sessions for which `isWanted` holds is given.
  */
-export function focusByHour(sessions, date, now) {
-  const pieces = focusPieces(sessions, now).filter((one) => one.date === date);
+export function focusByHour(sessions, date, now, isWanted = () => true) {
+  const pieces = focusPieces(sessions, now).filter((one) => one.date === date && isWanted(one.session));
   const lateHours = pieces.map(({ session }) => session.dayEndHour ?? 0);
   const hours = Array(24 + Math.max(0, ...lateHours)).fill(0);
   for (const piece of pieces) {

@@ -34,6 +34,7 @@ export const SAMPLE_PROFILE = {
   goalMinutes: 95,
   appearMode: "focus",
   dayEndHour: 4,
+  subjectList: '[{"name":"Café 数学","isPutAway":true}]',
 };
 
 export const SAMPLE_SETTINGS = {
