@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     rowGap: SPACING.tight,
   },
-  label: { flexGrow: 1 },
+  label: { flexBasis: 96, flexGrow: 1 },
   stepper: { alignItems: "center", flexDirection: "row" },
   step: { backgroundColor: COLORS.veil },
-  hour: { minWidth: 88 },
+  hour: { minWidth: 80 },
 });

@@ -73,7 +73,9 @@ export function rollingAverages({ firstDate, lastDate }, ledger) {
  * focus of sessions for which `isWanted` holds is given.
  */
 export function focusByHour(sessions, date, now, isWanted = () => true) {
-  const pieces = focusPieces(sessions, now).filter((one) => one.date === date && isWanted(one.session));
+  const pieces = focusPieces(sessions, now).filter(
+    (one) => one.date === date && isWanted(one.session),
+  );
   const lateHours = pieces.map(({ session }) => session.dayEndHour ?? 0);
   const hours = Array(24 + Math.max(0, ...lateHours)).fill(0);
   for (const piece of pieces) {

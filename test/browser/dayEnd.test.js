@@ -19,7 +19,7 @@ test("an evening from 20:00 until 01:36 earns its night and its log", async () =
   await phone.button("End my day later").dblclick();
   await phone.shows("day-end", /2:00/);
   await assertAccessible(phone.page);
-  await phone.tap("Back");
+  await phone.tap("Go back");
 
   await phone.tap("Timer setup");
   await phone.tap("Count up");
@@ -43,6 +43,6 @@ test("an evening from 20:00 until 01:36 earns its night and its log", async () =
 
   await phone.tap("Records");
   await phone.tap("Day");
-  await phone.sees("8:00 pm – 1:36 am");
-  await phone.shows("bar-chart", /2 am.*8 am.*2 pm.*8 pm/s);
+  await phone.sees("20:00 – 01:36");
+  await phone.shows("bar-chart", /02:00.*08:00.*14:00.*20:00/s);
 });

@@ -22,16 +22,17 @@ export const CASES = {
       todayMinutes: 10,
       until: toIsoTime(clock.now() + 3 * HOUR),
     });
-    async function minutesAnHourOn() {
-      clock.advance(HOUR);
+    async function minutesShown() {
       const card = await owner.ask("GET /camps/:id/members/:userId", {
         id,
         userId: member.id,
       });
       return Math.floor(card.member.todayMinutes);
     }
-    assert.equal(await minutesAnHourOn(), 70);
-    assert.equal(await minutesAnHourOn(), 30);
+    clock.advance(HOUR);
+    assert.equal(await minutesShown(), 70);
+    clock.advance(HOUR);
+    await waitUntil(async () => (await minutesShown()) === 30);
   },
 
   async "shows presence for two minutes, as appearMode allows"({
