@@ -70,9 +70,11 @@ export function sceneSheets() {
     ...underEachLight("backdrop", backdrop),
     ...underEachLight("glow", skyGlow),
     ...underEachLight("clouds", clouds),
-    ...each(FIGURE_LIGHTS, (light) => ({
-      [`fire-${light}`]: fireSheet(light),
-    })),
+    ...each(FIGURE_LIGHTS, (light) =>
+      each([0, 1, 2, 3], (level) => ({
+        [`fire${level}-${light}`]: fireSheet(light, [level]),
+      })),
+    ),
     ...each(ANIMALS, (animal) =>
       each([...FIGURE_LIGHTS, "firelit"], (light) => ({
         [`${animal}-${light}`]: animalSheet(animal, light),

@@ -146,8 +146,8 @@ function hearth(level, frame) {
 }
 
 /** A row of frames for each level. Flames keep their own colours under any light. */
-export function fireSheet(light) {
-  const frames = TONGUES.flatMap((_, level) =>
+export function fireSheet(light, levels = [...TONGUES.keys()]) {
+  const frames = levels.flatMap((level) =>
     Array.from({ length: FRAMES }, (_, frame) =>
       develop(hearth(level, frame), ({ ink, isGlowing }) => {
         if (isGlowing) return inkColor(ink);

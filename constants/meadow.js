@@ -27,7 +27,6 @@ export const FIRE_FRAME = {
   height: 60,
   baseY: 50,
   count: 8,
-  ms: 120,
 };
 
 /** Where paw prints lie, the newest first. */

@@ -42,9 +42,18 @@ import cloudsNoon from "./clouds-noon.png";
 import cloudsAfternoon from "./clouds-afternoon.png";
 import cloudsDusk from "./clouds-dusk.png";
 import cloudsNight from "./clouds-night.png";
-import fireNoon from "./fire-noon.png";
-import fireSunset from "./fire-sunset.png";
-import fireMoonlit from "./fire-moonlit.png";
+import fire0Noon from "./fire0-noon.png";
+import fire1Noon from "./fire1-noon.png";
+import fire2Noon from "./fire2-noon.png";
+import fire3Noon from "./fire3-noon.png";
+import fire0Sunset from "./fire0-sunset.png";
+import fire1Sunset from "./fire1-sunset.png";
+import fire2Sunset from "./fire2-sunset.png";
+import fire3Sunset from "./fire3-sunset.png";
+import fire0Moonlit from "./fire0-moonlit.png";
+import fire1Moonlit from "./fire1-moonlit.png";
+import fire2Moonlit from "./fire2-moonlit.png";
+import fire3Moonlit from "./fire3-moonlit.png";
 import foxNoon from "./fox-noon.png";
 import foxSunset from "./fox-sunset.png";
 import foxMoonlit from "./fox-moonlit.png";
@@ -157,9 +166,18 @@ export const SHEETS = {
   "clouds-afternoon": { source: cloudsAfternoon, width: 50, height: 60, frameWidth: 50, frameHeight: 20 },
   "clouds-dusk": { source: cloudsDusk, width: 50, height: 60, frameWidth: 50, frameHeight: 20 },
   "clouds-night": { source: cloudsNight, width: 50, height: 60, frameWidth: 50, frameHeight: 20 },
-  "fire-noon": { source: fireNoon, width: 320, height: 240, frameWidth: 40, frameHeight: 60 },
-  "fire-sunset": { source: fireSunset, width: 320, height: 240, frameWidth: 40, frameHeight: 60 },
-  "fire-moonlit": { source: fireMoonlit, width: 320, height: 240, frameWidth: 40, frameHeight: 60 },
+  "fire0-noon": { source: fire0Noon, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire1-noon": { source: fire1Noon, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire2-noon": { source: fire2Noon, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire3-noon": { source: fire3Noon, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire0-sunset": { source: fire0Sunset, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire1-sunset": { source: fire1Sunset, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire2-sunset": { source: fire2Sunset, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire3-sunset": { source: fire3Sunset, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire0-moonlit": { source: fire0Moonlit, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire1-moonlit": { source: fire1Moonlit, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire2-moonlit": { source: fire2Moonlit, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
+  "fire3-moonlit": { source: fire3Moonlit, width: 320, height: 60, frameWidth: 40, frameHeight: 60 },
   "fox-noon": { source: foxNoon, width: 96, height: 125, frameWidth: 24, frameHeight: 25 },
   "fox-sunset": { source: foxSunset, width: 96, height: 125, frameWidth: 24, frameHeight: 25 },
   "fox-moonlit": { source: foxMoonlit, width: 96, height: 125, frameWidth: 24, frameHeight: 25 },

@@ -12,6 +12,7 @@ import {
   useNavigationStore,
 } from "../../stores/navigation/navigationStore";
 import { useClockStore } from "../../stores/timer/clockStore";
+import { alignBeat } from "../../utils/metronome";
 import World from "./world/World";
 
 const NONE = [];
@@ -34,6 +35,9 @@ function LiveWorld({ stage }) {
   const others = useDeferredValue(useOthers());
   const isInForeground = useClockStore((clock) => clock.isInForeground);
   const isPageOpen = useNavigationStore((navigation) => navigation.isPageOpen);
+
+  // The dial's tick falls on a beat, so that the two are drawn in one frame.
+  useEffect(() => useClockStore.subscribe(alignBeat), []);
 
   const openFootprint = useCallback(
     (id) => {

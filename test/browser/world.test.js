@@ -43,13 +43,19 @@ async function openWorld(props, options) {
     fireX: async () => (await page.getByTestId("fire").boundingBox()).x,
     animals: page.getByTestId(/^animal-/),
     presses: () => page.evaluate(() => globalThis.presses),
-    runningAnimations: () =>
-      page.evaluate(
-        () =>
-          document
-            .getAnimations()
-            .filter(({ playState }) => playState === "running").length,
-      ),
+    /** How often in a second the page is restyled, and how many CSS animations then run. */
+    motion: () =>
+      page.evaluate(async () => {
+        let changes = 0;
+        const observer = new MutationObserver(() => changes++);
+        observer.observe(document, {
+          subtree: true,
+          attributeFilter: ["style"],
+        });
+        await new Promise((resolve) => setTimeout(resolve, 1000));
+        observer.disconnect();
+        return { changes, animations: document.getAnimations().length };
+      }),
   };
 }
 
@@ -123,22 +129,16 @@ test("on a small screen, eight animals, the fire and five paw prints each take a
 
 test("a newcomer walks in from the edge, and can be tapped on the way", async () => {
   const { page, show, presses, sees } = await openWorld(sampleCamp(1));
-  // The walk is held halfway along its first leg, however slow this machine is.
+  // The walk goes only as far as the clock is moved, however slow this machine is.
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
   await show({ others: [sampleMember(1)] });
   const rabbit = page.getByTestId("animal-m1");
-  const holdWalkAt = (share) =>
-    rabbit.evaluate((element, part) => {
-      const [walk] = element.parentElement.getAnimations();
-      walk.pause();
-      walk.currentTime = walk.effect.getTiming().duration * part;
-    }, share);
-
-  await holdWalkAt(0);
   assert.ok((await rabbit.boundingBox()).x >= 390);
-  await holdWalkAt(0.95);
+  await page.clock.runFor(1800);
   const { x, y } = await rabbit.boundingBox();
+  assert.ok(x < 360);
+  assert.equal(await page.getByText("Sunny Rabbit").count(), 0);
   await page.mouse.click(x + 20, y + 36);
   assert.deepEqual(await presses(), ["animal m1"]);
   await page.clock.resume();
@@ -228,16 +228,22 @@ test("your log brings the view back to the fire, shows its comment as text, and 
   await counts("log-bubble", 0);
 });
 
-test("all motion stops while paused and under reduced motion", async () => {
-  const { page, show, runningAnimations } = await openWorld({
+test("the scene moves on its beat alone, and stops while paused and under reduced motion", async () => {
+  const { page, show, motion } = await openWorld({
     ...sampleCamp(8),
     isNight: true,
     isFireInviting: true,
   });
   const moves = () =>
-    eventually(async () => assert.ok((await runningAnimations()) > 8));
+    eventually(async () => {
+      const { changes, animations } = await motion();
+      assert.ok(changes >= 7 && changes <= 9, `${changes} changes`);
+      assert.equal(animations, 0);
+    });
   const holdsStill = () =>
-    eventually(async () => assert.equal(await runningAnimations(), 0));
+    eventually(async () =>
+      assert.deepEqual(await motion(), { changes: 0, animations: 0 }),
+    );
   await moves();
   await show({ isPaused: true, others: sampleMembers(7, 20) });
   await holdsStill();

@@ -1,24 +1,26 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { steps } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 
 import { POSE_STRIPS, SHEETS } from "../../../assets/scene/sheets";
+import useWalk from "../../../hooks/SceneScreen/world/useWalk";
 import { depthAt, placedAt } from "../../../utils/world/layout";
 import { ANIMAL_BOX } from "../../../utils/world/view";
+import { MOVING } from "../../shared/pictures/pixelStyles";
 import Sprite from "../../shared/pictures/Sprite";
-import { fadeMs, shifted } from "./motion";
+import { fadeMs } from "./motion";
 import NameTag from "./NameTag";
 import Target from "./Target";
 
-const FRAME_MS = {
-  idle: 220,
-  walk: 150,
-  carry: 120,
-  read: 420,
-  write: 420,
-  type: 260,
-  tea: 1800,
-  nap: 1300,
+const BEATS_PER_FRAME = {
+  idle: 2,
+  walk: 1,
+  carry: 1,
+  read: 3,
+  write: 3,
+  type: 2,
+  tea: 14,
+  nap: 10,
 };
 const STATE_WORDS = { focus: "working", break: "on a break", idle: "relaxing" };
 
@@ -29,37 +31,35 @@ const VANISHING = {
   animationFillMode: "forwards",
 };
 
-function placement({ x, y, leg }, pixel) {
-  if (!leg) return { ...shifted(x, y, pixel), zIndex: depthAt(y) };
-  const from = shifted(leg.from.x, leg.from.y, pixel);
-  return {
-    ...from,
-    zIndex: depthAt((y + leg.from.y) / 2),
-    animationName: { from, to: shifted(x, y, pixel) },
-    animationDuration: leg.ms,
-    animationTimingFunction: steps(leg.pixels),
-    animationFillMode: "both",
-  };
-}
-
-function Animal({ walker, isFaded, light, pixel, isStill, onPress, onFocus }) {
+function Animal({
+  walker,
+  isFaded,
+  isInSight,
+  light,
+  pixel,
+  isStill,
+  onPress,
+  onFocus,
+}) {
   const { member, pose, facing, temper, isLeaving, isSettled } = walker;
+  const walking = useWalk(walker, { pixel, isStill });
+  const zIndex = depthAt((walker.y + (walker.leg?.from ?? walker).y) / 2);
   const sprite = (
     <Sprite
       {...POSE_STRIPS[pose]}
       sheet={SHEETS[`${member.animal}-${light}`]}
       pixel={pixel}
-      frameMs={FRAME_MS[pose]}
+      beatsPerFrame={BEATS_PER_FRAME[pose]}
       isBlink={pose === "idle" || pose === "read"}
       lead={temper}
-      isStill={isStill}
-      fadeMs={fadeMs(isStill) / 4}
+      isHeld={!isInSight}
+      fadeMs={fadeMs(isStill || !isInSight) / 4}
       // Mirrored, a sleeper's Z would read backwards.
       style={facing < 0 && pose !== "nap" && styles.mirrored}
     />
   );
   return (
-    <Animated.View style={[styles.feet, placement(walker, pixel)]}>
+    <Animated.View style={[styles.feet, { zIndex }, walking]}>
       {isLeaving ? (
         <Animated.View
           style={[
@@ -91,6 +91,6 @@ function Animal({ walker, isFaded, light, pixel, isStill, onPress, onFocus }) {
 export default memo(Animal);
 
 const styles = StyleSheet.create({
-  feet: { position: "absolute" },
+  feet: { position: "absolute", ...MOVING },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

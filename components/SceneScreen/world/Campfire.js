@@ -1,6 +1,5 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { css, steps } from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/scene/sheets";
 import { FIRE_FRAME, HEARTH } from "../../../constants/meadow";
@@ -8,32 +7,25 @@ import { depthAt, placedAt } from "../../../utils/world/layout";
 import { figureLight } from "../../../utils/world/lights";
 import SheetFrames from "../../shared/pictures/SheetFrames";
 import Sprite from "../../shared/pictures/Sprite";
-import { fadeMs, looping } from "./motion";
+import Looping from "./Looping";
+import { fadeMs } from "./motion";
 import Target from "./Target";
 
 const FLAME_HEIGHTS = [8, 14, 25, 38];
 
-const FLICKER = css.keyframes({
-  "0%": { opacity: 1 },
-  "22%": { opacity: 0.7 },
-  "41%": { opacity: 0.92 },
-  "63%": { opacity: 0.6 },
-  "80%": { opacity: 0.85 },
-  "100%": { opacity: 1 },
-});
+const FLICKER = [1, 0.7, 0.92, 0.6, 0.85, 1].map((opacity) => ({ opacity }));
 
-function Halo({ level, pixel, isStill }) {
+function Halo({ level, pixel }) {
   const radius = SHEETS.halos.frameWidth / 2;
   return (
-    <Animated.View
-      style={[
-        styles.halo,
-        placedAt(-radius, -radius - level * 4, pixel),
-        looping(FLICKER, { ms: 2100, timing: steps(2), isStill }),
-      ]}
+    <Looping
+      path={FLICKER}
+      ms={2100}
+      pixel={pixel}
+      style={[styles.halo, placedAt(-radius, -radius - level * 4, pixel)]}
     >
       <SheetFrames sheet={SHEETS.halos} pixel={pixel} first={level - 1} />
-    </Animated.View>
+    </Looping>
   );
 }
 
@@ -63,7 +55,7 @@ function Campfire({
   return (
     <>
       {light === "night" && shownLevel > 0 && (
-        <Halo level={shownLevel} pixel={pixel} isStill={isStill} />
+        <Halo level={shownLevel} pixel={pixel} />
       )}
       <Target
         testID="fire"
@@ -75,12 +67,10 @@ function Campfire({
         onFocus={() => onFocus(0)}
       >
         <Sprite
-          sheet={SHEETS[`fire-${figureLight(light)}`]}
+          sheet={SHEETS[`fire${shownLevel}-${figureLight(light)}`]}
           pixel={pixel}
-          first={shownLevel * FIRE_FRAME.count}
-          frameMs={FIRE_FRAME.ms}
           fadeMs={fadeMs(isStill)}
-          isStill={isStill || shownLevel === 0}
+          isHeld={shownLevel === 0}
           style={centered(FIRE_FRAME.width, -FIRE_FRAME.baseY)}
         />
         {burningLogId && !isStill && (
@@ -88,7 +78,6 @@ function Campfire({
             key={burningLogId}
             sheet={sparks}
             pixel={pixel}
-            frameMs={110}
             playsOnce
             style={centered(sparks.frameWidth, -sparks.frameHeight)}
           />
@@ -97,8 +86,7 @@ function Campfire({
           <Sprite
             sheet={invitation}
             pixel={pixel}
-            frameMs={650}
-            isStill={isStill}
+            beatsPerFrame={5}
             style={centered(invitation.frameWidth, top)}
           />
         )}

@@ -24,7 +24,6 @@ function Clouds({ layout, light, isStill }) {
       layout={layout}
       width={sheet.frameWidth}
       y={Math.round(LOWEST + (layout.top - LOWEST) * height)}
-      isStill={isStill}
     >
       <SheetFrames
         sheet={sheet}

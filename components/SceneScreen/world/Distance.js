@@ -27,8 +27,7 @@ function Distance({ layout, light, isStill }) {
       <Sprite
         sheet={SHEETS.glints}
         pixel={pixel}
-        frameMs={380}
-        isStill={isStill}
+        beatsPerFrame={3}
         style={placedAt(-20, FAR_SHORE + 3, pixel)}
       />
       {light !== "night" && (
@@ -40,7 +39,6 @@ function Distance({ layout, light, isStill }) {
             gap={60}
             msPerPixel={700}
             lead={0.18}
-            isStill={isStill}
           >
             <SheetFrames sheet={ducks} pixel={pixel} />
           </Drifter>
@@ -51,14 +49,8 @@ function Distance({ layout, light, isStill }) {
             gap={400}
             msPerPixel={150}
             lead={0.9}
-            isStill={isStill}
           >
-            <Sprite
-              sheet={SHEETS.birds}
-              pixel={pixel}
-              frameMs={200}
-              isStill={isStill}
-            />
+            <Sprite sheet={SHEETS.birds} pixel={pixel} beatsPerFrame={2} />
           </Drifter>
         </>
       )}

@@ -1,7 +1,5 @@
-import Animated, { steps } from "react-native-reanimated";
-
 import { placedAt } from "../../../utils/world/layout";
-import { looping, shifted } from "./motion";
+import Looping from "./Looping";
 
 /** Carries something `width` art pixels wide across the screen at `y`, and `gap` further, again and again. */
 export default function Drifter({
@@ -11,24 +9,18 @@ export default function Drifter({
   gap = 0,
   msPerPixel,
   lead,
-  isStill,
   children,
 }) {
   const journey = halfWidth * 2 + width + gap;
-  const drift = { from: shifted(0, 0, pixel), to: shifted(journey, 0, pixel) };
   return (
-    <Animated.View
-      style={[
-        placedAt(-halfWidth - width, y, pixel),
-        looping(drift, {
-          ms: journey * msPerPixel,
-          lead,
-          timing: steps(Math.round(journey * pixel)),
-          isStill,
-        }),
-      ]}
+    <Looping
+      path={[{ x: 0 }, { x: journey }]}
+      ms={journey * msPerPixel}
+      lead={lead}
+      pixel={pixel}
+      style={placedAt(-halfWidth - width, y, pixel)}
     >
       {children}
-    </Animated.View>
+    </Looping>
   );
 }

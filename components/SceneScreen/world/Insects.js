@@ -1,11 +1,10 @@
 import { memo } from "react";
-import Animated from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/scene/sheets";
 import { placedAt } from "../../../utils/world/layout";
 import SheetFrames from "../../shared/pictures/SheetFrames";
 import Sprite from "../../shared/pictures/Sprite";
-import { looping, shifted } from "./motion";
+import Looping from "./Looping";
 
 // Each is [share of the way from the middle to the edge, y].
 const FIREFLIES = [
@@ -34,31 +33,28 @@ const ROUND = [
   [0, 0, 0],
 ];
 
-function roundKeyframes({ pixel, direction, glows }) {
-  return Object.fromEntries(
-    ROUND.map(([x, y, brightness], index) => [
-      `${Math.round((index / (ROUND.length - 1)) * 100)}%`,
-      { ...shifted(x * direction, y, pixel), opacity: glows ? brightness : 1 },
-    ]),
-  );
+function roundOf({ direction, glows }) {
+  return ROUND.map(([x, y, brightness]) => ({
+    x: x * direction,
+    y,
+    opacity: glows ? brightness : 1,
+  }));
 }
 
 /** Butterflies by day, and fireflies from dusk. */
-function Insects({ layout: { pixel, halfWidth }, light, isStill }) {
+function Insects({ layout: { pixel, halfWidth }, light }) {
   const glows = light === "night" || light === "dusk";
   const places = glows
     ? FIREFLIES.slice(0, light === "dusk" ? 3 : undefined)
     : BUTTERFLIES;
   return places.map(([across, y], index) => (
-    <Animated.View
+    <Looping
       key={`${glows}-${index}`}
-      style={[
-        placedAt(Math.round(across * halfWidth), y, pixel),
-        looping(
-          roundKeyframes({ pixel, direction: -Math.sign(across), glows }),
-          { ms: 8000 + index * 900, lead: 0.17 + index * 0.29, isStill },
-        ),
-      ]}
+      path={roundOf({ direction: -Math.sign(across), glows })}
+      ms={8000 + index * 900}
+      lead={0.17 + index * 0.29}
+      pixel={pixel}
+      style={placedAt(Math.round(across * halfWidth), y, pixel)}
     >
       {glows ? (
         <SheetFrames sheet={SHEETS.firefly} pixel={pixel} />
@@ -67,11 +63,10 @@ function Insects({ layout: { pixel, halfWidth }, light, isStill }) {
           sheet={SHEETS.butterflies}
           pixel={pixel}
           first={index * 2}
-          frameMs={220}
-          isStill={isStill}
+          beatsPerFrame={2}
         />
       )}
-    </Animated.View>
+    </Looping>
   ));
 }
 

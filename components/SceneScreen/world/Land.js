@@ -19,7 +19,7 @@ const LOOKAHEAD = 80;
 /** The stretch of meadow around the view. */
 function Land({ layout: { pixel, bottom }, view, light, fireLevel, isStill }) {
   const [left, right] = [view.left - LOOKAHEAD, view.right + LOOKAHEAD];
-  const strips = { left, right, pixel, fadeMs: fadeMs(isStill) };
+  const strips = { left, right, inView: view, pixel, fadeMs: fadeMs(isStill) };
 
   function tileAt(index) {
     const isFirelit = index === 0 && light === "night" && fireLevel > 0;
@@ -40,8 +40,7 @@ function Land({ layout: { pixel, bottom }, view, light, fireLevel, isStill }) {
         <Sprite
           sheet={SHEETS.ripples}
           pixel={pixel}
-          frameMs={260}
-          isStill={isStill}
+          beatsPerFrame={2}
           style={placedAt(-STREAM_BAND.width / 2, STREAM_BAND.top, pixel)}
         />
       )}
@@ -50,8 +49,7 @@ function Land({ layout: { pixel, bottom }, view, light, fireLevel, isStill }) {
           key={x}
           sheet={SHEETS.glints}
           pixel={pixel}
-          frameMs={420}
-          isStill={isStill}
+          beatsPerFrame={3}
           style={placedAt(x - SHEETS.glints.frameWidth / 2, y - 5, pixel)}
         />
       ))}

@@ -125,7 +125,7 @@ export default function Meadow({
                 {...figure}
                 key={walker.member.key}
                 walker={walker}
-                isStill={isStill || !isInSight(walker, view)}
+                isInSight={isInSight(walker, view)}
                 isFaded={isOffline && walker.isLeaving}
                 light={animalLight(walker, light, shownLevel)}
                 onPress={pressAnimal}
@@ -135,7 +135,7 @@ export default function Meadow({
         </View>
       </GestureDetector>
       <View style={[styles.origin, styles.air, atOrigin]}>
-        <Insects layout={layout} light={light} isStill={isStill} />
+        <Insects layout={layout} light={light} />
       </View>
       {[
         ["left", -1],

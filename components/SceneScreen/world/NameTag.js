@@ -33,11 +33,7 @@ export default function NameTag({ name, isMine, pixel }) {
           allowFontScaling={false}
           numberOfLines={1}
           selectable={false}
-          style={[
-            styles.name,
-            isMine && styles.myName,
-            { fontSize, lineHeight: fontSize + 1 },
-          ]}
+          style={[styles.name, isMine && styles.myName, { fontSize }]}
         >
           {name}
         </Text>

@@ -9,32 +9,28 @@ import { LIGHTS } from "../../../constants/sky";
 import { placedAt, stripsBetween } from "../../../utils/world/layout";
 import SheetFrames from "../../shared/pictures/SheetFrames";
 import Sprite from "../../shared/pictures/Sprite";
-import {
-  appearing,
-  easing,
-  fadeMs,
-  LIGHT_CHANGE_MS,
-  looping,
-  shifted,
-} from "./motion";
+import Looping from "./Looping";
+import { appearing, easing, fadeMs, LIGHT_CHANGE_MS } from "./motion";
 import Strips from "./Strips";
 
-function ShootingStar({ layout: { pixel, halfWidth, top }, isStill }) {
-  const fall = {
-    "0%": { ...shifted(0, 0, pixel), opacity: 0 },
-    "97.5%": { ...shifted(0, 0, pixel), opacity: 0 },
-    "98.5%": { ...shifted(16, 8, pixel), opacity: 1 },
-    "100%": { ...shifted(40, 20, pixel), opacity: 0 },
-  };
+const FALL = [
+  { at: 0, opacity: 0 },
+  { at: 0.975, opacity: 0 },
+  { at: 0.985, x: 16, y: 8 },
+  { at: 1, x: 40, y: 20, opacity: 0 },
+];
+
+function ShootingStar({ layout: { pixel, halfWidth, top } }) {
   return (
-    <Animated.View
-      style={[
-        placedAt(Math.round(halfWidth * 0.2), top + 14, pixel),
-        looping(fall, { ms: 45_000, lead: 0.8, isStill }),
-      ]}
+    <Looping
+      path={FALL}
+      ms={45_000}
+      lead={0.8}
+      pixel={pixel}
+      style={placedAt(Math.round(halfWidth * 0.2), top + 14, pixel)}
     >
       <SheetFrames sheet={SHEETS.shootingStar} pixel={pixel} />
-    </Animated.View>
+    </Looping>
   );
 }
 
@@ -48,13 +44,12 @@ function Stars({ layout, isStill }) {
           key={index}
           sheet={SHEETS.stars}
           pixel={pixel}
-          frameMs={1300}
+          beatsPerFrame={10}
           lead={Math.abs(index) * 0.3}
-          isStill={isStill}
           style={placedAt((index - 0.5) * frameWidth, top, pixel)}
         />
       ))}
-      <ShootingStar layout={layout} isStill={isStill} />
+      <ShootingStar layout={layout} />
     </Animated.View>
   );
 }

@@ -1,28 +1,32 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/scene/sheets";
+import { placedAt } from "../../../utils/world/layout";
+import { shifted } from "../../../utils/world/movement";
 import { moonPlace, sunPlace } from "../../../utils/world/skyPath";
 import SheetFrames from "../../shared/pictures/SheetFrames";
-import { easing, shifted } from "./motion";
+import { easing } from "./motion";
 
 const FRAMES = { highSun: 0, lowSun: 1, moon: 2 };
 const SETTING_DISTANCE = 24;
 
 function Orb({ frame, place: { x, y }, isUp, pixel, isStill }) {
   const radius = SHEETS.orbs.frameWidth / 2;
+  // Only rising and setting are eased. The sun's small step each minute takes one frame.
   return (
-    <Animated.View
-      style={[
-        styles.orb,
-        { opacity: Number(isUp) },
-        shifted(x - radius, y - radius + (isUp ? 0 : SETTING_DISTANCE), pixel),
-        easing(["opacity", "transform"], isStill),
-      ]}
-    >
-      <SheetFrames sheet={SHEETS.orbs} pixel={pixel} first={frame} />
-    </Animated.View>
+    <View style={placedAt(x - radius, y - radius, pixel)}>
+      <Animated.View
+        style={[
+          { opacity: Number(isUp) },
+          shifted(0, isUp ? 0 : SETTING_DISTANCE, pixel),
+          easing(["opacity", "transform"], isStill),
+        ]}
+      >
+        <SheetFrames sheet={SHEETS.orbs} pixel={pixel} first={frame} />
+      </Animated.View>
+    </View>
   );
 }
 
@@ -49,7 +53,3 @@ function SunAndMoon({ layout, light, dayProgress, isStill }) {
 }
 
 export default memo(SunAndMoon);
-
-const styles = StyleSheet.create({
-  orb: { position: "absolute" },
-});

@@ -7,10 +7,10 @@ import { LIGHTS, lightAt } from "../../../constants/sky";
 import useWantsStillness from "../../../hooks/SceneScreen/world/useWantsStillness";
 import { fitWorld } from "../../../utils/world/layout";
 import { describeSky } from "../../../utils/world/lights";
+import Beat from "../../shared/pictures/Beat";
 import { CLIPPED } from "../../shared/pictures/pixelStyles";
 import Clouds from "./Clouds";
 import Distance from "./Distance";
-
 import Meadow from "./Meadow";
 import { appearing, easing } from "./motion";
 import Sky from "./Sky";
@@ -54,36 +54,38 @@ export default function World({
     <GestureHandlerRootView style={styles.world}>
       <View style={StyleSheet.absoluteFill} onLayout={measure} />
       {layout && (
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: LIGHTS[light].grass },
-            easing("backgroundColor", isStill),
-            appearing(300, wantsStillness),
-          ]}
-        >
-          <View
-            accessible
-            testID="sky"
-            role="img"
-            aria-label={describeSky(light, dayProgress)}
-            style={{ height: stage.top }}
+        <Beat isStill={isStill}>
+          <Animated.View
+            style={[
+              StyleSheet.absoluteFill,
+              { backgroundColor: LIGHTS[light].grass },
+              easing("backgroundColor", isStill),
+              appearing(300, wantsStillness),
+            ]}
           >
-            <View style={atOrigin}>
-              <Sky {...scene} />
-              <Clouds {...scene} />
-              {/* The sun tells the day's progress, so no cloud hides it. */}
-              <SunAndMoon {...scene} dayProgress={dayProgress} />
-              <Distance {...scene} />
+            <View
+              accessible
+              testID="sky"
+              role="img"
+              aria-label={describeSky(light, dayProgress)}
+              style={{ height: stage.top }}
+            >
+              <View style={atOrigin}>
+                <Sky {...scene} />
+                <Clouds {...scene} />
+                {/* The sun tells the day's progress, so no cloud hides it. */}
+                <SunAndMoon {...scene} dayProgress={dayProgress} />
+                <Distance {...scene} />
+              </View>
             </View>
-          </View>
-          <Meadow
-            {...scene}
-            {...camp}
-            fireLevel={isInCamp ? fireLevel : Number(isNight)}
-            isPaused={isPaused}
-          />
-        </Animated.View>
+            <Meadow
+              {...scene}
+              {...camp}
+              fireLevel={isInCamp ? fireLevel : Number(isNight)}
+              isPaused={isPaused}
+            />
+          </Animated.View>
+        </Beat>
       )}
     </GestureHandlerRootView>
   );

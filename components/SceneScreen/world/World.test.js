@@ -1,23 +1,10 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { sampleCamp, sampleMember } from "../../../bench/scene/sampleCamp";
-import { stageFor } from "../../../utils/stage";
-import World from "./World";
-
-const PHONE = { width: 390, height: 844 };
-const stage = stageFor(PHONE, { top: 47, bottom: 34 });
+import { showOnPhone } from "../../../test/support/phoneScene";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-async function showOnPhone(props) {
-  render(<World {...props} stage={stage} />);
-  await act(async () =>
-    screen.UNSAFE_root.find((node) => node.props.onLayout, {
-      deep: false,
-    }).props.onLayout({ nativeEvent: { layout: PHONE } }),
-  );
-}
 
 test("on a phone, the fire and the animals in view are buttons", async () => {
   const [onPressAnimal, onPressFire] = [jest.fn(), jest.fn()];
@@ -30,15 +17,8 @@ test("on a phone, the fire and the animals in view are buttons", async () => {
 });
 
 test("on a phone, a log's comment shows once it is carried to the fire, and then goes", async () => {
-  const camp = sampleCamp(3);
-  await showOnPhone(camp);
-  screen.rerender(
-    <World
-      {...camp}
-      stage={stage}
-      newLogs={[{ ...sampleMember(1), id: "log", comment: "Done" }]}
-    />,
-  );
+  const { show } = await showOnPhone(sampleCamp(3));
+  show({ newLogs: [{ ...sampleMember(1), id: "log", comment: "Done" }] });
   expect(screen.queryByText("Done")).toBeNull();
   act(() => jest.advanceTimersByTime(3000));
   expect(screen.getByText("Done")).toBeTruthy();

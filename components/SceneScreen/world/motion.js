@@ -1,23 +1,6 @@
+// Changes that are soon over. Whatever goes on and on belongs on the beat, as a
+// phone commits the whole tree on every display frame of a CSS animation.
 export const LIGHT_CHANGE_MS = 1600;
-
-export function shifted(x, y, pixel) {
-  return { transform: [{ translateX: x * pixel }, { translateY: y * pixel }] };
-}
-
-/** The style of an endless animation, running `lead` of a loop ahead. */
-export function looping(
-  keyframes,
-  { ms, lead = 0, timing = "linear", isStill },
-) {
-  return {
-    animationName: keyframes,
-    animationDuration: ms,
-    animationDelay: -Math.round(ms * lead),
-    animationTimingFunction: timing,
-    animationIterationCount: "infinite",
-    animationPlayState: isStill ? "paused" : "running",
-  };
-}
 
 export function fadeMs(isStill) {
   return isStill ? 0 : LIGHT_CHANGE_MS;

@@ -3,12 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { placedAt } from "../../../utils/world/layout";
 import PixelImage from "./PixelImage";
 
-/** A still cutting from a sheet: `frames` frames side by side, starting at `first`. */
+/** One still frame of a sheet, the one numbered `first`. */
 export default function SheetFrames({
   sheet,
   pixel,
   first = 0,
-  frames = 1,
   fadeMs,
   style,
 }) {
@@ -18,7 +17,7 @@ export default function SheetFrames({
     <View
       style={[
         styles.cutting,
-        { width: frames * frameWidth * pixel, height: frameHeight * pixel },
+        { width: frameWidth * pixel, height: frameHeight * pixel },
         style,
       ]}
     >

@@ -1,73 +1,54 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { css, steps } from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import SheetFrames from "./SheetFrames";
-
-// A browser wakes the main thread whenever an animation starts over, so one
-// animation holds many loops. Every sprite's number of frames divides this.
-const BEATS = 48;
-const BEATS_TO_A_BLINK = 12;
-const ONE_STEP = steps(1);
-
-const knownKeyframes = {};
-
-function keyframesFor(frames, isBlink) {
-  const frameAt = (beat) =>
-    isBlink ? Number((beat + 1) % BEATS_TO_A_BLINK === 0) : beat % frames;
-  const stopAt = (beat) => [
-    beat / BEATS,
-    { transform: [{ translateX: `${(-100 * frameAt(beat)) / frames}%` }] },
-  ];
-  return (knownKeyframes[[frames, isBlink]] ??= css.keyframes(
-    Object.fromEntries(
-      Array.from({ length: BEATS + 1 }, (_, beat) => stopAt(beat)),
-    ),
-  ));
-}
+import { frameAt, shifted } from "../../../utils/world/movement";
+import { useBeat } from "./Beat";
+import PixelImage from "./PixelImage";
+import { MOVING } from "./pixelStyles";
 
 /**
- * Plays frames of a sheet, by default a whole row, by sliding them past a
- * window. `isBlink` shows the second of two only now and then, `playsOnce` stops
- * on the last, and `lead`, from 0 to 1, keeps sprites out of step with each other.
+ * Plays frames of a sheet, by default a whole row, by sliding it behind a window.
+ * `isBlink` shows the second of two only now and then, `playsOnce` stops on the
+ * last, `isHeld` stays on the first, and `lead`, from 0 to 1, keeps sprites out of step.
  */
 function Sprite({
   sheet,
   pixel,
-  first,
+  first = 0,
   frames = sheet.width / sheet.frameWidth,
-  frameMs,
+  beatsPerFrame = 1,
   lead = 0,
   isBlink = false,
-  playsOnce,
-  isStill,
+  playsOnce = false,
+  isHeld = false,
   fadeMs,
   style,
 }) {
-  const width = sheet.frameWidth * pixel;
+  const { frameWidth, frameHeight } = sheet;
+  const columns = sheet.width / frameWidth;
+  const { beat, readBeat } = useBeat();
+  const [firstBeat] = useState(playsOnce ? readBeat : 0);
+  const followed = isHeld ? null : beat;
+
+  // This is written on every beat, changed or not. On a phone, Reanimated hands
+  // a style that has rested for a second back to React, which renders and commits it.
+  const sliding = useAnimatedStyle(() => {
+    const play = { frames, beatsPerFrame, lead, isBlink, playsOnce };
+    const frame =
+      first + (followed ? frameAt(followed.get() - firstBeat, play) : 0);
+    return shifted(
+      -(frame % columns) * frameWidth,
+      -Math.floor(frame / columns) * frameHeight,
+      pixel,
+    );
+  });
+
+  const size = { width: frameWidth * pixel, height: frameHeight * pixel };
   return (
-    <View style={[styles.window, { width }, style]}>
-      <Animated.View
-        style={{
-          width: frames * width,
-          animationName: keyframesFor(frames, isBlink),
-          animationDuration: BEATS * frameMs,
-          animationDelay: -Math.round(lead * (BEATS_TO_A_BLINK - 1) * frameMs),
-          animationTimingFunction: ONE_STEP,
-          animationIterationCount: playsOnce
-            ? (frames - 0.5) / BEATS
-            : "infinite",
-          animationFillMode: "forwards",
-          animationPlayState: isStill ? "paused" : "running",
-        }}
-      >
-        <SheetFrames
-          sheet={sheet}
-          pixel={pixel}
-          first={first}
-          frames={frames}
-          fadeMs={fadeMs}
-        />
+    <View style={[styles.window, size, style]}>
+      <Animated.View style={[styles.sheet, sliding]}>
+        <PixelImage sheet={sheet} pixel={pixel} fadeMs={fadeMs} />
       </Animated.View>
     </View>
   );
@@ -77,4 +58,5 @@ export default memo(Sprite);
 
 const styles = StyleSheet.create({
   window: { overflow: "hidden", pointerEvents: "none" },
+  sheet: MOVING,
 });

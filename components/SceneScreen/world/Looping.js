@@ -1,0 +1,36 @@
+import { PixelRatio, StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { BEAT_MS } from "../../../utils/metronome";
+import { alongPath, shifted } from "../../../utils/world/movement";
+import { useBeat } from "../../shared/pictures/Beat";
+import { MOVING } from "../../shared/pictures/pixelStyles";
+
+/**
+ * Takes its children along a `path` of stops, each `{ x, y, opacity }` in art
+ * pixels, once in `ms` and for ever. It runs `lead` of a loop ahead.
+ */
+export default function Looping({
+  path,
+  ms,
+  lead = 0,
+  pixel,
+  style,
+  children,
+}) {
+  const { beat } = useBeat();
+  const deviceScale = PixelRatio.get();
+  const moving = useAnimatedStyle(() => {
+    const share = ((beat.get() * BEAT_MS) / ms + lead) % 1;
+    const { x, y, opacity } = alongPath(path, share);
+    const crisp = (distance) => Math.round(distance * pixel * deviceScale);
+    return { ...shifted(crisp(x), crisp(y), 1 / deviceScale), opacity };
+  });
+  return (
+    <Animated.View style={[styles.layer, style, moving]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ layer: MOVING });

@@ -1,0 +1,132 @@
+import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+import { stylePropsBuilder } from "react-native-reanimated/lib/module/common";
+import CSSManager from "react-native-reanimated/lib/module/css/native/managers/CSSManager";
+import * as nativeCss from "react-native-reanimated/lib/module/css/native/proxy";
+
+import {
+  sampleCamp,
+  sampleMember,
+  sampleMembers,
+} from "../../../bench/scene/sampleCamp";
+import {
+  pass,
+  showOnPhone,
+  worstPictureMemory,
+} from "../../../test/support/phoneScene";
+
+jest.mock("react-native-reanimated/lib/module/css/native/proxy");
+
+// New art has to fit within this, or take the place of something else.
+const MOST_MEGABYTES = { atRest: 72, dissolving: 105 };
+
+const NIGHT = { isNight: true, dayProgress: 1, isFireInviting: true };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ["alone by day", sampleCamp(1)],
+  ["among 200 by night", { ...sampleCamp(200), ...NIGHT }],
+])(
+  "%s, the scene changes eight times a second, without React",
+  async (_, camp) => {
+    const { watch } = await showOnPhone(camp);
+    pass(1000);
+    const { renders, commits, writes } = watch(4000);
+    expect(renders).toEqual([]);
+    expect(commits).toHaveLength(32);
+
+    // A style left for a second would be handed back to React on a phone.
+    const views = new Set(writes.map(({ view }) => view));
+    expect(views.size).toBeGreaterThan(12);
+    expect(writes).toHaveLength(views.size * 32);
+    for (const { style } of writes)
+      expect(stylePropsBuilder.build(style).transform).toEqual([
+        { translateX: expect.any(Number) },
+        { translateY: expect.any(Number) },
+      ]);
+  },
+);
+
+test("a walk keeps to the beat, and a log's bearer doubles it on the way", async () => {
+  const { show, watch } = await showOnPhone(sampleCamp(1));
+  show({ others: [sampleMember(1)] });
+  pass(100);
+  expect(watch(500).commits).toHaveLength(4);
+  pass(4000);
+  show({ newLogs: [{ ...sampleMember(1), id: "log", comment: "Done" }] });
+  pass(50);
+  expect(watch(250).commits).toHaveLength(4);
+});
+
+test("nothing changes while paused, and it then goes on", async () => {
+  const { show, watch } = await showOnPhone({ ...sampleCamp(8), ...NIGHT });
+  show({ others: sampleMembers(7, 20) });
+  show({ isPaused: true });
+  pass(100);
+  expect(watch(2000).commits).toEqual([]);
+  show({ isPaused: false });
+  pass(100);
+  expect(watch(1000).commits).toHaveLength(8);
+});
+
+test("nothing changes under reduced motion", async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+  const { watch } = await showOnPhone({ ...sampleCamp(8), ...NIGHT });
+  pass(100);
+  expect(watch(2000).commits).toEqual([]);
+});
+
+test("a phone's CSSManager takes every style of the scene, and each animation soon ends", async () => {
+  const managers = new Map();
+  function applyStyles() {
+    for (const view of screen.UNSAFE_getAllByType(Animated.View)) {
+      if (!managers.has(view))
+        managers.set(
+          view,
+          new CSSManager(
+            { shadowNodeWrapper: {}, viewTag: managers.size },
+            "View",
+          ),
+        );
+      const cssStyles = [view.props.style]
+        .flat(Infinity)
+        .filter((style) => !style?.viewDescriptors);
+      managers.get(view).update(StyleSheet.flatten(cssStyles));
+    }
+  }
+
+  const log = { ...sampleMember(30), id: "log", comment: "Done" };
+  const { show } = await showOnPhone(sampleCamp(8));
+  for (const changes of [
+    {},
+    { ...NIGHT, newLogs: [log], footprints: [log] },
+    { others: [], isOffline: true },
+    { isPaused: true },
+  ]) {
+    show(changes);
+    applyStyles();
+  }
+
+  const animations = nativeCss.applyCSSAnimations.mock.calls.flatMap(
+    ([, , { newAnimationSettings = {} }]) =>
+      Object.values(newAnimationSettings),
+  );
+  expect(new Set(animations.map(({ duration }) => duration))).toEqual(
+    new Set([220, 300, 900, 3200]),
+  );
+  expect(
+    new Set(animations.map(({ iterationCount }) => iterationCount)),
+  ).toEqual(new Set([1]));
+  expect(nativeCss.runCSSTransition).toHaveBeenCalled();
+});
+
+test("the decoded pictures keep within their memory", async () => {
+  const { atRest, dissolving } = await worstPictureMemory();
+  expect(atRest).toBeGreaterThan(MOST_MEGABYTES.atRest / 2);
+  expect(atRest).toBeLessThanOrEqual(MOST_MEGABYTES.atRest);
+  expect(dissolving).toBeGreaterThan(atRest);
+  expect(dissolving).toBeLessThanOrEqual(MOST_MEGABYTES.dissolving);
+});

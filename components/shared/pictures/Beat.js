@@ -1,0 +1,27 @@
+import { createContext, use, useEffect, useMemo, useRef } from "react";
+import { useSharedValue } from "react-native-reanimated";
+
+import { onBeat } from "../../../utils/metronome";
+
+const BeatContext = createContext(null);
+
+/** Gives `beat`, a shared value that counts the beats so far, and `readBeat()` for use outside worklets. */
+export function useBeat() {
+  return use(BeatContext);
+}
+
+/** Moves every Sprite and Looping inside it on together, one beat at a time. */
+export default function Beat({ isStill, children }) {
+  const beat = useSharedValue(0);
+  const count = useRef(0);
+
+  useEffect(() => {
+    if (!isStill) return onBeat(() => beat.set(++count.current));
+  }, [beat, isStill]);
+
+  const value = useMemo(
+    () => ({ beat, readBeat: () => count.current }),
+    [beat],
+  );
+  return <BeatContext value={value}>{children}</BeatContext>;
+}
