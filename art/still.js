@@ -32,7 +32,7 @@ function over(below, above) {
 }
 
 function meadowStill(sheets, light) {
-  const hearth = sheets[`fire-${figureLight(light)}`];
+  const hearth = sheets[`fire0-${figureLight(light)}`];
   const layers = [
     strips(SKY_GLOW, () => sheets[`glow-${light}`]),
     strips(BACKDROP, () => sheets[`backdrop-${light}`]),

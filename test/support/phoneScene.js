@@ -3,13 +3,25 @@ import { readFileSync } from "node:fs";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { PNG } from "pngjs";
 import { Profiler } from "react";
-import * as reanimatedViews from "react-native-reanimated/lib/module/updateProps/updateProps";
+import { updatePropsJestWrapper as writeStyle } from "react-native-reanimated/lib/module/updateProps/updateProps";
 
 import { SHEETS } from "../../assets/scene/sheets";
 import { sampleCamp } from "../../bench/scene/sampleCamp";
 import World from "../../components/SceneScreen/world/World";
 import PixelImage from "../../components/shared/pictures/PixelImage";
 import { stageFor } from "../../utils/stage";
+
+// Reanimated's worklets keep the writer that they find as they load, so import this file first to `watch`.
+jest.mock("react-native-reanimated/lib/module/updateProps/updateProps", () => {
+  const actual = jest.requireActual(
+    "react-native-reanimated/lib/module/updateProps/updateProps",
+  );
+  return {
+    ...actual,
+    __esModule: true,
+    updatePropsJestWrapper: jest.fn(actual.updatePropsJestWrapper),
+  };
+});
 
 const PHONE = { width: 390, height: 844 };
 const stage = stageFor(PHONE, { top: 47, bottom: 34 });
@@ -53,14 +65,13 @@ export async function showOnPhone(firstProps) {
   /** The times of React's `renders`, each style that Reanimated `writes`, and the moments of either: a phone's `commits`. */
   function watch(ms) {
     const writes = [];
-    const writing = jest
-      .spyOn(reanimatedViews, "updatePropsJestWrapper")
-      .mockImplementation((view, style) =>
-        writes.push({ style, view, at: Date.now() }),
-      );
+    const write = writeStyle.getMockImplementation();
+    writeStyle.mockImplementation((view, style) =>
+      writes.push({ style, view, at: Date.now() }),
+    );
     onRender.mockClear();
     pass(ms);
-    writing.mockRestore();
+    writeStyle.mockClear().mockImplementation(write);
     const renders = onRender.mock.results.map(({ value }) => value);
     const commits = [...new Set([...renders, ...writes.map(({ at }) => at)])];
     return { renders, writes, commits };
