@@ -7,8 +7,22 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 import Words from "./Words";
 
-/** A pale bar of news, with one optional `action`: { label, onPress }. */
-export default function Strip({ icon, action, children }) {
+function StripButton(props) {
+  return (
+    <Touchable {...props} style={styles.action}>
+      <Words
+        kind="strong"
+        color={COLORS.textOnBright}
+        maxFontSizeMultiplier={1.4}
+      >
+        {props.label}
+      </Words>
+    </Touchable>
+  );
+}
+
+/** A pale bar of news, with an optional `action` and `dismissal`, each { label, onPress }. */
+export default function Strip({ icon, action, dismissal, children }) {
   return (
     <View role="status" aria-live="polite" style={styles.strip}>
       <Icon name={icon} size={16} color={COLORS.textOnBright} />
@@ -20,17 +34,8 @@ export default function Strip({ icon, action, children }) {
       >
         {children}
       </Words>
-      {action && (
-        <Touchable {...action} style={styles.action}>
-          <Words
-            kind="strong"
-            color={COLORS.textOnBright}
-            maxFontSizeMultiplier={1.4}
-          >
-            {action.label}
-          </Words>
-        </Touchable>
-      )}
+      {action && <StripButton {...action} />}
+      {dismissal && <StripButton {...dismissal} />}
     </View>
   );
 }

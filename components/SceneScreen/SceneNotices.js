@@ -9,6 +9,7 @@ import AccountNotice from "../shared/notices/AccountNotice";
 import OfflineNotice from "../shared/notices/OfflineNotice";
 import StorageNotice from "../shared/notices/StorageNotice";
 import SyncNotice from "../shared/notices/SyncNotice";
+import UnattendedNotice from "./UnattendedNotice";
 
 export default function SceneNotices() {
   const isInCamp = useAccountStore(({ camp }) => camp !== null);
@@ -21,6 +22,7 @@ export default function SceneNotices() {
       <AccountNotice />
       {isInCamp && <OfflineNotice />}
       <SyncNotice />
+      <UnattendedNotice />
       {isDemo && (
         <Strip icon="flask">Demo: camps and members are made up</Strip>
       )}

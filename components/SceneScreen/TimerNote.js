@@ -1,9 +1,16 @@
 import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
-import { TOUCH_TARGET } from "../../constants/spacing";
+import { SPACING, TOUCH_TARGET } from "../../constants/spacing";
+import { useDial, useDialPhase } from "../../hooks/SceneScreen/useDial";
 import { useJustEnded } from "../../hooks/SceneScreen/useJustEnded";
+import { usePips } from "../../hooks/SceneScreen/usePips";
+import {
+  ADDED_AT_ONCE,
+  canAddMinutes,
+} from "../../rules/sessions/addedMinutes";
 import { endOf, focusTime, isFinished } from "../../rules/sessions/session";
+import { readFocus } from "../../rules/timer/dial";
 import {
   selectCurrentSession,
   useHistoryStore,
@@ -14,9 +21,17 @@ import {
 } from "../../stores/sessions/todayStore";
 import { usePreferencesStore } from "../../stores/settings/preferencesStore";
 import { askForAlerts, useAlertsStore } from "../../stores/timer/alertsStore";
-import { useTimerStore } from "../../stores/timer/timerStore";
+import {
+  addMinutes,
+  currentSession,
+  useTimerStore,
+} from "../../stores/timer/timerStore";
 import Touchable from "../../ui/Touchable";
-import { formatOrdinal, formatSessionLength } from "../../utils/format";
+import {
+  formatDigits,
+  formatOrdinal,
+  formatSessionLength,
+} from "../../utils/format";
 import Chip from "./Chip";
 
 function JustDone() {
@@ -56,21 +71,82 @@ function AlertOffer() {
   );
 }
 
-/** The line above the controls: what was just done, or an offer to alert at zero. */
-export default function TimerNote() {
-  const mode = useHistoryStore(
-    (history) => selectCurrentSession(history)?.mode,
+function AddMinutes() {
+  const hasRoom = useDial(
+    () => Boolean(currentSession()) && canAddMinutes(currentSession()),
   );
+  if (!hasRoom) return null;
+  return (
+    <Touchable
+      label={`Add ${ADDED_AT_ONCE} minutes`}
+      secondTap="counts"
+      onPress={() => addMinutes()}
+      style={styles.line}
+    >
+      <Chip icon="add" color={COLORS.focus}>{`${ADDED_AT_ONCE} min`}</Chip>
+    </Touchable>
+  );
+}
+
+function FocusLeft() {
+  const session = useHistoryStore(selectCurrentSession);
+  if (!session) return null;
+  const { seconds } = readFocus(session, session.updatedAt);
+  const words =
+    session.mode === "remaining" ? "of focus left" : "of focus so far";
+  return (
+    <Chip icon="hourglass" color={COLORS.focus}>
+      {`${formatDigits(seconds)} ${words}`}
+    </Chip>
+  );
+}
+
+function RestDone() {
+  const { done, size } = usePips();
+  return (
+    <Chip icon="cafe" color={COLORS.fire}>
+      {done > 0 && done < size
+        ? `Next: session ${done + 1} of ${size}`
+        : "Next: a new set"}
+    </Chip>
+  );
+}
+
+function Countdown() {
+  const isCountdown = useDial(() => currentSession()?.mode === "remaining");
+  if (!isCountdown) return null;
+  return (
+    <>
+      <AlertOffer />
+      <AddMinutes />
+    </>
+  );
+}
+
+const NOTES = {
+  ready: JustDone,
+  focus: Countdown,
+  break: FocusLeft,
+  breakOver: FocusLeft,
+  rest: JustDone,
+  restOver: RestDone,
+};
+
+/** The line above the controls, which goes with the dial's phase. */
+export default function TimerNote() {
+  const Note = NOTES[useDialPhase()];
   return (
     <View style={styles.line}>
-      {!mode && <JustDone />}
-      {mode === "remaining" && <AlertOffer />}
+      <Note />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: SPACING.small,
     height: TOUCH_TARGET,
     justifyContent: "center",
     pointerEvents: "box-none",

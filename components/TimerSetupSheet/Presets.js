@@ -1,6 +1,7 @@
+import isEqual from "fast-deep-equal";
 import { useState } from "react";
 
-import { MOST_PRESETS } from "../../rules/timer/timerSetup";
+import { MOST_PRESETS, presetLengths } from "../../rules/timer/timerSetup";
 import {
   changeSetup,
   deletePreset,
@@ -21,9 +22,14 @@ function lengthsOf({ focusMinutes, breakMinutes }) {
   return `${focusMinutes} min, ${breakMinutes} min break`;
 }
 
+function setOf(preset) {
+  const { setSize, longRestMinutes } = presetLengths(preset);
+  return `${setSize} sessions, ${longRestMinutes} min rest`;
+}
+
 function PresetRow({ preset, others, isInUse }) {
   const [asking, setAsking] = useState(null);
-  const { id, label, focusMinutes, breakMinutes } = preset;
+  const { id, label } = preset;
   const stopAsking = () => setAsking(null);
   const tone = isInUse ? "goal" : "focus";
   return (
@@ -33,10 +39,10 @@ function PresetRow({ preset, others, isInUse }) {
         <IconTile icon={isInUse ? "checkmark" : "timer-outline"} tone={tone} />
       }
       title={label}
-      detail={lengthsOf(preset)}
+      detail={`${lengthsOf(preset)}\n${setOf(preset)}`}
       label={`Use ${label}: ${lengthsOf(preset)}`}
       onPress={() =>
-        changeSetup({ mode: "remaining", focusMinutes, breakMinutes })
+        changeSetup({ mode: "remaining", ...presetLengths(preset) })
       }
       actions={
         <>
@@ -79,10 +85,11 @@ function PresetRow({ preset, others, isInUse }) {
 }
 
 export default function Presets() {
-  const { presets, setup } = usePreferencesStore();
+  const { presets: own, suppliedPresets, setup } = usePreferencesStore();
+  const presets = [...own, ...suppliedPresets];
   const [isNaming, setIsNaming] = useState(false);
   const isCountdown = setup.mode === "remaining";
-  const isFull = presets.length >= MOST_PRESETS;
+  const isFull = own.length >= MOST_PRESETS;
   if (!isCountdown && presets.length === 0) return null;
   return (
     <HeadedSection title="Presets">
@@ -91,7 +98,9 @@ export default function Presets() {
           key={preset.id}
           preset={preset}
           others={presets.filter((other) => other !== preset)}
-          isInUse={isCountdown && lengthsOf(preset) === lengthsOf(setup)}
+          isInUse={
+            isCountdown && isEqual(presetLengths(preset), presetLengths(setup))
+          }
         />
       ))}
       {isCountdown && (
@@ -108,7 +117,7 @@ export default function Presets() {
       {isNaming && (
         <PresetNameDialog
           title="Name this preset"
-          message={lengthsOf(setup)}
+          message={`${lengthsOf(setup)}\n${setOf(setup)}`}
           label="Save preset"
           firstName={`${setup.focusMinutes} + ${setup.breakMinutes}`}
           others={presets}

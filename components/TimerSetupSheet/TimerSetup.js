@@ -12,6 +12,7 @@ import Strip from "../../ui/Strip";
 import Words from "../../ui/Words";
 import MinutesField from "../shared/forms/MinutesField";
 import Presets from "./Presets";
+import SetSection from "./SetSection";
 
 const MODE_OPTIONS = [
   { value: "remaining", label: "Remaining time" },
@@ -29,7 +30,7 @@ export default function TimerSetup() {
     <>
       {hasSession && (
         <Strip icon="information-circle">
-          Changes apply from your next session.
+          New lengths apply from the next session that you start.
         </Strip>
       )}
       <Choice
@@ -56,6 +57,7 @@ export default function TimerSetup() {
         limits={BREAK_LIMITS}
         onChange={(minutes) => changeSetup({ breakMinutes: minutes })}
       />
+      <SetSection />
       <Presets />
     </>
   );

@@ -1,89 +1,138 @@
 // The notifications that should exist, worked out anew from the timer's state.
+import { canAddMinutes } from "../sessions/addedMinutes.js";
 import {
   breakEndOf,
   focusTime,
   LONGEST_OPEN,
+  onPhoneClock,
   startOf,
   stateOf,
   zeroOf,
 } from "../sessions/session.js";
 import { MINUTE } from "../time/units.js";
+import { isComplete, SET_LIMITS } from "./sets.js";
+import { turnsAhead } from "./turns.js";
 
-export const ALERT_IDS = ["session-end", "break-end", "goal"];
+const END_IDS = { focus: "session-end", break: "break-end" };
+const PLACES = Array.from({ length: SET_LIMITS.max }, (_, index) => index + 1);
 
-function onPhoneClock(session, instant) {
-  return instant === null ? null : instant - (session.clockSkew ?? 0);
+export const ALERT_IDS = [
+  ...Object.values(END_IDS),
+  "goal",
+  ...PLACES.flatMap((place) =>
+    Object.values(END_IDS).map((id) => `${id}-${place}`),
+  ),
+];
+
+function focusAhead(session, turns) {
+  if (session?.mode !== "countUp")
+    return turns.filter(({ state }) => state === "focus");
+  if (stateOf(session) !== "running") return [];
+  const until = onPhoneClock(session, startOf(session) + LONGEST_OPEN);
+  return [{ from: 0, until, session }];
 }
 
-function goalInstant(session, today, now) {
-  if (stateOf(session) !== "running") return null;
+// When the stretches have given `needed` more focus, counting from an instant.
+function focusReached(stretches, { since, needed }) {
+  let left = needed;
+  for (const { from, until, session } of stretches) {
+    const begins = Math.max(from, since);
+    if (begins + left <= until)
+      return { at: begins + left, sessionId: session.id };
+    left -= Math.max(0, until - begins);
+  }
+  return null;
+}
+
+function goalAlert(stretches, today, now) {
   const goal = today.goalMinutes * MINUTE;
-  const reachedAt = now + goal - today.focusTime;
-  const isToday = reachedAt > now && reachedAt <= today.endsAt;
-  const at = isToday ? reachedAt : today.endsAt + goal;
-  const stopsAt = zeroOf(session) ?? startOf(session) + LONGEST_OPEN;
-  return at <= onPhoneClock(session, stopsAt) ? at : null;
-}
-
-function sessionAlerts(session, today, now) {
-  const sessionId = session.id;
-  return [
-    {
-      id: "session-end",
-      setting: "sessionEnd",
-      at: onPhoneClock(session, zeroOf(session)),
-      title: "Session complete",
-      text: `${session.plannedMinutes} min of focus. Nicely done.`,
-      actions: ["startAgain"],
-      isUrgent: true,
-      sessionId,
-    },
-    {
-      id: "break-end",
-      setting: "sessionEnd",
-      at: onPhoneClock(session, breakEndOf(session)),
-      title: "Break is over",
-      text: "Your session is waiting when you are ready.",
-      actions: ["resume", "finish"],
-      isUrgent: true,
-      sessionId,
-    },
-    {
-      id: "goal",
-      setting: "goalReached",
-      at: goalInstant(session, today, now),
-      title: "Night has fallen",
-      text: `You reached today's goal of ${today.goalMinutes} min.`,
-      actions: [],
-      isUrgent: false,
-      sessionId,
-    },
-  ];
-}
-
-function restAlert({ restEndsAt, lastEnded }) {
+  const needed = goal - today.focusTime;
+  const tonight = needed > 0 && focusReached(stretches, { since: now, needed });
+  const reached =
+    tonight && tonight.at <= today.endsAt
+      ? tonight
+      : focusReached(stretches, { since: today.endsAt, needed: goal });
   return {
-    id: "break-end",
-    setting: "sessionEnd",
-    at: restEndsAt,
-    title: "Rest is over",
-    text: "Ready for another session?",
+    id: "goal",
+    setting: "goalReached",
+    title: "Night has fallen",
+    text: `You reached today's goal of ${today.goalMinutes} min.`,
+    actions: [],
+    isUrgent: false,
+    ...reached,
+  };
+}
+
+function focusEndWords({ session }, rest) {
+  const { id, plannedMinutes } = session;
+  const kind = isComplete(rest?.progress) ? "long rest" : "rest";
+  const next = rest ? `Your ${kind} has begun.` : "Nicely done.";
+  return {
+    title: "Session complete",
+    text: `${plannedMinutes} min of focus. ${next}`,
     actions: ["startAgain"],
+    sessionId: id,
+  };
+}
+
+function restEndWords({ afterId, progress }, focus) {
+  const title = "Rest is over";
+  if (focus) {
+    const { place, size } = focus.session.set;
+    return { title, text: `Session ${place} of ${size} has begun.` };
+  }
+  return {
+    title,
+    text: `Ready for another ${isComplete(progress) ? "set" : "session"}?`,
+    actions: ["startAgain"],
+    sessionId: afterId,
+  };
+}
+
+// Later turns go by their place in the set, so that none replaces one that is just coming due.
+function turnEndAlert(turn, index, turns) {
+  const isFocus = turn.state === "focus";
+  const place = turn.session?.set?.place ?? turn.progress?.done;
+  return {
+    id: END_IDS[turn.state] + (index > 0 ? `-${place}` : ""),
+    setting: "sessionEnd",
+    at: turn.until,
     isUrgent: true,
-    sessionId: lastEnded?.sessionId,
+    ...(isFocus ? focusEndWords : restEndWords)(turn, turns[index + 1]),
+  };
+}
+
+function breakAlert(session) {
+  return {
+    id: END_IDS.break,
+    setting: "sessionEnd",
+    at: onPhoneClock(session, breakEndOf(session)),
+    title: "Break is over",
+    text: "Your session is waiting when you are ready.",
+    actions: ["resume", "finish"],
+    isUrgent: true,
+    sessionId: session.id,
   };
 }
 
 /**
- * The alerts { id, at, title, text, actions, isUrgent, sessionId } still to come.
+ * The alerts { id, at, title, text, actions, isUrgent, sessionId } still to come,
+ * up to the end of an automatic run.
  * Only a timer running out is urgent enough to break into Do Not Disturb.
  * `today` is { focusTime, goalMinutes, endsAt }; `allowed` holds the switches.
  */
 export function wantedAlerts({ session, timer, today, allowed, now }) {
-  const alerts = session
-    ? sessionAlerts(session, today, now)
-    : [restAlert(timer)];
-  return alerts.filter(({ at, setting }) => at > now && allowed[setting]);
+  const turns = turnsAhead({ session, timer });
+  return [
+    ...turns.map(turnEndAlert),
+    ...(session ? [breakAlert(session)] : []),
+    goalAlert(focusAhead(session, turns), today, now),
+  ].filter(({ at, setting }) => at > now && allowed[setting]);
+}
+
+// Android has room for three.
+function focusActions(session) {
+  return ["break", ...(canAddMinutes(session) ? ["addMinutes"] : []), "finish"];
 }
 
 /** The ongoing notification, which counts down to or up from `countsAt`; null for none. */
@@ -96,7 +145,7 @@ export function wantedStatus(session, now) {
   );
   return {
     title: isOnBreak ? "On a break" : "Focusing",
-    actions: [isOnBreak ? "resume" : "break", "finish"],
+    actions: isOnBreak ? ["resume", "finish"] : focusActions(session),
     sessionId: session.id,
     countsDown: endsAt !== null,
     countsAt: endsAt ?? now - focusTime(session, now),

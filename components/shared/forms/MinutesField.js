@@ -16,7 +16,7 @@ import Slider from "../../../ui/Slider";
 import Words from "../../../ui/Words";
 
 /**
- * Minutes to type, slide or step. `onChange` hears only values within `limits`;
+ * Minutes, or another `unit`, to type, slide or step. `onChange` hears only values within `limits`;
  * what was typed counts as it is typed, unless that `waitsForBlur`.
  */
 export default function MinutesField({
@@ -24,6 +24,7 @@ export default function MinutesField({
   value,
   limits,
   step = 1,
+  unit,
   waitsForBlur,
   onChange,
   onProblemChange,
@@ -76,7 +77,7 @@ export default function MinutesField({
           {label}
         </Words>
         <Input
-          label={`${label} minutes`}
+          label={`${label} ${unit ?? "minutes"}`}
           value={text}
           isInvalid={Boolean(problem)}
           inputMode="numeric"
@@ -86,7 +87,7 @@ export default function MinutesField({
           style={styles.number}
         />
         <Words kind="small" aria-hidden>
-          min
+          {unit ?? "min"}
         </Words>
       </View>
       <View style={styles.line}>

@@ -27,7 +27,9 @@ export default function ZeroNotice() {
   if (ranOutAt === null || ranOutAt <= seenOnOpening) return null;
   return (
     <TimerStrip action={{ label: "Start again", onPress: start }}>
-      Your countdown has ended.
+      {phase === "restOver"
+        ? "Your rest is over."
+        : "Your countdown has ended."}
     </TimerStrip>
   );
 }
