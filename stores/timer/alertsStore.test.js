@@ -86,7 +86,7 @@ test("the ongoing countdown is quiet, and its buttons work the timer", async () 
     phone.channels.find(({ id }) => id === status().android.channelId)
       .importance,
   ).toBe(AndroidImportance.LOW);
-  expect(buttons()).toEqual(["Break", "Finish"]);
+  expect(buttons()).toEqual(["Break", "Add 5 minutes", "Finish"]);
   await pressInBackground(status(), "break");
   expect(buttons()).toEqual(["Resume", "Finish"]);
   await pressInBackground(status(), "finish");
