@@ -58,6 +58,18 @@ test("an evening from 20:00 until 01:36 earns its night, its alert and its log",
   expect(morning.today()).toMatchObject({ minutes: 0, isNight: false });
 });
 
+test("an automatic set across midnight stays on its evening, with the app dead", async () => {
+  const { phone, app } = await memberAt(tokyo("23:30"), { dayEndHour: 4 });
+  await app.changeSetup({
+    mode: "remaining",
+    startsRests: true,
+    startsSessions: true,
+  });
+  app.start();
+  const again = await reopenAt(phone, late("02:00"));
+  expect([shownDate(), again.today().minutes]).toEqual(["2027-01-12", 100]);
+});
+
 test("made later at 00:30, the evening is today again, and has one log", async () => {
   const { phone, app } = await memberAt(late("00:30"), { goalMinutes: 60 });
   await app.saveSessions([

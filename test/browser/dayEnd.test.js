@@ -17,7 +17,7 @@ test("an evening from 20:00 until 01:36 earns its night and its log", async () =
   await phone.shows("day-end", "midnight");
   assert.ok(await phone.button("End my day earlier").isDisabled());
   await phone.button("End my day later").dblclick();
-  await phone.shows("day-end", /2:00/);
+  await phone.shows("day-end", "02:00");
   await assertAccessible(phone.page);
   await phone.tap("Go back");
 
@@ -44,5 +44,8 @@ test("an evening from 20:00 until 01:36 earns its night and its log", async () =
   await phone.tap("Records");
   await phone.tap("Day");
   await phone.sees("20:00 – 01:36");
-  await phone.shows("bar-chart", /02:00.*08:00.*14:00.*20:00/s);
+  const chart = phone.page.getByTestId("bar-chart");
+  const { width } = await chart.boundingBox();
+  await chart.click({ position: { x: width - 4, y: 80 } });
+  await phone.shows("bar-chart-reading", /^01:00 – 02:00: 3\d min/);
 });
