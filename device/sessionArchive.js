@@ -85,11 +85,11 @@ export async function updateShelves(months, change, alongside = []) {
   });
 }
 
-/** Merges sessions into storage, all or none, and resolves with the merged versions. */
-export async function storeSessions(sessions, { areOwn } = {}) {
+/** Merges sessions into storage with the `options` of `shelve`, all or none, and resolves with the merged versions. */
+export async function storeSessions(sessions, options) {
   let stored;
   await updateShelves([...new Set(sessions.map(monthOf))], (shelves) => {
-    const { changed, merged } = shelve(shelves, sessions, { areOwn });
+    const { changed, merged } = shelve(shelves, sessions, options);
     stored = merged;
     return changed;
   });

@@ -1,5 +1,6 @@
 import { useOpenElsewhere } from "../../hooks/shared/useOpenElsewhere";
 import { reasonToAskForEnd } from "../../rules/sessions/sessionClock";
+import { isWatched } from "../../rules/sessions/watching";
 import {
   selectCurrentSession,
   useHistoryStore,
@@ -26,7 +27,7 @@ export default function SessionEndDialog() {
       key={session.id + reason}
       session={session}
       reason={reason}
-      isElsewhere={!ownReason}
+      isElsewhere={!ownReason || isWatched(own)}
       onKeep={
         reason === "tooLong"
           ? (latest) => finishAnywhere(session, latest)

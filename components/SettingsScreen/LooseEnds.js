@@ -1,4 +1,5 @@
 import { useUnsent } from "../../hooks/SettingsScreen/useUnsent";
+import { isWatched } from "../../rules/sessions/watching";
 import {
   selectCurrentSession,
   useHistoryStore,
@@ -7,10 +8,13 @@ import Words from "../../ui/Words";
 
 /** What leaving would cut short: the running session, and all that is unsent, whose `fate` follows. */
 export default function LooseEnds({ fate }) {
-  const isRunning = useHistoryStore(selectCurrentSession) !== null;
+  const session = useHistoryStore(selectCurrentSession);
   const unsent = useUnsent();
   const sentences = [
-    isRunning && "Your running session will end.",
+    session &&
+      (isWatched(session)
+        ? "Your session carries on, on your other device."
+        : "Your running session will end."),
     unsent.length > 0 &&
       `Not sent to your account yet: ${unsent.join(", ")}. ${fate}`,
   ].filter(Boolean);

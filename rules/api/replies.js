@@ -70,6 +70,7 @@ const Session = v.object({
   startedAt: text,
   endedAt: textOrNull,
   state: text,
+  clockTime: v.optional(text),
   events: v.array(
     v.object({ id: text, sessionId: text, kind: text, at: text }),
   ),

@@ -1,7 +1,5 @@
 import {
   breakEndOf,
-  LONGEST_OPEN,
-  startOf,
   sessionTime,
   stateOf,
   zeroOf,
@@ -15,27 +13,28 @@ export function presenceStateOf({ session, restEndsAt, now }) {
   return stateOf(session) === "onBreak" ? "break" : "focus";
 }
 
-/** Whether a session is being focused on at this moment, or is within a break's length. */
-export function isUnderWay(session, now) {
-  if (stateOf(session) !== "running") return breakEndOf(session) > now;
-  return now < (zeroOf(session) ?? startOf(session) + LONGEST_OPEN);
-}
-
 /**
  * The body of a presence update. In the background the phone may never check in
  * again, so it says until when its session will go on, or that it is leaving.
+ * `comingTurns` follow the present one by themselves, as { state, until } on the phone's clock.
  */
 export function presenceUpdate({
   session,
   restEndsAt,
+  comingTurns = [],
   appearMode,
+  isAppearModeSent,
   todayFocusTime,
   isInForeground,
   now,
 }) {
   const state = presenceStateOf({ session, restEndsAt, now });
-  // The server may not have heard of this appearMode yet.
-  if (!appearsIn(state, appearMode)) return LEAVING;
+  const appearsLater =
+    !isInForeground &&
+    comingTurns.some((turn) => appearsIn(turn.state, appearMode));
+  // A server that hasn't heard of this appearMode would show what it hides.
+  if (!appearsIn(state, appearMode) && !(appearsLater && isAppearModeSent))
+    return LEAVING;
   const minutes = todayFocusTime / MINUTE;
   const update = { state, todayMinutes: toHundredths(minutes) };
   if (state === "idle")
@@ -48,11 +47,16 @@ export function presenceUpdate({
   // Even an open app may fall silent, and its last check-in would outlast a zero this near.
   const isZeroNear = state === "focus" && until - time < FRESH_FOR;
   if (isInForeground && !isZeroNear) return update;
+  const turns = comingTurns.map((turn) => ({
+    state: turn.state,
+    until: toIsoTime(turn.until + time - now),
+  }));
   // Unrounded, so that counting on to zero comes to the very minute.
   return {
     state,
     todayMinutes: minutes,
     until: toIsoTime(until),
     sentAt: toIsoTime(time),
+    ...(!isInForeground && turns.length > 0 && { turns }),
   };
 }

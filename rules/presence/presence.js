@@ -1,20 +1,26 @@
 // A check-in is { state, todayMinutes, checkedInAt, expiresAt }, on the server's clock.
-// It may have the `device` that made it, and `focusEndsAt`.
+// It may have the `device` that made it, `focusEndsAt`, and the `turns` of comingTurns.js.
 import * as v from "valibot";
 
 import { InstantSchema } from "../input/fields.js";
+import { hasRunOut } from "../sessions/addedMinutes.js";
 import { lastEvent, stateOf } from "../sessions/session.js";
 import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
 import { dayAt, startOfDay } from "../time/memberDay.js";
 import { MINUTE, SECOND } from "../time/units.js";
+import {
+  ComingTurnsSchema,
+  focusMinutesIn,
+  LONGEST_HOLD,
+  turnAt,
+  turnsFrom,
+} from "./comingTurns.js";
 
 export const PRESENCE_STATES = ["focus", "break", "idle"];
 /** A check-in shows its member for this long. */
 export const FRESH_FOR = 2 * MINUTE;
 /** How often an open app checks in, so that one lost check-in does no harm. */
 export const CHECK_IN_EVERY = 45 * SECOND;
-/** The furthest ahead that `until` is honoured. */
-export const LONGEST_HOLD = 180 * MINUTE;
 /** The update of a member who goes, and tells nothing else. */
 export const LEAVING = { state: "idle", todayMinutes: 0, isLeaving: true };
 
@@ -37,13 +43,21 @@ export const PresenceSchema = v.object({
     v.maxValue(MOST_MINUTES, NOT_MINUTES),
   ),
   until: v.nullish(InstantSchema),
+  turns: v.nullish(ComingTurnsSchema),
   sentAt: v.nullish(InstantSchema),
   isLeaving: v.nullish(v.boolean("Must be true or false")),
 });
 
+function withTurns(checkIn, turns) {
+  const { state, until } = turns.at(-1);
+  const expiresAt = Math.max(checkIn.expiresAt, until);
+  const focusEndsAt = state === "focus" ? until : undefined;
+  return { ...checkIn, turns, expiresAt, focusEndsAt };
+}
+
 /** What the server keeps of an update that PresenceSchema has read. */
 export function toCheckIn(
-  { state, todayMinutes, until, sentAt, isLeaving },
+  { state, todayMinutes, until, turns: coming, sentAt, isLeaving },
   now,
   device,
 ) {
@@ -51,12 +65,17 @@ export function toCheckIn(
   const hold = Math.max(0, Math.min(asked, LONGEST_HOLD));
   const expiresAt = isLeaving ? 0 : now + Math.max(FRESH_FOR, hold);
   const checkIn = { state, todayMinutes, checkedInAt: now, expiresAt, device };
+  if (hold > 0 && coming?.length > 0 && !isLeaving) {
+    const present = { state, from: now, until: now + hold };
+    return withTurns(checkIn, turnsFrom(present, coming, until));
+  }
   if (!until || state !== "focus") return checkIn;
   return { ...checkIn, focusEndsAt: now + hold };
 }
 
-function stateAt({ state, focusEndsAt }, now) {
-  return focusEndsAt <= now ? "idle" : state;
+function stateAt({ state, focusEndsAt, turns }, now) {
+  if (focusEndsAt <= now) return "idle";
+  return turns ? turnAt(turns, now).state : state;
 }
 
 /**
@@ -137,11 +156,12 @@ export function onlyRenews(checkIn, before) {
 export function minutesOfCheckIn(checkIn, calendar, now) {
   const countedTo = Math.min(now, checkIn.focusEndsAt ?? now);
   const today = isHeld(checkIn) && dayAt(now, calendar);
-  if (today && today !== dayAt(checkIn.checkedInAt, calendar)) {
-    const atDayStart = { state: checkIn.state, todayMinutes: 0 };
-    return countOn(atDayStart, countedTo - startOfDay(today, calendar));
-  }
-  return countOn(checkIn, countedTo - checkIn.checkedInAt);
+  const isNewDay = today && today !== dayAt(checkIn.checkedInAt, calendar);
+  const since = isNewDay ? startOfDay(today, calendar) : checkIn.checkedInAt;
+  const todayMinutes = isNewDay ? 0 : checkIn.todayMinutes;
+  return checkIn.turns
+    ? todayMinutes + focusMinutesIn(checkIn.turns, since, now)
+    : countOn({ state: checkIn.state, todayMinutes }, countedTo - since);
 }
 
 /** The { state, todayMinutes } that a check-in has come to by now. */
@@ -163,7 +183,11 @@ export function checkInAfterSync(checkIn, session, { calendar, now }) {
   // A rest is a break that begins just after a finish.
   const tolerance = checkIn.state === "break" ? 0 : CLOCK_TOLERANCE;
   const isOldNews = changedAt < checkIn.checkedInAt - tolerance;
-  if (state === "focus" || state === checkIn.state || isOldNews) return null;
+  if (state === "focus" || isOldNews) return null;
+  const isForeseen = checkIn.turns
+    ? !session.deletedAt && hasRunOut(session)
+    : state === checkIn.state;
+  if (isForeseen) return null;
   return {
     state,
     todayMinutes: minutesOfCheckIn(checkIn, calendar, now),

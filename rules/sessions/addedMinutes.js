@@ -42,7 +42,7 @@ export function hasRunOut(session) {
   return (
     session.mode === "remaining" &&
     isFinished(session) &&
-    originOfEnd(session) === "finish" &&
+    originOfEnd(session) !== "edit" &&
     focusTime(session, endOf(session)) === session.plannedMinutes * MINUTE
   );
 }

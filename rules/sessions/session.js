@@ -31,6 +31,11 @@ export function lastEvent({ events }) {
   return events[events.length - 1];
 }
 
+/** Its start, or its latest Break or Resume. */
+export function lastTap(session) {
+  return session.events.at(isFinished(session) ? -2 : -1);
+}
+
 /** "running", "onBreak" or "finished". */
 export function stateOf(session) {
   return STATE_AFTER[lastEvent(session).kind];

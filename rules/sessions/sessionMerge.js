@@ -1,6 +1,6 @@
 import { hasSameSubject, laterSubject } from "../subjects/subject.js";
-import { withMinutesAddedIn } from "./addedMinutes.js";
-import { endOf, isFinished, originOfEnd } from "./session.js";
+import { hasRunOut, withMinutesAddedIn } from "./addedMinutes.js";
+import { endOf, isFinished, lastTap, originOfEnd } from "./session.js";
 import { SESSION_FIELDS } from "./sessionFields.js";
 
 const CONTENT_NAMES = Object.keys(SESSION_FIELDS).filter(
@@ -26,7 +26,22 @@ function rankOf(session) {
   return RANKS[isFinished(session) ? originOfEnd(session) : "open"];
 }
 
+// A zero or a guess is only as good as the taps that were known when it was made.
+function isEndedByHand(session) {
+  return rankOf(session) >= RANKS.finish && !hasRunOut(session);
+}
+
+function tapCount(session) {
+  return session.events.length - (isFinished(session) ? 1 : 0);
+}
+
 function outranks(challenger, holder) {
+  const isByHand = isEndedByHand(challenger);
+  if (isByHand !== isEndedByHand(holder)) return isByHand;
+  const lead =
+    lastTap(challenger).at - lastTap(holder).at ||
+    tapCount(challenger) - tapCount(holder);
+  if (!isByHand && lead !== 0) return lead > 0;
   const rank = rankOf(challenger);
   if (rank !== rankOf(holder)) return rank > rankOf(holder);
   if (rank === RANKS.finish && endOf(challenger) !== endOf(holder)) {
@@ -45,8 +60,10 @@ function outranks(challenger, holder) {
 // What an open session knows of its phone's clock never syncs, and only grows.
 function clockMarks(first, second) {
   const seenAt = latest(first.seenAt, second.seenAt);
-  const clockSkew = latest(first.clockSkew, second.clockSkew) ?? 0;
-  return seenAt ? { seenAt, clockSkew } : {};
+  const skews = [first, second]
+    .filter((version) => version.seenAt)
+    .map((version) => version.clockSkew ?? 0);
+  return seenAt ? { seenAt, clockSkew: Math.max(...skews) } : {};
 }
 
 // It never changes, but an older app's edit comes without it.
@@ -70,7 +87,8 @@ export function isSameVersion(first, second) {
  * Two versions of one session as one, the same in any order: a deletion beats
  * an edit, a later restore beats the deletion, an edit beats a finish, which
  * beats running, the earlier of two finishes stands, and otherwise the later
- * change wins. Minutes added in either stay.
+ * change wins. But a zero or a presumed end gives way to a later Break or Resume.
+ * Minutes added in either stay.
  * `syncedAt` survives only on a version that the server is known
  * to hold. `held` may be missing.
  */

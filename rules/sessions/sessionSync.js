@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import {
   describeIssues,
+  InstantSchema,
   NOT_A_LIST,
   wholeNumberSchema,
 } from "../input/fields.js";
@@ -88,6 +89,12 @@ export function rejection(id, error, message = REJECTIONS[error]) {
   };
 }
 
+// How far the session's own clock is ahead of the server's, for the other devices to follow.
+function clockOf({ clockTime }, now) {
+  const { success, output } = v.safeParse(InstantSchema, clockTime);
+  return success ? { clockAhead: output - now } : {};
+}
+
 function readOne(sent, { userId, now }) {
   const { output, issues } = v.safeParse(ExchangedSessionSchema, sent, {
     abortEarly: true,
@@ -99,7 +106,7 @@ function readOne(sent, { userId, now }) {
   if (lastEvent(output).at > now + CLOCK_TOLERANCE) {
     return rejection(output.id, "in_future");
   }
-  return { ...output, userId, syncedAt: null };
+  return { ...output, ...clockOf(sent, now), userId, syncedAt: null };
 }
 
 /** Sorts an upload into the `accepted` sessions, now the account's, and the `rejected`. */

@@ -1,6 +1,8 @@
 // How a server answers a sync. Each change to an account's sessions takes its
 // next version number, and a phone's cursor is the last one that it has seen.
 import { withEchoedSubjectRedated } from "../subjects/subject.js";
+import { toIsoTime } from "../time/units.js";
+import { isFinished } from "./session.js";
 import { toExchangedSession } from "./sessionExchange.js";
 import { isSameVersion, mergeVersions } from "./sessionMerge.js";
 import {
@@ -69,13 +71,21 @@ export function takePage(changes, { after, merged, limit }) {
   return { page, version: page.at(-1)?.version ?? after };
 }
 
+function toDownload(session, now) {
+  const sent = toExchangedSession(session);
+  if (isFinished(session) || session.clockAhead === undefined) return sent;
+  return { ...sent, clockTime: toIsoTime(now + session.clockAhead) };
+}
+
 /** The reply to a sync. `account` is { id, sessionVersion } as before the upload. */
 export function syncReply(
   account,
-  { after, merged, rejected, page, version, remaining },
+  { after, merged, rejected, page, version, remaining, now },
 ) {
   return {
-    sessions: [...byId([...merged, ...page]).values()].map(toExchangedSession),
+    sessions: [...byId([...merged, ...page]).values()].map((session) =>
+      toDownload(session, now),
+    ),
     cursor: cursorAt(account.id, version),
     rejected,
     hasMore: remaining > 0,

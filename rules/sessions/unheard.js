@@ -9,6 +9,12 @@ import {
   withPresumedEnd,
 } from "./session.js";
 
+/** A session whose end was only presumed, as it was before that. */
+export function asStillOpen(session) {
+  if (!isFinished(session)) return session;
+  return { ...session, events: session.events.slice(0, -1) };
+}
+
 function asLastHeard(session) {
   return withPresumedEnd(session, lastEvent(session).at, () => "");
 }

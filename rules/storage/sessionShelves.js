@@ -1,7 +1,8 @@
-// Sessions are kept on shelves: "open" for the ones running on this phone, and
+// Sessions are kept on shelves: "open" for the ones on this phone's dial, and
 // one per UTC month of starting ("2027-01") for all others.
-import { isFinished, startOf } from "../sessions/session.js";
+import { isFinished, lastTap, startOf } from "../sessions/session.js";
 import { mergeVersions } from "../sessions/sessionMerge.js";
+import { withHeardMark } from "../sessions/watching.js";
 import { dateAt } from "../time/calendar.js";
 
 export const OPEN_SHELF = "open";
@@ -32,11 +33,28 @@ export function countsFor(session, accountId) {
   return !accountId || !session.userId || session.userId === accountId;
 }
 
+// An open session on a month's shelf was never worked here.
+function knowsTap(tapId, running, filed) {
+  const held = running ?? (filed && isFinished(filed) ? filed : null);
+  return held?.events.some(({ id }) => id === tapId);
+}
+
+// The dial keeps the clock that it took the session with, as each reading of it differs a little.
+function withoutClock({ seenAt, clockSkew, ...session }) {
+  return session;
+}
+
 /**
  * Merges sessions into shelves. Gives the shelves that `changed` and the
- * `merged` sessions. With `areOwn`, unfinished ones run on this phone.
+ * `merged` sessions. Unfinished ones come onto the dial if they `areOwn`, or
+ * `areHeard` from the account, and leave it if they `areLeft` to another device.
+ * A heard tap with the id `ownTapId` counts as made here.
  */
-export function shelve(shelves, sessions, { areOwn = false } = {}) {
+export function shelve(
+  shelves,
+  sessions,
+  { areOwn, areHeard, areLeft, ownTapId } = {},
+) {
   const contents = new Map();
   const changedNames = new Set();
 
@@ -54,9 +72,16 @@ export function shelve(shelves, sessions, { areOwn = false } = {}) {
     const { id } = incoming;
     const month = monthOf(incoming);
     const [running, filed] = [shelf(OPEN_SHELF).get(id), shelf(month).get(id)];
-    const session = mergeVersions(running, mergeVersions(filed, incoming));
-    const isOpen =
-      (areOwn || running) && !isFinished(session) && !session.deletedAt;
+    const taken = areHeard && running ? withoutClock(incoming) : incoming;
+    const version = mergeVersions(running, mergeVersions(filed, taken));
+    const tapId = lastTap(version).id;
+    const session = withHeardMark(
+      version,
+      [running, filed, incoming],
+      areHeard && tapId !== ownTapId && !knowsTap(tapId, running, filed),
+    );
+    const isOnDial = (areOwn || areHeard || running) && !areLeft;
+    const isOpen = isOnDial && !isFinished(session) && !session.deletedAt;
     const [home, other] = isOpen ? [OPEN_SHELF, month] : [month, OPEN_SHELF];
     shelf(home).set(id, session);
     changedNames.add(home);

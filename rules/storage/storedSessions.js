@@ -3,7 +3,7 @@
 // [id, userId, plannedMinutes, breakMinutes, timeZone, updatedAt, deletedAt,
 //  restoredAt, syncedAt, events, seenAt, clockSkew, extras], each event being
 // [id, kind, at]. That order is fixed. Every other field of sessionFields.js
-// goes by name in `extras`, and the last three are left off when empty.
+// goes by name in `extras`, as does `heardTapId`. The last three are left off when empty.
 import * as v from "valibot";
 
 import { LATEST_INSTANT } from "../input/fields.js";
@@ -55,6 +55,7 @@ function endOfRow(session) {
   for (const name of EXTRA_NAMES) {
     if (session[name] != null) extras[name] = session[name];
   }
+  if (session.heardTapId) extras.heardTapId = session.heardTapId;
   const hasClockMarks = !isFinished(session) && session.seenAt;
   const marks = hasClockMarks ? [session.seenAt, session.clockSkew] : [0, 0];
   if (Object.keys(extras).length > 0) return [...marks, extras];
@@ -62,6 +63,7 @@ function endOfRow(session) {
 }
 
 function isKnownExtra(name, value) {
+  if (name === "heardTapId") return typeof value === "string";
   if (!EXTRA_NAMES.includes(name)) return false;
   const { isTime, schema } = SESSION_FIELDS[name];
   return v.is(isTime ? instant : schema, value);

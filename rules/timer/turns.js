@@ -9,6 +9,7 @@ import {
   withFinish,
   zeroOf,
 } from "../sessions/session.js";
+import { isWatched } from "../sessions/watching.js";
 import { MINUTE } from "../time/units.js";
 import { isComplete, progressAfter, SET_LAPSES_AFTER } from "./sets.js";
 
@@ -17,17 +18,34 @@ const LONGEST_STEM = 48;
 
 export const NO_REST = { restEndsAt: null, restMinutes: null, upNext: null };
 
+function placeInRun(id) {
+  const [, stem, count = 0] = id.match(/^(.+?)(?:\.(\d{1,6}))?$/);
+  return { stem: stem.slice(0, LONGEST_STEM), count: Number(count) };
+}
+
 // Two devices that both begin the next session must make one session.
 function idAfter(id) {
-  const [, stem, count = 0] = id.match(/^(.+?)(?:\.(\d{1,6}))?$/);
-  return `${stem.slice(0, LONGEST_STEM)}.${Number(count) + 1}`;
+  const { stem, count } = placeInRun(id);
+  return `${stem}.${count + 1}`;
+}
+
+function startIdOf(id) {
+  return `${id}.start`;
+}
+
+/** Whether a session's id is that of one which followed another by itself, directly or not. */
+export function comesLaterInRun(id, earlierId) {
+  const [later, earlier] = [id, earlierId].map(placeInRun);
+  return later.stem === earlier.stem && later.count > earlier.count;
 }
 
 // All else, such as its subject, is inherited.
 function planAfter(session, place) {
+  const id = idAfter(session.id);
   return {
     ...session,
-    id: idAfter(session.id),
+    id,
+    heardTapId: isWatched(session) ? startIdOf(id) : undefined,
     plannedMinutes: firstPlannedMinutes(session),
     set: { ...session.set, place },
     addedMinutes: undefined,
@@ -72,7 +90,7 @@ export function begunFrom(plan, instant) {
     userId,
     timeZone,
     now,
-    newId: () => `${plan.id}.start`,
+    newId: () => startIdOf(plan.id),
   });
   return { ...plan, ...fresh, id: plan.id, seenAt: plan.clockSkew && now };
 }

@@ -42,7 +42,7 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
     for (const person of byId.values()) {
       const { checkIn, sockets } = person;
       if (checkIn?.expiresAt > at) {
-        if (checkIn.focusEndsAt <= at) roster.update(person);
+        if (checkIn.turns || checkIn.focusEndsAt <= at) roster.update(person);
         continue;
       }
       // A check-in to leave is kept a while, to outrank older ones from other servers.

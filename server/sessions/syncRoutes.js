@@ -66,6 +66,7 @@ async function sync(call) {
   const { merged, turnedAway } = upload;
   const after = versionOfCursor(userId, body.cursor);
   return syncReply(user, {
+    now: now(),
     after,
     merged,
     rejected: [...rejected, ...turnedAway],

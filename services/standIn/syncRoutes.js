@@ -52,6 +52,7 @@ function sync({ account, body, now }) {
     limit: body.limit,
   });
   return syncReply(before, {
+    now,
     after,
     merged,
     rejected: [...rejected, ...turnedAway],

@@ -7,6 +7,7 @@ import { ignoreApiError } from "../api/ignoreApiError";
 import { syncChanges, syncToday } from "../sessions/syncStore";
 import { takeAccountProfile, useProfileStore } from "../settings/profileStore";
 import { readClock } from "../timer/clockStore";
+import { stopWatching } from "../timer/otherDevices";
 import { currentSession, settleRunningSession } from "../timer/timerStore";
 import { forgetAccount } from "./accountAccess";
 import { changeAccount, currentAccountId } from "./accountStore";
@@ -87,8 +88,9 @@ function sendWhatThereIsTimeFor() {
   });
 }
 
-/** Ends the running session, tries briefly to send what is unsent, and signs out, offline too. */
+/** Ends the session that this device works, tries briefly to send what is unsent, and signs out, offline too. */
 export async function signOut() {
+  stopWatching();
   settleRunningSession();
   if (currentAccountId()) await sendWhatThereIsTimeFor();
   await forgetAccount();

@@ -1,15 +1,17 @@
 // Who else is in the scene, and this member's own check-ins.
 import { create } from "zustand";
 
-import { isUnderWay, presenceUpdate } from "../../rules/presence/ownPresence";
+import { presenceUpdate } from "../../rules/presence/ownPresence";
 import { foldPresenceList } from "../../rules/presence/presenceList";
+import { turnsAhead } from "../../rules/timer/turns";
 import { currentAccountId, useAccountStore } from "../account/accountStore";
 import { callApi } from "../api/callApi";
 import { useConnectionStore } from "../api/connectionStore";
 import { ignoreApiError } from "../api/ignoreApiError";
-import { sessionsNearToday, todayFocusTime } from "../sessions/todayStore";
+import { todayFocusTime } from "../sessions/todayStore";
 import { useProfileStore } from "../settings/profileStore";
 import { readClock, useClockStore } from "../timer/clockStore";
+import { isWatching } from "../timer/otherDevices";
 import { currentSession, useTimerStore } from "../timer/timerStore";
 
 /** `members` is by userId, for the camp `campId`. */
@@ -29,6 +31,8 @@ export function clearPresence() {
   usePresenceStore.setState(usePresenceStore.getInitialState());
 }
 
+let hasSpokenLast = false;
+
 /** Tells the camp what the member is doing. A phone in the background can't trust its socket, and goes `overHttp`. */
 export async function checkIn({
   overHttp = !useClockStore.getState().isInForeground,
@@ -37,19 +41,22 @@ export async function checkIn({
   const clock = readClock();
   const { now } = clock;
   const session = currentSession();
-  // The phone that runs the session speaks for the account.
-  if (
-    !session &&
-    sessionsNearToday(clock).some((other) => isUnderWay(other, now))
-  )
-    return;
+  const timer = useTimerStore.getState();
+  const { appearMode, unsentFields } = useProfileStore.getState();
+  // The device that works the session speaks for the account. One that has just handed
+  // over puts its last word right, as if locked, since the other may be.
+  const isHandedOver = isWatching();
+  if (isHandedOver && !hasSpokenLast) return;
+  hasSpokenLast = Boolean(session) && !isHandedOver;
   const { isInForeground } = useClockStore.getState();
   const body = presenceUpdate({
     session,
-    restEndsAt: useTimerStore.getState().restEndsAt,
-    appearMode: useProfileStore.getState().appearMode,
+    restEndsAt: timer.restEndsAt,
+    comingTurns: turnsAhead({ session, timer }).slice(1),
+    appearMode,
+    isAppearModeSent: !unsentFields.includes("appearMode"),
     todayFocusTime: todayFocusTime(clock),
-    isInForeground,
+    isInForeground: isInForeground && !isHandedOver,
     now,
   });
   const { socket } = useConnectionStore.getState();

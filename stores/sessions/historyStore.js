@@ -9,7 +9,7 @@ import {
   updateShelves,
 } from "../../device/sessionArchive";
 import { startsTouching } from "../../rules/records/days";
-import { startOf } from "../../rules/sessions/session";
+import { newestOf } from "../../rules/sessions/rivalSessions";
 import {
   monthsBetween,
   OPEN_SHELF,
@@ -34,13 +34,9 @@ function changeLocally(edit) {
   }));
 }
 
-/** The session running on this phone, if any. Of several, it is the last to have begun. */
+/** The session on the dial, whichever device began it. Of several, it is the last to have begun. */
 export function selectCurrentSession({ shelves }) {
-  return shelves[OPEN_SHELF].reduce(
-    (newest, open) =>
-      newest && startOf(newest) > startOf(open) ? newest : open,
-    null,
-  );
+  return newestOf(shelves[OPEN_SHELF]);
 }
 
 /** The months whose sessions can touch a range of dates. */
@@ -59,12 +55,14 @@ function absorbSessions(sessions, options) {
   changeLocally((state) => withSessions(state, sessions, options));
 }
 
-/** Stores and then shows what sync has brought or marked. Rejects if storage fails. */
-export async function saveSyncedSessions(sessions) {
+/** Stores and then shows what sync has brought or marked, with the `options` of `shelve`. Rejects if storage fails. */
+export async function saveSyncedSessions(sessions, options = {}) {
   if (sessions.length === 0) return;
-  const stored = await storeSessions(sessions);
+  const stored = await storeSessions(sessions, options);
   if (stored.length === 0) return;
-  useHistoryStore.setState((state) => withSessions(state, stored));
+  useHistoryStore.setState((state) =>
+    withSessions(state, stored, { areOwn: options.areHeard }),
+  );
 }
 
 // A merge never takes an account off a session, but another tab may have.

@@ -3,7 +3,7 @@ import * as v from "valibot";
 
 import { listUnsyncedMonths, readShelves } from "../../device/sessionArchive";
 import { ACCOUNT_REFUSALS } from "../../rules/api/refusals";
-import { endOf, isFinished } from "../../rules/sessions/session";
+import { endOf, isFinished, sessionTime } from "../../rules/sessions/session";
 import {
   ExchangedSessionSchema,
   toExchangedSession,
@@ -13,8 +13,9 @@ import {
   nextBatchSize,
   takeBatch,
 } from "../../rules/sessions/sessionSync";
+import { onItsOwnClock } from "../../rules/sessions/watching";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
-import { DAY } from "../../rules/time/units";
+import { DAY, toIsoTime } from "../../rules/time/units";
 import {
   changeAccount,
   currentAccountId,
@@ -26,6 +27,7 @@ import { useConnectionStore } from "../api/connectionStore";
 import { oneAtATime } from "../api/oneAtATime";
 import { whenStored } from "../storage/storageStore";
 import { readClock } from "../timer/clockStore";
+import { takeHeardSessions } from "../timer/otherDevices";
 import {
   monthsForDates,
   rewriteSessions,
@@ -72,15 +74,22 @@ async function collectUnsynced(accountId, listMonths = listUnsyncedMonths) {
   return waiting;
 }
 
-function readDownload(sessions) {
-  const { timeZone } = readClock();
-  return sessions
-    .map((session) => v.safeParse(ExchangedSessionSchema, session))
-    .filter(({ success }) => success)
-    .map(({ output }) => ({
-      ...output,
-      timeZone: output.timeZone ?? timeZone,
-    }));
+function toUpload(session) {
+  const sent = toExchangedSession(session);
+  if (isFinished(session)) return sent;
+  return { ...sent, clockTime: toIsoTime(sessionTime(session, Date.now())) };
+}
+
+function readDownload(sessions, took) {
+  const { now, timeZone } = readClock();
+  return sessions.flatMap((sent) => {
+    const { success, output } = v.safeParse(ExchangedSessionSchema, sent);
+    if (!success) return [];
+    const session = { ...output, timeZone: output.timeZone ?? timeZone };
+    if (isFinished(session)) return session;
+    const clockTime = sent.clockTime && Date.parse(sent.clockTime);
+    return onItsOwnClock(session, { clockTime, now, took });
+  });
 }
 
 /** For when the server no longer holds an account's sessions. */
@@ -91,14 +100,17 @@ export function markAllUnsynced(accountId) {
 }
 
 async function send(sessions, limit) {
+  const [accountId, sentAt] = [currentAccountId(), Date.now()];
   const reply = await callApi("POST /sessions/sync", {
     body: {
-      sessions: sessions.map(toExchangedSession),
+      sessions: sessions.map(toUpload),
       cursor: useAccountStore.getState().syncCursor,
       limit,
     },
   });
-  await saveSyncedSessions(readDownload(reply.sessions));
+  const heard = readDownload(reply.sessions, Date.now() - sentAt);
+  if (accountId === currentAccountId()) await takeHeardSessions(heard);
+  else await saveSyncedSessions(heard);
   return reply;
 }
 

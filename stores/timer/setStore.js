@@ -1,5 +1,6 @@
 // The time between sessions: rests, the set so far, and sessions that begin by themselves.
 // Each turn's two writes are ordered so that a kill between them only repeats the turn.
+import { isStaleGuess } from "../../rules/sessions/rivalSessions";
 import {
   asDeleted,
   isFinished,
@@ -63,7 +64,7 @@ export function beginDueSession() {
   const due = timer.restEndsAt <= now && sessionAfterRest(timer);
   if (!due) return false;
   // Another device may have begun it, or called it off.
-  const [held] = heldSessions([due.id]);
+  const held = heldSessions([due.id]).find((one) => !isStaleGuess(one, due));
   if (!held && (!isInForeground || now - timer.restEndsAt > SEEN_IF_WITHIN))
     noteUnattended(due, timer.restEndsAt);
   saveSessions([held ?? forThisAccount(due)], { areOwn: true });
@@ -82,7 +83,10 @@ export function startRest() {
       now,
       isLong ? setup.longRestMinutes : setup.breakMinutes,
     );
-    return { ...rest, upNext: live && upNext };
+    return {
+      ...rest,
+      upNext: live && upNext && { ...upNext, heardTapId: undefined },
+    };
   });
 }
 

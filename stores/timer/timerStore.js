@@ -1,11 +1,10 @@
 // The timer's actions. The session itself lives in the history store.
 import { newId } from "../../device/ids";
 import { withAddedMinutes } from "../../rules/sessions/addedMinutes";
+import { endedRivals } from "../../rules/sessions/rivalSessions";
 import {
   beginSession,
   isFinished,
-  settledAtZero,
-  startOf,
   withChanges,
   withEnd,
   withEvent,
@@ -17,9 +16,9 @@ import {
   begunAfter,
   carriedOn,
   endChoices,
-  likelyEndBy,
   reasonToAskForEnd,
 } from "../../rules/sessions/sessionClock";
+import { settledIfDue } from "../../rules/sessions/watching";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
 import { setForStart } from "../../rules/timer/sets";
 import { NO_REST } from "../../rules/timer/turns";
@@ -44,17 +43,11 @@ export function currentSession() {
   return selectCurrentSession(useHistoryStore.getState());
 }
 
-// Start works while storage can't be read, and a session stored earlier may turn up after it.
-function endSessionsBefore(newest) {
-  const older = useHistoryStore
-    .getState()
-    .shelves[OPEN_SHELF].filter((open) => open !== newest);
-  if (older.length === 0) return;
-  saveSessions(
-    older.map((open) =>
-      withPresumedEnd(open, likelyEndBy(open, startOf(newest)), newId),
-    ),
-  );
+// Another device may have begun one too. So may this one, as Start works while storage can't be read.
+function endRivalSessions(moment) {
+  const open = useHistoryStore.getState().shelves[OPEN_SHELF];
+  const ended = endedRivals(open, moment);
+  if (ended.length > 0) saveSessions(ended);
 }
 
 /**
@@ -63,11 +56,11 @@ function endSessionsBefore(newest) {
  */
 function editCurrentSession(edit, { mustMark = false } = {}) {
   const moment = { now: updateClock().now, newId };
+  endRivalSessions(moment);
   const session = currentSession();
   if (!session) return;
-  endSessionsBefore(session);
   const lag = takeClockLag(session.id);
-  const current = settledAtZero(
+  const current = settledIfDue(
     afterClockCheck(session, { ...moment, lag, mustMark }),
     moment,
   );

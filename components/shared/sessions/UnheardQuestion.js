@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
 import { useOpenElsewhere } from "../../../hooks/shared/useOpenElsewhere";
-import { isFinished } from "../../../rules/sessions/session";
 import { hasUnheardMinutes } from "../../../rules/sessions/unheard";
+import { mayRunOn } from "../../../stores/sessions/openElsewhere";
 import {
   sessionsNearToday,
   useTodayStore,
@@ -11,7 +11,7 @@ import EndQuestion from "./EndQuestion";
 
 function runningIds() {
   return sessionsNearToday()
-    .filter((session) => !isFinished(session))
+    .filter(mayRunOn)
     .map(({ id }) => id);
 }
 

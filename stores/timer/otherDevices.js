@@ -1,0 +1,79 @@
+// How the timer follows what the account's other devices do with it.
+import {
+  endOf,
+  isFinished,
+  lastTap,
+  originOfEnd,
+} from "../../rules/sessions/session";
+import { asWatched, isWatched } from "../../rules/sessions/watching";
+import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
+import { NO_REST, sessionAfterRest } from "../../rules/timer/turns";
+import {
+  saveSessions,
+  saveSyncedSessions,
+  useHistoryStore,
+} from "../sessions/historyStore";
+import { sessionsNearToday } from "../sessions/todayStore";
+import { noteEnded } from "./setStore";
+import { changeTimer, useTimerStore } from "./storedTimer";
+import { currentSession, lookAtClock } from "./timerStore";
+
+function sessionUpNext() {
+  return sessionAfterRest(useTimerStore.getState());
+}
+
+/** Whether the session on the dial, or the one that its rest leads to, is another device's to vouch for. */
+export function isWatching() {
+  const session = currentSession() ?? sessionUpNext();
+  return Boolean(session) && isWatched(session);
+}
+
+function lastToEnd(sessions) {
+  return sessions
+    .filter(isFinished)
+    .reduce(
+      (last, one) => (last && endOf(last) > endOf(one) ? last : one),
+      null,
+    );
+}
+
+// An echo, or a correction in Records, mustn't disturb a rest that has begun since.
+function isNewEnd(session, before) {
+  if (!before || !isFinished(before)) return true;
+  return endOf(before) !== endOf(session) && originOfEnd(session) !== "edit";
+}
+
+function moveTimerOn(heard, before) {
+  const { restEndsAt, upNext } = useTimerStore.getState();
+  const isCalledOff = heard.some(
+    ({ id, deletedAt }) => deletedAt && id === upNext?.id,
+  );
+  if (restEndsAt && (currentSession() || isCalledOff))
+    changeTimer(() => NO_REST);
+  const ended = !currentSession() && lastToEnd(sessionsNearToday());
+  const isSame = ({ id }) => id === ended.id;
+  if (ended && heard.some(isSame) && isNewEnd(ended, before.find(isSame)))
+    noteEnded(asWatched(ended));
+}
+
+/** Stores sessions that the account has sent, and brings the dial, the rest and the set in line with them. */
+export async function takeHeardSessions(sessions) {
+  if (sessions.length === 0) return;
+  const before = sessionsNearToday();
+  // A watcher whose clock is a little ahead may be the first to begin this device's next session.
+  const ownNext = !isWatching() && sessionUpNext();
+  await saveSyncedSessions(sessions, {
+    areHeard: true,
+    ownTapId: ownNext && lastTap(ownNext).id,
+  });
+  moveTimerOn(sessions, before);
+  lookAtClock();
+}
+
+/** Takes what this device only watches off its dial, and leaves it running. */
+export function stopWatching() {
+  const { shelves } = useHistoryStore.getState();
+  const watched = shelves[OPEN_SHELF].filter(isWatched);
+  if (watched.length > 0) saveSessions(watched, { areLeft: true });
+  if (isWatching()) changeTimer(() => NO_REST);
+}
