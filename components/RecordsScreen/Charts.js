@@ -8,18 +8,41 @@ import AverageLine from "./AverageLine";
 import DayBars from "./DayBars";
 import HourBars from "./HourBars";
 import MossChart from "./MossChart";
-import Summary from "./Summary";
+import SubjectTotals from "./SubjectTotals";
+import Summary, { SubjectSummary } from "./Summary";
 
-/** The period's figures and its bars. */
-export function PeriodCharts({ period, records, onShowDay }) {
+function daysWithoutGoals(period, ledger) {
+  return dailyTotals(period, ledger).map((day) => ({
+    ...day,
+    goalMinutes: null,
+    reached: false,
+  }));
+}
+
+/** The period's figures, its subjects and its bars. Narrowed to a subject, they leave the goal out. */
+export function PeriodCharts({ period, records, subjects, onShowDay }) {
   const { ledger, listed, now } = records;
-  const days = dailyTotals(period, ledger);
+  const { only, isShown } = subjects;
+  const days = only
+    ? daysWithoutGoals(period, { ...ledger, totals: only.totals })
+    : dailyTotals(period, ledger);
   const sessions = listed.map(({ session }) => session);
   return (
     <>
-      <Summary range={period.range} days={days} sessionCount={listed.length} />
+      {only ? (
+        <SubjectSummary days={days} subjects={subjects} />
+      ) : (
+        <Summary
+          range={period.range}
+          days={days}
+          sessionCount={listed.length}
+        />
+      )}
+      <SubjectTotals subjects={subjects} />
       {period.range === "day" ? (
-        <HourBars hours={focusByHour(sessions, period.firstDate, now)} />
+        <HourBars
+          hours={focusByHour(sessions, period.firstDate, now, isShown)}
+        />
       ) : (
         <DayBars days={days} today={ledger.today} onShowDay={onShowDay} />
       )}

@@ -15,6 +15,7 @@ import ChartCard from "./ChartCard";
 import Legend from "./Legend";
 import Plot, { GOAL_LINE } from "./Plot";
 
+const SHORTEST_AXIS = 10;
 const UNDER_GOAL = { fill: COLORS.focus, fillOpacity: 0.5 };
 const KEYS = [
   { label: "Goal met", fill: COLORS.goal },
@@ -25,9 +26,14 @@ const KEYS = [
 export default function DayBars({ days, today, onShowDay }) {
   const { index, choose, step } = useChosenIndex(lastLivedIndex(days));
   const goals = days.map(({ goalMinutes }) => goalMinutes);
+  const hasGoals = goals.every(Boolean);
   const plot = usePlot({
     count: days.length,
-    most: Math.max(...goals, ...days.map(({ focusMinutes }) => focusMinutes)),
+    most: Math.max(
+      SHORTEST_AXIS,
+      ...goals,
+      ...days.map(({ focusMinutes }) => focusMinutes),
+    ),
   });
   const bars = (areReached) =>
     days
@@ -46,18 +52,21 @@ export default function DayBars({ days, today, onShowDay }) {
         label: `Open ${nameOfDay(date, today)}`,
         onPress: () => onShowDay(date),
       }}
-      legend={<Legend keys={KEYS} />}
+      legend={hasGoals && <Legend keys={KEYS} />}
       onPoint={(x) => choose(plot.indexAt(x))}
       onStep={step}
     >
       <Plot
         plot={plot}
         labels={dayLabels(days)}
-        goals={goals}
+        goals={hasGoals && goals}
         chosenIndex={index}
       >
         <Path d={bars(true)} fill={COLORS.goal} />
-        <Path d={bars(false)} {...UNDER_GOAL} />
+        <Path
+          d={bars(false)}
+          {...(hasGoals ? UNDER_GOAL : { fill: COLORS.focus })}
+        />
       </Plot>
     </ChartCard>
   );

@@ -3,7 +3,10 @@ import { View } from "react-native";
 
 import { useEndDraft } from "../../hooks/RecordsScreen/useEndDraft";
 import { useSessionTimes } from "../../hooks/RecordsScreen/useSessionTimes";
+import { useSubjectField } from "../../hooks/shared/useSubjectField";
+import { useSubjectFinder } from "../../hooks/shared/useSubjects";
 import { endOf, focusTimeWithEnd, startOf } from "../../rules/sessions/session";
+import { SessionSubjectSchema } from "../../rules/subjects/subject";
 import { dayAt } from "../../rules/time/memberDay";
 import { useHistoryStore } from "../../stores/sessions/historyStore";
 import {
@@ -11,6 +14,10 @@ import {
   deleteSession,
   selectLatestVersion,
 } from "../../stores/sessions/recordsStore";
+import {
+  addSubjects,
+  changeSubjectOf,
+} from "../../stores/subjects/subjectsStore";
 import { useClockStore } from "../../stores/timer/clockStore";
 import Button from "../../ui/Button";
 import ConfirmDialog from "../../ui/ConfirmDialog";
@@ -19,6 +26,7 @@ import Words from "../../ui/Words";
 import { nameOfDay } from "../../utils/dayNames";
 import { formatSessionLength } from "../../utils/format";
 import Pager from "./Pager";
+import SubjectField from "./SubjectField";
 
 export default function EditSessionDialog({ session: opened, onClose }) {
   const session = useHistoryStore((history) =>
@@ -27,6 +35,11 @@ export default function EditSessionDialog({ session: opened, onClose }) {
   const today = useClockStore((clock) => clock.today);
   const { clock, place, range } = useSessionTimes(session);
   const draft = useEndDraft(session);
+  const firstSubject = useSubjectFinder()(opened.subject).name;
+  const subjectField = useSubjectField(
+    SessionSubjectSchema,
+    firstSubject ?? "",
+  );
   // A half-typed time isn't a mistake yet, so it gets only a hint until Save.
   const [isChecked, setIsChecked] = useState(false);
   const { endAt } = draft;
@@ -35,8 +48,14 @@ export default function EditSessionDialog({ session: opened, onClose }) {
 
   function save() {
     setIsChecked(true);
-    if (endAt === null) return;
-    if (endAt !== endOf(session)) changeEnd(session, endAt);
+    const subject = subjectField.read();
+    const hasNewSubject = subject !== firstSubject;
+    // Giving a running session a subject leaves it running.
+    const isEndMeant = draft.isTouched || !hasNewSubject;
+    if (subject === undefined || (isEndMeant && endAt === null)) return;
+    if (hasNewSubject)
+      changeSubjectOf(session, subject && addSubjects([subject])[0]);
+    if (isEndMeant && endAt !== endOf(session)) changeEnd(session, endAt);
     onClose();
   }
 
@@ -54,6 +73,7 @@ export default function EditSessionDialog({ session: opened, onClose }) {
       onConfirm={save}
       onClose={onClose}
     >
+      <SubjectField {...subjectField.props} onSubmitEditing={save} />
       <View>
         <Words kind="small">End date</Words>
         <Pager

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/spacing";
 import { usePeriod } from "../../hooks/RecordsScreen/usePeriod";
 import { useRecords } from "../../hooks/RecordsScreen/useRecords";
+import { useSubjectTotals } from "../../hooks/RecordsScreen/useSubjectTotals";
 import ListGap from "../../ui/ListGap";
 import { usePagePadding } from "../../ui/Page";
 import Words from "../../ui/Words";
@@ -21,7 +22,7 @@ function SessionsHeading({ count, range }) {
       <Words kind="heading">Sessions</Words>
       <Words kind="small">
         {count > 0
-          ? "Tap one to change its end or delete it."
+          ? "Tap one to change its subject or end, or to delete it."
           : `No sessions in this ${range}.`}
       </Words>
     </View>
@@ -34,7 +35,9 @@ export default function Records() {
   const paging = usePeriod();
   const { period, today } = paging;
   const records = useRecords(period, today);
-  const { listed, isLoaded, isEmpty } = records;
+  const subjects = useSubjectTotals(period, records);
+  const { isLoaded, isEmpty } = records;
+  const { listed, only, find } = subjects;
   const hasRecords = isLoaded && !isEmpty;
   // A day's few sessions come before the longer view; a month's many would bury it.
   const isDay = period.range === "day";
@@ -44,9 +47,10 @@ export default function Records() {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  const charts = { period, records, onShowDay: showDay };
+  const charts = { period, records, subjects, onShowDay: showDay };
   const pageKey = period.range + period.firstDate;
-  const longCharts = isLoaded && <LongCharts {...charts} />;
+  // They are about the goal, which no one subject has.
+  const longCharts = isLoaded && !only && <LongCharts {...charts} />;
   return (
     <>
       <FlashList
@@ -56,6 +60,7 @@ export default function Records() {
         renderItem={({ item: { session, date }, index }) => (
           <SessionRow
             session={session}
+            subject={find(session.subject).name}
             heading={
               !isDay &&
               date !== listed[index - 1]?.date &&

@@ -18,6 +18,7 @@ import IconTile from "../../ui/IconTile";
 import Pill from "../../ui/Pill";
 import Words from "../../ui/Words";
 import { formatCount, formatSessionLength } from "../../utils/format";
+import { titleByTime } from "../../utils/records/words";
 
 // The screen widths, at normal text size, that leave room for each part.
 const ROOM_FOR = { tile: 350, twoColumns: 250 };
@@ -42,14 +43,13 @@ function statusOf(session, now) {
   return isComplete ? STATUSES.complete : STATUSES.stopped;
 }
 
-function describeKind({ mode, events }) {
+function describeBreaks({ events }) {
   const breaks = events.filter(({ kind }) => kind === "breakStart").length;
-  const kind = mode === "countUp" ? "Count-up" : "Countdown";
-  return breaks > 0 ? `${kind} · ${formatCount(breaks, "break")}` : kind;
+  return breaks > 0 ? ` · ${formatCount(breaks, "break")}` : "";
 }
 
 /** A session's card, under the `heading` of its day if it is that day's first. */
-function SessionRow({ session, heading, onEdit }) {
+function SessionRow({ session, subject, heading, onEdit }) {
   const { width, fontScale } = useWindowDimensions();
   const { word, icon, tone } = useClockStore(({ now }) =>
     statusOf(session, now),
@@ -57,8 +57,9 @@ function SessionRow({ session, heading, onEdit }) {
   const length = useClockStore(({ now }) =>
     formatSessionLength(focusTime(session, now)),
   );
-  const times = useSessionTimes(session).range(endOf(session));
-  const kind = describeKind(session);
+  const times =
+    useSessionTimes(session).range(endOf(session)) + describeBreaks(session);
+  const title = subject ?? titleByTime(session);
   const room = width / fontScale;
   const isStacked = room < ROOM_FOR.twoColumns;
   return (
@@ -72,7 +73,7 @@ function SessionRow({ session, heading, onEdit }) {
         testID="session-row"
         tone={tone}
         picture={room >= ROOM_FOR.tile && <IconTile icon={icon} tone={tone} />}
-        title={kind}
+        title={title}
         detail={isStacked ? `${times}\n${length} · ${word}` : times}
         trailing={
           !isStacked && (
@@ -82,7 +83,7 @@ function SessionRow({ session, heading, onEdit }) {
             </>
           )
         }
-        label={`Edit session: ${kind}, ${times}, ${length}, ${word}`}
+        label={`Edit session: ${title}, ${times}, ${length}, ${word}`}
         onPress={() => onEdit(session)}
       />
     </>

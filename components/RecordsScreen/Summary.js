@@ -4,9 +4,11 @@ import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { summaryOf } from "../../rules/records/records";
 import Card from "../../ui/Card";
+import GlyphButton from "../../ui/GlyphButton";
 import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
 import { formatHoursAndMinutes } from "../../utils/format";
+import { nameOfSubject } from "../../utils/records/words";
 
 // It has a heading's look, but not its role.
 function Figure({ label, testID, children }) {
@@ -46,6 +48,33 @@ function Verdict({ range, summary }) {
         )}
       </View>
     </View>
+  );
+}
+
+/** The figures of the one subject that Records is narrowed to, and the way back to all. */
+export function SubjectSummary({ days, subjects: { only, listed, widen } }) {
+  const { dayCount } = summaryOf(days);
+  return (
+    <Card>
+      <View style={styles.figures}>
+        <Figure label="Focus" testID="period-total">
+          {formatHoursAndMinutes(only.minutes)}
+        </Figure>
+        {days.length > 1 && (
+          <Figure label="Daily average" testID="period-average">
+            {`${Math.floor(only.minutes / dayCount)} min`}
+          </Figure>
+        )}
+        <Figure label="Sessions">{listed.length}</Figure>
+      </View>
+      <View style={styles.verdict}>
+        <Icon name="funnel" color={COLORS.focus} />
+        <Words kind="strong" aria-live="polite" style={styles.words}>
+          {`Only ${nameOfSubject(only.name)}`}
+        </Words>
+        <GlyphButton label="Show all subjects" icon="close" onPress={widen} />
+      </View>
+    </Card>
   );
 }
 
@@ -95,5 +124,5 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingTop: SPACING.medium,
   },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });

@@ -23,8 +23,13 @@ function ScreenAwake() {
   return null;
 }
 
-/** The timer over the scenery. `Scenery`, `Company` and `Notices` arrive after the first frame. */
-export default function Scene({ Scenery, Company, Notices = StorageNotice }) {
+/** The timer over the scenery. The parts that it is given arrive after the first frame. */
+export default function Scene({
+  Scenery,
+  Company,
+  SubjectChip,
+  Notices = StorageNotice,
+}) {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const stage = useMemo(() => stageFor(frame, insets), [frame, insets]);
@@ -55,6 +60,11 @@ export default function Scene({ Scenery, Company, Notices = StorageNotice }) {
           </View>
           <View style={styles.centred}>
             <Dial size={stage.dialSize} />
+            {SubjectChip && (
+              <Dispensable>
+                <SubjectChip />
+              </Dispensable>
+            )}
           </View>
         </View>
         <View style={[styles.bottom, { paddingBottom: stage.controlsBottom }]}>

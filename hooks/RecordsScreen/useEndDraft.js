@@ -49,6 +49,7 @@ export function useEndDraft(session) {
   return {
     date,
     text,
+    isTouched: typed !== null || chosenDate !== null,
     endAt: problem ? null : endAt,
     problem: explanations[problem]?.(),
     type: setTyped,

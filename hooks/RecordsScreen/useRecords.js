@@ -93,6 +93,7 @@ export function useRecords(period, today) {
     ...loading,
     now,
     moss,
+    sessions,
     listed,
     ledger: { totals, profile, today },
     // Shelves go by UTC, so the first can hold a session of the day before.

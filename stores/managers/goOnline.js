@@ -4,6 +4,7 @@ import { followLocalChanges } from "./localChanges";
 import { followNetwork } from "./network";
 import { followOwnLog } from "./ownLog";
 import { followPresence } from "./presence";
+import { followRenamings } from "./renamings";
 import { followSocket } from "./socket";
 
 // Stores tell their listeners in this order. The last account's state goes
@@ -16,6 +17,7 @@ const MANAGERS = [
   followLocalChanges,
   followPresence,
   followOwnLog,
+  followRenamings,
 ];
 
 /** Starts the managers that need the server, each of which gives its ways to stop. Returns a function that stops them all. */

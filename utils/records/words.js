@@ -1,7 +1,26 @@
 import { WEEK_DAYS } from "../../rules/records/periods";
-import { calendarDay } from "../../rules/time/calendar";
+import { startOf } from "../../rules/sessions/session";
+import { calendarDay, wallClockAt } from "../../rules/time/calendar";
 import { nameOfDay, withYear } from "../dayNames";
 import { formatCount, formatHoursAndMinutes } from "../format";
+
+const TITLES_FROM_HOUR = [
+  [0, "Late-night focus"],
+  [5, "Morning focus"],
+  [12, "Afternoon focus"],
+  [17, "Evening focus"],
+  [22, "Late-night focus"],
+];
+
+/** A title for a session without a subject, from the time of day where it began. */
+export function titleByTime(session) {
+  const hour = wallClockAt(startOf(session), session.timeZone).hour();
+  return TITLES_FROM_HOUR.findLast(([from]) => from <= hour)[1];
+}
+
+export function nameOfSubject(name) {
+  return name ?? "No subject";
+}
 
 /** 6 Jan – 12 Jan, with the years where they aren't this one. */
 export function formatSpan({ firstDate, lastDate }, today) {
@@ -16,9 +35,10 @@ export function formatPeriod(period, today) {
   return calendarDay(period.firstDate).format("MMMM YYYY");
 }
 
-/** Yesterday: 42 / 60 min. */
+/** Yesterday: 42 / 60 min, or 42 min where there is no goal. */
 export function describeDay({ date, focusMinutes, goalMinutes }, today) {
-  return `${nameOfDay(date, today)}: ${focusMinutes} / ${goalMinutes} min`;
+  const goal = goalMinutes ? ` / ${goalMinutes}` : "";
+  return `${nameOfDay(date, today)}: ${focusMinutes}${goal} min`;
 }
 
 /** What a screen reader says in place of a chart of days. */
@@ -29,7 +49,8 @@ export function describeDays(days, today) {
     day.focusMinutes > most.focusMinutes ? day : most,
   );
   const reached = active.filter((day) => day.reached).length;
-  return `Focus on ${formatCount(active.length, "day")}, with the goal met on ${reached}. Best was ${nameOfDay(best.date, today)}, with ${formatHoursAndMinutes(best.focusMinutes)}.`;
+  const goals = best.goalMinutes ? `, with the goal met on ${reached}` : "";
+  return `Focus on ${formatCount(active.length, "day")}${goals}. Best was ${nameOfDay(best.date, today)}, with ${formatHoursAndMinutes(best.focusMinutes)}.`;
 }
 
 /** The words under a chart's days: each weekday of one week, and otherwise a few dates. */
