@@ -9,6 +9,7 @@ import { oneAtATime } from "../api/oneAtATime";
 import { saveSessions } from "../sessions/historyStore";
 import { changeStoredProfile, useProfileStore } from "../settings/profileStore";
 import { whenStored } from "../storage/storageStore";
+import { changeTimer } from "../timer/timerStore";
 import { listedSubjects } from "./subjectsStore";
 
 // Few enough that the screen stays alive between steps.
@@ -35,6 +36,9 @@ export const applyRenamings = oneAtATime(async () => {
   if (appliedRenamings === useProfileStore.getState().appliedRenamings) return;
   const owner = ownerOfRecords();
   const find = subjectFinder(entries);
+  changeTimer(({ upNext }) => ({
+    upNext: upNext && (renamedAmong([upNext], find)[0] ?? upNext),
+  }));
   await whenStored();
   const names = [OPEN_SHELF, ...(await listMonths()).reverse()];
   while (names.length > 0) {

@@ -2,7 +2,6 @@
 import { subjectKey, withSubject } from "../../rules/subjects/subject";
 import {
   entryNamed,
-  offeredName,
   readSubjectList,
   withSubjectAdded,
   withSubjectPutAway,
@@ -14,7 +13,8 @@ import { latestVersion } from "../sessions/recordsStore";
 import { storedPreferences } from "../settings/preferencesStore";
 import { editProfile, useProfileStore } from "../settings/profileStore";
 import { readClock } from "../timer/clockStore";
-import { currentSession } from "../timer/timerStore";
+import { changeTimer, currentSession } from "../timer/timerStore";
+import { presentSubject } from "./presentSubject";
 
 export function listedSubjects() {
   return readSubjectList(useProfileStore.getState().subjectList);
@@ -28,12 +28,17 @@ function remember(subject) {
   return storedPreferences.change(() => ({ subject }));
 }
 
+// A session that begins by itself takes its subject from the plan that is up next.
+function makePresent(subject) {
+  const { now } = readClock();
+  changeTimer(({ upNext }) => ({
+    upNext: upNext && withSubject(upNext, subject, now),
+  }));
+  return remember(subject);
+}
+
 function isPresent(name) {
-  const present = offeredName(
-    useProfileStore.getState().subjectList,
-    storedPreferences.useStore.getState().subject,
-  );
-  return subjectKey(present) === subjectKey(name);
+  return subjectKey(presentSubject()) === subjectKey(name);
 }
 
 /** Lists subjects, or brings them back, and gives each one's name as it is spelt there. */
@@ -53,7 +58,7 @@ export function changeSubjectOf(session, name) {
 /** Makes a subject, or null, that of the running session and of those to come. */
 export function chooseSubject(name) {
   if (currentSession()) changeSubjectOf(currentSession(), name);
-  return remember(name);
+  return makePresent(name);
 }
 
 /** The new name shows everywhere at once, and renaming.js then writes it into the sessions. */
@@ -67,6 +72,6 @@ export function renameSubject(name, newName) {
 
 /** Stops offering a subject. Its sessions keep it. */
 export function putSubjectAway(name) {
-  if (isPresent(name)) remember(null);
+  if (isPresent(name)) makePresent(null);
   return changeList((entries) => withSubjectPutAway(entries, name));
 }

@@ -31,6 +31,7 @@ import {
 } from "../sessions/historyStore";
 import { sessionsNearToday } from "../sessions/todayStore";
 import { changeSetup, usePreferencesStore } from "../settings/preferencesStore";
+import { withPresentSubject } from "../subjects/presentSubject";
 import { takeClockLag } from "./clockLag";
 import { updateClock, useClockStore } from "./clockStore";
 import { beginDueSession, noteEnded, stopRest } from "./setStore";
@@ -102,7 +103,7 @@ export function start() {
     },
   );
   takeClockLag(session.id);
-  saveNewSession(session);
+  saveNewSession(withPresentSubject(session));
   if (restEndsAt || unattended.length > 0)
     changeTimer(() => ({ ...NO_REST, unattended: [] }));
 }
