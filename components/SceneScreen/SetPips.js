@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { usePips } from "../../hooks/SceneScreen/usePips";
+import { useActivityStore } from "../../stores/presence/activityStore";
 import { describeSet } from "../../utils/setWords";
 
 function lookOf(index, { done, isFocusing }) {
@@ -12,7 +13,9 @@ function lookOf(index, { done, isFocusing }) {
 /** A pip for each session of the set, at the foot of the dial. With no set under way there are none. */
 export default function SetPips({ dialSize }) {
   const pips = usePips();
-  if (pips.size === 0) return null;
+  // A new set's pips come a moment after the tap, which needn't wait for them.
+  const hasSession = useActivityStore((activity) => activity.hasSession);
+  if (pips.size === 0 || (pips.done === 0 && !hasSession)) return null;
   const side = Math.round(dialSize / (pips.size > 5 ? 32 : 24));
   const shape = { width: side, height: side, borderWidth: side > 6 ? 2 : 1 };
   return (

@@ -11,6 +11,7 @@ import {
 } from "../../rules/sessions/addedMinutes";
 import { endOf, focusTime, isFinished } from "../../rules/sessions/session";
 import { readFocus } from "../../rules/timer/dial";
+import { useActivityStore } from "../../stores/presence/activityStore";
 import {
   selectCurrentSession,
   useHistoryStore,
@@ -114,7 +115,8 @@ function RestDone() {
 
 function Countdown() {
   const isCountdown = useDial(() => currentSession()?.mode === "remaining");
-  if (!isCountdown) return null;
+  const hasTapSettled = useActivityStore(({ hasSession }) => hasSession);
+  if (!isCountdown || !hasTapSettled) return null;
   return (
     <>
       <AlertOffer />

@@ -1,5 +1,8 @@
 import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
-import { discardUnattended, keepUnattended } from "../../stores/timer/setStore";
+import {
+  discardUnattended,
+  forgetUnattended,
+} from "../../stores/timer/setStore";
 import { useTimerStore } from "../../stores/timer/timerStore";
 import Strip from "../../ui/Strip";
 import { formatCount } from "../../utils/format";
@@ -14,7 +17,7 @@ export default function UnattendedNotice() {
     <Strip
       icon="play-circle"
       action={{ label: "Discard", onPress: () => discardUnattended() }}
-      dismissal={{ label: "Keep", onPress: () => keepUnattended() }}
+      dismissal={{ label: "Keep", onPress: () => forgetUnattended() }}
     >
       {`${formatCount(times.length, "session")} began while you were away: ${times.join(", ")}`}
     </Strip>

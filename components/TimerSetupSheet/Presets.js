@@ -24,7 +24,7 @@ function lengthsOf({ focusMinutes, breakMinutes }) {
 
 function setOf(preset) {
   const { setSize, longRestMinutes } = presetLengths(preset);
-  return `${setSize} sessions, ${longRestMinutes} min rest`;
+  return `Sets of ${setSize}, then ${longRestMinutes} min of rest`;
 }
 
 function PresetRow({ preset, others, isInUse }) {
@@ -39,7 +39,7 @@ function PresetRow({ preset, others, isInUse }) {
         <IconTile icon={isInUse ? "checkmark" : "timer-outline"} tone={tone} />
       }
       title={label}
-      detail={`${lengthsOf(preset)}\n${setOf(preset)}`}
+      detail={lengthsOf(preset)}
       label={`Use ${label}: ${lengthsOf(preset)}`}
       onPress={() =>
         changeSetup({ mode: "remaining", ...presetLengths(preset) })
@@ -59,6 +59,7 @@ function PresetRow({ preset, others, isInUse }) {
         </>
       }
     >
+      <Words kind="small">{setOf(preset)}</Words>
       {asking === "rename" && (
         <PresetNameDialog
           title="Rename this preset"

@@ -21,6 +21,7 @@ import { useAccountStore } from "../account/accountStore";
 import {
   loadShelves,
   saveSessions,
+  selectCurrentSession,
   useHistoryStore,
 } from "../sessions/historyStore";
 import { usePreferencesStore } from "../settings/preferencesStore";
@@ -34,6 +35,12 @@ function heldSessions(ids) {
   return Object.values(useHistoryStore.getState().shelves)
     .flat()
     .filter((session) => ids.includes(session.id));
+}
+
+/** The id of the running session, or else of the last that ended. */
+export function newestSessionId() {
+  const running = selectCurrentSession(useHistoryStore.getState());
+  return running?.id ?? useTimerStore.getState().lastEnded?.sessionId;
 }
 
 function forThisAccount(session) {
@@ -102,24 +109,26 @@ export function stopRest() {
   changeTimer(() => NO_REST);
 }
 
-/** Keeps the sessions that began unattended, and stops naming them. */
-export function keepUnattended() {
+/** Stops naming the sessions that began unattended. */
+export function forgetUnattended() {
   changeTimer(() => ({ unattended: [] }));
 }
 
-/** Deletes the sessions that began unattended, and takes the set back to before them. */
+/** Deletes the sessions that began unattended. Unless another has followed them, that ends the run and takes the set back. */
 export async function discardUnattended() {
   const { unattended } = useTimerStore.getState();
   if (unattended.length === 0) return;
   const months = new Set(unattended.map(({ startedAt }) => monthAt(startedAt)));
   await persist(() => loadShelves([...months]));
   const { now } = updateClock();
-  const sessions = heldSessions(unattended.map(({ id }) => id));
+  const ids = unattended.map(({ id }) => id);
+  const endsTheRun = ids.includes(newestSessionId());
+  saveSessions(heldSessions(ids).map((session) => asDeleted(session, now)));
+  forgetUnattended();
+  if (!endsTheRun) return;
+  stopRest();
   const done = unattended[0].place - 1;
-  saveSessions(sessions.map((session) => asDeleted(session, now)));
   changeTimer(({ setSoFar }) => ({
-    ...NO_REST,
     setSoFar: setSoFar && { ...setSoFar, done },
-    unattended: [],
   }));
 }

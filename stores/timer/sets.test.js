@@ -108,6 +108,14 @@ test("discarding stops the run, and takes the set back", async () => {
   expect(app.currentSession().set.place).toBe(2);
 });
 
+test("discarding leaves a later session that was attended running", async () => {
+  await startWith(AUTOMATIC);
+  await reopenAt("09:59:58");
+  await act(sets().discardUnattended, "10:00:02");
+  expect(await logged()).toEqual([WHOLE_SET[0], [tokyo("10:00"), null]]);
+  expect(timer().setSoFar.done).toBe(2);
+});
+
 test("a session that begins in front of its member isn't named", async () => {
   await startWith({ ...AUTOMATIC, focusMinutes: 1, breakMinutes: 1 });
   await phone.runUntil(tokyo("09:02:30"));

@@ -34,7 +34,12 @@ import { changeSetup, usePreferencesStore } from "../settings/preferencesStore";
 import { withPresentSubject } from "../subjects/presentSubject";
 import { takeClockLag } from "./clockLag";
 import { updateClock, useClockStore } from "./clockStore";
-import { beginDueSession, noteEnded, stopRest } from "./setStore";
+import {
+  beginDueSession,
+  newestSessionId,
+  noteEnded,
+  stopRest,
+} from "./setStore";
 import { changeTimer, useTimerStore } from "./storedTimer";
 
 export { startRest, stopRest } from "./setStore";
@@ -196,7 +201,5 @@ const BUTTON_ACTIONS = {
 /** Does what a notification's button asks, unless a newer session has come since. */
 export function pressNotificationButton({ action, sessionId }) {
   lookAtClock();
-  const newestId =
-    currentSession()?.id ?? useTimerStore.getState().lastEnded?.sessionId;
-  if (sessionId === newestId) BUTTON_ACTIONS[action]?.();
+  if (sessionId === newestSessionId()) BUTTON_ACTIONS[action]?.();
 }
