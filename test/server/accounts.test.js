@@ -34,6 +34,8 @@ test("an email and a password alone make an account with a generated profile", a
     bio: "",
     goalMinutes: 60,
     appearMode: "always",
+    dayEndHour: 0,
+    subjectList: "[]",
   });
   assert.deepEqual(await server.api.asMember(signedIn).ask("GET /me"), {
     profile: signedIn.profile,
