@@ -57,6 +57,21 @@ test("a presumed end gives way to the real one, earlier or later", () => {
   }
 });
 
+test("a zero or a guess gives way to a tap that it hadn't heard of, and a Finish doesn't", () => {
+  const countdown = { ...running, mode: "remaining", plannedMinutes: 25 };
+  const paused = withEvent(countdown, "breakStart", at("09:10"));
+  const endWith = (end, time) =>
+    endOf(
+      bothWays(
+        paused,
+        end(countdown, tokyo(time), () => "end"),
+      ),
+    );
+  expect(endWith(withFinish, "09:25")).toBeNull();
+  expect(endWith(withPresumedEnd, "09:25")).toBeNull();
+  expect(endWith(withFinish, "09:05")).toBe(tokyo("09:05"));
+});
+
 test("undo and deleting again each win, even on a clock that is behind", () => {
   const deleted = asDeleted(hour, tokyo("12:00"));
   const undone = asRestored(deleted, tokyo("11:00"));
@@ -75,41 +90,50 @@ test("a session counts as synced only while it is what the server holds", () => 
   expect(bothWays(synced, asDeleted(hour, tokyo("10:02"))).syncedAt).toBeNull();
 });
 
-test("any versions merge to the same session in any order, and again to no effect", () => {
-  const CHANGES = [
-    (session, now) =>
-      withEvent(session, "breakStart", { now, newId: () => `break-${now}` }),
-    (session, now) => withEnd(session, now, { now, newId: () => `end-${now}` }),
-    (session, now) =>
-      withEnd(session, now - MINUTE, { now, newId: () => `end-${now}` }),
-    (session, now) =>
-      withEvent(session, "finish", { now, newId: () => `end-${now}` }),
-    (session, now) => withFinish(session, now - MINUTE, () => `end-${now}`),
-    (session, now) => withPresumedEnd(session, now, () => `end-${now}`),
-    asDeleted,
-    asRestored,
-  ];
-  const anyVersion = fc
-    .array(
-      fc.tuple(fc.constantFrom(...CHANGES), fc.integer({ min: 1, max: 6 })),
-      { maxLength: 4 },
-    )
-    .map((steps) =>
-      steps.reduce(
-        (session, [change, minutes]) =>
-          change(session, tokyo("09:00") + minutes * MINUTE),
-        running,
-      ),
+test.each([
+  ["count-up", running],
+  ["countdown", { ...running, mode: "remaining", plannedMinutes: 2 }],
+])(
+  "any versions of a %s merge to the same session in any order, and again to no effect",
+  (_, first) => {
+    const CHANGES = [
+      (session, now) =>
+        withEvent(session, "breakStart", { now, newId: () => `break-${now}` }),
+      (session, now) =>
+        withEnd(session, now, { now, newId: () => `end-${now}` }),
+      (session, now) =>
+        withEnd(session, now - MINUTE, { now, newId: () => `end-${now}` }),
+      (session, now) =>
+        withEvent(session, "finish", { now, newId: () => `end-${now}` }),
+      (session, now) => withFinish(session, now - MINUTE, () => `end-${now}`),
+      (session, now) => withPresumedEnd(session, now, () => `end-${now}`),
+      (session, now) =>
+        withEvent(session, "breakEnd", { now, newId: () => `resume-${now}` }),
+      asDeleted,
+      asRestored,
+    ];
+    const anyVersion = fc
+      .array(
+        fc.tuple(fc.constantFrom(...CHANGES), fc.integer({ min: 1, max: 6 })),
+        { maxLength: 4 },
+      )
+      .map((steps) =>
+        steps.reduce(
+          (session, [change, minutes]) =>
+            change(session, tokyo("09:00") + minutes * MINUTE),
+          first,
+        ),
+      );
+    holds(
+      fc.property(anyVersion, anyVersion, anyVersion, (a, b, c) => {
+        const merged = mergeVersions(bothWays(a, b), c);
+        expect(mergeVersions(a, mergeVersions(c, b))).toEqual(merged);
+        expect(mergeVersions(merged, b)).toEqual(merged);
+      }),
+      500,
     );
-  holds(
-    fc.property(anyVersion, anyVersion, anyVersion, (a, b, c) => {
-      const merged = mergeVersions(bothWays(a, b), c);
-      expect(mergeVersions(a, mergeVersions(c, b))).toEqual(merged);
-      expect(mergeVersions(merged, b)).toEqual(merged);
-    }),
-    500,
-  );
-});
+  },
+);
 
 test("a session keeps its account, whatever the other version says", () => {
   const owned = { ...hour, userId: "mine" };

@@ -36,7 +36,7 @@ test("each turn of the timer is told to the camp, and again on reconnecting", as
   ]);
 });
 
-test("an idle device says nothing while another runs the account's session", async () => {
+test("a device says nothing while another works the account's session", async () => {
   const { phone, app } = await campingPhone();
   app.start();
   await letSync();

@@ -90,6 +90,37 @@ export const CASES = {
     assert.equal((await seen("idle")).todayMinutes, 3);
   },
 
+  async "takes a held check-in through its coming turns"({ campOf, clock }) {
+    const {
+      owner,
+      members: [member],
+    } = await campOf(2);
+    const listener = owner.listen();
+    // The phone's clock is an hour ahead.
+    const after = (minutes) => toIsoTime(clock.now() + HOUR + minutes * MINUTE);
+    const seen = () => listener.members[member.id];
+    await member.ask("PUT /presence", {
+      state: "focus",
+      todayMinutes: 10,
+      sentAt: after(0),
+      until: after(1),
+      turns: [
+        { state: "break", until: after(6) },
+        { state: "focus", until: after(31) },
+      ],
+    });
+    for (const [minutesOn, state, minutes] of [
+      [0, "focus", 10],
+      [3, "break", 11],
+      [7, "focus", 15],
+      [22],
+    ]) {
+      clock.advance(minutesOn * MINUTE);
+      await waitUntil(() => seen()?.state === state);
+      assert.equal(seen() && Math.floor(seen().todayMinutes), minutes);
+    }
+  },
+
   async "passes on a correction of one minute to an idle member's total"({
     campOf,
   }) {

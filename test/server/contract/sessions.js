@@ -1,12 +1,24 @@
 import assert from "node:assert/strict";
 
 import { MOST_SESSIONS_PER_ACCOUNT } from "../../../rules/sessions/sessionSync.js";
-import { DAY, MINUTE } from "../../../rules/time/units.js";
+import { DAY, MINUTE, SECOND, toIsoTime } from "../../../rules/time/units.js";
 import { pluck } from "../support/contractClient.js";
-import { finishedSession } from "../support/sessions.js";
+import { finishedSession, sentSession } from "../support/sessions.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 export const CASES = {
+  async "tells what an open session's own clock shows"({ register, clock }) {
+    const member = await register();
+    const ownTime = () => clock.now() - 4 * MINUTE;
+    const clockTime = toIsoTime(ownTime());
+    await member.ask("POST /sessions/sync", {
+      sessions: [sentSession([["start", ownTime()]], { clockTime })],
+    });
+    clock.advance(10 * MINUTE);
+    const [open] = (await member.ask("POST /sessions/sync", {})).sessions;
+    assert.ok(Math.abs(Date.parse(open.clockTime) - ownTime()) < 20 * SECOND);
+  },
+
   async "merges sessions by id, and pages them"({ register, clock }) {
     const member = await register();
     const sync = (input) => member.ask("POST /sessions/sync", input);
