@@ -11,7 +11,12 @@ export default function Chip({ icon, color, children, ...props }) {
   return (
     <View style={styles.chip} {...props}>
       <Icon name={icon} size={16} color={color} />
-      <Words kind="tag" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Words
+        kind="tag"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.words}
+      >
         {children}
       </Words>
     </View>
@@ -24,8 +29,10 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.glass,
     borderRadius: CORNERS.round,
     flexDirection: "row",
+    flexShrink: 1,
     gap: SPACING.tight + SPACING.hair,
     paddingHorizontal: SPACING.medium,
     paddingVertical: SPACING.tight,
   },
+  words: { flexShrink: 1 },
 });

@@ -84,7 +84,7 @@ function AddMinutes() {
       onPress={() => addMinutes()}
       style={styles.line}
     >
-      <Chip icon="add" color={COLORS.focus}>{`${ADDED_AT_ONCE} min`}</Chip>
+      <Chip icon="add" color={COLORS.focus}>{`${ADDED_AT_ONCE} minutes`}</Chip>
     </Touchable>
   );
 }
@@ -148,9 +148,11 @@ const styles = StyleSheet.create({
   line: {
     alignItems: "center",
     flexDirection: "row",
+    flexShrink: 1,
     gap: SPACING.small,
     height: TOUCH_TARGET,
     justifyContent: "center",
+    maxWidth: "100%",
     pointerEvents: "box-none",
   },
 });

@@ -109,12 +109,13 @@ function versionsOn(device, first, steps) {
   return versions;
 }
 
-test("two devices' versions merge alike in any order, and keep the added minutes", () => {
+test("three devices' versions merge alike in any order, and keep the added minutes", () => {
   const anyVersions = fc
-    .tuple(anyFirst, anySteps, anySteps)
-    .map(([first, one, other]) => [
+    .tuple(anyFirst, anySteps, anySteps, anySteps)
+    .map(([first, one, other, third]) => [
       ...versionsOn("phone", first, one),
       ...versionsOn("tablet", first, other),
+      ...versionsOn("laptop", first, third),
     ]);
   const withShuffle = anyVersions.chain((versions) =>
     fc.tuple(
