@@ -6,13 +6,13 @@ const SECTIONS = {
     "Your records and settings stay on this phone, and in its own backups. If you search for camps, the server gets the words that you type. There are no adverts and no trackers.",
   ],
   "With an account": [
-    "The server keeps your email, a hash of your password, your profile, past goals and time zone, your sessions, camps, firewood, blocks and reports, and your owner right.",
+    "The server keeps your email, a hash of your password, your profile, past goals and time zone, your sessions and subjects, camps, firewood, blocks and reports, and your owner right.",
     "It sees your network address, and uses it to limit floods of requests.",
   ],
   "What others see": [
     "Your camp sees your name, animal, bio, daily goal and today’s minutes, and whether you are working. In Settings you choose when your animal appears, or that it never does. The camp’s owner always sees your name and animal in its member list.",
     "Adding firewood leaves a footprint for the camp, with your profile, comment, minutes and goal. A public camp’s name, purpose and description are open to anyone.",
-    "No member sees your email or your sessions. The operator can read what the server keeps, including the copy of the text that a report is about.",
+    "No member sees your email, your sessions or your subjects. The operator can read what the server keeps, including the copy of the text that a report is about.",
   ],
   Deleting: [
     "Delete account, in Settings, removes your account and all of its data from the server. Reports that you sent stay with the moderator, without your name. Camps that you created run on without an owner. Without the app, use the page /delete-account on the server.",

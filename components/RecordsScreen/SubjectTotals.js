@@ -9,12 +9,11 @@ import Card from "../../ui/Card";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
 import { formatHoursAndMinutes } from "../../utils/format";
-import { nameOfSubject } from "../../utils/records/words";
 
 const ROWS_AT_FIRST = 6;
 
 function Total({ share, longest, isChosen, onPress }) {
-  const name = nameOfSubject(share.name);
+  const name = share.name ?? "No subject";
   const length = formatHoursAndMinutes(share.minutes);
   return (
     <Touchable
@@ -52,9 +51,12 @@ export default function SubjectTotals({ subjects }) {
   );
   return (
     <Card style={styles.card}>
-      <Words kind="strong" role="heading" aria-level={2} style={styles.title}>
-        By subject
-      </Words>
+      <View style={styles.title}>
+        <Words kind="strong" role="heading" aria-level={2}>
+          By subject
+        </Words>
+        <Words kind="small">Tap one to see only its time.</Words>
+      </View>
       {shown.map((share) => (
         <Total
           key={share.name ?? ""}

@@ -8,7 +8,6 @@ import GlyphButton from "../../ui/GlyphButton";
 import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
 import { formatHoursAndMinutes } from "../../utils/format";
-import { nameOfSubject } from "../../utils/records/words";
 
 // It has a heading's look, but not its role.
 function Figure({ label, testID, children }) {
@@ -70,7 +69,7 @@ export function SubjectSummary({ days, subjects: { only, listed, widen } }) {
       <View style={styles.verdict}>
         <Icon name="funnel" color={COLORS.focus} />
         <Words kind="strong" aria-live="polite" style={styles.words}>
-          {`Only ${nameOfSubject(only.name)}`}
+          {only.name ? `Only ${only.name}` : "Only without a subject"}
         </Words>
         <GlyphButton label="Show all subjects" icon="close" onPress={widen} />
       </View>

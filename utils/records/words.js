@@ -18,10 +18,6 @@ export function titleByTime(session) {
   return TITLES_FROM_HOUR.findLast(([from]) => from <= hour)[1];
 }
 
-export function nameOfSubject(name) {
-  return name ?? "No subject";
-}
-
 /** 6 Jan – 12 Jan, with the years where they aren't this one. */
 export function formatSpan({ firstDate, lastDate }, today) {
   const isOneYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
