@@ -1,7 +1,7 @@
 import { moved, outlined, recoloured } from "./layers.js";
 import { ARMS, HOLDING_ARM, LEGS, WINGS } from "./limbs.js";
 
-const USUAL_SHOULDERS = { near: 7, far: 16 };
+export const USUAL_SHOULDERS = { near: 7, far: 16 };
 const CHIN_ROW = 14;
 const GROUND_ROW = 21;
 const LAST_COLUMN_INSIDE_OUTLINE = 22;
@@ -10,7 +10,7 @@ function inFur({ fur, paw }, pixels) {
   return recoloured(pixels, { 1: fur.light, 2: fur.mid, 3: fur.dark, 4: paw });
 }
 
-function inArmColours(species, pixels) {
+export function inArmColours(species, pixels) {
   return inFur(species, recoloured(pixels, species.armColours ?? {}));
 }
 

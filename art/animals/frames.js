@@ -1,3 +1,4 @@
+import { cheer } from "./cheer.js";
 import { asleep, holdingArm, seated, upright } from "./figure.js";
 import { flatten, moved } from "./layers.js";
 import { LEGS } from "./limbs.js";
@@ -16,16 +17,17 @@ import { SPECIES } from "./species.js";
 
 export const FRAME_SIZE = 24;
 
-/** How many frames each pose has. */
+/** How many frames each pose has. A full camp holds every sheet in memory, so they stay at twenty in all. */
 export const POSES = {
   idle: 2,
   walk: 4,
-  carry: 4,
+  carry: 2,
   read: 2,
   write: 2,
   type: 2,
   tea: 2,
   nap: 2,
+  cheer: 2,
 };
 
 const WALK_DIPS = [1, 0, 1, 0];
@@ -83,6 +85,7 @@ const POSE_LAYERS = {
     STEAM[frame],
   ],
   nap,
+  cheer,
 };
 
 /** Every pose of an animal, facing right, as `{ [pose]: grid[] }`. */

@@ -16,8 +16,8 @@ import { SQUIRREL } from "./species/squirrel.js";
  * the chin on row 14, the body from row 15, the feet on row 21.
  *
  * `fur` and `paw` colour the shared limbs, and `armColours` overrides them for
- * the arms. `eyelids` cover the eyes. `curl` is the body asleep, behind the
- * head (unless `curlHasFace`), with `wrappedTail` in front.
+ * the arms. `eyelids` cover the eyes, and `joy` the face in a cheer. `curl` is
+ * the body asleep, behind the head (unless `curlHasFace`), with `wrappedTail` in front.
  */
 export const SPECIES = {
   fox: FOX,

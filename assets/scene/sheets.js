@@ -247,4 +247,4 @@ export const SHEETS = {
 };
 
 // prettier-ignore
-export const POSE_STRIPS = {"walk":{"first":0,"frames":4},"carry":{"first":4,"frames":4},"idle":{"first":8,"frames":2},"read":{"first":10,"frames":2},"write":{"first":12,"frames":2},"type":{"first":14,"frames":2},"tea":{"first":16,"frames":2},"nap":{"first":18,"frames":2}};
+export const POSE_STRIPS = {"walk":{"first":0,"frames":4},"idle":{"first":4,"frames":2},"carry":{"first":6,"frames":2},"read":{"first":8,"frames":2},"write":{"first":10,"frames":2},"type":{"first":12,"frames":2},"tea":{"first":14,"frames":2},"nap":{"first":16,"frames":2},"cheer":{"first":18,"frames":2}};

@@ -331,3 +331,13 @@ describe("adding a log", () => {
     expect(burnt).toEqual([]);
   });
 });
+
+test("a member cheers in their spot, and then does what their state says", () => {
+  const camp = openCamp({ members: crowd(2) });
+  const me = member(0, "idle");
+  camp.change({ members: [{ ...me, isCheering: true }, member(1)] });
+  expect(camp.walker(0)).toMatchObject({ pose: "cheer", isSettled: true });
+  expect(camp.walker(1).pose).not.toBe("cheer");
+  camp.change({ members: [me, member(1)] });
+  expect(camp.walker(0).pose).toBe("idle");
+});

@@ -25,7 +25,7 @@ function temperOf(key) {
 }
 
 function restingLook({ x, member, temper }, now) {
-  const poses = POSES[member.state];
+  const poses = member.isCheering ? ["cheer"] : POSES[member.state];
   const facesFire = Math.abs(x) < FIRE_WATCHING_DISTANCE;
   return {
     pose: poses[Math.floor(now / POSE_MS + temper * 6) % poses.length],

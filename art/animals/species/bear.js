@@ -23,6 +23,13 @@ export const BEAR = {
     ".b.....b.",
     "kk.....kk",
   ]),
+  joy: layer(9, 9, [
+    ".k.....k.",
+    "kbk...kbk",
+    ".........",
+    "....RR...",
+    "....pp...",
+  ]),
   body: layer(7, 15, [
     ".yyyyyyOOO.",
     "bbbbCCCyOBB",

@@ -21,6 +21,12 @@ export const CAT = {
     ".y.....y.",
     "kk.....kk",
   ]),
+  joy: layer(9, 10, [
+    ".k.....k.",
+    "kyk...kyk",
+    "...rrr...",
+    "....R....",
+  ]),
   body: layer(8, 15, [
     ".RRRRyRr",
     "yyywwOcO",

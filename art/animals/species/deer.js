@@ -25,6 +25,13 @@ export const DEER = {
     ".t....t.",
     "kk....kk",
   ]),
+  joy: layer(10, 10, [
+    ".k....k.",
+    "ktk..ktk",
+    "........",
+    "........",
+    "....RR..",
+  ]),
   body: layer(8, 15, [
     "..PPPPP.",
     ".ttttwPb",

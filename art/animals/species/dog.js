@@ -21,6 +21,12 @@ export const DOG = {
     ".C....w.",
     "kk....kk",
   ]),
+  joy: layer(10, 9, [
+    ".k....k.",
+    "kCk..kwk",
+    "........",
+    "..kRRk..",
+  ]),
   body: layer(8, 15, [
     ".aDDDDDd",
     "CCCaDDdt",

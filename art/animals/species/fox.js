@@ -23,6 +23,13 @@ export const FOX = {
     ".o....o.",
     "kk....kk",
   ]),
+  joy: layer(10, 9, [
+    ".k....k.",
+    "kok..kok",
+    "........",
+    "........",
+    "....RR..",
+  ]),
   body: layer(8, 15, [
     ".aaDDDDd",
     "ooowwDdr",

@@ -21,6 +21,16 @@ export const FROG = {
     "HHH.....HHH",
     "kkk.....kkk",
   ]),
+  joy: layer(7, 7, [
+    "HHH.....HHH",
+    "HkH.....HkH",
+    "kHk.....kHk",
+    "...........",
+    "...........",
+    "....kkkkk..",
+    "....kRRRk..",
+    ".....kkk...",
+  ]),
   body: layer(6, 15, [
     "...RRRRRRRr...",
     "...HHYYYRrh...",

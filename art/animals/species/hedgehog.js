@@ -25,6 +25,12 @@ export const HEDGEHOG = {
     ".c....c.",
     "kk....kk",
   ]),
+  joy: layer(11, 11, [
+    ".k....k.",
+    "kck..kck",
+    "........",
+    ".....RR.",
+  ]),
   body: layer(1, 15, [
     ".bbbBbbBBBCCCCCC",
     "...bbbBBccwwwwcC",

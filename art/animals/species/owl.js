@@ -27,6 +27,12 @@ export const OWL = {
     "kwwk...kwwk",
     ".kk.....kk.",
   ]),
+  joy: layer(8, 9, [
+    ".ww.....ww.",
+    "wkkw...wkkw",
+    "kwwk...kwwk",
+    ".ww..R..ww.",
+  ]),
   body: layer(5, 15, [
     "vvvvvcccccccCss",
     "vvvvcctcctcctss",

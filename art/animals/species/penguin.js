@@ -24,6 +24,12 @@ export const PENGUIN = {
     ".w.....w.",
     "kk.....kk",
   ]),
+  joy: layer(10, 10, [
+    ".k.....k.",
+    "kwk...kwk",
+    "....RR...",
+    "....oo...",
+  ]),
   body: layer(6, 15, [
     ".RRRRRRRRRRRr",
     "ddddwwwwwRrld",

@@ -24,6 +24,12 @@ export const RABBIT = {
     ".w.....w.",
     "kk.....kk",
   ]),
+  joy: layer(9, 10, [
+    ".k.....k.",
+    "kwk...kwk",
+    "...rrr...",
+    "....R....",
+  ]),
   body: layer(8, 15, [
     ".RRRRRRr",
     "cccwwRrC",

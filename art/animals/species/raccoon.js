@@ -22,6 +22,13 @@ export const RACCOON = {
     "ss...ss",
     "kk...kk",
   ]),
+  joy: layer(9, 10, [
+    ".kS...Sk.",
+    "kSk...kSk",
+    ".........",
+    ".........",
+    "....RR...",
+  ]),
   body: layer(8, 15, [
     ".OOOOOOo",
     "SSSllOos",

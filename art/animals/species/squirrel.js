@@ -22,6 +22,13 @@ export const SQUIRREL = {
     ".c....c.",
     "kk....kk",
   ]),
+  joy: layer(12, 10, [
+    ".k....k.",
+    "kck..kck",
+    "........",
+    "........",
+    "....RR..",
+  ]),
   body: layer(9, 15, [
     ".aaaaaDD",
     "rrrccaDB",

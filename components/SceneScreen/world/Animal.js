@@ -21,6 +21,7 @@ const BEATS_PER_FRAME = {
   type: 2,
   tea: 14,
   nap: 10,
+  cheer: 2,
 };
 const STATE_WORDS = { focus: "working", break: "on a break", idle: "relaxing" };
 
