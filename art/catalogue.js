@@ -134,3 +134,11 @@ export function icons() {
     "notification-icon": square(notificationIcon(), 96),
   };
 }
+
+/** The installed web app's icons. The larger has the margin that a round mask needs. */
+export function webIcons() {
+  return {
+    "icon-192": square(appIcon(), 192),
+    "icon-512": square(appIcon(), 512),
+  };
+}

@@ -1,5 +1,10 @@
 import { POSE_STRIPS } from "../../art/animalSheets.js";
-import { icons, pictureSheets, sceneSheets } from "../../art/catalogue.js";
+import {
+  icons,
+  pictureSheets,
+  sceneSheets,
+  webIcons,
+} from "../../art/catalogue.js";
 import { enlarged } from "../../art/picture.js";
 import { stillSheets } from "../../art/still.js";
 import { soundFiles } from "./soundFiles.js";
@@ -42,7 +47,14 @@ function sheetFiles(folder, sheets, scale, moreExports = []) {
   ];
 }
 
-/** Every built file under assets/, as `{ path, content }` or `{ path, draw }`. */
+function iconFiles(folder, pictures) {
+  return Object.entries(pictures).map(([name, picture]) => ({
+    path: `${folder}/${name}.png`,
+    draw: () => picture,
+  }));
+}
+
+/** Every built file, by its path from assets/, as `{ path, content }` or `{ path, draw }`. */
 export function assetFiles() {
   const scene = sceneSheets();
   return [
@@ -54,9 +66,8 @@ export function assetFiles() {
     ...sheetFiles("stills", stillSheets(scene), STILL_SCALE),
     ...sheetFiles("pictures", pictureSheets(), PICTURE_SCALE),
     ...soundFiles(),
-    ...Object.entries(icons()).map(([name, picture]) => ({
-      path: `${name}.png`,
-      draw: () => picture,
-    })),
+    ...iconFiles(".", icons()),
+    // The manifest needs addresses that stay the same.
+    ...iconFiles("../public", webIcons()),
   ];
 }
