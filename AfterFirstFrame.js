@@ -5,10 +5,12 @@ import Company from "./components/SceneScreen/Company";
 import SceneNotices from "./components/SceneScreen/SceneNotices";
 import Scenery from "./components/SceneScreen/Scenery";
 import Overlays from "./components/shared/navigation/Overlays";
+import { useDesk } from "./hooks/SceneScreen/useDesk";
 import { CAMP_PAGES } from "./screens/campPages";
 import { OWN_PAGES } from "./screens/ownPages";
 import { SHEETS } from "./screens/sheets";
 import { goOnline } from "./stores/managers/goOnline";
+import { followRewards } from "./stores/managers/rewards";
 import { followUpgrades } from "./stores/managers/upgrade";
 
 export { tellServer } from "./stores/managers/localChanges";
@@ -20,5 +22,7 @@ export const sceneParts = { Scenery, Company, Notices: SceneNotices };
 export function OverScene() {
   useEffect(() => goOnline(), []);
   useEffect(() => followUpgrades(), []);
+  useEffect(() => followRewards(), []);
+  useDesk();
   return <Overlays pages={PAGES} sheets={SHEETS} />;
 }

@@ -2,6 +2,7 @@
 import { NativeModules } from "react-native";
 
 export const ALERT_CHANNEL = "alerts";
+export const QUIET_CHANNEL = "quiet-alerts";
 export const STATUS_CHANNEL = "running-session";
 export const ACTION_TITLES = {
   startAgain: "Start again",
@@ -33,6 +34,12 @@ export function prepareNotifee() {
         name: "Session, goal and fire alerts",
         importance: library.AndroidImportance.HIGH,
         sound: "default",
+        vibration: true,
+      },
+      {
+        id: QUIET_CHANNEL,
+        name: "Alerts while the app chimes",
+        importance: library.AndroidImportance.HIGH,
         vibration: true,
       },
       {

@@ -9,6 +9,7 @@ import {
   library,
   notifee,
   prepareNotifee,
+  QUIET_CHANNEL,
   STATUS_CHANNEL,
 } from "./notifee";
 
@@ -27,7 +28,7 @@ function triggerTimeOf(time) {
 
 function notificationOf(
   text,
-  { id, title, actions = [], sessionId = "", isUrgent },
+  { id, title, actions = [], sessionId = "", isUrgent, isQuiet },
   android,
 ) {
   return {
@@ -36,7 +37,7 @@ function notificationOf(
     body: asPlainText(text),
     data: { sessionId },
     android: {
-      channelId: ALERT_CHANNEL,
+      channelId: isQuiet ? QUIET_CHANNEL : ALERT_CHANNEL,
       smallIcon: "notification_icon",
       pressAction: { id: "default" },
       actions: actions.map((action) => ({
@@ -47,7 +48,7 @@ function notificationOf(
       ...android,
     },
     ios: {
-      sound: "default",
+      ...(!isQuiet && { sound: "default" }),
       ...(isUrgent && { interruptionLevel: "timeSensitive" }),
       ...(actions.length > 0 && { categoryId: categoryOf(actions) }),
     },
@@ -84,8 +85,8 @@ async function ignoreIfNotPermitted(error) {
 }
 
 /**
- * Shows an alert at once. `details` is { id, title, actions?, sessionId?, isUrgent? },
- * and an urgent one asks to pass Focus and Do Not Disturb.
+ * Shows an alert at once. `details` is { id, title, actions?, sessionId?, isUrgent?, isQuiet? }.
+ * An urgent one asks to pass Focus and Do Not Disturb, and a quiet one has no sound.
  */
 export async function showNow(text, details) {
   if (!notifee) return;

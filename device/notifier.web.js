@@ -1,6 +1,6 @@
 // The Notifier in a browser, where alerts need the tab to stay open.
 import { SECOND } from "../rules/time/units";
-import { playSound, prepareSound } from "./sound";
+import { pause } from "./pause";
 import { showNewsInTab } from "./tabTitle";
 
 const pending = new Map();
@@ -36,10 +36,16 @@ export async function requestPermission() {
 /** A page can't open the browser's settings. */
 export const openPermissionSettings = null;
 
-/** Shows an alert at once. `details` is { id, title }. */
-export async function showNow(text, { id, title }) {
+/** Shows an alert at once. `details` is { id, title, isQuiet? }. */
+export async function showNow(text, { id, title, isQuiet }) {
   if (!isAllowed()) return;
-  const options = { body: text, tag: id, renotify: true, icon: "/favicon.ico" };
+  const options = {
+    body: text,
+    tag: id,
+    renotify: true,
+    silent: isQuiet || null,
+    icon: "/favicon.ico",
+  };
   try {
     new Notification(title, options).onclick = () => window.focus();
   } catch {
@@ -49,18 +55,6 @@ export async function showNow(text, { id, title }) {
   }
 }
 
-// A hidden tab's chained timers run only once a minute. A message breaks the chain.
-function pause(milliseconds) {
-  return new Promise((resolve) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => {
-      port1.close();
-      resolve();
-    };
-    setTimeout(() => port2.postMessage(null), milliseconds);
-  });
-}
-
 // Timers stand still while the computer sleeps, so the clock is read every second.
 async function deliverAt(time, text, details) {
   const alert = { time };
@@ -68,17 +62,15 @@ async function deliverAt(time, text, details) {
   do {
     await pause(Math.min(time - Date.now(), SECOND));
     if (pending.get(details.id) !== alert) return;
-    if (!isAllowed()) prepareSound("chime");
   } while (Date.now() < time);
 
   showNewsInTab(details.title);
-  if (isAllowed()) await showNow(text, details);
-  else playSound("chime");
+  await showNow(text, details);
 }
 
 /**
  * Sets an alert for an instant, in place of any pending one with the same id.
- * It shows in the tab's title too, and chimes where it can't be a notification.
+ * It shows in the tab's title too.
  */
 export async function scheduleAt(time, text, details) {
   deliverAt(time, text, details).catch(console.warn);

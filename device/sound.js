@@ -1,7 +1,46 @@
-// On a phone, notifications bring their own sound, and the app plays none.
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
-/** Fetches a sound of art/sounds ahead of its use. */
+import { SOUNDS } from "../assets/sounds/sounds";
+import { SECOND } from "../rules/time/units";
+import { isInForeground, onForegroundChange } from "./appState";
+
+const LONGEST_SOUND = 5 * SECOND;
+
+// Left to their defaults, both systems stop the user's music, and Android plays on a silenced phone.
+const OVER_MUSIC = {
+  interruptionMode: "mixWithOthers",
+  playsInSilentMode: false,
+  shouldPlayInBackground: false,
+};
+
+/** Whether a sound would be heard now. A phone plays only while the app `isSeen`. */
+export function canPlaySound({ isSeen }) {
+  return isSeen;
+}
+
+/** A phone has its sounds already. */
 export function prepareSound() {}
 
-/** Plays a sound of art/sounds from its beginning. */
-export function playSound() {}
+// expo-audio pauses a player when the app leaves, and plays the rest on its return.
+// Android holds a media session until it is released, and on a silenced phone never says that it is done.
+function playOnce(player) {
+  const stopWatching = onForegroundChange(discard);
+  const timeout = setTimeout(discard, LONGEST_SOUND);
+  function discard() {
+    stopWatching();
+    clearTimeout(timeout);
+    player.remove();
+    player.release();
+  }
+  player.play();
+}
+
+/** Plays a sound of art/sounds, over any music. iOS refuses during a call. */
+export async function playSound(name) {
+  try {
+    await setAudioModeAsync(OVER_MUSIC);
+    if (isInForeground()) playOnce(createAudioPlayer(SOUNDS[name]));
+  } catch (error) {
+    console.warn("No sound", error);
+  }
+}

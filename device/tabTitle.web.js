@@ -3,10 +3,19 @@ const APP_TITLE = document.title;
 const TOUCHES = ["pointerdown", "keydown"];
 
 let news = [];
+let time = null;
 
 function show(latestNews) {
   news = latestNews;
-  document.title = [...news, APP_TITLE].join(" · ");
+  const parts = new Set([time, ...news, APP_TITLE].filter(Boolean));
+  const title = [...parts].join(" · ");
+  if (title !== document.title) document.title = title;
+}
+
+/** Puts the timer's reading at the front of the tab's title, or takes it out when given null. */
+export function showTimeInTab(words) {
+  time = words;
+  show(news);
 }
 
 function clearNews() {

@@ -1,5 +1,6 @@
 import { useAlertPermission } from "../../hooks/SettingsScreen/useAlertPermission";
 import {
+  allowChime,
   allowNotification,
   usePreferencesStore,
 } from "../../stores/settings/preferencesStore";
@@ -24,6 +25,7 @@ const KINDS = {
 
 export default function NotificationsSection() {
   const allowed = usePreferencesStore(({ notifications }) => notifications);
+  const playsChime = usePreferencesStore((settings) => settings.playsChime);
   const obstacle = useAlertPermission();
   return (
     <HeadedSection title="Notifications">
@@ -43,6 +45,12 @@ export default function NotificationsSection() {
           onChange={(isAllowed) => allowNotification(kind, isAllowed)}
         />
       ))}
+      <SwitchRow
+        label="Chime"
+        detail="A soft sound when time is up, while the app is open"
+        value={playsChime}
+        onChange={allowChime}
+      />
     </HeadedSection>
   );
 }

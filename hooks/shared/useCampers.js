@@ -4,6 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 import { cardOf } from "../../rules/account/profile";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { useActivityStore } from "../../stores/presence/activityStore";
+import { useCheerStore } from "../../stores/presence/cheerStore";
 import { usePresenceStore } from "../../stores/presence/presenceStore";
 import { useProfileStore } from "../../stores/settings/profileStore";
 import { useIsOffline } from "./useIsOffline";
@@ -16,9 +17,10 @@ export function useMe() {
   const id = useProfileStore((profile) => profile.id);
   const userId = useAccountStore(({ accountId }) => accountId) ?? id;
   const state = useActivityStore((activity) => activity.state);
+  const { isCheering } = useCheerStore();
   return useMemo(
-    () => ({ isMe: true, userId, ...card, state }),
-    [userId, card, state],
+    () => ({ isMe: true, userId, ...card, state, isCheering }),
+    [userId, card, state, isCheering],
   );
 }
 

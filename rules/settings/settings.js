@@ -20,6 +20,7 @@ export const SETTINGS_ENTRIES = {
     goalReached: v.boolean(),
   }),
   keepsScreenAwake: v.boolean(),
+  playsChime: v.boolean(),
   subject: v.nullable(SubjectSchema),
 };
 
@@ -28,5 +29,6 @@ export const DEFAULT_SETTINGS = {
   suppliedPresets: SUPPLIED_PRESETS,
   notifications: { sessionEnd: true, fireLit: true, goalReached: true },
   keepsScreenAwake: true,
+  playsChime: true,
   subject: null,
 };

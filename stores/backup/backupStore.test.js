@@ -139,6 +139,7 @@ test("a restore keeps edits made since, even back to a default, and brings back 
   expect(profile()).toMatchObject({ displayName: "New", goalMinutes: 60 });
   expect(preferences()).toMatchObject({
     keepsScreenAwake: true,
+    playsChime: true,
     presets: [{ label: "New" }],
   });
 });

@@ -45,6 +45,10 @@ export function allowNotification(kind, isAllowed) {
   }));
 }
 
+export function allowChime(playsChime) {
+  return change(() => ({ playsChime }));
+}
+
 export function keepScreenAwake(keepsScreenAwake) {
   return change(() => ({ keepsScreenAwake }));
 }

@@ -18,8 +18,14 @@ import { changeTimer, currentSession, useTimerStore } from "./timerStore";
 
 const STILL_NEWS = 5 * SECOND;
 
-/** `permission` is "granted", "denied" or "unasked", and null until it is known. */
-export const useAlertsStore = create(() => ({ permission: null }));
+/**
+ * `permission` is "granted", "denied" or "unasked", and null until it is known.
+ * Alerts due at `quietAt` make no sound, since the app chimes then.
+ */
+export const useAlertsStore = create(() => ({
+  permission: null,
+  quietAt: null,
+}));
 
 let scheduled = [];
 // What the system holds is in doubt at launch, and after it has rejected a call.
@@ -32,6 +38,7 @@ function wantedNow() {
   // An alert that has just come due must vibrate before it is dropped from the list.
   const { now, ...calendar } = updateClock();
   const session = currentSession();
+  const { quietAt } = useAlertsStore.getState();
   const alerts = wantedAlerts({
     session,
     timer: useTimerStore.getState(),
@@ -42,7 +49,7 @@ function wantedNow() {
     },
     allowed: usePreferencesStore.getState().notifications,
     now,
-  });
+  }).map((alert) => ({ ...alert, isQuiet: alert.at === quietAt }));
   return { now, alerts, status: wantedStatus(session, now) };
 }
 

@@ -80,7 +80,7 @@ test("Android's navigation bar has no pale strip", () => {
   assert.match(theme, /"android:enforceNavigationBarContrast"[^>]*>false</);
 });
 
-test("Android asks for what alerts need, and nothing else", () => {
+test("Android asks for what alerts and the chime need, and nothing else", () => {
   const asked = [
     ...read("android/app/src/main/AndroidManifest.xml").matchAll(
       /<uses-permission [^>]*>/g,
@@ -90,10 +90,20 @@ test("Android asks for what alerts need, and nothing else", () => {
     .map(([tag]) => tag.match(/permission\.(\w+)/)[1]);
   assert.deepEqual(asked.sort(), [
     "INTERNET",
+    "MODIFY_AUDIO_SETTINGS",
     "POST_NOTIFICATIONS",
     "USE_EXACT_ALARM",
     "VIBRATE",
   ]);
+});
+
+test("the microphone is never asked for, and nothing plays in the background", () => {
+  const manifest = read("android/app/src/main/AndroidManifest.xml");
+  assert.match(manifest, /RECORD_AUDIO" tools:node="remove"/);
+  assert.doesNotMatch(manifest, /expo\.modules\.audio\.service/);
+  const info = read("ios/FocusCamp/Info.plist");
+  assert.doesNotMatch(info, /NSMicrophoneUsageDescription/);
+  assert.doesNotMatch(info, /<string>audio<\/string>/);
 });
 
 test("Gradle can find notifee's core, and the notification has its icon", () => {
@@ -163,6 +173,8 @@ test("the native libraries are linked on both platforms", () => {
     for (const name of [
       "expo-secure-store",
       "expo-image",
+      "expo-audio",
+      "expo-haptics",
       "@notifee/react-native",
       "@react-native-async-storage/async-storage",
       "react-native-reanimated",

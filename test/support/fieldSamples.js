@@ -52,5 +52,6 @@ export const SAMPLE_SETTINGS = {
   ],
   notifications: { sessionEnd: false, fireLit: false, goalReached: false },
   keepsScreenAwake: false,
+  playsChime: false,
   subject: "Maths",
 };

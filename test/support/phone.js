@@ -92,7 +92,10 @@ export function createPhone({
     ReactNative.AppState.currentState = appState;
     ReactNative.AppState.addEventListener = (_, listener) => {
       appStateListeners.push(listener);
-      return { remove() {} };
+      const isOther = (other) => other !== listener;
+      return {
+        remove: () => (appStateListeners = appStateListeners.filter(isOther)),
+      };
     };
     jest.doMock("../../device/clock", () => ({
       currentTimeZone: () => phone.timeZone,

@@ -12,3 +12,5 @@ jest.mock(
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));
+// It comes with no mock. Tests that play sounds use nativeAudio.js.
+jest.mock("expo-audio", () => ({}));

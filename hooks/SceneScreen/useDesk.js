@@ -1,0 +1,2 @@
+/** A phone has neither a tab nor a space bar. */
+export function useDesk() {}
