@@ -2,13 +2,28 @@ import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 
 import { PNG } from "pngjs";
 
-import { assetFiles, ASSETS, BUILT_FOLDERS } from "./art/assetFiles.js";
+import {
+  assetFiles,
+  ASSETS,
+  BUILT_FOLDERS,
+  folderFiles,
+} from "./art/assetFiles.js";
 
 // Enlarged art repeats each row, which the "up" filter turns into zeros.
 const PNG_OPTIONS = { filterType: 2, deflateStrategy: 0 };
 
-const files = assetFiles();
-for (const folder of BUILT_FOLDERS) {
+const named = process.argv.slice(2);
+const unknown = named.find((folder) => !BUILT_FOLDERS.includes(folder));
+if (unknown) {
+  console.error(
+    `No folder "${unknown}". Choose from ${BUILT_FOLDERS.join(", ")}.`,
+  );
+  process.exit(1);
+}
+
+const isEverything = named.length === 0;
+const files = isEverything ? assetFiles() : named.flatMap(folderFiles);
+for (const folder of isEverything ? BUILT_FOLDERS : named) {
   rmSync(new URL(folder, ASSETS), { recursive: true, force: true });
   mkdirSync(new URL(folder, ASSETS), { recursive: true });
 }

@@ -3,16 +3,19 @@ import { memo, useCallback, useDeferredValue, useEffect } from "react";
 import { SHEETS } from "../../assets/scene/sheets";
 import { lightAt } from "../../constants/sky";
 import { useHasFetched } from "../../hooks/SceneScreen/useHasFetched";
+import { useSeason } from "../../hooks/SceneScreen/useSeason";
 import { useSky } from "../../hooks/SceneScreen/useSky";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
 import { useIsOffline } from "../../hooks/shared/useIsOffline";
+import { useAccountStore } from "../../stores/account/accountStore";
 import {
   openSheet,
   useNavigationStore,
 } from "../../stores/navigation/navigationStore";
 import { useClockStore } from "../../stores/timer/clockStore";
 import { alignBeat } from "../../utils/metronome";
+import { campSeedOf } from "../../utils/world/campSeed";
 import World from "./world/World";
 
 const NONE = [];
@@ -31,6 +34,9 @@ function openFirewood() {
 function LiveWorld({ stage }) {
   const { dayProgress, isNight } = useSky();
   const { fire, footprints, newLogs } = useFire();
+  const season = useSeason();
+  const campId = useAccountStore(({ camp }) => camp?.id);
+  const campName = useAccountStore(({ camp }) => camp?.name);
   const me = useDeferredValue(useMe());
   const others = useDeferredValue(useOthers());
   const isInForeground = useClockStore((clock) => clock.isInForeground);
@@ -53,6 +59,9 @@ function LiveWorld({ stage }) {
       stage={stage}
       dayProgress={dayProgress}
       isNight={isNight}
+      season={season}
+      campSeed={campSeedOf(campId)}
+      campName={campName}
       me={me}
       others={others}
       isInCamp={fire !== null}

@@ -16,7 +16,6 @@ const PICTURE_SCALE = 8;
 const STILL_SCALE = 2;
 
 export const ASSETS = new URL("../../assets/", import.meta.url);
-export const BUILT_FOLDERS = ["scene", "stills", "pictures", "sounds"];
 
 function sheetFiles(folder, sheets, scale, moreExports = []) {
   const entries = Object.entries(sheets);
@@ -54,18 +53,30 @@ function iconFiles(folder, pictures) {
   }));
 }
 
-/** Every built file, by its path from assets/, as `{ path, content }` or `{ path, draw }`. */
-export function assetFiles() {
-  const scene = sceneSheets();
-  return [
-    ...sheetFiles("scene", scene, SCENE_SCALE, [
+// What makes the files of each folder under assets/.
+const FOLDERS = {
+  scene: () =>
+    sheetFiles("scene", sceneSheets(), SCENE_SCALE, [
       "",
       "// prettier-ignore",
       `export const POSE_STRIPS = ${JSON.stringify(POSE_STRIPS)};`,
     ]),
-    ...sheetFiles("stills", stillSheets(scene), STILL_SCALE),
-    ...sheetFiles("pictures", pictureSheets(), PICTURE_SCALE),
-    ...soundFiles(),
+  stills: () => sheetFiles("stills", stillSheets(sceneSheets()), STILL_SCALE),
+  pictures: () => sheetFiles("pictures", pictureSheets(), PICTURE_SCALE),
+  sounds: soundFiles,
+};
+
+export const BUILT_FOLDERS = Object.keys(FOLDERS);
+
+/** The built files of one folder, as `{ path, content }` or `{ path, draw }`. */
+export function folderFiles(folder) {
+  return FOLDERS[folder]();
+}
+
+/** Every built file, by its path from assets/. */
+export function assetFiles() {
+  return [
+    ...BUILT_FOLDERS.flatMap(folderFiles),
     ...iconFiles(".", icons()),
     // The manifest needs addresses that stay the same.
     ...iconFiles("../public", webIcons()),

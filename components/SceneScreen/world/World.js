@@ -24,6 +24,8 @@ export default function World({
   stage,
   dayProgress,
   isNight,
+  season,
+  campSeed,
   isInCamp,
   fireLevel,
   isPaused,
@@ -38,7 +40,7 @@ export default function World({
   );
   const light = lightAt({ dayProgress, isNight });
   const isStill = isPaused || wantsStillness;
-  const scene = { layout, light, isStill };
+  const scene = { layout, light, season, campSeed, isStill };
   const atOrigin = layout && [
     styles.origin,
     { left: layout.origin.x, top: layout.origin.y },
