@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import Company from "./components/SceneScreen/Company";
 import SceneNotices from "./components/SceneScreen/SceneNotices";
 import Scenery from "./components/SceneScreen/Scenery";
+import SubjectChip from "./components/SceneScreen/SubjectChip";
 import Overlays from "./components/shared/navigation/Overlays";
 import { useDesk } from "./hooks/SceneScreen/useDesk";
 import { CAMP_PAGES } from "./screens/campPages";
@@ -17,7 +18,12 @@ export { tellServer } from "./stores/managers/localChanges";
 
 const PAGES = { ...OWN_PAGES, ...CAMP_PAGES };
 
-export const sceneParts = { Scenery, Company, Notices: SceneNotices };
+export const sceneParts = {
+  Scenery,
+  Company,
+  SubjectChip,
+  Notices: SceneNotices,
+};
 
 export function OverScene() {
   useEffect(() => goOnline(), []);
