@@ -28,6 +28,8 @@ const fire = {
   fireDate: text,
   logCount: number,
   memberCount: number,
+  litNights: v.optional(number),
+  totalLogs: v.optional(number),
 };
 
 const Profile = v.object({

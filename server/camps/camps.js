@@ -76,6 +76,8 @@ export function describeFire(camp, now) {
     fireDate: dateAt(now, camp.timeZone),
     logCount: isLit ? camp.logCount : 0,
     memberCount: camp.memberCount,
+    litNights: camp.litNights,
+    totalLogs: camp.totalLogs,
   };
 }
 

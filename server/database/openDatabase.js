@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { CamelCasePlugin, Kysely, Migrator, sql } from "kysely";
 
 import { OperatorError } from "../OperatorError.js";
+import { addCampGrowth } from "./migrations/campGrowth.js";
 import { addCampRequests } from "./migrations/campRequests.js";
 import { renameCheckIns } from "./migrations/checkIns.js";
 import { addDayEnd } from "./migrations/dayEnd.js";
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   "007-lasting-reports": keepReportsOfDeletedAccounts,
   "008-day-end": addDayEnd,
   "009-subject-list": addSubjectList,
+  "010-camp-growth": addCampGrowth,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;

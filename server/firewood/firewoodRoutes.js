@@ -2,6 +2,7 @@ import { Refusal } from "../../rules/api/refusals.js";
 import { requireMember } from "../../rules/camps/camp.js";
 import { fireLevelOf } from "../../rules/firewood/fire.js";
 import { decideLog } from "../../rules/firewood/firewood.js";
+import { withLogCounted } from "../../rules/growth/growth.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
 import { dateAt } from "../../rules/time/calendar.js";
 import { dayAt } from "../../rules/time/memberDay.js";
@@ -12,6 +13,7 @@ import {
   findCamp,
   findCampOf,
   lockCamp,
+  updateCamp,
 } from "../camps/camps.js";
 import { findStanding } from "../camps/memberRoutes.js";
 import { findStatus } from "../camps/memberships.js";
@@ -74,7 +76,9 @@ async function storeLog(
     .values({ ...footprint, requestId: id })
     .execute();
   await updateUser(trx, user.id, { lastLogDate: footprint.date, timeZone });
-  return { footprint, camp: await recountCamp(trx, camp, now), isNew: true };
+  const counts = withLogCounted(camp, footprint.campDate);
+  const grown = await updateCamp(trx, camp, counts);
+  return { footprint, camp: await recountCamp(trx, grown, now), isNew: true };
 }
 
 async function addFirewood({ user: { id: userId }, body, write, live, now }) {

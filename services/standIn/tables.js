@@ -4,6 +4,7 @@ import { newcomerProfile } from "../../rules/account/profile.js";
 import { Refusal } from "../../rules/api/refusals.js";
 import { isAbandoned, newInviteCode } from "../../rules/camps/camp.js";
 import { fireLevelOf } from "../../rules/firewood/fire.js";
+import { withLogCounted } from "../../rules/growth/growth.js";
 import { LONGEST_SESSION, startOf } from "../../rules/sessions/session.js";
 import { dateAt } from "../../rules/time/calendar.js";
 import { DAY, toIsoTime } from "../../rules/time/units.js";
@@ -75,13 +76,15 @@ export function addCamp(tables, fields) {
 /** Adds the footprint of a `log`: what decideLog gives, with a comment. */
 export function addFootprint(tables, account, log, now) {
   const { id: userId, campId, displayName, animal } = account;
+  const camp = findCamp(tables, campId);
   const footprint = {
     ...log,
     ...{ id: nextId(tables), userId, campId, displayName, animal },
-    campDate: dateAt(now, findCamp(tables, campId).timeZone),
+    campDate: dateAt(now, camp.timeZone),
     createdAt: toIsoTime(now),
   };
   tables.footprints.unshift(footprint);
+  Object.assign(camp, withLogCounted(camp, footprint.campDate));
   account.lastLogDate = log.date;
   return footprint;
 }
@@ -138,7 +141,14 @@ export function fireOf(tables, camp, now, date) {
     memberCount: members.length,
     logCount: members.filter(({ id }) => names(logs, id)).length,
   };
-  return { ...counts, fireDate, fireLevel: fireLevelOf(counts) };
+  const { litNights = 0, totalLogs = 0 } = camp;
+  return {
+    ...counts,
+    fireDate,
+    fireLevel: fireLevelOf(counts),
+    litNights,
+    totalLogs,
+  };
 }
 
 /** A camp as the caller may see it, or null for none. */

@@ -29,6 +29,8 @@ test("creating a camp joins it, and only its owner sees the invite code", async 
     fireDate: "2027-01-12",
     logCount: 0,
     memberCount: 1,
+    litNights: 0,
+    totalLogs: 0,
   });
   assert.deepEqual(await campOfMember(members[0]), {
     ...shared,

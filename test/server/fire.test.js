@@ -84,6 +84,8 @@ test("a camp in Tokyo with a member in Los Angeles keeps both calendars", async 
       fireDate: "2027-01-13",
       logCount: 0,
       memberCount: 2,
+      litNights: 1,
+      totalLogs: 3,
     },
   );
   server.clock.advance(61 * MINUTE);

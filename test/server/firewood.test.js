@@ -83,6 +83,8 @@ test("a footprint is a snapshot, and everyone in the camp gets it live", async (
     fireDate: "2027-01-12",
     logCount: 1,
     memberCount: 2,
+    litNights: 1,
+    totalLogs: 1,
   });
   assert.deepEqual(await watcher.hears("fire:level"), {
     campId: camp.id,

@@ -61,6 +61,19 @@ for (const engine of ["sqlite", "postgres"]) {
         }
       });
 
+      it("gives a camp the nights and logs that it had earned, and counts a night once", async () => {
+        const { camp } = await as(owner).ask(`GET /camps/${released.campId}`);
+        assert.deepEqual([camp.litNights, camp.totalLogs], [2, 5]);
+        assert.deepEqual(
+          (
+            await server.sql(
+              "select last_lit_date from camps where lit_nights > 0",
+            )
+          ).flatMap(Object.values),
+          ["2027-01-12"],
+        );
+      });
+
       it("takes the old passwords", async () => {
         assert.equal((await server.api.logIn(owner)).id, owner.id);
       });

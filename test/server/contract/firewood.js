@@ -54,6 +54,38 @@ export const CASES = {
     assert.equal(added.footprint.minutesThatDay, 70);
   },
 
+  async "counts a camp's lit nights and logs, and never takes one away"({
+    campOf,
+    clock,
+  }) {
+    const {
+      id,
+      owner,
+      members: [banned, deleted],
+    } = await campOf(3);
+    const countsIn = ({ litNights, totalLogs }) => [litNights, totalLogs];
+    async function addLog(member, attempt) {
+      await member.focusFor(61);
+      return countsIn(
+        await member.ask("POST /firewood", { id: attempt, comment: "Done" }),
+      );
+    }
+    const listener = owner.listen();
+    await listener.hears(({ isFull }) => isFull);
+    assert.deepEqual(await addLog(banned, "first"), [1, 1]);
+    assert.deepEqual(
+      countsIn(await listener.hears(({ footprint }) => footprint)),
+      [1, 1],
+    );
+    assert.deepEqual(await addLog(banned, "first"), [1, 1]);
+    await owner.ask("POST /camps/:id/ban", { id, userId: banned.id });
+    assert.deepEqual(await addLog(deleted, "second"), [1, 2]);
+    await deleted.ask("DELETE /me");
+    clock.advance(3 * DAY);
+    assert.deepEqual(countsIn((await owner.ask("GET /me")).camp), [1, 2]);
+    assert.deepEqual(await addLog(owner, "third"), [2, 3]);
+  },
+
   async "takes one log a day, at night"({ campOf, register, clock }) {
     const {
       id,
