@@ -44,7 +44,7 @@ test("a sheet swiped shut from a slider changes nothing, and a drag or a tap doe
   const { phone, page, finger } = await openWithFinger();
   const slider = page.getByTestId("slider").first();
   await phone.tap("Timer setup");
-  await finger.drag(await middleOf(slider), { right: 10, down: 260 });
+  await finger.drag(await middleOf(slider), { right: 10, down: 460 });
   await slider.waitFor({ state: "detached" });
   await phone.tap("Timer setup");
   await holds(phone, "Focus", "25");
