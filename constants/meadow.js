@@ -12,7 +12,7 @@ export const FAR_SHORE = -62;
 /** The band that animals and their name tags keep to. */
 export const CLEARING = { top: -52, bottom: 47 };
 
-/** Two paths run the length of the meadow, between the three rows of spots. */
+/** Two paths run the length of the meadow, behind the fire and before it. */
 export const LANES = { back: -12, front: 21 };
 
 /** The y of the middle of the stream, which runs in front of the clearing. */
@@ -29,13 +29,13 @@ export const FIRE_FRAME = {
   count: 8,
 };
 
-/** Where paw prints lie, the newest first. */
+/** Where paw prints lie: a trail from the fire down the path. */
 export const PRINT_PLACES = [
-  { x: 0, y: 15 },
-  { x: -22, y: 12 },
-  { x: 22, y: 12 },
-  { x: -24, y: -9 },
-  { x: 24, y: -9 },
+  { x: -3, y: 12 },
+  { x: 9, y: 12 },
+  { x: -1, y: 24 },
+  { x: 4, y: 36 },
+  { x: 0, y: 48 },
 ];
 
 /**
@@ -46,15 +46,9 @@ export const PRINT_PLACES = [
 export const TILE_PLANS = {
   camp: {
     spots: [
-      [-44, 3],
-      [44, 3],
-      [29, -27], [-17, 39], [17, 39], [-28, -26],
-      [-49, 35],
-      [49, 35],
-      [78, -26],
-      [-78, -26],
-      [80, 7],
-      [-80, 6],
+      [-28, 9], [29, -1], [-27, -21], [26, 31], [-20, 40], [26, -29],
+      [-48, 34], [51, 13], [-51, 1], [49, 40], [51, -17], [-51, -29],
+      [80, -28], [-79, -15], [81, 23], [-80, 25],
     ],
   },
   pond: {

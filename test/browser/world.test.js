@@ -88,11 +88,11 @@ test("the sky, the fire and the animals are named for what they show", async () 
   );
 });
 
-test("on a small screen, eight animals, the fire and five paw prints each take a thumb's tap", async () => {
+test("on a small screen, twelve animals, the fire and five paw prints each take a thumb's tap", async () => {
   const footprints = footprintsOf(5);
   const { page, presses } = await openWorld(
     {
-      ...sampleCamp(8),
+      ...sampleCamp(12),
       isNight: true,
       fireLevel: 3,
       isFireInviting: true,
@@ -103,7 +103,7 @@ test("on a small screen, eight animals, the fire and five paw prints each take a
   );
   const targets = [
     ["fire", "fire"],
-    ...sampleMembers(8, 0).map(({ userId }) => [
+    ...sampleMembers(12, 0).map(({ userId }) => [
       `animal-${userId}`,
       `animal ${userId}`,
     ]),

@@ -217,7 +217,7 @@ test("a crowd that arrives together comes in single file", () => {
 
 test("a camp of 200 mounts only those in view", () => {
   const { walkers } = openCamp({ members: crowd(200) }).life;
-  expect(walkersInView(walkers, viewAround(0, 65))).toHaveLength(12);
+  expect(walkersInView(walkers, viewAround(0, 65))).toHaveLength(16);
   expect(walkersInView(walkers, viewAround(0, 900))).toHaveLength(MOST_MOUNTED);
 });
 
@@ -288,7 +288,7 @@ describe("adding a log", () => {
       [],
     ]);
     camp.wait(5000);
-    expect([Math.abs(camp.walker(6).x), camp.life.shownLevel]).toEqual([22, 1]);
+    expect([Math.abs(camp.walker(6).x), camp.life.shownLevel]).toEqual([19, 1]);
     camp.change({ logs: [logOf(6)] });
     camp.wait(20_000);
     expect(burnt).toEqual(["log6"]);

@@ -6,7 +6,7 @@ import { farAway, isAt, walkOn } from "./walking";
 const ENTRANCE_MS = 1200;
 const POSE_MS = 150_000;
 const FIRE_WATCHING_DISTANCE = 100;
-const STOKING_PLACE = { x: HEARTH.radiusX + 7, y: 4 };
+const STOKING_PLACE = { x: HEARTH.radiusX + 4, y: 10 };
 
 const POSES = {
   focus: ["read", "write", "type"],

@@ -23,10 +23,10 @@ function isInMiddleRow(place) {
 }
 
 const MIDDLE_ROW = [
-  ...OBSTACLES.map(({ x, radiusX }) => ({ x, reach: radiusX + 8 })),
+  ...OBSTACLES.map(({ x, radiusX }) => ({ x, reach: radiusX + 4 })),
   ...SPOTS.filter(isInMiddleRow).map(({ x }) => ({
     x,
-    reach: 16,
+    reach: 9,
   })),
 ];
 

@@ -3,10 +3,10 @@ import { HEARTH, TILE, TILE_PLANS, tileKind } from "../../constants/meadow";
 const TILES_EACH_WAY = 11;
 
 /** The first spots are on every phone's first screen, and the very first are at the fireside. */
-export const HOME_SPOTS = 8;
+export const HOME_SPOTS = 12;
 export const FIRESIDE_SPOTS = 6;
 
-/** You keep to the first few, which have room for your wider tag. */
+/** You keep to the first few. */
 export const MY_SPOTS = 3;
 
 const outerTiles = Array.from({ length: TILES_EACH_WAY }, (_, index) => [

@@ -1,12 +1,18 @@
 import { SPOTS } from "./spots";
-import { OFFSTAGE } from "./walking";
+import { isAt, OFFSTAGE } from "./walking";
 
 export const MOST_MOUNTED = 32;
 
 /** An animal, from the point between its feet. */
 export const ANIMAL_BOX = { x: -12, y: -23, width: 24, height: 24 };
-export const TAG_WIDTH = 31;
-export const MY_TAG_WIDTH = 40;
+export const TAG_WIDTH = 28;
+export const TAG_HEIGHT = 7;
+const WIDEST_TAG = 38;
+
+/** How wide a name may be at a place. The first spot, where you begin, has more room. */
+export function tagWidthAt(place) {
+  return isAt(place, SPOTS[0]) ? WIDEST_TAG : TAG_WIDTH;
+}
 
 /** The camera is reported to React in steps of this many art pixels. */
 export const CAMERA_STEP = 12;

@@ -5,7 +5,7 @@ import Animated from "react-native-reanimated";
 import { POSE_STRIPS, SHEETS } from "../../../assets/scene/sheets";
 import useWalk from "../../../hooks/SceneScreen/world/useWalk";
 import { depthAt, placedAt } from "../../../utils/world/layout";
-import { ANIMAL_BOX } from "../../../utils/world/view";
+import { ANIMAL_BOX, tagWidthAt } from "../../../utils/world/view";
 import { MOVING } from "../../shared/pictures/pixelStyles";
 import Sprite from "../../shared/pictures/Sprite";
 import { fadeMs } from "./motion";
@@ -75,15 +75,22 @@ function Animal({
           testID={`animal-${member.userId}`}
           label={`${member.displayName}${member.isMe ? " (you)" : ""}, ${STATE_WORDS[member.state]}`}
           box={ANIMAL_BOX}
+          tag={
+            isSettled && (
+              <NameTag
+                name={member.displayName}
+                width={tagWidthAt(walker)}
+                isMine={member.isMe}
+                pixel={pixel}
+              />
+            )
+          }
           pixel={pixel}
           onPress={() => onPress(member.userId)}
           onFocus={() => onFocus(walker.x)}
         >
           {sprite}
         </Target>
-      )}
-      {isSettled && (
-        <NameTag name={member.displayName} isMine={member.isMe} pixel={pixel} />
       )}
     </Animated.View>
   );

@@ -5,23 +5,14 @@ import { COLORS } from "../../../constants/colors";
 import { SPACING } from "../../../constants/spacing";
 import { PIXEL_FONT } from "../../../constants/typography";
 import { clamp, placedAt } from "../../../utils/world/layout";
-import { MY_TAG_WIDTH, TAG_WIDTH } from "../../../utils/world/view";
 import SheetFrames from "../../shared/pictures/SheetFrames";
 
-/** A name under an animal's feet. Yours is bright and starred, and has more room. */
-export default function NameTag({ name, isMine, pixel }) {
-  const fontSize = clamp(Math.round(pixel * 5), 13, 24);
-  const width = isMine ? MY_TAG_WIDTH : TAG_WIDTH;
+/** A name at most `width` wide. Yours is bright and starred, and a trace's is quiet. */
+export default function NameTag({ name, width, isMine, isQuiet, pixel }) {
+  const fontSize = clamp(Math.round(pixel * 4.7), 13, 24);
   const starPixel = Math.ceil(pixel) / 2;
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.row,
-        placedAt(-width / 2, 1, pixel),
-        { width: width * pixel },
-      ]}
-    >
+    <View aria-hidden style={[styles.row, { width: width * pixel }]}>
       <View
         style={[
           styles.tag,
@@ -33,7 +24,12 @@ export default function NameTag({ name, isMine, pixel }) {
           allowFontScaling={false}
           numberOfLines={1}
           selectable={false}
-          style={[styles.name, isMine && styles.myName, { fontSize }]}
+          style={[
+            styles.name,
+            isMine && styles.myName,
+            isQuiet && styles.quietName,
+            { fontSize },
+          ]}
         >
           {name}
         </Text>
@@ -50,7 +46,7 @@ export default function NameTag({ name, isMine, pixel }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "center", pointerEvents: "none" },
+  row: { alignItems: "center", pointerEvents: "box-none" },
   tag: {
     maxWidth: "100%",
     borderRadius: SPACING.hair,
@@ -58,5 +54,6 @@ const styles = StyleSheet.create({
   },
   myTag: { backgroundColor: COLORS.fire },
   name: { fontFamily: PIXEL_FONT, color: COLORS.text, textAlign: "center" },
+  quietName: { color: COLORS.quietText },
   myName: { color: COLORS.textOnBright },
 });

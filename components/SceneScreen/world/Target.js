@@ -1,18 +1,23 @@
 import { StyleSheet, View } from "react-native";
 
 import { TOUCH_TARGET } from "../../../constants/spacing";
+import { TAG_HEIGHT } from "../../../utils/world/view";
 import TouchSurface from "./TouchSurface";
 
-/** A button around a box of art, given in art pixels, and grown evenly to fit a thumb. */
+/** A button around a box of art, given in art pixels, and grown evenly to fit a thumb. A `tag` hangs under the box, as part of the button. */
 export default function Target({
   label,
   box,
   pixel,
   zIndex,
+  tag,
   children,
   ...surface
 }) {
-  const [width, height] = [box.width * pixel, box.height * pixel];
+  const [width, height] = [
+    box.width * pixel,
+    (box.height + (tag ? TAG_HEIGHT : 0)) * pixel,
+  ];
   const [spareX, spareY] = [width, height].map((size) =>
     Math.ceil(Math.max(0, TOUCH_TARGET - size) / 2),
   );
@@ -36,12 +41,15 @@ export default function Target({
         <View
           style={[
             styles.part,
-            styles.art,
+            styles.whole,
             { left: spareX, top: spareY, width, height },
             pressed && styles.pressed,
           ]}
         >
-          {children}
+          <View style={[styles.art, { height: box.height * pixel }]}>
+            {children}
+          </View>
+          {tag}
         </View>
       )}
     </TouchSurface>
@@ -50,6 +58,7 @@ export default function Target({
 
 const styles = StyleSheet.create({
   part: { position: "absolute" },
-  art: { pointerEvents: "none" },
+  whole: { alignItems: "center", pointerEvents: "box-none" },
+  art: { alignSelf: "stretch", pointerEvents: "none" },
   pressed: { opacity: 0.7 },
 });
