@@ -13,7 +13,7 @@ export default function LooseEnds({ fate }) {
   const sentences = [
     session &&
       (isWatched(session)
-        ? "Your session carries on, on your other device."
+        ? "Your session keeps running on your other device."
         : "Your running session will end."),
     unsent.length > 0 &&
       `Not sent to your account yet: ${unsent.join(", ")}. ${fate}`,
