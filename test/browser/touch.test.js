@@ -19,6 +19,12 @@ async function openWithFinger(member, options) {
   return { phone, page: phone.page, finger: await fingerOn(phone) };
 }
 
+// Playwright scrolls a sheet to reach a target that is still sliding in.
+async function openSetup(phone) {
+  await phone.tap("Timer setup");
+  await middleOf(phone.button("Close"));
+}
+
 function holds(phone, label, minutes) {
   return eventually(async () =>
     assert.equal(await phone.field(`${label} minutes`).inputValue(), minutes),
@@ -43,10 +49,10 @@ test("a scroll that starts on a slider scrolls, and a sideways drag slides", asy
 test("a sheet swiped shut from a slider changes nothing, and a drag or a tap does", async () => {
   const { phone, page, finger } = await openWithFinger();
   const slider = page.getByTestId("slider").first();
-  await phone.tap("Timer setup");
+  await openSetup(phone);
   await finger.drag(await middleOf(slider), { right: 10, down: 460 });
   await slider.waitFor({ state: "detached" });
-  await phone.tap("Timer setup");
+  await openSetup(phone);
   await holds(phone, "Focus", "25");
 
   const middle = await middleOf(slider);
@@ -55,6 +61,20 @@ test("a sheet swiped shut from a slider changes nothing, and a drag or a tap doe
   assert.deepEqual(await middleOf(slider), middle);
   await finger.tap({ ...middle, x: middle.x - 0.5 });
   await holds(phone, "Focus", "90");
+});
+
+test("a long sheet scrolls down and back up by finger", async () => {
+  const { phone, page, finger } = await openWithFinger();
+  await openSetup(phone);
+  const slider = page.getByTestId("slider").first();
+  const { y } = await middleOf(slider);
+  const isNear = async () => Math.abs((await slider.boundingBox()).y - y) < 40;
+  await finger.drag({ x: 8, y: 600 }, { down: -200 });
+  await sleep(1000);
+  assert.equal(await isNear(), false);
+  await finger.drag({ x: 8, y: 200 }, { down: 500 });
+  await sleep(1000);
+  assert.equal(await isNear(), true);
 });
 
 test("a double tap on Unblock frees one person", async () => {
