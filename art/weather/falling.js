@@ -1,0 +1,113 @@
+// Rain and snow are tiles that repeat in both directions. Leaves and petals fall one by one.
+import { grid, recolored } from "../canvas.js";
+import { inkColor } from "../lighting.js";
+import { hash, wrap } from "../noise.js";
+import { createPicture, paste, sheetOf } from "../picture.js";
+import { pictureOf } from "../smallThings.js";
+
+const TILE = 96;
+
+/** One place in each of `across` × `down` cells, so that they neither clump nor line up. */
+function scattered(across, down, seed) {
+  return Array.from({ length: across * down }, (_, index) => {
+    const row = Math.floor(index / across);
+    return [
+      (index + row * 0.4 + hash(index, 1, seed) * 0.8) / across,
+      (row + hash(index, 2, seed) * 0.85) / down,
+    ].map((share) => Math.floor(share * TILE));
+  });
+}
+
+/** Each mark is rows of digits, from 1 for faint to 9 for solid. */
+function tileOf(marks, places, color) {
+  const tile = createPicture(TILE, TILE);
+  places.forEach(([left, top], index) =>
+    marks[Math.floor(hash(index, 5) * marks.length)].forEach((row, y) =>
+      [...row].forEach((digit, x) => {
+        if (digit === ".") return;
+        const dot = createPicture(1, 1, () => [...color, (digit / 9) * 255]);
+        paste(tile, dot, wrap(left + x, TILE), wrap(top + y, TILE));
+      }),
+    ),
+  );
+  return tile;
+}
+
+const STREAKS = [
+  grid(`.2 .2 .3 4. 5. 6.`),
+  grid(`.1 .2 .2 3. 4.`),
+  grid(`2 2 3`),
+];
+
+export function rain(light) {
+  return tileOf(STREAKS, scattered(7, 6, 1), inkColor("A", light));
+}
+
+const NEAR_FLAKES = [
+  grid(`.6. 696 .6.`),
+  grid(`99 98`),
+  grid(`97 75`),
+  grid(`89 99`),
+];
+const FAR_FLAKES = [["8"], ["6"], ["8"]];
+
+export function nearSnow(light) {
+  return tileOf(NEAR_FLAKES, scattered(4, 4, 2), inkColor("w", light));
+}
+
+export function farSnow(light) {
+  return tileOf(FAR_FLAKES, scattered(6, 6, 3), inkColor("w", light));
+}
+
+// A drop lands, leaps and spreads, and then its place is dry for a while.
+const SPLASH = [
+  grid(`..... ..... ..A..`),
+  grid(`.A.A. ..... ..A..`),
+  grid(`..... A...A .....`),
+];
+const SPLASH_FRAMES = 6;
+
+export function splashes(light) {
+  const frames = Array.from({ length: SPLASH_FRAMES }, (_, frame) => {
+    const picture = createPicture(TILE * 2, 12);
+    for (let drop = 0; drop < 16; drop++) {
+      const rows = SPLASH[(frame + drop * 5) % SPLASH_FRAMES];
+      const [x, y] = [drop * 12 + hash(drop, 1) * 7, hash(drop, 2) * 10];
+      if (rows)
+        paste(picture, pictureOf(rows, light), Math.floor(x), Math.floor(y));
+    }
+    return picture;
+  });
+  return sheetOf(frames, 1);
+}
+
+// As each turns over: x is its lit side, y its body and z its shade.
+const LEAF = [
+  grid(`...xx. .xxxyz .xyyz. .yzz.. z.....`),
+  grid(`...... ..xxx. zxyyyz ..zzz. ......`),
+  grid(`z..... .xxy.. .xyyz. ..yyz. ...zz.`),
+  grid(`..z... ..xy.. ..xyz. ..yz.. ...z..`),
+];
+const PETAL = [
+  grid(`.xx xyy yz.`),
+  grid(`... xxy .yz`),
+  grid(`xy. xyz .z.`),
+  grid(`.x. .y. .z.`),
+];
+
+function tumbling(turns, colourings, light) {
+  return sheetOf(
+    colourings.flatMap((inks) =>
+      turns.map((rows) => pictureOf(recolored(rows, "xyz", inks), light)),
+    ),
+    turns.length,
+  );
+}
+
+export function leaves(light) {
+  return tumbling(LEAF, ["yOr", "OoB", "oRB"], light);
+}
+
+export function petals(light) {
+  return tumbling(PETAL, ["wpP", "ppP", "wwp"], light);
+}

@@ -1,0 +1,43 @@
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { placedAt } from "../../../utils/world/layout";
+import { shifted } from "../../../utils/world/movement";
+import { scrollAt } from "../../../utils/world/scrolling";
+import { useBeat } from "../../shared/pictures/Beat";
+import PixelImage from "../../shared/pictures/PixelImage";
+import { MOVING } from "../../shared/pictures/pixelStyles";
+
+/**
+ * A sheet repeated across the screen at `y`, or all over it without one, and
+ * moved as one view by its `pace`, which `scrollAt` explains.
+ */
+export default function Scrolling({ sheet, layout, y, pace, opacity }) {
+  const { pixel, halfWidth, top, bottom } = layout;
+  const { width, height } = sheet;
+  const { beat } = useBeat();
+  const moving = useAnimatedStyle(() => {
+    const place = scrollAt(beat.get(), pace, { width, height });
+    return shifted(place.x, place.y, pixel);
+  });
+
+  const isBand = y !== undefined;
+  const columns = Math.ceil((halfWidth * 2) / width) + 1;
+  const rows = isBand ? 1 : Math.ceil((bottom - top) / height) + 1;
+  const corner = placedAt(-halfWidth - width, y ?? top - height, pixel);
+  return (
+    <Animated.View style={[styles.layer, corner, { opacity }, moving]}>
+      {Array.from({ length: columns * rows }, (_, index) => (
+        <PixelImage
+          key={index}
+          sheet={sheet}
+          pixel={pixel}
+          x={(index % columns) * width}
+          y={Math.floor(index / columns) * height}
+        />
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ layer: MOVING });

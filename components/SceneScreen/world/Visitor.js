@@ -1,0 +1,45 @@
+import { memo } from "react";
+
+import { SHEETS } from "../../../assets/weather/sheets";
+import { FAR_SHORE } from "../../../constants/meadow";
+import { placedAt } from "../../../utils/world/layout";
+import { figureLight } from "../../../utils/world/lights";
+import Sprite from "../../shared/pictures/Sprite";
+import Drifter from "./Drifter";
+import Looping from "./Looping";
+
+// Each starts in sight, where it also stays under reduced motion.
+const FLIGHTS = {
+  balloon: { y: -116, msPerPixel: 900, lead: 0.17, beatsPerFrame: 12 },
+  geese: { y: -112, msPerPixel: 250, lead: 0.23, beatsPerFrame: 2 },
+};
+const PADDLE = [{ x: 0 }, { x: 5 }, { x: 0 }];
+
+/** The day's rare visitor, in the sky or on the lake. */
+function Visitor({ layout, light, visitor }) {
+  if (!visitor) return null;
+  const { pixel } = layout;
+  const sheet = SHEETS[`${visitor}-${figureLight(light)}`];
+  const { beatsPerFrame = 6, ...flight } = FLIGHTS[visitor] ?? {};
+  const figure = (
+    <Sprite sheet={sheet} pixel={pixel} beatsPerFrame={beatsPerFrame} />
+  );
+  if (FLIGHTS[visitor])
+    return (
+      <Drifter {...flight} layout={layout} width={sheet.frameWidth}>
+        {figure}
+      </Drifter>
+    );
+  return (
+    <Looping
+      path={PADDLE}
+      ms={20_000}
+      pixel={pixel}
+      style={placedAt(-12, FAR_SHORE + 8 - sheet.height, pixel)}
+    >
+      {figure}
+    </Looping>
+  );
+}
+
+export default memo(Visitor);
