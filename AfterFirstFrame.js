@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import Company from "./components/SceneScreen/Company";
 import SceneNotices from "./components/SceneScreen/SceneNotices";
 import Scenery from "./components/SceneScreen/Scenery";
+import SoundToggle from "./components/SceneScreen/SoundToggle";
 import SubjectChip from "./components/SceneScreen/SubjectChip";
 import Overlays from "./components/shared/navigation/Overlays";
 import { useDesk } from "./hooks/SceneScreen/useDesk";
@@ -22,6 +23,7 @@ export const sceneParts = {
   Scenery,
   Company,
   SubjectChip,
+  SoundToggle,
   Notices: SceneNotices,
 };
 

@@ -1,7 +1,7 @@
 // Android repeats a player's file without a gap, and iOS queues its next copy ahead.
 import { createAudioPlayer } from "expo-audio";
 
-import { LOOPS } from "../assets/ambience/sounds";
+import { SOUNDS } from "../assets/ambience/sounds";
 import { LOOP_FADE_MS } from "../constants/sound";
 import { HOUR } from "../rules/time/units";
 import { isInForeground, onForegroundChange } from "./appState";
@@ -11,7 +11,7 @@ const FADE_STEPS = 16;
 
 function startPlayer(name) {
   // Nothing reads its status, which it would send twice a second.
-  const player = createAudioPlayer(LOOPS[name], { updateInterval: HOUR });
+  const player = createAudioPlayer(SOUNDS[name], { updateInterval: HOUR });
   let [step, fading] = [0, null];
 
   // Timers stop in the background, and expo-audio would play the rest of a fade on its return.

@@ -1,5 +1,5 @@
 // An <audio> element, which expo-audio uses here, leaves a gap at each repeat. Web Audio doesn't.
-import { LOOPS } from "../assets/ambience/sounds";
+import { SOUNDS } from "../assets/ambience/sounds";
 import { LOOP_FADE_MS, LOOP_RATE } from "../constants/sound";
 import { SECOND } from "../rules/time/units";
 
@@ -25,7 +25,7 @@ function openContext() {
 }
 
 async function fetchLoop(name) {
-  const reply = await fetch(LOOPS[name]);
+  const reply = await fetch(SOUNDS[name]);
   if (!reply.ok) throw new Error(`${name} was answered with ${reply.status}`);
   return context.decodeAudioData(await reply.arrayBuffer());
 }

@@ -1,17 +1,11 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer } from "expo-audio";
 
 import { SOUNDS } from "../assets/sounds/sounds";
 import { SECOND } from "../rules/time/units";
 import { isInForeground, onForegroundChange } from "./appState";
+import { mixOverMusic } from "./audioMode";
 
 const LONGEST_SOUND = 5 * SECOND;
-
-// Left to their defaults, both systems stop the user's music, and Android plays on a silenced phone.
-const OVER_MUSIC = {
-  interruptionMode: "mixWithOthers",
-  playsInSilentMode: false,
-  shouldPlayInBackground: false,
-};
 
 /** Whether a sound would be heard now. A phone plays only while the app `isSeen`. */
 export function canPlaySound({ isSeen }) {
@@ -38,7 +32,7 @@ function playOnce(player) {
 /** Plays a sound of art/sounds, over any music. iOS refuses during a call. */
 export async function playSound(name) {
   try {
-    await setAudioModeAsync(OVER_MUSIC);
+    await mixOverMusic();
     if (isInForeground()) playOnce(createAudioPlayer(SOUNDS[name]));
   } catch (error) {
     console.warn("No sound", error);

@@ -39,9 +39,15 @@ export function balloon(light) {
 }
 
 const WINGBEATS = [
-  grid(`..Ss...... ..SSs..... ...SS...KK .lSSSSKKw. ..wlll.... .......... ..........`),
-  grid(`.......... .......... ........KK .lsSSSKKw. ..Ksll.... .......... ..........`),
-  grid(`.......... .......... ........KK .lSSSSKKw. ..wsSs.... ...ss..... ..sK......`),
+  grid(
+    `..Ss...... ..SSs..... ...SS...KK .lSSSSKKw. ..wlll.... .......... ..........`,
+  ),
+  grid(
+    `.......... .......... ........KK .lsSSSKKw. ..Ksll.... .......... ..........`,
+  ),
+  grid(
+    `.......... .......... ........KK .lSSSSKKw. ..wsSs.... ...ss..... ..sK......`,
+  ),
 ];
 const SKEIN = [
   [27, 8],

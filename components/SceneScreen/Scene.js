@@ -28,6 +28,7 @@ export default function Scene({
   Scenery,
   Company,
   SubjectChip,
+  SoundToggle,
   Notices = StorageNotice,
 }) {
   const frame = useSafeAreaFrame();
@@ -65,6 +66,11 @@ export default function Scene({
                 <SubjectChip />
               </Dispensable>
             )}
+            {SoundToggle && (
+              <Dispensable>
+                <SoundToggle style={styles.sound} />
+              </Dispensable>
+            )}
           </View>
         </View>
         <View style={[styles.bottom, { paddingBottom: stage.controlsBottom }]}>
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
   },
   top: overlay,
   centred: { alignItems: "center", pointerEvents: "box-none" },
+  sound: { position: "absolute", right: SPACING.hair, top: 0 },
   bottom: { ...overlay, alignItems: "center" },
   notices: {
     gap: SPACING.tight,

@@ -3,7 +3,7 @@ import { memo, useCallback, useDeferredValue, useEffect } from "react";
 import { SHEETS } from "../../assets/scene/sheets";
 import { lightAt } from "../../constants/sky";
 import { useHasFetched } from "../../hooks/SceneScreen/useHasFetched";
-import { useSeason } from "../../hooks/SceneScreen/useSeason";
+import { useOutdoors } from "../../hooks/SceneScreen/useOutdoors";
 import { useSky } from "../../hooks/SceneScreen/useSky";
 import { useMe, useOthers } from "../../hooks/shared/useCampers";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
@@ -34,7 +34,7 @@ function openFirewood() {
 function LiveWorld({ stage }) {
   const { dayProgress, isNight } = useSky();
   const { fire, footprints, newLogs } = useFire();
-  const season = useSeason();
+  const outdoors = useOutdoors();
   const campId = useAccountStore(({ camp }) => camp?.id);
   const campName = useAccountStore(({ camp }) => camp?.name);
   const me = useDeferredValue(useMe());
@@ -59,7 +59,7 @@ function LiveWorld({ stage }) {
       stage={stage}
       dayProgress={dayProgress}
       isNight={isNight}
-      season={season}
+      {...outdoors}
       campSeed={campSeedOf(campId)}
       campName={campName}
       me={me}

@@ -3,11 +3,21 @@ import { seasonOn } from "../../rules/time/seasons";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { readClock, useClockStore } from "../../stores/timer/clockStore";
 
-/** The season where the camp is, so that campmates share it, or else where the phone is. */
-export function useSeason() {
+// By the camp's zone, so that campmates share it, or else by the phone's.
+function usePlaceCalendar(read) {
   const campZone = useAccountStore(({ camp }) => camp?.timeZone);
   return useClockStore(({ now, timeZone }) => {
     const zone = campZone ?? timeZone ?? readClock().timeZone;
-    return seasonOn(dateAt(now, zone), zone);
+    return read(dateAt(now, zone), zone);
   });
+}
+
+/** The season where the camp is, or else where the phone is. */
+export function useSeason() {
+  return usePlaceCalendar(seasonOn);
+}
+
+/** The date there. */
+export function usePlaceDate() {
+  return usePlaceCalendar((date) => date);
 }

@@ -21,6 +21,7 @@ export const SETTINGS_ENTRIES = {
   }),
   keepsScreenAwake: v.boolean(),
   playsChime: v.boolean(),
+  playsAmbience: v.boolean(),
   subject: v.nullable(SubjectSchema),
 };
 
@@ -30,5 +31,6 @@ export const DEFAULT_SETTINGS = {
   notifications: { sessionEnd: true, fireLit: true, goalReached: true },
   keepsScreenAwake: true,
   playsChime: true,
+  playsAmbience: false,
   subject: null,
 };

@@ -7,7 +7,8 @@ import {
 } from "../../art/catalogue.js";
 import { enlarged } from "../../art/picture.js";
 import { stillSheets } from "../../art/still.js";
-import { soundFiles } from "./soundFiles.js";
+import { weatherSheets } from "../../art/weather/catalogue.js";
+import { ambienceFiles, soundFiles } from "./soundFiles.js";
 
 // Phones can only scale an image smoothly, so sheets are stored about as large as they show.
 const SCENE_SCALE = 6;
@@ -64,6 +65,8 @@ const FOLDERS = {
   stills: () => sheetFiles("stills", stillSheets(sceneSheets()), STILL_SCALE),
   pictures: () => sheetFiles("pictures", pictureSheets(), PICTURE_SCALE),
   sounds: soundFiles,
+  ambience: ambienceFiles,
+  weather: () => sheetFiles("weather", weatherSheets(), SCENE_SCALE),
 };
 
 export const BUILT_FOLDERS = Object.keys(FOLDERS);

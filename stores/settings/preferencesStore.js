@@ -49,6 +49,10 @@ export function allowChime(playsChime) {
   return change(() => ({ playsChime }));
 }
 
+export function playAmbience(playsAmbience) {
+  return change(() => ({ playsAmbience }));
+}
+
 export function keepScreenAwake(keepsScreenAwake) {
   return change(() => ({ keepsScreenAwake }));
 }

@@ -53,5 +53,6 @@ export const SAMPLE_SETTINGS = {
   notifications: { sessionEnd: false, fireLit: false, goalReached: false },
   keepsScreenAwake: false,
   playsChime: false,
+  playsAmbience: true,
   subject: "Maths",
 };

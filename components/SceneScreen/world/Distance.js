@@ -11,7 +11,7 @@ import { fadeMs } from "./motion";
 import Strips from "./Strips";
 
 /** The mountains and the lake, too far off to move when the meadow pans. */
-function Distance({ layout, light, isStill }) {
+function Distance({ layout, light, hasBirds, isStill }) {
   const { pixel, halfWidth } = layout;
   const ducks = SHEETS[`ducks-${figureLight(light)}`];
   return (
@@ -42,16 +42,18 @@ function Distance({ layout, light, isStill }) {
           >
             <SheetFrames sheet={ducks} pixel={pixel} />
           </Drifter>
-          <Drifter
-            layout={layout}
-            width={SHEETS.birds.frameWidth}
-            y={BACKDROP.top}
-            gap={400}
-            msPerPixel={150}
-            lead={0.9}
-          >
-            <Sprite sheet={SHEETS.birds} pixel={pixel} beatsPerFrame={2} />
-          </Drifter>
+          {hasBirds && (
+            <Drifter
+              layout={layout}
+              width={SHEETS.birds.frameWidth}
+              y={BACKDROP.top}
+              gap={400}
+              msPerPixel={150}
+              lead={0.9}
+            >
+              <Sprite sheet={SHEETS.birds} pixel={pixel} beatsPerFrame={2} />
+            </Drifter>
+          )}
         </>
       )}
     </>

@@ -20,14 +20,16 @@ import Animal from "./Animal";
 import Campfire from "./Campfire";
 import CommentBubble from "./CommentBubble";
 import EdgeButtons from "./EdgeButtons";
-import Insects from "./Insects";
 import Land from "./Land";
 import PawPrints from "./PawPrints";
+import { Air } from "./Weather";
 
 /** All that pans: the land, the fire, the paw prints and the animals. */
 export default function Meadow({
   layout,
   light,
+  season,
+  weather,
   me,
   others,
   fireLevel,
@@ -135,7 +137,7 @@ export default function Meadow({
         </View>
       </GestureDetector>
       <View style={[styles.origin, styles.air, atOrigin]}>
-        <Insects layout={layout} light={light} />
+        <Air layout={layout} light={light} season={season} weather={weather} />
       </View>
       {[
         ["left", -1],

@@ -5,8 +5,10 @@ import Animated from "react-native-reanimated";
 
 import { LIGHTS, lightAt } from "../../../constants/sky";
 import useWantsStillness from "../../../hooks/SceneScreen/world/useWantsStillness";
+import { hasBirds } from "../../../rules/outdoors/wildlife";
 import { fitWorld } from "../../../utils/world/layout";
 import { describeSky } from "../../../utils/world/lights";
+import { withOutdoors } from "../../../utils/world/outdoorWords";
 import Beat from "../../shared/pictures/Beat";
 import { CLIPPED } from "../../shared/pictures/pixelStyles";
 import Clouds from "./Clouds";
@@ -15,6 +17,8 @@ import Meadow from "./Meadow";
 import { appearing, easing } from "./motion";
 import Sky from "./Sky";
 import SunAndMoon from "./SunAndMoon";
+import Visitor from "./Visitor";
+import { Overcast } from "./Weather";
 
 /**
  * The pixel scene, filling its parent. The fire and the animals keep clear of
@@ -25,6 +29,8 @@ export default function World({
   dayProgress,
   isNight,
   season,
+  weather = "fair",
+  visitor,
   campSeed,
   isInCamp,
   fireLevel,
@@ -40,7 +46,7 @@ export default function World({
   );
   const light = lightAt({ dayProgress, isNight });
   const isStill = isPaused || wantsStillness;
-  const scene = { layout, light, season, campSeed, isStill };
+  const scene = { layout, light, season, weather, campSeed, isStill };
   const atOrigin = layout && [
     styles.origin,
     { left: layout.origin.x, top: layout.origin.y },
@@ -69,15 +75,20 @@ export default function World({
               accessible
               testID="sky"
               role="img"
-              aria-label={describeSky(light, dayProgress)}
+              aria-label={withOutdoors(describeSky(light, dayProgress), {
+                weather,
+                visitor,
+              })}
               style={{ height: stage.top }}
             >
               <View style={atOrigin}>
                 <Sky {...scene} />
                 <Clouds {...scene} />
+                <Overcast {...scene} />
                 {/* The sun tells the day's progress, so no cloud hides it. */}
                 <SunAndMoon {...scene} dayProgress={dayProgress} />
-                <Distance {...scene} />
+                <Distance {...scene} hasBirds={hasBirds(weather)} />
+                <Visitor {...scene} visitor={visitor} />
               </View>
             </View>
             <Meadow

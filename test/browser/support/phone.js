@@ -2,6 +2,8 @@
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { chooseOutdoors, FAIR } from "./outdoors.js";
+
 const PATIENCE = 20_000;
 
 /** Retries a check until it passes, as the screen follows the tap by a moment. */
@@ -87,12 +89,13 @@ export function handsOn(page) {
 /**
  * Opens the app on a fresh phone. `time` starts a clock that `page.clock` can
  * move, and `prepare(page)` runs before the app does. `errors` collects what
- * the page throws. Other options are Playwright's, for the context.
+ * the page throws. `outdoors` is the weather, or null for the date's own.
+ * Other options are Playwright's, for the context.
  */
 export async function openPhone(
   browser,
   address,
-  { time, prepare, ...options } = {},
+  { time, prepare, outdoors = FAIR, ...options } = {},
 ) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
@@ -104,6 +107,7 @@ export async function openPhone(
   context.setDefaultTimeout(PATIENCE);
   const errors = [];
   context.on("weberror", (event) => errors.push(event.error()));
+  await chooseOutdoors(context, outdoors);
   if (time) await context.clock.install({ time: new Date(time) });
   const page = await context.newPage();
   await prepare?.(page);
