@@ -4,12 +4,14 @@ import { countOn } from "./presence.js";
 
 /**
  * The members, as an object by userId, after one `presence:list` message.
- * Members that the message doesn't mention stay the same objects.
+ * Members that the message doesn't mention stay the same objects. Someone
+ * first heard of in a full list `wasHere` before this phone came.
  */
 export function foldPresenceList(members, message, receivedAt) {
   const folded = message.isFull ? {} : { ...members };
   for (const change of message.members ?? []) {
     const member = { ...folded[change.userId], ...change, receivedAt };
+    if (message.isFull) member.wasHere = true;
     // A change of state says nothing of who it is, so it can't introduce anyone.
     if (member.animal) folded[change.userId] = member;
   }

@@ -8,7 +8,7 @@ const both = foldPresenceList({}, { isFull: true, members: [fox, owl] }, 0);
 test("a change keeps its member's profile, and leaves the others as they were", () => {
   const change = { userId: "f", state: "break", todayMinutes: 12 };
   const folded = foldPresenceList(both, { members: [change] }, 5);
-  expect(folded.f).toEqual({ ...fox, ...change, receivedAt: 5 });
+  expect(folded.f).toEqual({ ...fox, ...change, receivedAt: 5, wasHere: true });
   expect(folded.o).toBe(both.o);
   expect(both.f.state).toBe("focus");
 });
@@ -20,6 +20,12 @@ test("members go when told to, or when a full list lacks them", () => {
   expect(
     Object.keys(foldPresenceList(both, { isFull: true, members: [fox] }, 0)),
   ).toEqual(["f"]);
+});
+
+test("a member who comes back after leaving wasn't here before the phone", () => {
+  const left = foldPresenceList(both, { gone: ["f"] }, 0);
+  const { f, o } = foldPresenceList(left, { members: [fox] }, 0);
+  expect([f.wasHere, o.wasHere]).toEqual([undefined, true]);
 });
 
 test("a change of state for a stranger adds no one", () => {

@@ -1,6 +1,6 @@
 import { advanceCeremony, createCeremony } from "./ceremony";
 import { advanceHerd, createHerd, stokingPlaceFor } from "./herd";
-import { roam, seatMembers } from "./seating";
+import { roam, seatEveryone } from "./seating";
 import { SPOTS } from "./spots";
 import { isAt } from "./walking";
 
@@ -14,22 +14,25 @@ export function createCampLife({ logs, fireLevel }, now) {
     ceremony: createCeremony(logs),
     shownLevel: fireLevel,
     roamsAt: now + FIRST_ROAM_MS,
+    turn: 0,
   };
 }
 
 /**
- * The camp as it is `now`: who sits where, who is walking, and which log is
+ * The camp as it is `now`: who sits where, or has left a trace there, who is walking, and which log is
  * being added. It next needs advancing at `wakesAt`, or when `scene` changes.
  */
 export function advanceCampLife(life, scene, now, random) {
-  const { members, logs, fireLevel, isNight, view, isStill, isPaused } = scene;
+  const { members, traces, logs, fireLevel } = scene;
+  const { isNight, view, isStill, isPaused } = scene;
   const isRoamDue = now >= life.roamsAt && !isPaused;
-  const seated = seatMembers(life.seats, members, isNight);
+  const seated = seatEveryone(life.seats, { members, traces, isNight });
   const seats =
     isRoamDue && !isStill && !life.ceremony.current
       ? roam(seated, members, { isNight, view, random })
       : seated;
   const roamsAt = isRoamDue ? now + ROAM_MS : life.roamsAt;
+  const turn = life.turn + Number(isRoamDue);
 
   function isOnTheWay(userId) {
     const key = members.find((member) => member.userId === userId)?.key;
@@ -54,7 +57,7 @@ export function advanceCampLife(life, scene, now, random) {
   const bearerId = current?.hasBearer ? current.log.userId : null;
   const herd = advanceHerd(
     life,
-    { members, seats, bearerId, view, isStill },
+    { members, seats, bearerId, view, isStill, turn },
     now,
   );
   const isCarried = current?.phase === "carried";
@@ -68,6 +71,7 @@ export function advanceCampLife(life, scene, now, random) {
     seats,
     ceremony,
     roamsAt,
+    turn,
     shownLevel: isCarried ? Math.min(life.shownLevel, fireLevel) : fireLevel,
     wakesAt: isPaused
       ? null

@@ -23,6 +23,7 @@ function crowd(size, stateOf = () => "focus") {
 function openCamp(opening, watch = () => {}) {
   const random = randomStream(1);
   let scene = {
+    traces: [],
     logs: [],
     fireLevel: 0,
     isNight: false,
@@ -90,6 +91,9 @@ function inEveryHistory(watch, atTheEnd = () => {}) {
             members: [...present, 0].map((number) =>
               member(number, STATES[(number * mood + mood) % 3]),
             ),
+            traces: [261, 262, 263, 264]
+              .slice(mood % 5)
+              .map((number) => member(number)),
             isNight,
             view: viewAround(cameraX, halfWidth),
             logs: addsLog
@@ -114,7 +118,9 @@ function newLegs({ earlier, life }) {
 describe("whoever comes and goes", () => {
   test("everyone has a spot of their own, and yours is by the fire", () => {
     inEveryHistory(({ life, scene }) => {
-      expect(new Set(life.seats.values()).size).toBe(scene.members.length);
+      expect(new Set(life.seats.values()).size).toBe(
+        scene.members.length + scene.traces.length,
+      );
       expect(life.seats.get("m0")).toBeLessThan(MY_SPOTS);
     });
   });
@@ -169,7 +175,7 @@ describe("whoever comes and goes", () => {
       const members = [...camp.life.seats.keys()].map((key) =>
         member(Number(key.slice(1))),
       );
-      camp.change({ members });
+      camp.change({ members, traces: [] });
       camp.wait(120_000);
       expect(camp.life.walkers.size).toBe(members.length);
       for (const [key, spot] of camp.life.seats)
@@ -340,4 +346,71 @@ test("a member cheers in their spot, and then does what their state says", () =>
   expect(camp.walker(1).pose).not.toBe("cheer");
   camp.change({ members: [me, member(1)] });
   expect(camp.walker(0).pose).toBe("idle");
+});
+
+test("those who were here are seated at once, after a lost connection too", () => {
+  const camp = openCamp({ members: crowd(1) });
+  const members = crowd(12).map((each) => ({ ...each, wasHere: true }));
+  const countSettled = () =>
+    [...camp.life.walkers.values()].filter(({ isSettled }) => isSettled).length;
+  camp.change({ members });
+  expect(countSettled()).toBe(12);
+  camp.change({ members: crowd(1) });
+  camp.wait(500);
+  camp.change({ members });
+  expect(countSettled()).toBe(12);
+});
+
+describe("a trace", () => {
+  test("lies where its member sat, whoever strolls, until they take it back", () => {
+    const camp = openCamp({ members: crowd(4) });
+    const pitch = camp.life.seats.get("m1");
+    const others = [0, 2, 3, 4, 5].map((number) => member(number, "idle"));
+    camp.change({ members: others, traces: [member(1)] });
+    camp.wait(600_000);
+    expect(camp.life.seats.get("m1")).toBe(pitch);
+    expect(camp.walker(1)).toBeUndefined();
+    camp.change({ members: crowd(6), traces: [] });
+    camp.wait(30_000);
+    expect(camp.walker(1)).toMatchObject({ ...SPOTS[pitch], isSettled: true });
+  });
+
+  test("gives up the first screen to the living", () => {
+    const traces = crowd(40).slice(20);
+    const camp = openCamp({ members: crowd(1), traces });
+    camp.change({ members: crowd(12) });
+    const spots = crowd(12).map(({ key }) => camp.life.seats.get(key));
+    expect(Math.max(...spots)).toBe(11);
+    expect(new Set(camp.life.seats.values()).size).toBe(32);
+  });
+});
+
+describe("campmates at rest", () => {
+  function speakersAmong(members, opening) {
+    const speakers = new Set();
+    openCamp({ members, ...opening }, ({ life }) => {
+      const speaking = [...life.walkers].filter(([, { remark }]) => remark);
+      expect(speaking.length).toBeLessThanOrEqual(1);
+      speaking.forEach(([key]) => speakers.add(key));
+    }).wait(600_000);
+    return [...speakers].sort();
+  }
+  const twoAtRest = crowd(7, (number) =>
+    [0, 6].includes(number) ? "idle" : "focus",
+  );
+
+  test("turn from the fire to each other", () => {
+    const camp = openCamp({ members: crowd(9), isStill: true });
+    expect(camp.walker(0).facing).toBe(1);
+    camp.change({
+      members: crowd(9, (number) => (number % 8 === 0 ? "idle" : "focus")),
+    });
+    expect([camp.walker(0).facing, camp.walker(8).facing]).toEqual([-1, 1]);
+  });
+
+  test("have a word in turn, and leave those at work alone", () => {
+    expect(speakersAmong(twoAtRest)).toEqual(["m0", "m6"]);
+    expect(speakersAmong(twoAtRest.slice(0, 6))).toEqual([]);
+    expect(speakersAmong(twoAtRest, { isStill: true })).toEqual([]);
+  });
 });

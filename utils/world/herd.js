@@ -1,4 +1,5 @@
 import { HEARTH } from "../../constants/meadow";
+import { companionsOf, speakerOn } from "./company";
 import { SPOTS } from "./spots";
 import { farAway, isAt, walkOn } from "./walking";
 
@@ -24,13 +25,15 @@ function temperOf(key) {
   );
 }
 
-function restingLook({ x, member, temper }, now) {
+function poseOf({ member, temper }, now) {
   const poses = member.isCheering ? ["cheer"] : POSES[member.state];
+  return poses[Math.floor(now / POSE_MS + temper * 6) % poses.length];
+}
+
+function facingOf({ x, temper }, companion) {
   const facesFire = Math.abs(x) < FIRE_WATCHING_DISTANCE;
-  return {
-    pose: poses[Math.floor(now / POSE_MS + temper * 6) % poses.length],
-    facing: (facesFire ? x < 0 : temper < 0.5) ? 1 : -1,
-  };
+  const usual = (facesFire ? x < 0 : temper < 0.5) ? 1 : -1;
+  return (companion && Math.sign(companion.spot.x - x)) || usual;
 }
 
 // Keeping an unchanged walker the same object spares it a render.
@@ -51,12 +54,27 @@ export function createHerd() {
 /** Moves each member's animal on towards its seat, or the fire if it is `bearerId`'s, and the rest away. */
 export function advanceHerd(
   earlier,
-  { members, seats, bearerId, view, isStill },
+  { members, seats, bearerId, view, isStill, turn },
   now,
 ) {
   const walkers = new Map();
   const entrancesOpenAt = { ...earlier.entrancesOpenAt };
   const wakings = [];
+
+  function isOpenToCompany(member) {
+    const walker = earlier.walkers.get(member.key);
+    return (
+      member.state !== "focus" &&
+      seats.has(member.key) &&
+      walker?.x > view.left &&
+      walker.x < view.right &&
+      !(walker.leg?.endsAt > now) &&
+      isAt(walker, SPOTS[seats.get(member.key)]) &&
+      poseOf({ ...walker, member }, now) !== "nap"
+    );
+  }
+  const companions = companionsOf(members.filter(isOpenToCompany), seats);
+  const speaker = isStill ? null : speakerOn(turn, companions);
 
   // Each end of each lane lets one animal into view at a time.
   function inTurn(known, walker) {
@@ -71,17 +89,21 @@ export function advanceHerd(
     return walker;
   }
 
-  function newcomerAt(spot, key) {
-    const place = earlier.walkers.size === 0 ? spot : farAway(spot, view);
+  // Only someone who comes while you watch is seen to walk in.
+  function walkerOf({ key, wasHere }, spot) {
+    const known = earlier.walkers.get(key);
+    if (known && !(known.isLeaving && wasHere)) return known;
+    const isSeated = wasHere || earlier.walkers.size === 0;
+    const place = isSeated ? spot : farAway(spot, view);
     return { ...place, leg: null, facing: 1, temper: temperOf(key) };
   }
 
   for (const member of members.filter(({ key }) => seats.has(key))) {
     const spot = SPOTS[seats.get(member.key)];
-    const known = withChanges(
-      earlier.walkers.get(member.key) ?? newcomerAt(spot, member.key),
-      { member, isLeaving: false },
-    );
+    const known = withChanges(walkerOf(member, spot), {
+      member,
+      isLeaving: false,
+    });
     const isBearer = member.userId === bearerId && !isStill;
     const walker = isBearer
       ? walkOn(known, stokingPlaceFor(spot), { view, now, pace: "carrying" })
@@ -91,11 +113,15 @@ export function advanceHerd(
         );
     const look = walker.leg
       ? { pose: isBearer ? "carry" : "walk" }
-      : { ...restingLook(walker, now), ...(isBearer && { pose: "idle" }) };
+      : {
+          pose: isBearer ? "idle" : poseOf(walker, now),
+          facing: facingOf(walker, companions.get(member.key)),
+        };
     walkers.set(
       member.key,
       withChanges(walker, {
         ...look,
+        remark: speaker?.key === member.key ? speaker.remark : null,
         isSettled: !walker.leg && isAt(walker, spot),
       }),
     );
@@ -114,6 +140,7 @@ export function advanceHerd(
         key,
         withChanges(walker, {
           pose: "walk",
+          remark: null,
           isLeaving: true,
           isSettled: false,
         }),
