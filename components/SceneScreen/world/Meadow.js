@@ -8,6 +8,7 @@ import useCamera from "../../../hooks/SceneScreen/world/useCamera";
 import useCampLife from "../../../hooks/SceneScreen/world/useCampLife";
 import useDeskPanning from "../../../hooks/SceneScreen/world/useDeskPanning";
 import useMembers from "../../../hooks/SceneScreen/world/useMembers";
+import useTraces from "../../../hooks/SceneScreen/world/useTraces";
 import { animalLight } from "../../../utils/world/lights";
 import {
   cameraRange,
@@ -32,6 +33,7 @@ export default function Meadow({
   weather,
   me,
   others,
+  traces: givenTraces,
   fireLevel,
   isFireInviting,
   footprints,
@@ -50,11 +52,13 @@ export default function Meadow({
     [cameraX, halfWidth],
   );
   const members = useMembers(me, others);
+  const traces = useTraces(givenTraces, members);
   const isNight = light === "night";
   const { seats, walkers, ceremony, shownLevel } = useCampLife(
     useMemo(
       () => ({
         members,
+        traces,
         logs: newLogs,
         fireLevel,
         isNight,
@@ -62,7 +66,7 @@ export default function Meadow({
         isStill,
         isPaused,
       }),
-      [members, newLogs, fireLevel, isNight, view, isStill, isPaused],
+      [members, traces, newLogs, fireLevel, isNight, view, isStill, isPaused],
     ),
   );
   const camera = useCamera({
