@@ -160,6 +160,9 @@ export const SOCKET_MESSAGES = {
         }),
       ),
       gone: v.array(text),
+      traces: v.array(
+        v.object({ userId: text, ...v.partial(v.object(card)).entries }),
+      ),
     }),
   ),
   "fire:level": v.object({

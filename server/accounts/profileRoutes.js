@@ -1,7 +1,9 @@
 import { describeRight } from "../../rules/account/ownerRight.js";
 import { accountAfterChange } from "../../rules/account/profileChange.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
+import { leavesTraces } from "../../rules/presence/traces.js";
 import { describeCamp, findCampOf, findOwnedCamps } from "../camps/camps.js";
+import { clearSeenDate } from "../camps/memberships.js";
 import { findOwnFootprint } from "../firewood/footprints.js";
 import { findRight } from "../rights/rights.js";
 import { deleteAccount } from "./deleteAccount.js";
@@ -50,7 +52,9 @@ async function changeProfile({ user: { id }, body, write, live, now }) {
       pastGoals: JSON.stringify(pastGoals),
       editedAt: JSON.stringify(editedAt),
     });
-    return { profile: { ...user, ...fields }, pastGoals, editedAt };
+    const profile = { ...user, ...fields };
+    if (!leavesTraces(profile.appearMode)) await clearSeenDate(trx, id);
+    return { profile, pastGoals, editedAt };
   });
   await live.announce({ kind: "account", userId: id });
   return changed;

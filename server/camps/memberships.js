@@ -1,3 +1,4 @@
+import { NEVER_SEEN } from "../../rules/presence/traces.js";
 import { toIsoTime } from "../../rules/time/units.js";
 import { upsert } from "../database/queries.js";
 
@@ -20,8 +21,24 @@ export async function findStatus(db, campId, userId) {
 }
 
 export function setStatus(trx, { campId, userId, status, now }) {
-  const membership = { campId, userId, status, joinedAt: toIsoTime(now) };
+  const membership = {
+    campId,
+    userId,
+    status,
+    joinedAt: toIsoTime(now),
+    seenDate: NEVER_SEEN,
+  };
   return upsert(trx, "memberships", ["campId", "userId"], membership);
+}
+
+/** Forgets that a member's camp has seen them working. */
+export function clearSeenDate(trx, userId) {
+  return trx
+    .updateTable("memberships")
+    .set({ seenDate: NEVER_SEEN })
+    .where("userId", "=", userId)
+    .where("seenDate", "!=", NEVER_SEEN)
+    .execute();
 }
 
 /** Ends a membership or a ban, and says whether there was one. */

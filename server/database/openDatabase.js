@@ -13,6 +13,7 @@ import { addPastGoals } from "./migrations/pastGoals.js";
 import { addProfileEditTimes } from "./migrations/profileEditTimes.js";
 import { addSubjectList } from "./migrations/subjectList.js";
 import { createTables } from "./migrations/tables.js";
+import { addTraces } from "./migrations/traces.js";
 import { connectPostgres } from "./postgres.js";
 import { connectSqlite } from "./sqlite.js";
 
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   "008-day-end": addDayEnd,
   "009-subject-list": addSubjectList,
   "010-camp-growth": addCampGrowth,
+  "011-traces": addTraces,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;

@@ -10,6 +10,7 @@ const ACCOUNT_COLUMNS = [
   "isNameHidden",
   "isBioHidden",
   "campId",
+  "seenDate",
   "expiresAt",
   "isRefunded",
 ];

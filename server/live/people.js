@@ -1,10 +1,12 @@
 import { FRESH_FOR, isHeld } from "../../rules/presence/presence.js";
+import { NEVER_SEEN } from "../../rules/presence/traces.js";
 
 const NO_ONE = new Set();
 
 /**
- * Everyone who has a socket here, or a check-in on any server. A person's
- * `account`, `card`, `blockedIds` and `room` are filled in by refreshPeople.
+ * Everyone who has a socket here or a check-in on any server, and their campmates who
+ * have left a trace. A person's `account`, `card`, `blockedIds` and `room`
+ * are filled in by refreshPeople.
  */
 export function createPeople({ rooms, roster, now, onHoldChanged }) {
   const byId = new Map();
@@ -19,6 +21,7 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
         card: null,
         blockedIds: NO_ONE,
         room: null,
+        seenDate: NEVER_SEEN,
       });
     }
     return byId.get(id);
@@ -33,6 +36,7 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
 
   function forget(person) {
     setCheckIn(person, null);
+    roster.hide(person);
     rooms.leave(person);
     byId.delete(person.id);
   }
@@ -46,11 +50,32 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
         continue;
       }
       // A check-in to leave is kept a while, to outrank older ones from other servers.
-      if (checkIn && checkIn.checkedInAt + FRESH_FOR > at) roster.hide(person);
-      else if (sockets.size === 0) forget(person);
+      if (checkIn?.checkedInAt + FRESH_FOR > at) roster.update(person);
       else if (checkIn) setCheckIn(person, null);
+      else if (sockets.size === 0 && !person.room?.traces.has(person.id))
+        forget(person);
     }
   }
 
-  return { byId, meet, setCheckIn, forget, expireCheckIns };
+  /** Lets go of the camps that hold only traces. The database has those for the next to come. */
+  function forgetDesertedCamps() {
+    for (const room of rooms.byCampId.values()) {
+      if (room.unsavedIds.size > 0 || room.traces.size < room.people.size)
+        continue;
+      const traced = [...room.people];
+      if (
+        traced.every(({ sockets, checkIn }) => sockets.size === 0 && !checkIn)
+      )
+        traced.forEach(forget);
+    }
+  }
+
+  return {
+    byId,
+    meet,
+    setCheckIn,
+    forget,
+    expireCheckIns,
+    forgetDesertedCamps,
+  };
 }

@@ -14,14 +14,15 @@ const SETTINGS = [
   "isHidden",
 ];
 
-/** Tells a room of its fire, if that has changed or a `footprint` was just left. */
+/** Tells a room of its fire, if that has changed or a `footprint` was just left. A new day ends its traces. */
 export function announceFire(
-  { rooms, now },
+  { rooms, roster, now },
   room,
   { footprint, isListStale } = {},
 ) {
   const fire = describeFire(room.camp, now());
   if (!footprint && !isListStale && isEqual(room.fire, fire)) return;
+  if (fire.fireDate !== room.fire.fireDate) room.people.forEach(roster.update);
   room.fire = fire;
   rooms.broadcast(
     room,

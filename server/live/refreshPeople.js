@@ -8,11 +8,13 @@ import {
   CARD_FIELDS,
   PROFILE_FIELD_NAMES,
 } from "../../rules/account/profile.js";
+import { leavesTraces, NEVER_SEEN } from "../../rules/presence/traces.js";
 import { publicCard } from "../accounts/users.js";
 import { describeFire, findCamp, findCamps } from "../camps/camps.js";
 import { findStatus } from "../camps/memberships.js";
 import { findValidTokens, loadAccounts } from "./loadAccounts.js";
 import { send } from "./rooms.js";
+import { loadSeenAccounts } from "./seenDates.js";
 
 const CARD_COLUMNS = [
   ...Object.keys(CARD_FIELDS),
@@ -73,6 +75,10 @@ function applyAccount(
     rooms.leave(person);
     if (camp) rooms.enter(person, camp, describeFire(camp, now()));
   }
+  // The date that this server has noted may not be stored yet.
+  if (!leavesTraces(account.appearMode)) person.seenDate = NEVER_SEEN;
+  else if (hasMoved || account.seenDate > person.seenDate)
+    person.seenDate = account.seenDate;
   roster.update(person);
 
   for (const socket of sockets) {
@@ -99,8 +105,19 @@ async function loadCamps({ db, rooms }, accounts) {
   return new Map([...known, ...loaded].map((camp) => [camp.id, camp]));
 }
 
+/** Meets the members of some camps who were seen working today, before this server was listening. */
+export async function refreshTraces(live, camps) {
+  for (const account of await loadSeenAccounts(live, camps)) {
+    const camp = camps.find(({ id }) => id === account.campId);
+    if (!camp || account.isSuspended) continue;
+    const person = live.people.meet(account.id);
+    if (!person.account)
+      applyAccount(live, person, { account, camp, sockets: [] });
+  }
+}
+
 export async function refreshPeople(live, userIds) {
-  const { db, people } = live;
+  const { db, people, rooms } = live;
   // A socket that connects from here on has a refresh of its own coming.
   const entries = userIds
     .map((id) => people.byId.get(id))
@@ -124,6 +141,10 @@ export async function refreshPeople(live, userIds) {
       accounts.get(entry.person.id),
     );
   }
+  const newCamps = [...camps.values()].filter(
+    ({ id }) => !rooms.byCampId.has(id),
+  );
+  await refreshTraces(live, newCamps);
 
   for (const { person, sockets, campChange } of entries) {
     if (people.byId.get(person.id) !== person) continue;

@@ -9,7 +9,8 @@ export function send(audience, event, message) {
 
 /**
  * The camps in which this server knows of someone. A room holds its `camp` and
- * `fire` as last announced, its `people`, those `shown`, and the `unsent` changes.
+ * `fire` as last announced, its `people`, those `shown`, the `traces` of those who
+ * have gone, the `unsent` changes, and the `unsavedIds` of those first seen working today.
  */
 export function createRooms(io) {
   const byCampId = new Map();
@@ -21,7 +22,9 @@ export function createRooms(io) {
         fire,
         people: new Set(),
         shown: new Map(),
+        traces: new Map(),
         unsent: new Map(),
+        unsavedIds: new Set(),
       });
     }
     person.room = byCampId.get(camp.id);
@@ -32,6 +35,7 @@ export function createRooms(io) {
     const { room } = person;
     if (!room) return;
     room.people.delete(person);
+    room.unsavedIds.delete(person.id);
     if (room.people.size === 0) byCampId.delete(room.camp.id);
     for (const socket of person.sockets) socket.leave(room.camp.id);
     person.room = null;

@@ -1,5 +1,5 @@
-// Who each camp sees. Phones count the minutes on by themselves, so a check-in
-// that only confirms what they already show goes nowhere.
+// Who each camp sees, and whose traces. Phones count the minutes on by themselves,
+// so a check-in that only confirms what they already show goes nowhere.
 import {
   countOn,
   isNews,
@@ -7,6 +7,8 @@ import {
   presenceOfCheckIn,
   toHundredths,
 } from "../../rules/presence/presence.js";
+import { traceCardOf } from "../../rules/presence/traces.js";
+import { dateAt } from "../../rules/time/calendar.js";
 import { send } from "./rooms.js";
 
 const GATHER_FOR = 150;
@@ -29,6 +31,13 @@ export function createRoster({ rooms, now }) {
     return { userId, ...presenceNow(shown), ...(withCard ? shown.card : {}) };
   }
 
+  function traceOf(room, userId, withCard) {
+    return {
+      userId,
+      ...(withCard ? traceCardOf(room.traces.get(userId)) : {}),
+    };
+  }
+
   function sendChanges(room) {
     const unsent = room.unsent;
     const userIds = [...unsent.keys()];
@@ -38,11 +47,12 @@ export function createRoster({ rooms, now }) {
     rooms.broadcast(room, "presence:list", userIds, (blockedIds) => {
       const message = {};
       for (const userId of userIds.filter((id) => !blockedIds.has(id))) {
-        if (!room.shown.has(userId)) (message.gone ??= []).push(userId);
-        else
-          (message.members ??= []).push(
-            entryOf(room, userId, unsent.get(userId)),
-          );
+        const withCard = unsent.get(userId);
+        if (room.shown.has(userId))
+          (message.members ??= []).push(entryOf(room, userId, withCard));
+        else (message.gone ??= []).push(userId);
+        if (room.traces.has(userId))
+          (message.traces ??= []).push(traceOf(room, userId, withCard));
       }
       return message.members || message.gone ? message : null;
     });
@@ -59,23 +69,45 @@ export function createRoster({ rooms, now }) {
     timer ??= setTimeout(sendAllChanges, GATHER_FOR).unref();
   }
 
+  /** Takes a person's animal or trace away. */
   function hide({ id, room }) {
-    if (room?.shown.delete(id)) noteChange(room, id, false);
+    if (room?.shown.delete(id) || room?.traces.delete(id))
+      noteChange(room, id, false);
   }
 
-  /** Brings a person's animal in line with their check-in and profile. */
+  function noteWorking(person, at) {
+    const today = dateAt(at, person.room.camp.timeZone);
+    if (person.seenDate === today) return;
+    person.seenDate = today;
+    person.room.unsavedIds.add(person.id);
+  }
+
+  function showAsGone(person, at) {
+    const { id, room, card, seenDate } = person;
+    if (seenDate !== dateAt(at, room.camp.timeZone)) return hide(person);
+    if (room.traces.get(id) === card) return;
+    noteChange(room, id, room.shown.get(id)?.card !== card);
+    room.shown.delete(id);
+    room.traces.set(id, card);
+  }
+
+  /** Brings a person's animal or trace in line with their check-in and profile. */
   function update(person) {
     const { id, room, checkIn, account, card } = person;
     const at = now();
-    if (!room || !isShown(checkIn, account.appearMode, at)) return hide(person);
+    if (!room) return;
+    if (!isShown(checkIn, account.appearMode, at))
+      return showAsGone(person, at);
     const { focusEndsAt, todayMinutes: reported } = checkIn;
     const presence = presenceOfCheckIn(checkIn, account, at);
+    if (presence.state === "focus") noteWorking(person, at);
     const shown = room.shown.get(id);
     const withCard = shown?.card !== card;
     if (!withCard && !isNews(presence, shown, at - shown.at, reported)) {
       shown.focusEndsAt = focusEndsAt;
       return;
     }
+    room.traces.delete(id);
     room.shown.set(id, { card, ...presence, focusEndsAt, at });
     noteChange(room, id, withCard);
   }
@@ -97,11 +129,15 @@ export function createRoster({ rooms, now }) {
     const members = [...room.shown.keys()]
       .filter((id) => !blockedIds.has(id))
       .map((id) => entryOf(room, id, true));
+    const traces = [...room.traces.keys()]
+      .filter((id) => !blockedIds.has(id))
+      .map((id) => traceOf(room, id, true));
     send(socket, "presence:list", {
       isFull: true,
       campId: room.camp.id,
       fire: room.fire,
       members,
+      ...(traces.length > 0 && { traces }),
     });
   }
 

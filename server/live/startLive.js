@@ -4,15 +4,18 @@ import { logError } from "../http/toRefusal.js";
 import { acceptSockets } from "./acceptSockets.js";
 import { applyChange, applyPeerChange } from "./changes.js";
 import { createCheckIns } from "./checkIns.js";
-import { review, tick } from "./chores.js";
+import { closeGap, review, tick } from "./chores.js";
 import { loadHeldCheckIns, saveHeldCheckIns } from "./heldCheckIns.js";
 import { joinPeers, NO_PEERS } from "./peers.js";
 import { createPeople } from "./people.js";
 import { refreshInBatches } from "./refreshInBatches.js";
 import { createRooms } from "./rooms.js";
 import { createRoster } from "./roster.js";
+import { saveSeenDates } from "./seenDates.js";
 import { createSocketServer, dropSockets } from "./socketServer.js";
 import { createTurns, repeat } from "./turns.js";
+
+const SAVE_SEEN_EVERY = 5 * SECOND;
 
 /** Starts the live side of a server: presence, fires and word of changes. */
 export async function startLive(services, { reviewEvery }) {
@@ -37,6 +40,7 @@ export async function startLive(services, { reviewEvery }) {
   const stopping = new AbortController();
   const { signal } = stopping;
   const saveHolds = () => saveHeldCheckIns(live, changedHolds);
+  const saveSeen = () => saveSeenDates(live);
 
   checkIns.takeNewer(await loadHeldCheckIns(db));
   changedHolds.clear();
@@ -45,13 +49,14 @@ export async function startLive(services, { reviewEvery }) {
         listCheckIns: checkIns.list,
         onCheckIns: checkIns.takeNewer,
         onChange: (change) => applyPeerChange(live, change),
-        onGap: () => review(live, signal).catch(logError),
+        onGap: () => closeGap(live, signal).catch(logError),
       })
     : NO_PEERS;
   acceptSockets(live, { update: checkIns.update, refresh });
   const chores = [
     repeat(() => tick(live), Math.min(SECOND, reviewEvery), signal),
     repeat(saveHolds, SECOND, signal),
+    repeat(saveSeen, Math.min(SAVE_SEEN_EVERY, reviewEvery), signal),
     repeat(() => review(live, signal), reviewEvery, signal),
   ];
 
@@ -77,6 +82,7 @@ export async function startLive(services, { reviewEvery }) {
       await Promise.all(chores);
       await peers.close();
       await inTurn(saveHolds);
+      await inTurn(saveSeen);
     },
   };
 }

@@ -13,6 +13,7 @@ import { lookAround, messagesBetween } from "./liveMessages.js";
 import { SAFETY_ROUTES } from "./safetyRoutes.js";
 import { SYNC_ROUTES } from "./syncRoutes.js";
 import { emptyTables } from "./tables.js";
+import { noteWhoIsSeen } from "./traces.js";
 
 const HANDLERS = {
   ...ACCOUNT_ROUTES,
@@ -60,6 +61,7 @@ export function createStandIn({
     try {
       play?.(tables, now());
       const body = answer(route, options, { tables, now: now() });
+      noteWhoIsSeen(tables, now());
       if (!route.startsWith("GET")) await onChange?.(tables);
       updates.forEach((update) => update());
       return { status: 200, body };
@@ -88,6 +90,7 @@ export function createStandIn({
 
     function update() {
       play?.(tables, now());
+      noteWhoIsSeen(tables, now());
       const viewer = {
         tables,
         account: findByToken(tables, token),

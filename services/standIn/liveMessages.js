@@ -12,20 +12,24 @@ import {
   names,
   visibleFootprints,
 } from "./tables.js";
+import { tracesOf } from "./traces.js";
 
 /** What a member sees now. */
 export function lookAround({ tables, account, now }) {
   const camp = findCamp(tables, account.campId);
+  const campmates = (camp ? membersOf(tables, camp) : []).filter(
+    ({ id }) => !names(account.blocks, id),
+  );
   return {
     campId: account.campId,
     fire: camp ? fireOf(tables, camp, now) : null,
-    members: (camp ? membersOf(tables, camp) : [])
-      .filter(({ id }) => !names(account.blocks, id))
+    members: campmates
       .map((member) => ({
         ...memberCard(member, camp.id, now),
         checkIn: member.checkIn,
       }))
       .filter(({ state }) => state),
+    traces: tracesOf(campmates, camp, now),
     footprints: camp ? visibleFootprints({ tables, account }, camp) : [],
     lastId: tables.lastId,
     sessionVersion: account.sessionVersion,
@@ -66,10 +70,17 @@ function presenceChanges(last, view) {
       (was) => !isEqual(asCheckedIn(was), asCheckedIn(member)),
     ),
   );
-  const gone = last.members
+  const traces = view.traces.filter((trace) =>
+    last.traces.every((was) => !isEqual(was, trace)),
+  );
+  const gone = [
+    ...last.members,
+    ...last.traces.filter(({ userId }) => !names(view.traces, userId)),
+  ]
     .map(({ userId }) => userId)
     .filter((userId) => !names(view.members, userId));
-  return members.length + gone.length > 0 ? [{ members, gone }] : [];
+  const hasNews = members.length + gone.length + traces.length > 0;
+  return hasNews ? [{ members, gone, traces }] : [];
 }
 
 function fireChanges(last, view) {

@@ -20,13 +20,25 @@ import {
   names,
 } from "./tables.js";
 
-// `comments` are the logs that its members add each day.
+// `comments` are the logs that its members add each day. The last `earlyBirds` of
+// them have always worked and gone already.
 const CAMPS = [
   {
     name: "Lantern Lake",
     purpose: "Quiet work of any kind",
     size: 7,
+    litNights: 400,
+    totalLogs: 2600,
     comments: ["Finished the hard chapter", "Slow day, but I came"],
+  },
+  {
+    name: "Early Pines",
+    purpose: "An hour before breakfast",
+    size: 6,
+    earlyBirds: 5,
+    litNights: 34,
+    totalLogs: 196,
+    comments: ["Done before the kettle boiled"],
   },
   { name: "Essay Orchard", purpose: "Writing", size: 3, comments: [] },
   {
@@ -59,9 +71,13 @@ function addActor(tables, script, now) {
 /** Tables with the sample camps in them. */
 export function sampleTables(now) {
   const tables = emptyTables();
-  for (const { size, comments, ...fields } of CAMPS) {
+  for (const { size, earlyBirds = 0, comments, ...fields } of CAMPS) {
     const actors = Array.from({ length: size }, (_, index) =>
-      addActor(tables, { comment: comments[index] }, now),
+      addActor(
+        tables,
+        { comment: comments[index], isEarlyBird: index >= size - earlyBirds },
+        now,
+      ),
     );
     const camp = addCamp(tables, {
       ...CAMP_DEFAULTS,
@@ -91,7 +107,7 @@ function wanderIn(tables, actor, now) {
 }
 
 function act(tables, actor, now) {
-  const { place, comment } = actor.script;
+  const { place, comment, isEarlyBird } = actor.script;
   const state = ROUTINE[(Math.floor(now / BEAT) + place * 3) % ROUTINE.length];
   const minutes = (comment ? GOAL_MINUTES : 0) + place * 4;
   const today = dateAt(now, actor.timeZone);
@@ -99,6 +115,11 @@ function act(tables, actor, now) {
   if (comment && !hasAddedLog(actor.lastLogDate, today)) {
     const log = { date: today, comment, minutesThatDay: minutes };
     addFootprint(tables, actor, { ...log, goalMinutes: GOAL_MINUTES }, now);
+  }
+
+  if (isEarlyBird) {
+    actor.seenDate = today;
+    return;
   }
 
   const { checkIn } = actor;

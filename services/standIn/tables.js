@@ -5,6 +5,7 @@ import { Refusal } from "../../rules/api/refusals.js";
 import { isAbandoned, newInviteCode } from "../../rules/camps/camp.js";
 import { fireLevelOf } from "../../rules/firewood/fire.js";
 import { withLogCounted } from "../../rules/growth/growth.js";
+import { NEVER_SEEN } from "../../rules/presence/traces.js";
 import { LONGEST_SESSION, startOf } from "../../rules/sessions/session.js";
 import { dateAt } from "../../rules/time/calendar.js";
 import { DAY, toIsoTime } from "../../rules/time/units.js";
@@ -123,7 +124,8 @@ export function removeCamps(tables, shouldGo) {
 
 /** Puts an account in a camp, or in none. An ownerless camp ends with its last member. */
 export function moveTo(tables, account, campId, now) {
-  if (account.campId !== campId) account.joinedAt = toIsoTime(now);
+  if (account.campId !== campId)
+    Object.assign(account, { joinedAt: toIsoTime(now), seenDate: NEVER_SEEN });
   account.campId = campId;
   removeCamps(tables, (camp) =>
     isAbandoned({ ...camp, memberCount: membersOf(tables, camp).length }),

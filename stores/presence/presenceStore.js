@@ -3,6 +3,7 @@ import { create } from "zustand";
 
 import { presenceUpdate } from "../../rules/presence/ownPresence";
 import { foldPresenceList } from "../../rules/presence/presenceList";
+import { foldTraces } from "../../rules/presence/traces";
 import { turnsAhead } from "../../rules/timer/turns";
 import { currentAccountId, useAccountStore } from "../account/accountStore";
 import { callApi } from "../api/callApi";
@@ -14,13 +15,18 @@ import { readClock, useClockStore } from "../timer/clockStore";
 import { isWatching } from "../timer/otherDevices";
 import { currentSession, useTimerStore } from "../timer/timerStore";
 
-/** `members` is by userId, for the camp `campId`. */
-export const usePresenceStore = create(() => ({ campId: null, members: {} }));
+/** `members` and `traces` are by userId, for the camp `campId`. */
+export const usePresenceStore = create(() => ({
+  campId: null,
+  members: {},
+  traces: {},
+}));
 
 export function takePresenceList(message) {
-  usePresenceStore.setState(({ campId, members }) => ({
+  usePresenceStore.setState(({ campId, members, traces }) => ({
     campId: message.isFull ? message.campId : campId,
     members: foldPresenceList(members, message, Date.now()),
+    traces: foldTraces(traces, message, members),
   }));
   // Another of the account's devices spoke last, and has left.
   const isOpen = useClockStore.getState().isInForeground;

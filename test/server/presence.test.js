@@ -154,7 +154,13 @@ test("nothing about a hidden member's presence leaves the server", async () => {
   await watcher.losesSightOf(member);
   await settle();
   assert.ok(!JSON.stringify(watcher.heard).includes("break"));
-  assert.ok(!JSON.stringify(newcomer.heard).includes(member.id));
+  assert.doesNotMatch(JSON.stringify(newcomer.heard), /state|todayMinutes/);
+  assert.deepEqual(Object.keys(newcomer.traces), [member.id]);
+
+  await member.ask("PATCH /me", { appearMode: "never" });
+  const latecomer = await owner.connect();
+  await settle();
+  assert.ok(!JSON.stringify(latecomer.heard).includes(member.id));
 });
 
 test("a socket follows its member to another camp, and never hears one it isn't in", async () => {

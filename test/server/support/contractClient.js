@@ -7,6 +7,7 @@ import { REFUSALS } from "../../../rules/api/refusals.js";
 import { SOCKET_MESSAGES } from "../../../rules/api/replies.js";
 import { ROUTES } from "../../../rules/api/routes.js";
 import { foldPresenceList } from "../../../rules/presence/presenceList.js";
+import { foldTraces } from "../../../rules/presence/traces.js";
 import { assertRefused, PASSWORD, TOKYO } from "./api.js";
 import { finishedSession } from "./sessions.js";
 import { waitUntil } from "./waitUntil.js";
@@ -23,15 +24,20 @@ export function createContractClient(backend, covered = nothingCovered()) {
 
   function listen(token) {
     const heard = [];
-    const listener = { members: {}, refusal: null };
+    const listener = { members: {}, traces: {}, refusal: null };
     const socket = backend.openSocket({
       token,
       onConnect() {},
       onRefused: (refusal) => (listener.refusal = refusal),
       onMessage(event, message) {
         heard.push({ event, ...message });
-        if (event === "presence:list")
-          listener.members = foldPresenceList(listener.members, message, 0);
+        if (event !== "presence:list") return;
+        listener.traces = foldTraces(
+          listener.traces,
+          message,
+          listener.members,
+        );
+        listener.members = foldPresenceList(listener.members, message, 0);
       },
     });
     sockets.push(socket);

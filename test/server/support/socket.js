@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { io } from "socket.io-client";
 
 import { foldPresenceList } from "../../../rules/presence/presenceList.js";
+import { foldTraces } from "../../../rules/presence/traces.js";
 import { waitUntil } from "./waitUntil.js";
 
 /** A connecting socket that keeps all it hears. */
@@ -20,6 +21,7 @@ export function createSocket(address, token, options) {
     heard: [],
     /** The roster, by userId. */
     members: {},
+    traces: {},
     all: (event) =>
       client.heard
         .filter(([name]) => name === event)
@@ -47,8 +49,9 @@ export function createSocket(address, token, options) {
   };
   socket.onAny((event, message) => {
     client.heard.push([event, message]);
-    if (event === "presence:list")
-      client.members = foldPresenceList(client.members, message, Date.now());
+    if (event !== "presence:list") return;
+    client.traces = foldTraces(client.traces, message, client.members);
+    client.members = foldPresenceList(client.members, message, Date.now());
   });
   return client;
 }
