@@ -84,7 +84,7 @@ function rain() {
 }
 
 function fire() {
-  const [seconds, random] = [11, randomStream(3)];
+  const [seconds, random] = [11, randomStream(6)];
   const roar = between(hiss(seconds, random), 70, 260);
   const breath = between(hiss(seconds, random), 900, 2600);
   const crackle = { count: 64, length: 0.006, cluster: 4 };

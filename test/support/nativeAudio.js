@@ -7,13 +7,15 @@ export function mockSoundAndHaptics(phone) {
 
   function createAudioPlayer(source) {
     const player = {
+      source,
       play() {
         if (phone.os === "ios" && speaker.isOnCall)
           throw new Error("Session activation failed");
         if (mode.interruptionMode !== "mixWithOthers")
           speaker.hasStoppedMusic = true;
-        if (!speaker.isSilenced || mode.playsInSilentMode)
-          speaker.heard.push(source);
+        if (speaker.isSilenced && !mode.playsInSilentMode) return;
+        speaker.heard.push(source);
+        player.playing = true;
       },
       remove() {
         if (!speaker.players.has(player))
@@ -47,6 +49,9 @@ export function mockSoundAndHaptics(phone) {
   // Jest gives every asset the same number.
   jest.doMock("../../assets/sounds/sounds", () => ({
     SOUNDS: { chime: "chime", restOver: "restOver" },
+  }));
+  jest.doMock("../../assets/ambience/sounds", () => ({
+    SOUNDS: { stream: "stream", fire: "fire" },
   }));
   return speaker;
 }
