@@ -15,11 +15,14 @@ await script(async () => {
 
   // Only the port is the caller's, so the demo can't reach a real database or network.
   const DATA_DIR = await mkdtemp(path.join(tmpdir(), "focus-camp-demo-"));
-  const server = await startServer(
-    readSettings({ PORT: process.env.PORT, DATA_DIR, OWNER_RIGHTS: "local" }),
-  );
+  const settings = readSettings({
+    PORT: process.env.PORT,
+    DATA_DIR,
+    OWNER_RIGHTS: "local",
+  });
+  const server = await startServer(settings);
   console.log("Inviting the sample campers…");
-  const stopDemo = await populateDemo(server.address);
+  const stopDemo = await populateDemo(server.address, settings);
   console.log(`The demo is at ${server.address}`);
   console.log(
     "Open Camps, join one, and create an account with any email address. Ctrl+C throws it all away.",

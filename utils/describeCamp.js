@@ -13,6 +13,7 @@ export const ACTIVITIES = {
   focus: { word: "Working", tone: "focus" },
   break: { word: "On a break", tone: "fire" },
   idle: { word: "Around camp", tone: "night" },
+  gone: { word: "Was here today", tone: "night" },
 };
 
 /** What it takes to raise the fire. */

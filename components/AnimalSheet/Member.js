@@ -83,7 +83,7 @@ export default function Member({ userId, footprint: tapped }) {
       </View>
       {Boolean(bio) && <Words>{bio}</Words>}
       {footprint && <FootprintCard isOwn={isMe} footprint={footprint} />}
-      <Progress member={member} />
+      {state !== "gone" && <Progress member={member} />}
       {isMe ? (
         <Button
           label="Edit your profile"

@@ -1,33 +1,27 @@
-import { memo, useMemo } from "react";
+import { memo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { useMe, useOthers } from "../../hooks/shared/useCampers";
+import { SPACING } from "../../constants/spacing";
+import { useCamperRows } from "../../hooks/CampersSheet/useCamperRows";
 import { useIsOffline } from "../../hooks/shared/useIsOffline";
 import { useMemberMinutes } from "../../hooks/shared/useMemberMinutes";
 import { OFFLINE_MESSAGE } from "../../stores/api/connectionStore";
 import { openSheet } from "../../stores/navigation/navigationStore";
 import CardRow from "../../ui/CardRow";
 import EmptyState from "../../ui/EmptyState";
+import Input from "../../ui/Input";
 import SheetList from "../../ui/SheetList";
 import { ACTIVITIES } from "../../utils/describeCamp";
 import PortraitTile from "../shared/pictures/PortraitTile";
 
-const STATES = Object.keys(ACTIVITIES);
-// On a phone, localeCompare builds one of these for each comparison.
-const NAME_ORDER = new Intl.Collator();
-
-// By what they are doing and then by name: never by minutes, as there is no ranking.
-function inListOrder(first, second) {
-  return (
-    STATES.indexOf(first.state) - STATES.indexOf(second.state) ||
-    NAME_ORDER.compare(first.displayName, second.displayName)
-  );
-}
+const PORTRAIT_SIZE = 48;
 
 const CamperRow = memo(function CamperRow({ member }) {
   const { userId, displayName, animal, state, isMe } = member;
   const { word, tone } = ACTIVITIES[state];
   const title = isMe ? `${displayName} (you)` : displayName;
-  const detail = `${word} · ${useMemberMinutes(member)} min today`;
+  const minutes = useMemberMinutes(member);
+  const detail = minutes === null ? word : `${word} · ${minutes} min today`;
   return (
     <CardRow
       testID="camper-row"
@@ -40,6 +34,18 @@ const CamperRow = memo(function CamperRow({ member }) {
     />
   );
 });
+
+/** Holds a place, and says nothing of who had it, as they may have chosen to hide. */
+function VacantRow() {
+  return (
+    <View aria-hidden>
+      <CardRow
+        picture={<View style={styles.noPortrait} />}
+        detail="Someone has left"
+      />
+    </View>
+  );
+}
 
 function Alone() {
   if (useIsOffline())
@@ -54,19 +60,56 @@ function Alone() {
   );
 }
 
-export default function Campers() {
-  const me = useMe();
-  const others = useOthers();
-  const everyone = useMemo(
-    () => [me, ...[...others].sort(inListOrder)],
-    [me, others],
-  );
+function NoMatch() {
   return (
-    <SheetList
-      data={everyone}
-      keyExtractor={({ userId }) => userId}
-      renderItem={({ item }) => <CamperRow member={item} />}
-      ListFooterComponent={others.length === 0 ? Alone : null}
+    <EmptyState
+      icon="search"
+      title="Nobody here today has that name"
+      message="Try a part of it."
     />
   );
 }
+
+export default function Campers() {
+  const [typed, setTyped] = useState("");
+  const rows = useCamperRows(typed);
+  const isSearching = typed.trim() !== "";
+  const list = useRef(null);
+
+  function search(text) {
+    setTyped(text);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <Input
+          label="Search by name"
+          placeholder="Search by name"
+          value={typed}
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          enterKeyHint="search"
+          onChangeText={search}
+        />
+      </View>
+      <SheetList
+        ref={list}
+        data={rows}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) =>
+          item.isVacant ? <VacantRow /> : <CamperRow member={item} />
+        }
+        ListEmptyComponent={NoMatch}
+        ListFooterComponent={!isSearching && rows.length === 1 ? Alone : null}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.tight },
+  noPortrait: { height: PORTRAIT_SIZE, width: PORTRAIT_SIZE },
+});

@@ -1,29 +1,42 @@
+import { StyleSheet, View } from "react-native";
+
 import { COLORS } from "../../constants/colors";
-import { useMe, useOthers } from "../../hooks/shared/useCampers";
+import { TOUCH_TARGET } from "../../constants/spacing";
+import { useMe, useOthers, useTraces } from "../../hooks/shared/useCampers";
 import { openSheet } from "../../stores/navigation/navigationStore";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
 
-/** The camp's name over how many are working there. It opens everyone as a list. */
+function Count(props) {
+  return (
+    <Words kind="tag" numberOfLines={1} allowFontScaling={false} {...props} />
+  );
+}
+
+/** The camp's name over how many are working there, and how many have been today. It opens everyone as a list. */
 export default function Company({ campName, style, children }) {
   const everyone = [useMe(), ...useOthers()];
   const count = `${everyone.filter(({ state }) => state === "focus").length} working`;
+  const todayCount = everyone.length + useTraces().length;
+  const today = todayCount > 1 && `${todayCount} here today`;
   return (
     <Touchable
-      label={`${campName}, ${count}`}
+      label={[campName, count, today].filter(Boolean).join(", ")}
       onPress={() => openSheet("Campers")}
-      style={style}
+      style={[style, styles.growing]}
     >
       {children}
-      <Words
-        kind="tag"
-        testID="working-count"
-        color={COLORS.goal}
-        numberOfLines={1}
-        allowFontScaling={false}
-      >
-        {count}
-      </Words>
+      <View style={styles.counts}>
+        <Count testID="working-count" color={COLORS.goal}>
+          {count}
+        </Count>
+        {today && <Count testID="today-count">{` · ${today}`}</Count>}
+      </View>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { height: "auto", minHeight: TOUCH_TARGET },
+  counts: { flexDirection: "row", flexWrap: "wrap" },
+});

@@ -5,7 +5,7 @@ import { lightAt } from "../../constants/sky";
 import { useHasFetched } from "../../hooks/SceneScreen/useHasFetched";
 import { useOutdoors } from "../../hooks/SceneScreen/useOutdoors";
 import { useSky } from "../../hooks/SceneScreen/useSky";
-import { useMe, useOthers } from "../../hooks/shared/useCampers";
+import { useMe, useOthers, useTraces } from "../../hooks/shared/useCampers";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
 import { useIsOffline } from "../../hooks/shared/useIsOffline";
 import { useAccountStore } from "../../stores/account/accountStore";
@@ -39,6 +39,7 @@ function LiveWorld({ stage }) {
   const campName = useAccountStore(({ camp }) => camp?.name);
   const me = useDeferredValue(useMe());
   const others = useDeferredValue(useOthers());
+  const traces = useDeferredValue(useTraces());
   const isInForeground = useClockStore((clock) => clock.isInForeground);
   const isPageOpen = useNavigationStore((navigation) => navigation.isPageOpen);
 
@@ -64,6 +65,7 @@ function LiveWorld({ stage }) {
       campName={campName}
       me={me}
       others={others}
+      traces={traces}
       isInCamp={fire !== null}
       fireLevel={fire?.fireLevel ?? 0}
       isFireInviting={useFirewoodState() === "open"}
@@ -72,6 +74,7 @@ function LiveWorld({ stage }) {
       isOffline={useIsOffline()}
       isPaused={!isInForeground || isPageOpen}
       onPressAnimal={openAnimal}
+      onPressTrace={openAnimal}
       onPressFire={openFirewood}
       onPressFootprint={openFootprint}
     />

@@ -18,17 +18,20 @@ const APPEARANCES = [
   {
     value: "always",
     label: "Always",
-    detail: "Your camp sees you while the app is open or a session runs.",
+    detail:
+      "Your camp sees you while the app is open or a session runs. Once you have worked and gone, your pitch and name stay until the camp’s day ends, with no minutes or times.",
   },
   {
     value: "focus",
     label: "Only during focus",
-    detail: "Your camp sees you while you focus, and not on breaks.",
+    detail:
+      "Your camp sees you while you focus, and not on breaks. Otherwise only your pitch and name stay, until the camp’s day ends.",
   },
   {
     value: "never",
     label: "Never",
-    detail: "Only you see your animal. Firewood still leaves your footprint.",
+    detail:
+      "Only you see your animal, and you leave no pitch behind. Firewood still leaves your footprint.",
   },
 ];
 

@@ -3,7 +3,12 @@ import { useState } from "react";
 import { cardOf } from "../../rules/account/profile";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { callApi } from "../../stores/api/callApi";
-import { useIsCampLive, useMe, useOthers } from "../shared/useCampers";
+import {
+  useIsCampLive,
+  useMe,
+  useOthers,
+  useTraces,
+} from "../shared/useCampers";
 import { useFire } from "../shared/useFire";
 import { useServerData } from "../shared/useServerData";
 
@@ -20,8 +25,8 @@ async function fetchCard(campId, userId) {
 
 /**
  * A member: live while they are in the scene, and otherwise the newest card known of
- * them, with the `state` "away", or "unknown" while the camp can't be heard.
- * Null once the camp no longer knows them.
+ * them, with the `state` "gone" if they left a trace, "away", or "unknown" while the
+ * camp can't be heard. Null once the camp no longer knows them.
  */
 export function useMember(userId, footprint) {
   const campId = useAccountStore(({ camp }) => camp?.id);
@@ -30,6 +35,7 @@ export function useMember(userId, footprint) {
   const present = [useMe(), ...useOthers()].find(
     (member) => member.userId === userId,
   );
+  const trace = useTraces().find((member) => member.userId === userId);
   const [lastSeen, setLastSeen] = useState(present);
   if (present && present !== lastSeen) setLastSeen(present);
 
@@ -50,6 +56,7 @@ export function useMember(userId, footprint) {
   if (present) return present;
   const isFetchedNewest = fetched?.receivedAt >= (lastSeen?.receivedAt ?? 0);
   const known = isFetchedNewest ? fetched.member : (lastSeen ?? footprint);
+  if (trace) return { bio: known?.bio, ...trace };
   if (!known || campId !== openedInCampId) return null;
   return { userId, ...cardOf(known), state: isCampLive ? "away" : "unknown" };
 }

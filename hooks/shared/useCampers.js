@@ -31,9 +31,7 @@ export function useIsCampLive() {
   return !useIsOffline() && heardId === campId;
 }
 
-/** The other members who are in the scene. */
-export function useOthers() {
-  const { members } = usePresenceStore();
+function useCampmatesAmong(members) {
   const { accountId, blocked } = useAccountStore();
   const isLive = useIsCampLive();
   return useMemo(() => {
@@ -41,4 +39,14 @@ export function useOthers() {
     const hidden = new Set([accountId, ...blocked.map(({ userId }) => userId)]);
     return Object.values(members).filter(({ userId }) => !hidden.has(userId));
   }, [isLive, members, accountId, blocked]);
+}
+
+/** The other members who are in the scene. */
+export function useOthers() {
+  return useCampmatesAmong(usePresenceStore(({ members }) => members));
+}
+
+/** The other members who worked here today and have gone. */
+export function useTraces() {
+  return useCampmatesAmong(usePresenceStore(({ traces }) => traces));
 }

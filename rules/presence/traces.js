@@ -14,8 +14,8 @@ export function leavesTraces(appearMode) {
 }
 
 /**
- * The traces, as an object by userId, after one `presence:list` message. `members`
- * are those present before it, whose cards the server needn't send again.
+ * The traces, as an object by userId with the `state` "gone", after one `presence:list` message.
+ * `members` are those present before it, whose cards the server needn't send again.
  */
 export function foldTraces(traces, message, members) {
   const folded = message.isFull ? {} : { ...traces };
@@ -27,7 +27,7 @@ export function foldTraces(traces, message, members) {
   for (const userId of ended) delete folded[userId];
   for (const { userId, ...sent } of message.traces ?? []) {
     const card = sent.animal ? sent : (members[userId] ?? traces[userId]);
-    if (card) folded[userId] = { userId, ...traceCardOf(card) };
+    if (card) folded[userId] = { userId, ...traceCardOf(card), state: "gone" };
   }
   return folded;
 }

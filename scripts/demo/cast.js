@@ -1,20 +1,25 @@
 // The demo's camps and characters, all made up. `logs` of a camp's `size` members
-// have added firewood when the demo opens.
+// have added firewood when the demo opens, and its first `earlyBirds` have worked and
+// gone. Its `past` is what it earned before today.
 export const SAMPLE_CAMPS = [
   {
     name: "Pine Hollow",
     purpose: "Deep work of any kind",
     description:
-      "A sample camp. Bring whatever needs doing, and stay for the fire.",
+      "A sample camp, over a year old. Bring whatever needs doing, and stay for the fire.",
     size: 14,
     logs: 7,
+    past: { litNights: 400, totalLogs: 2600 },
   },
   {
     name: "Thesis Thicket",
     purpose: "Writing, a page at a time",
-    description: "A sample camp for long documents and their tired authors.",
+    description:
+      "A quiet sample camp. Most of its authors wrote this morning, and have gone.",
     size: 9,
     logs: 3,
+    earlyBirds: 7,
+    past: { litNights: 34, totalLogs: 196 },
   },
   {
     name: "朝活の森",
@@ -22,11 +27,12 @@ export const SAMPLE_CAMPS = [
     description: "サンプルのキャンプです。毎朝少しずつ。",
     size: 6,
     logs: 1,
+    past: { litNights: 7, totalLogs: 15 },
   },
   {
     name: "Café Compiler",
     purpose: "Side projects",
-    description: "A sample camp whose fire is still unlit today.",
+    description: "A new sample camp, whose fire has never been lit.",
     size: 4,
     logs: 0,
   },

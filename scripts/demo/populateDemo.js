@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { ANIMALS } from "../../rules/account/profile.js";
 import { SECOND } from "../../rules/time/units.js";
 import { usableZone } from "../../rules/time/zones.js";
+import { openDatabase } from "../../server/database/openDatabase.js";
 import { COMMENTS, NAMES, PURSUITS, SAMPLE_CAMPS } from "./cast.js";
 import { pick, registerSampleMember } from "./sampleMember.js";
 
@@ -21,7 +22,11 @@ function profileOf(displayName, index) {
   };
 }
 
-async function pitchCamp({ size, logs, ...fields }, members) {
+async function pitchCamp(
+  db,
+  { size, logs, earlyBirds = 0, past, ...fields },
+  members,
+) {
   const [owner, ...others] = members;
   await owner.post("/owner-rights", {
     store: "local",
@@ -33,35 +38,45 @@ async function pitchCamp({ size, logs, ...fields }, members) {
     ...fields,
     timeZone: usableZone(timeZone, Date.now()),
   });
+  // No route makes a camp older.
+  if (past)
+    await db.updateTable("camps").set(past).where("id", "=", camp.id).execute();
   for (const member of others) await member.post(`/camps/${camp.id}/join`);
   for (const [index, member] of members.slice(0, logs).entries()) {
     await member.addLog(nth(COMMENTS, index + size));
   }
-  return members.slice(logs);
+  for (const member of members.slice(0, earlyBirds)) await member.workAndGo();
+  return {
+    staying: members.slice(earlyBirds),
+    yetToLog: logs > 0 ? members.slice(Math.max(logs, earlyBirds)) : [],
+  };
 }
 
 /**
  * Fills a server that accepts local receipts with sample camps, whose members
- * work, rest and add firewood. Gives a function that stops them.
+ * work, rest and add firewood. `storage` names its database, as openDatabase takes it.
+ * Gives a function that stops them.
  */
-export async function populateDemo(address) {
+export async function populateDemo(address, storage) {
   const members = await Promise.all(
     NAMES.map((name, index) =>
       registerSampleMember(address, profileOf(name, index)),
     ),
   );
   const unplaced = [...members];
-  const yetToLog = [];
+  const camps = [];
+  const { db } = await openDatabase(storage);
   for (const camp of SAMPLE_CAMPS)
-    yetToLog.push(await pitchCamp(camp, unplaced.splice(0, camp.size)));
-  members.forEach((member, index) => member.start(nth(OPENING_STATES, index)));
+    camps.push(await pitchCamp(db, camp, unplaced.splice(0, camp.size)));
+  await db.destroy();
+  camps
+    .flatMap(({ staying }) => staying)
+    .forEach((member, index) => member.start(nth(OPENING_STATES, index)));
 
   // A log now and then in each lit camp, so that a visitor sees one being added.
   const logger = setInterval(() => {
-    for (const waiting of yetToLog.filter(
-      (_, index) => SAMPLE_CAMPS[index].logs > 0,
-    )) {
-      waiting
+    for (const { yetToLog } of camps) {
+      yetToLog
         .shift()
         ?.addLog(pick(COMMENTS))
         .catch(({ message }) =>

@@ -3,7 +3,11 @@ import { randomUUID } from "node:crypto";
 import axios from "axios";
 import { io } from "socket.io-client";
 
-import { countOn, CHECK_IN_EVERY } from "../../rules/presence/presence.js";
+import {
+  countOn,
+  CHECK_IN_EVERY,
+  LEAVING,
+} from "../../rules/presence/presence.js";
 import { HOUR, MINUTE, SECOND } from "../../rules/time/units.js";
 
 // Much shorter than real ones, so that there is always something to watch.
@@ -93,6 +97,14 @@ export async function registerSampleMember(address, profile) {
     checkIn();
   }
 
+  async function workAndGo() {
+    await http.put("/presence", {
+      state: "focus",
+      todayMinutes: day.todayMinutes,
+    });
+    await http.put("/presence", LEAVING);
+  }
+
   function start(state) {
     socket = io(address, {
       transports: ["websocket"],
@@ -109,5 +121,5 @@ export async function registerSampleMember(address, profile) {
     socket?.close();
   }
 
-  return { post, addLog, start, stop };
+  return { post, addLog, workAndGo, start, stop };
 }

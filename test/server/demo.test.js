@@ -2,17 +2,22 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { populateDemo } from "../../scripts/demo/populateDemo.js";
+import { readSettings } from "../../server/settings.js";
 import { startTestServer } from "./support/testServer.js";
 import { waitUntil } from "./support/waitUntil.js";
 
-test("the demo has a fire of each level, footprints and all twelve animals", async (t) => {
+test("the demo has a fire of each level, old and new camps, traces, footprints and all twelve animals", async (t) => {
   const server = await startTestServer();
   t.after(server.close);
-  t.after(await populateDemo(server.address));
+  t.after(await populateDemo(server.address, readSettings(server.storage.env)));
   const { camps } = await server.api.ask("GET /camps");
   assert.deepEqual(
     camps.map(({ fireLevel }) => fireLevel),
     [3, 2, 1, 0, 0],
+  );
+  assert.deepEqual(
+    camps.map(({ litNights }) => litNights),
+    [401, 35, 8, 0, 0],
   );
 
   const visitor = await server.api.register();
@@ -28,4 +33,7 @@ test("the demo has a fire of each level, footprints and all twelve animals", asy
       .length,
     7,
   );
+
+  await visitor.join(camps[1]);
+  await waitUntil(() => Object.keys(watcher.traces).length === 7);
 });

@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 
+import { LEAVING } from "../../rules/presence/presence.js";
 import { HOUR } from "../../rules/time/units.js";
 import { noonZone } from "../../scripts/demo/sampleMember.js";
 import { MOVED_TABLES } from "../../server/database/moveToPostgres.js";
@@ -78,6 +79,39 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
     for (let round = 0; round < 5; round++)
       await Promise.all([east, west].map(guess));
     await assertRefused(guess(east), 429, "too_many_guesses");
+  });
+
+  test("a trace reaches both servers and a later one, is written once, and goes from all on Never", async (t) => {
+    const { storage, east, west, owner, member, watcher, socket } =
+      await campAcrossTwo(t);
+    // PostgreSQL gives a row a new xmin at each write.
+    async function storedRow() {
+      const [row] = await storage.sql(
+        `select seen_date, xmin::text as version from memberships where user_id = '${member.id}'`,
+      );
+      return row.seen_date && row;
+    }
+    const written = await waitUntil(storedRow);
+    for (const state of ["break", "focus"]) await socket.checkIn(state);
+    await member.ask("PUT /presence", LEAVING);
+    for (const client of [watcher, socket])
+      await waitUntil(() => client.traces[member.id]);
+    await Promise.all([east.kill("SIGTERM"), west.kill("SIGTERM")]);
+    assert.deepEqual(await storedRow(), written);
+
+    const [north, south] = await Promise.all([
+      storage.launch(),
+      storage.launch(),
+    ]);
+    const later = await north.api.asMember(owner).connect();
+    assert.deepEqual(Object.keys(later.traces), [member.id]);
+    await waitUntil(async () => {
+      // The two take a moment to start hearing each other.
+      await south.api.asMember(member).ask("PATCH /me", { bio: "Gone home" });
+      return later.all("presence:list").length > 1;
+    });
+    await south.api.asMember(member).ask("PATCH /me", { appearMode: "never" });
+    await waitUntil(() => !later.traces[member.id]);
   });
 
   test("when one server is killed its members carry on through another, even a new one", async (t) => {

@@ -40,6 +40,18 @@ test("scripted members work, rest and go, and light their fire each day", async 
   assert.deepEqual([day.footprints.length, day.earlierDate], [2, "2027-01-12"]);
 });
 
+test("the quiet camp has its traces at any hour", async () => {
+  const { stranger, register, closeSockets } = openDemo();
+  const visitor = await register();
+  const {
+    camps: [camp],
+  } = await stranger.ask("GET /camps", { query: { q: "early" } });
+  await visitor.ask("POST /camps/:id/join", camp);
+  const { traces } = await visitor.listen().hears(({ isFull }) => isFull);
+  closeSockets();
+  assert.equal(traces.length, 5);
+});
+
 test("a visitor's camp gets members, and a banned one stays out", async () => {
   const { id, owner } = await openDemo().campOf(1);
   const before = await owner.ask("GET /camps/:id/members", { id });
