@@ -34,20 +34,20 @@ function tileOf(marks, places, color) {
 }
 
 const STREAKS = [
-  grid(`.2 .2 .3 4. 5. 6.`),
-  grid(`.1 .2 .2 3. 4.`),
-  grid(`2 2 3`),
+  grid(`.3 .4 .5 6. 7. 8.`),
+  grid(`.2 .3 .4 5. 6.`),
+  grid(`3 4 5`),
 ];
 
 export function rain(light) {
-  return tileOf(STREAKS, scattered(7, 6, 1), inkColor("A", light));
+  return tileOf(STREAKS, scattered(8, 6, 1), inkColor("A", light));
 }
 
 const NEAR_FLAKES = [
   grid(`.6. 696 .6.`),
-  grid(`99 98`),
-  grid(`97 75`),
-  grid(`89 99`),
+  grid(`272 797 272`),
+  grid(`96 63`),
+  grid(`59 97`),
 ];
 const FAR_FLAKES = [["8"], ["6"], ["8"]];
 

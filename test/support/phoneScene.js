@@ -10,6 +10,7 @@ import { sampleCamp } from "../../bench/scene/sampleCamp";
 import World from "../../components/SceneScreen/world/World";
 import PixelImage from "../../components/shared/pictures/PixelImage";
 import { stageFor } from "../../utils/stage";
+import { WORST } from "../browser/support/outdoors";
 
 // Reanimated's worklets keep the writer that they find as they load, so import this file first to `watch`.
 jest.mock("react-native-reanimated/lib/module/updateProps/updateProps", () => {
@@ -105,6 +106,7 @@ function megabytesOf(pictures) {
 export async function worstPictureMemory() {
   const { show } = await showOnPhone({
     ...sampleCamp(200),
+    ...WORST,
     isFireInviting: true,
     footprints: [{ ...sampleCamp(1).me, id: "log" }],
   });

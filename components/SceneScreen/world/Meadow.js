@@ -141,7 +141,13 @@ export default function Meadow({
         </View>
       </GestureDetector>
       <View style={[styles.origin, styles.air, atOrigin]}>
-        <Air layout={layout} light={light} season={season} weather={weather} />
+        <Air
+          layout={layout}
+          light={light}
+          season={season}
+          weather={weather}
+          isStill={isStill}
+        />
       </View>
       {[
         ["left", -1],

@@ -10,21 +10,21 @@ import Looping from "./Looping";
 
 // Each starts in sight, where it also stays under reduced motion.
 const FLIGHTS = {
-  balloon: { y: -116, msPerPixel: 900, lead: 0.17, beatsPerFrame: 12 },
-  geese: { y: -112, msPerPixel: 250, lead: 0.23, beatsPerFrame: 2 },
+  balloon: { y: -128, msPerPixel: 900, lead: 0.84, beatsPerFrame: 12 },
+  geese: { y: -126, msPerPixel: 250, lead: 0.93, beatsPerFrame: 2 },
 };
 const PADDLE = [{ x: 0 }, { x: 5 }, { x: 0 }];
 
-/** The day's rare visitor, in the sky or on the lake. */
-function Visitor({ layout, light, visitor }) {
-  if (!visitor) return null;
+/** The day's rare visitor, if this is its `place`: "sky" or "lake". */
+function Visitor({ layout, light, visitor, place }) {
+  if (!visitor || place !== (FLIGHTS[visitor] ? "sky" : "lake")) return null;
   const { pixel } = layout;
   const sheet = SHEETS[`${visitor}-${figureLight(light)}`];
   const { beatsPerFrame = 6, ...flight } = FLIGHTS[visitor] ?? {};
   const figure = (
     <Sprite sheet={sheet} pixel={pixel} beatsPerFrame={beatsPerFrame} />
   );
-  if (FLIGHTS[visitor])
+  if (place === "sky")
     return (
       <Drifter {...flight} layout={layout} width={sheet.frameWidth}>
         {figure}
@@ -35,7 +35,7 @@ function Visitor({ layout, light, visitor }) {
       path={PADDLE}
       ms={20_000}
       pixel={pixel}
-      style={placedAt(-12, FAR_SHORE + 8 - sheet.height, pixel)}
+      style={placedAt(-12, FAR_SHORE + 11 - sheet.height, pixel)}
     >
       {figure}
     </Looping>

@@ -16,6 +16,7 @@ const PACES = {
   nearSnow: { x: 0.12, y: 1, sway: 4 },
   farSnow: { x: -0.08, y: 0.5, sway: -2 },
   overcast: { x: 0.125 },
+  highMist: { x: -0.1 },
   farMist: { x: 0.125 },
   nearMist: { x: -0.25 },
 };
@@ -26,7 +27,7 @@ const VEILS = {
   snow: { noon: "#c5cfdf99", sunset: "#8a769966", moonlit: "#1f275299" },
   mist: { noon: "#e6eef080", sunset: "#d9b3b359", moonlit: "#3a467359" },
 };
-const WET_LAND = "#2c4a7c1f";
+const WET_LAND = "#23406e2b";
 
 function sheetIn(name, light) {
   return SHEETS[`${name}-${figureLight(light)}`];
@@ -99,8 +100,9 @@ function Rain({ layout, light }) {
   );
 }
 
-function Snow({ layout, light }) {
-  return ["farSnow", "nearSnow"].map((name) => (
+// A large flake that never moved on could hide a letter of a name.
+function Snow({ layout, light, isStill }) {
+  return (isStill ? ["farSnow"] : ["farSnow", "nearSnow"]).map((name) => (
     <Scrolling
       key={name}
       sheet={sheetIn(name, light)}
@@ -110,17 +112,23 @@ function Snow({ layout, light }) {
   ));
 }
 
-// It lies over the lake and the stream, and leaves the clearing between them clear.
+// It lies over the mountains, the lake and the stream, and never over the clearing.
 function Mist({ layout, light }) {
   const bank = { sheet: sheetIn("mist", light), layout };
   return (
     <>
+      <Scrolling
+        {...bank}
+        y={FAR_SHORE - 36}
+        pace={PACES.highMist}
+        opacity={0.6}
+      />
       <Scrolling {...bank} y={FAR_SHORE - 19} pace={PACES.farMist} />
       <Scrolling
         {...bank}
         y={STREAM_BAND.top - 3}
         pace={PACES.nearMist}
-        opacity={0.7}
+        opacity={0.85}
       />
     </>
   );
@@ -139,7 +147,13 @@ const WEATHERS = {
 };
 
 /** What is in the air in front of the land. */
-export const Air = memo(function Air({ layout, light, season, weather }) {
+export const Air = memo(function Air({
+  layout,
+  light,
+  season,
+  weather,
+  isStill,
+}) {
   const Weather = WEATHERS[weather];
   const isDark = light === "dusk" || light === "night";
   return (
@@ -147,7 +161,14 @@ export const Air = memo(function Air({ layout, light, season, weather }) {
       {insectsOf({ season, weather, isDark }) && (
         <Insects layout={layout} light={light} />
       )}
-      {Weather && <Weather layout={layout} light={light} weather={weather} />}
+      {Weather && (
+        <Weather
+          layout={layout}
+          light={light}
+          weather={weather}
+          isStill={isStill}
+        />
+      )}
     </>
   );
 });

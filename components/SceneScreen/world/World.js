@@ -85,10 +85,11 @@ export default function World({
                 <Sky {...scene} />
                 <Clouds {...scene} />
                 <Overcast {...scene} />
-                {/* The sun tells the day's progress, so no cloud hides it. */}
+                <Visitor {...scene} visitor={visitor} place="sky" />
+                {/* The sun tells the day's progress, so nothing hides it. */}
                 <SunAndMoon {...scene} dayProgress={dayProgress} />
                 <Distance {...scene} hasBirds={hasBirds(weather)} />
-                <Visitor {...scene} visitor={visitor} />
+                <Visitor {...scene} visitor={visitor} place="lake" />
               </View>
             </View>
             <Meadow
