@@ -1,4 +1,3 @@
-import { TILE_PLANS } from "../constants/meadow.js";
 import { LIGHTS } from "../constants/sky.js";
 import { ANIMALS } from "../rules/account/profile.js";
 import { pawPrints } from "./animals/pawPrints.js";
@@ -8,12 +7,8 @@ import { recolored } from "./canvas.js";
 import { fireBadges, fireSheet } from "./fire.js";
 import { fireHalos, sparkBurst } from "./fireEffects.js";
 import { appIcon, iconForeground, notificationIcon } from "./icon.js";
-import { backdrop } from "./landscape/backdrop.js";
-import { SCENERY } from "./landscape/scenery.js";
-import { fringe, meadowTile } from "./landscape/tiles.js";
 import { vignettes } from "./landscape/vignette.js";
-import { litBy, litByFlames } from "./lighting.js";
-import { createPicture, develop, enlarged, sheetOf } from "./picture.js";
+import { createPicture, enlarged, sheetOf } from "./picture.js";
 import { clouds, orbs, skyGlow, stars } from "./sky.js";
 import {
   arrow,
@@ -41,10 +36,10 @@ function underEachLight(name, pictureUnder) {
   }));
 }
 
-function landUnderEachLight(name, canvas, lamps = []) {
-  return underEachLight(name, (light) =>
-    develop(canvas, light === "night" ? litByFlames(lamps) : litBy(light)),
-  );
+// Glows and specks of light lose nothing by softer edges, so they are stored
+// half as large, in a quarter of the memory.
+function soft(sheet) {
+  return { ...sheet, storedScale: 3 };
 }
 
 function trackSheet(ink) {
@@ -55,20 +50,8 @@ function trackSheet(ink) {
 
 /** The scene's sheets by name, at one pixel to an art pixel. */
 export function sceneSheets() {
-  const firelitCamp = meadowTile("camp", { isFirelit: true });
   return {
-    ...each(Object.keys(TILE_PLANS), (kind) =>
-      landUnderEachLight(kind, meadowTile(kind), SCENERY[kind].lamps),
-    ),
-    ...each([1, 2, 3], (level) => ({
-      [`camp-fire${level}`]: develop(
-        firelitCamp,
-        litByFlames(SCENERY.camp.lamps, level),
-      ),
-    })),
-    ...landUnderEachLight("fringe", fringe()),
-    ...underEachLight("backdrop", backdrop),
-    ...underEachLight("glow", skyGlow),
+    ...underEachLight("glow", (light) => soft(skyGlow(light))),
     ...underEachLight("clouds", clouds),
     ...each(FIGURE_LIGHTS, (light) =>
       each([0, 1, 2, 3], (level) => ({
@@ -85,17 +68,17 @@ export function sceneSheets() {
     ...each(FIGURE_LIGHTS, (light) => ({ [`ducks-${light}`]: ducks(light) })),
     arrow: arrow(),
     birds: birds(),
-    ripples: ripples(),
+    ripples: soft(ripples()),
     shootingStar: shootingStar(),
     butterflies: butterflies(),
     firefly: firefly(),
     glints: glints(),
-    halos: fireHalos(),
+    halos: soft(fireHalos()),
     invitation: invitation(),
     orbs: orbs(),
-    sparks: sparkBurst(),
+    sparks: soft(sparkBurst()),
     star: star(),
-    stars: stars(),
+    stars: soft(stars()),
   };
 }
 

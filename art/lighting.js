@@ -1,6 +1,6 @@
 import { LIGHTS } from "../constants/sky.js";
 import { ditherStep } from "./noise.js";
-import { PALETTE } from "./palette.js";
+import { GRASS, PALETTE, SNOW, TURF } from "./palette.js";
 import { mix, rgb } from "./picture.js";
 
 // Wide, quiet areas need a tone between two of the palette's.
@@ -21,15 +21,15 @@ const LAMPS = { "*": "cY", "+": "BO", "=": "ky" };
 // a `shade`, dark colours are multiplied by that instead, which cools them.
 const GRADES = {
   morning: {
-    gain: [1, 0.98, 0.94],
-    shade: [0.9, 0.96, 1.06],
-    lift: [7, 7, 10],
+    gain: [0.95, 0.92, 0.95],
+    shade: [0.76, 0.88, 1.1],
+    lift: [16, 14, 24],
   },
   noon: { gain: [1, 1, 1], lift: [0, 0, 0] },
   afternoon: {
-    gain: [1.01, 0.95, 0.77],
-    shade: [0.95, 0.92, 0.95],
-    lift: [12, 4, 7],
+    gain: [1.05, 0.93, 0.74],
+    shade: [0.96, 0.86, 0.92],
+    lift: [20, 5, 8],
   },
   dusk: { gain: [0.86, 0.71, 0.6], shade: [0.5, 0.6, 0.8], lift: [14, 6, 24] },
   night: {
@@ -55,6 +55,18 @@ const FIRELIT_LEAVES = {
   H: "#f5c95c",
 };
 
+// Snow takes the colour of the sun where it is lit and of the sky where it isn't,
+// so its tones are chosen by hand.
+// prettier-ignore
+const SNOW_TONES = {
+  morning: ["#fff7f2", "#ece6f4", "#d2d2f0", "#b6b9e6", "#9197d1", "#6d73b1"],
+  afternoon: ["#fff6d6", "#f6eae0", "#d6cfe0", "#b2b1d8", "#9092c2", "#6c70a4"],
+  dusk: ["#f9cdc0", "#d7afc4", "#b295bf", "#907db1", "#73669b", "#544e82"],
+  night: ["#7c93cc", "#5b70ae", "#4b5d9a", "#3d4c86", "#303d70", "#252f5a"],
+  emberlit: ["#b59cc4", "#9a82b0", "#846fa2", "#6e5a90", "#604c7c", "#483a64"],
+  firelit: ["#ffdca4", "#f7bf8e", "#eaa47e", "#d0866c", "#c4705e", "#8c5050"],
+};
+
 // How far each level of fire throws its light, and how many bands bright it is.
 const FIRELIGHT = [
   null,
@@ -68,7 +80,10 @@ const LAMPLIGHT = { reach: 26, bands: 3.4 };
 const FULL_FIRELIGHT = 7;
 const BRIGHTEST_BAND = 5;
 
+// A season's turf is named by the season and a tone of grass, as "autumn G".
 function daylight(ink) {
+  const [season, tone] = ink.split(" ");
+  if (tone) return rgb(TURF[season][GRASS.indexOf(tone)]);
   if (!HALF_TONES[ink]) return rgb(PALETTE[ink]);
   return mix(...[...HALF_TONES[ink]].map(daylight), 0.5);
 }
@@ -78,8 +93,10 @@ function graded(ink, light) {
     const isLit = ["dusk", "night", "firelit"].includes(light);
     return isLit ? daylight(LAMPS[ink][1]) : inkColor(LAMPS[ink][0], light);
   }
-  if (light === "firelit" && FIRELIT_LEAVES[ink])
-    return rgb(FIRELIT_LEAVES[ink]);
+  if (SNOW.includes(ink) && SNOW_TONES[light])
+    return rgb(SNOW_TONES[light][SNOW.indexOf(ink)]);
+  if (light === "firelit" && FIRELIT_LEAVES[ink.at(-1)])
+    return rgb(FIRELIT_LEAVES[ink.at(-1)]);
   const { gain, shade = gain, lift } = GRADES[light];
   const [red, green, blue] = daylight(ink);
   const brightness = Math.max(
@@ -109,6 +126,16 @@ export function litBy(light) {
   };
 }
 
+// Blue mixed straight with gold is grey, so snow passes through rose on the way.
+function firelitSnow(ink, band) {
+  const [night, rose, gold] = ["night", "emberlit", "firelit"].map((light) =>
+    inkColor(ink, light),
+  );
+  return band < 2
+    ? mix(night, rose, band / 2)
+    : mix(rose, gold, (band - 2) / 3);
+}
+
 /** Colours cells by night, with `lamps` at each [x, y] and a fire of this level at the origin. */
 export function litByFlames(lamps, fireLevel = 0, reachShare = 1) {
   const flames = lamps.map(([x, y]) => ({ x, y, ...LAMPLIGHT }));
@@ -129,6 +156,8 @@ export function litByFlames(lamps, fireLevel = 0, reachShare = 1) {
     };
     const bands = flames.reduce((sum, flame) => sum + bandsFrom(flame), 0);
     const band = ditherStep(bands, x, y, isUpright ? 0 : 0.4);
+    if (SNOW.includes(ink))
+      return firelitSnow(ink, Math.min(BRIGHTEST_BAND, band));
     return mix(
       inkColor(ink, "night"),
       inkColor(ink, "firelit"),

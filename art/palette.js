@@ -32,4 +32,21 @@ export const PALETTE = {
   A: "#b4e2ea", // haze
   m: "#5f83a3", // mountain
   M: "#8fb0c4", // far mountain
+  W: "#fbfdff", // lit snow
+  I: "#e3edf9", // snow
+  i: "#c8daf1", // shaded snow
+  j: "#a6bee4", // hollow in snow
+  J: "#8099cb", // snow's edge
+  Q: "#6076ae", // snow in deep shade
 };
+
+/** What the grass's tones, "nN3g2G1hH", become in the seasons that have their own. */
+// prettier-ignore
+export const TURF = {
+  spring: ["#1f4d48", "#2b7054", "#38845a", "#4a9a5c", "#60b060", "#7ac267", "#93d06e", "#addd7c", "#d6ee9a"],
+  autumn: ["#2f3836", "#464e3a", "#5a623c", "#71783f", "#888c44", "#9e9d4b", "#b5aa54", "#cfba62", "#eed98a"],
+};
+
+export const GRASS = "nN3g2G1hH";
+
+export const SNOW = "WIijJQ";

@@ -72,3 +72,22 @@ export function enlarged(picture, scale) {
   }
   return { width, height, data: new Uint8ClampedArray(pixels.buffer) };
 }
+
+/** A sheet with `gutter` clear pixels between its frames. */
+export function withGutters(sheet, gutter) {
+  if (!sheet.frame) return sheet;
+  const spread = (position, side) =>
+    position + Math.floor(position / sheet.frame[side]) * gutter;
+  const spaced = createPicture(
+    spread(sheet.width, "width") - gutter,
+    spread(sheet.height, "height") - gutter,
+  );
+  const [from, to] = [sheet, spaced].map(
+    ({ data }) => new Uint32Array(data.buffer),
+  );
+  from.forEach((color, index) => {
+    const [x, y] = [index % sheet.width, Math.floor(index / sheet.width)];
+    to[spread(y, "height") * spaced.width + spread(x, "width")] = color;
+  });
+  return spaced;
+}

@@ -31,9 +31,9 @@ const CLOUDS = [
 
 // The lit top, the body and the underside.
 const CLOUD_COLORS = {
-  morning: ["#fffaf0", "#f3e6e6", "#cfd3ec"],
+  morning: ["#fff4ec", "#fbd9dc", "#c9bce6"],
   noon: ["#ffffff", "#e0effa", "#b4d4ee"],
-  afternoon: ["#fff6dc", "#ffe6bc", "#dcc0b8"],
+  afternoon: ["#fff4cc", "#ffdfa0", "#dcb098"],
   dusk: ["#ffc9a0", "#ee93a0", "#9c5f9c"],
   night: ["#46548f", "#313d78", "#232c63"],
 };

@@ -1,4 +1,11 @@
 import {
+  CAMP_TREES,
+  NAME_BOARD,
+  TENT,
+  TENT_CLOTHS,
+  TREE_KINDS,
+} from "../constants/campLook.js";
+import {
   BACKDROP,
   FIRE_FRAME,
   SKY_GLOW,
@@ -7,7 +14,8 @@ import {
 } from "../constants/meadow.js";
 import { LIGHTS } from "../constants/sky.js";
 import { STILL } from "../constants/still.js";
-import { figureLight } from "../utils/world/lights.js";
+import { SEASONS } from "../rules/time/seasons.js";
+import { figureLight, landSheetName } from "../utils/world/lights.js";
 import { createPicture, mix } from "./picture.js";
 
 function colorIn({ width, height, data }, x, y) {
@@ -31,32 +39,75 @@ function over(below, above) {
   return [...mix(below.slice(0, 3), above, front / alpha), alpha * 255];
 }
 
-function meadowStill(sheets, light) {
-  const hearth = sheets[`fire0-${figureLight(light)}`];
-  const layers = [
+/** One frame of a sheet with its corner at `left`, `top`. */
+export function placed(sheet, { left, top }, frame = 0) {
+  const { width, height } = sheet.frame ?? sheet;
+  return (x, y) =>
+    x >= left && x < left + width && y < top + height
+      ? colorIn(sheet, x - left + frame * width, y - top)
+      : null;
+}
+
+/** The layers of the empty meadow from the back to the front, each a function from a point to its colour. */
+export function meadowLayers(
+  sheets,
+  {
+    season,
+    light,
+    fireLevel = 0,
+    hasBoard = false,
+    cloth = 0,
+    trees = TREE_KINDS[0],
+  },
+) {
+  const land = (thing, level = 0) =>
+    sheets[landSheetName(thing, { season, light, fireLevel: level })];
+  return [
     strips(SKY_GLOW, () => sheets[`glow-${light}`]),
-    strips(BACKDROP, () => sheets[`backdrop-${light}`]),
-    strips(TILE, (index) => sheets[`${tileKind(index)}-${light}`]),
-    (x, y) => {
-      const [column, row] = [x + FIRE_FRAME.width / 2, y + FIRE_FRAME.baseY];
-      const isInFirstFrame =
-        column < FIRE_FRAME.width && row < FIRE_FRAME.height;
-      return isInFirstFrame ? colorIn(hearth, column, row) : null;
-    },
+    strips(BACKDROP, () => land("backdrop")),
+    strips(TILE, (index) => land(tileKind(index), index === 0 ? fireLevel : 0)),
+    placed(land(trees, fireLevel), CAMP_TREES.box),
+    ...(hasBoard
+      ? [placed(land("tents", fireLevel), NAME_BOARD.box, TENT_CLOTHS.length)]
+      : []),
+    placed(land("tents", fireLevel), TENT.box, cloth),
+    placed(sheets[`fire${fireLevel}-${figureLight(light)}`], {
+      left: -FIRE_FRAME.width / 2,
+      top: -FIRE_FRAME.baseY,
+    }),
   ];
-  return createPicture(STILL.width, STILL.height, (column, row) =>
-    layers
-      .map((colorAt) => colorAt(STILL.left + column, STILL.top + row))
-      .reduce(over),
+}
+
+/** The part of some layers that is in a box, as one picture. */
+export function flattened(layers, { left, top, width, height }) {
+  return createPicture(width, height, (column, row) =>
+    layers.map((colorAt) => colorAt(left + column, top + row)).reduce(over),
   );
 }
 
-/** The empty meadow and its cold hearth under each light, put together from the scene's own `sheets`. The sky is left clear. */
+/** The solo meadow and its cold hearth in each season and light, put together from the scene's own `sheets`. The sky is left clear. */
 export function stillSheets(sheets) {
   return Object.fromEntries(
-    Object.keys(LIGHTS).map((light) => [
-      `meadow-${light}`,
-      meadowStill(sheets, light),
-    ]),
+    SEASONS.flatMap((season) =>
+      Object.keys(LIGHTS).map((light) => [
+        `${season}-meadow-${light}`,
+        flattened(meadowLayers(sheets, { season, light }), STILL),
+      ]),
+    ),
+  );
+}
+
+/** The colour that carries the ground on below its pictures, by season and light: that of the fringe's foot. */
+export function groundColors(sheets) {
+  const footColor = (look) => {
+    const fringe = sheets[landSheetName("fringe", look)];
+    return `rgb(${colorIn(fringe, 0, fringe.height - 1).slice(0, 3)})`;
+  };
+  const inEachLight = (season) =>
+    Object.fromEntries(
+      Object.keys(LIGHTS).map((light) => [light, footColor({ season, light })]),
+    );
+  return Object.fromEntries(
+    SEASONS.map((season) => [season, inEachLight(season)]),
   );
 }

@@ -1,42 +1,36 @@
 /**
  * The scene's lights, in the order of a day. Each lasts `until` that share of
- * the goal. The sky runs from `zenith` through `sky` to `horizon`, and `grass`
- * is the meadow's main colour.
+ * the goal. The sky runs from `zenith` through `sky` to `horizon`.
  */
 export const LIGHTS = {
   morning: {
     until: 0.25,
-    zenith: "#5aa2dc",
-    sky: "#9fd3ea",
-    horizon: "#ffe6c4",
-    grass: "#67a85a",
+    zenith: "#7f9fe0",
+    sky: "#c3cdf0",
+    horizon: "#ffd9cf",
   },
   noon: {
     until: 0.55,
-    zenith: "#3d8fdc",
-    sky: "#74c0ec",
+    zenith: "#2f86dc",
+    sky: "#68bdf0",
     horizon: "#d6f3f2",
-    grass: "#62a653",
   },
   afternoon: {
     until: 0.8,
-    zenith: "#4f8ccb",
-    sky: "#98c4d8",
-    horizon: "#ffdf94",
-    grass: "#73a249",
+    zenith: "#4c93b8",
+    sky: "#b9cdd2",
+    horizon: "#ffcf7c",
   },
   dusk: {
     until: Infinity,
     zenith: "#443d86",
     sky: "#b8629a",
     horizon: "#ffb765",
-    grass: "#567050",
   },
   night: {
     zenith: "#0a0f2e",
     sky: "#171f52",
     horizon: "#3a4a8c",
-    grass: "#1f4347",
   },
 };
 

@@ -1,10 +1,13 @@
 import { BACKDROP, FAR_SHORE } from "../../constants/meadow.js";
 import { LIGHTS } from "../../constants/sky.js";
-import { createCanvas } from "../canvas.js";
+import { createCanvas, grid, recolored } from "../canvas.js";
 import { inkColor, litBy } from "../lighting.js";
 import { ditherStep, hash, noise, wrap } from "../noise.js";
+import { SNOW } from "../palette.js";
 import { createPicture, mix, rgb } from "../picture.js";
+import { isSunOnRight } from "./shadows.js";
 
+const MIST = rgb("#fff0ee");
 const period = BACKDROP.width;
 
 // Each peak is [x, y], from the back of its range to the front.
@@ -13,7 +16,18 @@ const FAR_PEAKS = [[-170, -100], [-118, -105], [-70, -92], [2, -97], [74, -93], 
 // prettier-ignore
 const NEAR_PEAKS = [[-146, -102], [-96, -94], [27, -99], [-24, -105], [102, -100], [158, -92]];
 
-function paintPeak(canvas, [peakX, peakY], { haze, snowLine }) {
+// Far trees are pairs of inks, lit and shaded: the `pines`, and the round `crowns` among them.
+// prettier-ignore
+const FAR_SEASONS = {
+  spring: { snowLine: -86, hills: "77", pines: "gN", crowns: ["hG", "pP", "Hh", "wp", "hG"] },
+  summer: { snowLine: -94, hills: "77", pines: "gN", crowns: [] },
+  autumn: { snowLine: -91, hills: "77", pines: "gN", crowns: ["yO", "or", "Oo", "Rr", "Oo"] },
+  winter: { snowLine: -70, hills: "im", pines: "I7", crowns: [] },
+};
+
+const FAR_CROWN = grid(`..xxx.. .xxxxz. xxxxzzz xxzxzzz .zzzzz. ..nnn..`);
+
+function paintPeak(canvas, [peakX, peakY], { haze, snowLine, isLitFromRight }) {
   for (let x = canvas.left; x < canvas.left + period; x++) {
     const across = wrap(x - peakX + period / 2, period) - period / 2;
     const crags =
@@ -31,11 +45,18 @@ function paintPeak(canvas, [peakX, peakY], { haze, snowLine }) {
         seed: peakY,
       });
       const face =
-        across < ridge ? (gully < 0.68 ? 0 : 1) : gully > 0.76 ? 1 : 2;
+        across < ridge !== isLitFromRight
+          ? gully < 0.68
+            ? 0
+            : 1
+          : gully > 0.76
+            ? 1
+            : 2;
       const isSnow =
         y < snowLine + (gully - 0.5) * 12 + (wrap(x, 3) === 0 ? 1 : 0);
       const mist = Math.max(0, ditherStep((y + 84) / 5, x, y, 0.4)) * 0.1;
-      canvas.put(x, y, (isSnow ? "wwA" : "M6m")[face], {
+      const isCrag = down > 9 && gully < 0.2 && face > 0;
+      canvas.put(x, y, (isSnow && !isCrag ? "WIj" : "M6m")[face], {
         haze: Math.min(0.85, haze + mist),
       });
     }
@@ -43,7 +64,8 @@ function paintPeak(canvas, [peakX, peakY], { haze, snowLine }) {
 }
 
 function paintForest(canvas, { rise, tallest, inks, haze, seed }) {
-  for (let root = 0; root < period; root += 3) {
+  const isSnowy = SNOW.includes(inks[0]);
+  for (let root = 0; root < period; root += isSnowy ? 4 : 3) {
     const hill = Math.round(noise(root, 0, { wide: 48, seed, period }) * rise);
     const height =
       3 +
@@ -60,7 +82,9 @@ function paintForest(canvas, { rise, tallest, inks, haze, seed }) {
           ((y - top) % 3 === 1 && y - top > 3 ? 1 : 0),
       );
       for (let across = -reach; across <= reach; across++) {
-        const isLit = across < 0 && y - top < 7;
+        const isLit = isSnowy
+          ? y - top < 2 || (across <= 0 && y - top < 9 && (y - top) % 3 === 1)
+          : across < 0 && y - top < 7;
         canvas.put(
           canvas.left + wrap(root + across, period),
           y,
@@ -72,49 +96,105 @@ function paintForest(canvas, { rise, tallest, inks, haze, seed }) {
   }
 }
 
-function farLand() {
+function paintCrowns(canvas, crowns) {
+  for (const [rise, haze] of [
+    [9, 0.3],
+    [6, 0.14],
+  ]) {
+    for (let root = 0; root < period - 9; root += 5) {
+      const inks = crowns[Math.floor(hash(root, rise) * crowns.length)];
+      if (!inks || noise(root, rise, { wide: 12, tall: 1, period }) < 0.36)
+        continue;
+      const [x, y] = [
+        root + (rise % 2) * 2,
+        rise + Math.round(hash(root, rise, 1) * 2),
+      ];
+      canvas.stamp(
+        recolored(FAR_CROWN, "xzn", `${inks}N`),
+        canvas.left + x,
+        FAR_SHORE - y,
+        { haze },
+      );
+    }
+  }
+}
+
+function farLand(season, light) {
+  const { snowLine, hills, pines, crowns } = FAR_SEASONS[season];
+  const isLitFromRight = isSunOnRight(light);
   const canvas = createCanvas({ ...BACKDROP, left: -period / 2 });
   for (const peak of FAR_PEAKS)
-    paintPeak(canvas, peak, { haze: 0.56, snowLine: -98 });
+    paintPeak(canvas, peak, {
+      haze: 0.56,
+      snowLine: snowLine - 7,
+      isLitFromRight,
+    });
   for (const peak of NEAR_PEAKS)
-    paintPeak(canvas, peak, { haze: 0, snowLine: -91 });
+    paintPeak(canvas, peak, { haze: 0, snowLine, isLitFromRight });
   paintForest(canvas, {
     rise: 9,
     tallest: 3,
-    inks: "77",
+    inks: hills,
     haze: 0.3,
     seed: 1,
   });
-  paintForest(canvas, { rise: 2, tallest: 6, inks: "gN", haze: 0.12, seed: 2 });
+  paintForest(canvas, {
+    rise: 2,
+    tallest: 6,
+    inks: pines,
+    haze: 0.12,
+    seed: 2,
+  });
+  paintCrowns(canvas, crowns);
   return canvas;
 }
 
+// The morning's mist lies in streaks along the far shore.
+function mistAt(x, y) {
+  const streaks = noise(x, y, { wide: 32, tall: 2.5, seed: 9, period });
+  const thickness = streaks * 3.4 - Math.abs(y - FAR_SHORE + 2) * 0.24;
+  return Math.max(0, ditherStep(thickness, x, y, 0.3)) * 0.2;
+}
+
 /** Mountains and a line of trees, mirrored in the lake before them. */
-export function backdrop(light) {
-  const land = farLand();
+export function backdrop(season, light) {
+  const land = farLand(season, light);
   const colorOf = litBy(light);
   const [sky, horizon] = [rgb(LIGHTS[light].sky), rgb(LIGHTS[light].horizon)];
 
   function lakeAt(x, y) {
     const out = y - FAR_SHORE;
     const ripple = noise(x, y, { wide: 12, tall: 1, seed: 5, period });
+    if (season === "winter") {
+      const shelf = 2 + noise(x, 0, { wide: 16, seed: 6, period }) * 4;
+      const isFloe =
+        out > 6 && noise(x, y, { wide: 8, tall: 1.5, seed: 7, period }) > 0.84;
+      if (out < shelf || isFloe)
+        return inkColor(out < 2 || out > shelf - 1 ? "I" : "A", light);
+    }
     if (out === 0 || ripple > 0.9)
       return mix(horizon, inkColor("a", light), 0.4);
     const shallows = Math.min(3, ditherStep(out / 5, x, y)) / 3;
     const water = mix(
       mix(horizon, sky, 0.35 + shallows * 0.65),
-      inkColor("D", light),
-      0.3 + shallows * 0.25,
+      // Under a yellow sky it would turn green.
+      light === "afternoon" ? inkColor("D") : inkColor("D", light),
+      0.36 + shallows * 0.3,
     );
     const isTreeMirrored =
       out < 3 + noise(x + (y % 2) * 2, 0, { wide: 3, seed: 2, period }) * 5 &&
       ripple < 0.72;
-    return isTreeMirrored ? mix(water, inkColor("N", light), 0.55) : water;
+    return isTreeMirrored
+      ? mix(water, inkColor(season === "autumn" ? "r" : "N", light), 0.55)
+      : water;
   }
 
   return createPicture(BACKDROP.width, BACKDROP.height, (column, row) => {
     const [x, y] = [land.left + column, land.top + row];
-    if (y >= FAR_SHORE) return lakeAt(x, y);
-    return land.at(x, y) && colorOf(land.at(x, y));
+    const color =
+      y >= FAR_SHORE ? lakeAt(x, y) : land.at(x, y) && colorOf(land.at(x, y));
+    return color && light === "morning"
+      ? mix(color, MIST, mistAt(x, y))
+      : color;
   });
 }

@@ -1,25 +1,11 @@
 import { TILE } from "../../constants/meadow.js";
 import { recolored } from "../canvas.js";
 import { hash, noise, randomStream, toneOf, wrap } from "../noise.js";
+import { GRASS, TURF } from "../palette.js";
 import { FLOWERS, LEAVES, TUFTS } from "./props.js";
+import { FALLEN_LEAVES } from "./seasonalProps.js";
 
-const GRASS = "nN3g2G1hH";
-const DARKER = {
-  H: "1",
-  h: "G",
-  1: "2",
-  G: "g",
-  2: "g",
-  g: "3",
-  3: "N",
-  N: "n",
-  C: "t",
-  4: "t",
-  t: "b",
-  c: "4",
-};
-
-function shoreAt(x) {
+export function shoreAt(x) {
   return Math.round(-47 + noise(x, 0, { wide: 24, seed: 3 }) * 5);
 }
 
@@ -52,9 +38,9 @@ export function paintGrass(canvas) {
   });
 }
 
-/** Bare earth wherever one of the ellipses, each [x, y, radiusX, radiusY], reaches. */
-export function paintEarth(canvas, ellipses) {
-  const depthAt = (x, y) =>
+/** How far a point is inside a ragged patch made of ellipses, each [x, y, radiusX, radiusY]. */
+export function patchDepth(ellipses) {
+  const measure = (x, y) =>
     Math.max(
       ...ellipses.map(
         ([atX, atY, wide, tall]) =>
@@ -65,6 +51,17 @@ export function paintEarth(canvas, ellipses) {
     (noise(x, y, { wide: 6, tall: 3, seed: 4 }) - 0.5) * 3 -
     bladeShift(x, y) * 0.4 +
     1;
+  const isFar = (x, y) =>
+    ellipses.every(
+      ([atX, atY, wide, tall]) =>
+        Math.abs(x - atX) > wide * 2 || Math.abs(y - atY) > tall * 2,
+    );
+  return (x, y) => (isFar(x, y) ? -Infinity : measure(x, y));
+}
+
+/** Bare earth wherever one of the ellipses reaches. */
+export function paintEarth(canvas, ellipses) {
+  const depthAt = patchDepth(ellipses);
   canvas.fill((x, y) => {
     const depth = depthAt(x, y);
     if (depth < 0) return depthAt(x, y - 1) >= 0 && "1";
@@ -75,23 +72,6 @@ export function paintEarth(canvas, ellipses) {
       ? "4"
       : "C";
   });
-}
-
-export function paintShadow(
-  canvas,
-  { x: centerX, y: centerY, radiusX, radiusY },
-) {
-  canvas.fill(
-    (x, y) => {
-      const cell = canvas.at(x, y);
-      const reach = Math.hypot(
-        (x - centerX) / radiusX,
-        (y + bladeShift(x, y) * 0.5 - 1 - centerY) / radiusY,
-      );
-      return reach < 1 && cell && !cell.isShaded && DARKER[cell.ink];
-    },
-    { isShaded: true },
-  );
 }
 
 export function scatterTufts(canvas, seed) {
@@ -129,4 +109,30 @@ export function scatterFlowers(canvas, [color, centerX, centerY, count]) {
     canvas.stamp(LEAVES, x - 1, y - 1);
     canvas.stamp(flower, x, y - flower.length + 1);
   }
+}
+
+/** Leaves or petals in `inks`, thick around a point and thinning away from it. */
+export function scatterFallen(
+  canvas,
+  { x, y, reach, count, inks, shapes = FALLEN_LEAVES },
+) {
+  const random = randomStream(x * 7 + y);
+  for (let index = 0; index < count; index++) {
+    const [angle, distance] = [random() * 2 * Math.PI, random() ** 0.7 * reach];
+    const atX = Math.round(x + Math.cos(angle) * distance);
+    const atY = Math.round(y + Math.sin(angle) * distance * 0.45);
+    const isOnLand =
+      atY > shoreAt(atX) + 1 && Math.abs(atX + 1) < TILE.width / 2 - 2;
+    if (!isOnLand || "dD5aAB".includes(canvas.at(atX, atY)?.ink)) continue;
+    const shape = shapes[Math.floor(random() * shapes.length)];
+    canvas.stamp(recolored(shape, "x", inks[index % inks.length]), atX, atY);
+  }
+}
+
+/** Gives all the grass painted so far its season's colours. */
+export function turnTurf(canvas, season) {
+  if (!TURF[season]) return;
+  canvas.fill(
+    (x, y) => isGrass(canvas.at(x, y)) && `${season} ${canvas.at(x, y).ink}`,
+  );
 }

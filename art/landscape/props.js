@@ -43,20 +43,6 @@ export const STUMP = grid(`
   BB.BBB.BB.B
 `);
 
-export const WOODPILE = grid(`
-  .......BBBB.......
-  ......BcCCtB......
-  ......BCbtCB......
-  ....BBBtCCtBBB....
-  ...BcCCtBBcCCtB...
-  ...BCtbCBBCbtCB...
-  .BBBtCCtBBtCCtBBB.
-  BcCCtBBcCCtBBcCCtB
-  BCbtCBBCtbCBBCbtCB
-  BtCCtBBtCCtBBtCCtB
-  .BBBB..BBBB..BBBB.
-`);
-
 export const LANTERN_POST = grid(`
   .BB......
   BtbBBBBB.
@@ -144,7 +130,27 @@ const DAISY = grid(`.x. xyx .x. .g.`);
 const BUD = grid(`xx. xx. .g. .gg`);
 const LUPIN = grid(`.w. .x. xwx .x. xxx .g. gg. .gg`);
 
+const TULIP = grid(`x.x xwx xxx .g. gg. .g.`);
+const DAFFODIL = grid(`.y. yOo .y. .g. .gg`);
+
 export const FLOWERS = {
+  tulips: [
+    recolored(TULIP, "xw", "Rp"),
+    recolored(TULIP, "xw", "pw"),
+    recolored(BUD, "x", "R"),
+  ],
+  daffodils: [
+    DAFFODIL,
+    recolored(DAFFODIL, "yOo", "wyO"),
+    recolored(BUD, "x", "y"),
+  ],
+  bluebells: [
+    recolored(LUPIN, "xw", "DA"),
+    recolored(BUD, "x", "a"),
+    recolored(DAISY, "xy", "aY"),
+  ],
+  toadstools: [grid(`.RR. RwRr .c.. .C..`), grid(`tb c.`), grid(`.t. tbb .c.`)],
+  seedheads: [grid(`c.. C.c t.C .tt`), grid(`c t t`), recolored(BUD, "x", "v")],
   white: [recolored(DAISY, "x", "w"), grid(`w g`), grid(`ww ww g.`)],
   yellow: [recolored(DAISY, "xy", "yo"), recolored(BUD, "x", "y"), grid(`y g`)],
   pink: [recolored(DAISY, "xy", "pY"), recolored(BUD, "x", "p"), grid(`p g`)],

@@ -1,10 +1,53 @@
 import { createCanvas, recolored } from "../canvas.js";
 
 // Highlight, lit side, front, and shade.
-export const CLOTHS = { orange: "yOor", blue: "AaDd", rose: "cpPK" };
+export const CLOTHS = {
+  orange: "yOor",
+  blue: "AaDd",
+  rose: "cpPK",
+  red: "pRrB",
+  violet: "lvsK",
+  yellow: "YyOb",
+};
+
+// A quilt along the ridge that slumps down the slope, and a drift against the hem.
+function snowOnRoof(canvas) {
+  canvas.polygon(
+    [
+      [13, 4],
+      [17, 3],
+      [24, 4],
+      [33, 2],
+      [36, 3],
+      [34, 8],
+      [31, 15],
+      [10, 17],
+    ],
+    (x, y) => {
+      const edge = 12 + Math.round(Math.sin((x + y * 0.5) * 0.8) * 1.4);
+      if (y > edge + 1) return null;
+      return y > edge ? "o" : y === edge ? "i" : y > edge - 3 ? "I" : "W";
+    },
+  );
+  canvas.line([37, 5], [39, 11], "i");
+  canvas.line([36, 4], [38, 9], "I");
+  canvas.polygon(
+    [
+      [2, 30],
+      [4, 27],
+      [8, 26],
+      [13, 29],
+      [17, 29],
+      [23, 32],
+      [22, 34],
+      [10, 32],
+    ],
+    (x, y) => (y > 27 + x * 0.2 ? "I" : "W"),
+  );
+}
 
 /** A ridge tent with its door to the right and the flaps tied back. */
-export function tent(cloth) {
+export function tent(cloth, season) {
   const canvas = createCanvas({ width: 54, height: 35 });
   const [peak, backPeak] = [
     [35, 4],
@@ -57,6 +100,7 @@ export function tent(cloth) {
   canvas.stamp(["cCcC", "CCCc", "cCCC", ".cCc"], 15, 15);
   canvas.line([34, 5], [29, 19], "y");
   canvas.line([29, 19], [22, 31], "y");
+  if (season === "winter") snowOnRoof(canvas);
   canvas.stamp(["t", "t", "b"], 35, 1);
   canvas.stamp(["t", "b"], 14, 3);
   canvas.outline("B");
@@ -66,18 +110,4 @@ export function tent(cloth) {
   canvas.line([12, 7], [0, 26], "C");
   canvas.stamp(["t", "b", "B"], 0, 26);
   return recolored(canvas.toGrid(), CLOTHS.orange, cloth);
-}
-
-const FLAG = ["xxx", "xxx", ".x."];
-
-/** A sagging cord of flags, with little lamps between them. */
-export function bunting(width) {
-  const canvas = createCanvas({ width, height: 12 });
-  const sagAt = (x) => Math.round(7 * (1 - ((2 * x) / (width - 1) - 1) ** 2));
-  for (let x = 0; x < width; x++) canvas.put(x, sagAt(x), "B");
-  for (let x = 3, count = 0; x < width - 5; x += 8, count++) {
-    canvas.stamp(recolored(FLAG, "x", "Rywp"[count % 4]), x, sagAt(x + 1) + 1);
-    canvas.stamp(["*", "*"], x + 5, sagAt(x + 5) + 1);
-  }
-  return canvas.toGrid();
 }

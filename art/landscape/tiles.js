@@ -1,47 +1,104 @@
 import { FRINGE_HEIGHT, TILE, TILE_PLANS } from "../../constants/meadow.js";
 import { createCanvas, mirrored } from "../canvas.js";
-import { randomStream } from "../noise.js";
+import { noise, randomStream } from "../noise.js";
 import {
   paintEarth,
   paintGrass,
-  paintShadow,
+  scatterFallen,
   scatterFlowers,
   scatterTufts,
+  turnTurf,
 } from "./ground.js";
 import { SCENERY, SEAM } from "./scenery.js";
+import { isSunOnRight, paintShadow } from "./shadows.js";
+import { paintSnow, scatterWinterSigns, treadSnow } from "./snowfield.js";
 import { paintPond, paintStream } from "./water.js";
 
 const HALF = TILE.width / 2;
 
-/** One tile of the meadow. Light comes from the left, or from the fire in its middle. */
-export function meadowTile(kind, { isFirelit = false } = {}) {
-  const canvas = createCanvas({ ...TILE, left: -HALF });
-  const { earth, flowers, things } = SCENERY[kind];
+// What grows, in other seasons, where summer has a drift of each colour.
+const DRIFTS = {
+  spring: {
+    white: "white",
+    yellow: "daffodils",
+    pink: "tulips",
+    violet: "bluebells",
+  },
+  autumn: {
+    white: "seedheads",
+    yellow: "toadstools",
+    pink: "toadstools",
+    violet: "seedheads",
+  },
+};
+const FALLEN = {
+  spring: { inks: "pwp", shapes: [["x"], ["xx"]], share: 0.4 },
+  autumn: { inks: "oRyrOo", share: 1 },
+};
+
+const knownStanding = {};
+
+/** What stands on a tile in a season, from the back to the front. */
+function standingOn(kind, season) {
   const onSeams = [-HALF, HALF].flatMap((seam) =>
     SEAM.map((each) => ({ ...each, x: each.x + seam, isOnSeam: true })),
   );
-  const standing = [...things, ...onSeams].sort(
-    (one, other) => (one.foot ?? one.y) - (other.foot ?? other.y),
-  );
-  const isLitFromRight = ({ x, isOnSeam }) => isFirelit && x < 0 && !isOnSeam;
+  return [...SCENERY[kind].things, ...onSeams]
+    .map(({ rows, ...each }) => ({
+      ...each,
+      rows: Array.isArray(rows) ? rows : rows(season),
+    }))
+    .filter(({ rows }) => rows)
+    .sort((one, other) => (one.foot ?? one.y) - (other.foot ?? other.y));
+}
 
-  paintGrass(canvas);
-  paintEarth(canvas, earth);
-  paintStream(canvas);
-  if (TILE_PLANS[kind].pond) paintPond(canvas, TILE_PLANS[kind].pond);
-  scatterTufts(canvas, things.length);
-  for (const each of standing.filter(({ hasShadow }) => hasShadow)) {
-    const radiusX = each.rows[0].length * 0.52;
-    const lean = radiusX * (isLitFromRight(each) ? -0.25 : 0.25);
-    paintShadow(canvas, {
-      x: each.x + lean,
-      y: each.y - 1,
-      radiusX,
-      radiusY: 2 + radiusX * 0.15,
-    });
+function paintGround(canvas, kind, season) {
+  const { earth, thawed, things } = SCENERY[kind];
+  const isWinter = season === "winter";
+  (isWinter ? paintSnow : paintGrass)(canvas);
+  (isWinter ? treadSnow : paintEarth)(canvas, earth, thawed);
+  paintStream(canvas, season);
+  if (TILE_PLANS[kind].pond) paintPond(canvas, TILE_PLANS[kind].pond, season);
+  (isWinter ? scatterWinterSigns : scatterTufts)(canvas, things.length);
+}
+
+function strew(canvas, kind, season, standing) {
+  const { flowers } = SCENERY[kind];
+  for (const [color, x, y, count] of flowers) {
+    const plenty = { spring: 1.3, summer: 1, autumn: 0.35 }[season];
+    scatterFlowers(canvas, [
+      DRIFTS[season]?.[color] ?? color,
+      x,
+      y,
+      count * plenty,
+    ]);
   }
-  for (const drift of flowers) scatterFlowers(canvas, drift);
-  for (const each of standing) {
+  if (!FALLEN[season]) return;
+  const { share, ...fallen } = FALLEN[season];
+  const heaps = [
+    ...standing
+      .filter(({ shedsLeaves }) => shedsLeaves)
+      .map(({ x, y }) => [x, y + 5, 34, 110]),
+    ...flowers.map(([, x, y]) => [x + 6, y - 3, 17, 13]),
+    [0, 20, 130, 70],
+  ];
+  for (const [x, y, reach, count] of heaps)
+    scatterFallen(canvas, { ...fallen, x, y, reach, count: count * share });
+}
+
+/** One tile of the meadow. Light comes from the sun's side, or from the fire in its middle. */
+export function meadowTile(kind, season, { light, isFirelit = false }) {
+  const canvas = createCanvas({ ...TILE, left: -HALF });
+  const standing = (knownStanding[kind + season] ??= standingOn(kind, season));
+  const isLitFromRight = ({ x, isOnSeam }) =>
+    isFirelit ? x < 0 && !isOnSeam : isSunOnRight(light);
+
+  paintGround(canvas, kind, season);
+  for (const each of standing)
+    if (each.hasShadow) paintShadow(canvas, each, light);
+  if (season !== "winter") strew(canvas, kind, season, standing);
+  turnTurf(canvas, season);
+  for (const each of standing.filter(({ isDrawnApart }) => !isDrawnApart)) {
     const rows =
       each.turnsToLight && isLitFromRight(each)
         ? mirrored(each.rows)
@@ -53,8 +110,8 @@ export function meadowTile(kind, { isFirelit = false } = {}) {
   return canvas;
 }
 
-/** Tall grass in shadow, along the bottom of the screen. */
-export function fringe() {
+/** Tall grass in shadow. */
+function tallGrass() {
   const canvas = createCanvas({ width: TILE.width, height: FRINGE_HEIGHT });
   const random = randomStream(9);
   for (const [ink, tallest] of [
@@ -74,5 +131,35 @@ export function fringe() {
       }
     }
   }
+  return canvas;
+}
+
+/** Banks of snow in shadow, with dry stalks standing through them. */
+function snowBanks() {
+  const canvas = createCanvas({ width: TILE.width, height: FRINGE_HEIGHT });
+  const random = randomStream(9);
+  const crestAt = (x) =>
+    Math.round(11 + noise(x, 0, { wide: 24, seed: 31 }) * 11);
+  for (let root = 3; root < TILE.width - 4; root += 2) {
+    if (noise(root, 0, { wide: 12, seed: 32 }) < 0.6) continue;
+    const tip = [
+      root + Math.round((random() - 0.5) * 6),
+      crestAt(root) - 4 - Math.round(random() * 6),
+    ];
+    canvas.line([root, crestAt(root)], tip, "K");
+    canvas.stamp(["i", "s"], tip[0], tip[1] - 1);
+  }
+  canvas.fill((x, y) => {
+    const down = y - crestAt(x);
+    return down >= 0 && (down < 1 ? "j" : down < 3 + ((x + y) % 2) ? "J" : "Q");
+  });
+  return canvas;
+}
+
+/** What closes the picture along the bottom of the screen. */
+export function fringe(season) {
+  if (season === "winter") return snowBanks();
+  const canvas = tallGrass();
+  turnTurf(canvas, season);
   return canvas;
 }

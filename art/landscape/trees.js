@@ -1,5 +1,6 @@
 import { createCanvas, grid, recolored } from "../canvas.js";
 import { hash, randomStream, toneOf } from "../noise.js";
+import { SNOW } from "../palette.js";
 
 const LEAF_CLUSTERS = [
   grid(`.xx. xxxx .xxx ..x.`),
@@ -13,9 +14,15 @@ export const FOLIAGE = {
   autumn: "BrroOy",
   blossom: "KvPppw",
   dark: "nnN3gG",
+  deep: "nN3gG1",
+  fresh: "NgGhHY",
+  mayflower: "NgGHww",
+  gold: "BbtOyY",
+  red: "kBrrRo",
+  russet: "kBBbro",
 };
 
-function paintTier(canvas, { top, bottom, reach, seed }) {
+function paintTier(canvas, { top, bottom, reach, seed, season }) {
   const boughWidth = reach > 8 ? 5 : 4;
   const hemAt = (x) => {
     const along =
@@ -44,13 +51,22 @@ function paintTier(canvas, { top, bottom, reach, seed }) {
     if (!holds(x, y)) return null;
     const needles =
       hash(Math.round(x - (x / reach) * (y - top) * 0.7), 2, seed) - 0.5;
-    const tip = hemAt(x) - y < 3 ? 0.14 : 0;
-    return toneOf("nNN3gG1", 0.42 - (x / reach) * 0.36 + needles * 0.3 + tip);
+    const aboveHem = hemAt(x) - y;
+    const tone =
+      0.42 - (x / reach) * 0.36 + needles * 0.3 + (aboveHem < 3 ? 0.14 : 0);
+    if (season === "winter") {
+      const snowLine = 1.6 + hash(x >> 1, 3, seed) * 1.6;
+      if (aboveHem < snowLine) return toneOf("nnNN3g", tone);
+      const lip = aboveHem < snowLine + 1 ? 0.16 : 0;
+      return toneOf("jiIWW", 0.62 - (x / reach) * 0.5 - lip);
+    }
+    const isNewGrowth = season === "spring" && aboveHem < 1 && needles > -0.2;
+    return toneOf(isNewGrowth ? "3gGhH" : "nNN3gG1", tone);
   });
 }
 
 /** A pine lit from the left. */
-export function pine(height, seed) {
+export function pine(height, seed, season) {
   const reach = Math.round(height * 0.26);
   const canvas = createCanvas({
     left: -reach - 1,
@@ -67,13 +83,17 @@ export function pine(height, seed) {
       bottom,
       reach: Math.round(1.5 + ((reach - 1.5) * tier) / tiers),
       seed: seed * 16 + tier,
+      season,
     });
   }
+  const isSnow = (x, y) => SNOW.includes(canvas.at(x, y)?.ink);
   canvas.outline("n");
+  // A dark line over snow would weigh it down.
+  canvas.fill((x, y) => canvas.at(x, y)?.isOutline && isSnow(x, y + 1) && "Q");
   return canvas.toGrid();
 }
 
-function paintClump(
+export function paintClump(
   canvas,
   [centerX, centerY, radius],
   { ramp, random, brightness },
@@ -96,49 +116,6 @@ function paintClump(
       Math.round(centerY + y * (radius - 1) * 0.8) - 2,
     );
   }
-}
-
-// Each clump of a crown is [x, y, radius], from the back to the front.
-const CROWN = [
-  [1, 27, 9],
-  [11, 25, 7],
-  [-11, 25, 7],
-  [8, 15, 8],
-  [0, 10, 8],
-  [-8, 16, 8],
-  [2, 20, 6],
-];
-
-const TRUNK = grid(`
-  B..bB...B.
-  bB.bB..BB.
-  .bBbBBBB..
-  ..bbBBB...
-  ...bBB....
-  ...tbB....
-  ...tbB....
-  ...tbB....
-  ...tBB....
-  ...bbB....
-  ...tbB....
-  ...tbB....
-  ..ttbBB...
-  .tbbBbBB..
-`);
-
-export function leafyTree(ramp, seed) {
-  const canvas = createCanvas({ left: -21, width: 43, height: 47 });
-  const random = randomStream(seed);
-  canvas.stamp(TRUNK, -4, 32);
-  for (const clump of CROWN) {
-    paintClump(canvas, clump, {
-      ramp,
-      random,
-      brightness: 0.76 - clump[1] * 0.012 - clump[0] * 0.009,
-    });
-  }
-  canvas.outline(ramp[0]);
-  return canvas.toGrid();
 }
 
 export function bush(ramp, seed, berry) {

@@ -19,6 +19,22 @@ function paintWater(canvas, isWater, inkAt) {
   });
 }
 
+/** The same between banks of snow. */
+function paintIce(canvas, isWater, inkAt) {
+  canvas.fill((x, y) => {
+    if (isWater(x, y)) return isWater(x, y - 1) ? inkAt(x, y) : "J";
+    if (isWater(x, y + 1)) return "j";
+    if (isWater(x, y + 2)) return "i";
+    return (isWater(x, y + 3) || isWater(x, y - 1)) && "W";
+  });
+}
+
+function iceTone(x, y) {
+  const streak = wrap(x + y * 2, 23);
+  if (streak < 2 || streak === 4) return "I";
+  return noise(x, y, { wide: 12, tall: 3, seed: 13 }) > 0.62 ? "a" : "A";
+}
+
 function waterTone(nearness, x, y) {
   return toneOf(
     "DD55a",
@@ -29,23 +45,38 @@ function waterTone(nearness, x, y) {
 export function paintPond(
   canvas,
   { x: centerX, y: centerY, radiusX, radiusY },
+  season,
 ) {
-  paintWater(
+  (season === "winter" ? paintIce : paintWater)(
     canvas,
     (x, y) =>
       Math.hypot((x - centerX) / radiusX, (y - centerY) / radiusY) +
         noise(x, y, { wide: 16, tall: 8, seed: 11 }) * 0.24 <
       1,
-    (x, y) => waterTone((y - centerY + radiusY) / (2 * radiusY), x, y),
+    (x, y) =>
+      season === "winter"
+        ? iceTone(x, y)
+        : waterTone((y - centerY + radiusY) / (2 * radiusY), x, y),
   );
 }
 
-export function paintStream(canvas) {
-  paintWater(
+export function paintStream(canvas, season) {
+  const nearness = (x, y) => (y - streamAt(x) + 4) / 10;
+  (season === "winter" ? paintIce : paintWater)(
     canvas,
     (x, y) =>
       Math.abs(y - streamAt(x)) <
       3.6 + noise(x, y, { wide: 12, tall: 8, seed: 15 }) * 2.6,
-    (x, y) => waterTone((y - streamAt(x) + 4) / 10, x, y),
+    (x, y) => {
+      if (season !== "winter") return waterTone(nearness(x, y), x, y);
+      // The current keeps a dark channel open between the shelves of ice.
+      const channel = 1.2 + noise(x, 0, { wide: 8, seed: 16 }) * 2.2;
+      const offMiddle = y - streamAt(x) - 0.6;
+      if (Math.abs(offMiddle) > channel)
+        return Math.abs(offMiddle) < channel + 1 ? "I" : "A";
+      return offMiddle < 1 - channel
+        ? "d"
+        : waterTone(nearness(x, y) - 0.15, x, y);
+    },
   );
 }

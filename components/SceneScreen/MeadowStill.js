@@ -1,10 +1,11 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { SHEETS as STILLS } from "../../assets/stills/sheets";
+import { GROUND_COLORS, SHEETS as STILLS } from "../../assets/stills/sheets";
 import { FAR_SHORE } from "../../constants/meadow";
 import { LIGHTS, lightAt } from "../../constants/sky";
 import { STILL } from "../../constants/still";
+import { useSeason } from "../../hooks/SceneScreen/useSeason";
 import { useSky } from "../../hooks/SceneScreen/useSky";
 import { fitWorld } from "../../utils/world/layout";
 import { StillPicture, gradientStyle } from "./StillPicture";
@@ -14,14 +15,18 @@ const LINGER_MS = 3000;
 
 function Picture({ size, stage }) {
   const { isKnown, ...time } = useSky();
+  const season = useSeason();
   const { scale: deviceScale } = useWindowDimensions();
   // Until today is read, it can't be told whether night has fallen.
   if (!isKnown) return null;
   const light = lightAt(time);
-  const { zenith, sky, grass } = LIGHTS[light];
+  const { zenith, sky } = LIGHTS[light];
   const { pixel, origin } = fitWorld({ ...size, stage, deviceScale });
   return (
-    <View aria-hidden style={[styles.ground, { backgroundColor: grass }]}>
+    <View
+      aria-hidden
+      style={[styles.ground, { backgroundColor: GROUND_COLORS[season][light] }]}
+    >
       <View
         style={[
           { height: origin.y + FAR_SHORE * pixel },
@@ -29,7 +34,7 @@ function Picture({ size, stage }) {
         ]}
       />
       <StillPicture
-        source={STILLS[`meadow-${light}`].source}
+        source={STILLS[`${season}-meadow-${light}`].source}
         style={{
           position: "absolute",
           left: origin.x + STILL.left * pixel,

@@ -4,6 +4,8 @@ import { SHEETS } from "../../assets/scene/sheets";
 import { lightAt } from "../../constants/sky";
 import { useHasFetched } from "../../hooks/SceneScreen/useHasFetched";
 import { useOutdoors } from "../../hooks/SceneScreen/useOutdoors";
+import { useSeason } from "../../hooks/SceneScreen/useSeason";
+import { useSeasonOffline } from "../../hooks/SceneScreen/useSeasonOffline";
 import { useSky } from "../../hooks/SceneScreen/useSky";
 import { useMe, useOthers, useTraces } from "../../hooks/shared/useCampers";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
@@ -15,11 +17,11 @@ import {
 } from "../../stores/navigation/navigationStore";
 import { useClockStore } from "../../stores/timer/clockStore";
 import { alignBeat } from "../../utils/metronome";
-import { campSeedOf } from "../../utils/world/campSeed";
+import { campLookOf, campSeedOf } from "../../utils/world/campSeed";
+import { landSheet } from "./world/landSheet";
 import World from "./world/World";
 
 const NONE = [];
-const GROUND = ["glow", "backdrop", "camp"];
 const SettledWorld = memo(World);
 
 function openAnimal(userId) {
@@ -84,9 +86,16 @@ function LiveWorld({ stage }) {
 /** The World waits for its ground, or its flat colours would hide the still meanwhile. */
 export default function Scenery({ stage, onWorldShown }) {
   const light = lightAt(useSky());
-  const hasGround = useHasFetched(
-    GROUND.map((name) => SHEETS[`${name}-${light}`].source),
+  const season = useSeason();
+  const campId = useAccountStore(({ camp }) => camp?.id);
+  const { trees } = campLookOf(campSeedOf(campId));
+  const ground = ["backdrop", "camp", "tents", trees].map((thing) =>
+    landSheet(thing, { season, light }),
   );
+  const hasGround = useHasFetched(
+    [SHEETS[`glow-${light}`], ...ground].map(({ source }) => source),
+  );
+  useSeasonOffline(season);
   useEffect(() => {
     onWorldShown(hasGround);
     return () => onWorldShown(false);

@@ -5,8 +5,9 @@ import {
   sceneSheets,
   webIcons,
 } from "../../art/catalogue.js";
-import { enlarged } from "../../art/picture.js";
-import { stillSheets } from "../../art/still.js";
+import { landSheets } from "../../art/landscape/catalogue.js";
+import { enlarged, withGutters } from "../../art/picture.js";
+import { groundColors, stillSheets } from "../../art/still.js";
 import { weatherSheets } from "../../art/weather/catalogue.js";
 import { ambienceFiles, soundFiles } from "./soundFiles.js";
 
@@ -17,6 +18,25 @@ const PICTURE_SCALE = 8;
 const STILL_SCALE = 2;
 
 export const ASSETS = new URL("../../assets/", import.meta.url);
+
+// A window onto one frame is rounded to the screen's pixels, and would show a hairline of the next.
+const GUTTER = 1;
+
+function describeSheet({
+  width,
+  height,
+  frame = { width, height },
+  storedScale,
+}) {
+  const hasFrames = frame.width < width || frame.height < height;
+  return [
+    `width: ${width}, height: ${height}, frameWidth: ${frame.width}, frameHeight: ${frame.height}`,
+    hasFrames && `gutter: ${GUTTER}`,
+    storedScale && `storedScale: ${storedScale}`,
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
 
 function sheetFiles(folder, sheets, scale, moreExports = []) {
   const entries = Object.entries(sheets);
@@ -31,8 +51,8 @@ function sheetFiles(folder, sheets, scale, moreExports = []) {
     "// prettier-ignore",
     "export const SHEETS = {",
     ...entries.map(
-      ([name, { width, height, frame = { width, height } }]) =>
-        `  "${name}": { source: ${identifier(name)}, width: ${width}, height: ${height}, frameWidth: ${frame.width}, frameHeight: ${frame.height} },`,
+      ([name, sheet]) =>
+        `  "${name}": { source: ${identifier(name)}, ${describeSheet(sheet)} },`,
     ),
     "};",
     ...moreExports,
@@ -41,7 +61,8 @@ function sheetFiles(folder, sheets, scale, moreExports = []) {
   return [
     ...entries.map(([name, sheet]) => ({
       path: `${folder}/${name}.png`,
-      draw: () => enlarged(sheet, scale),
+      draw: () =>
+        enlarged(withGutters(sheet, GUTTER), sheet.storedScale ?? scale),
     })),
     { path: `${folder}/sheets.js`, content: index.join("\n") },
   ];
@@ -62,7 +83,18 @@ const FOLDERS = {
       "// prettier-ignore",
       `export const POSE_STRIPS = ${JSON.stringify(POSE_STRIPS)};`,
     ]),
-  stills: () => sheetFiles("stills", stillSheets(sceneSheets()), STILL_SCALE),
+  land: () => sheetFiles("land", landSheets(), SCENE_SCALE),
+  stills: () =>
+    sheetFiles(
+      "stills",
+      stillSheets({ ...sceneSheets(), ...landSheets() }),
+      STILL_SCALE,
+      [
+        "",
+        "// prettier-ignore",
+        `export const GROUND_COLORS = ${JSON.stringify(groundColors(landSheets()))};`,
+      ],
+    ),
   pictures: () => sheetFiles("pictures", pictureSheets(), PICTURE_SCALE),
   sounds: soundFiles,
   ambience: ambienceFiles,

@@ -61,7 +61,7 @@ test("the still is of night once the goal is reached, and the World lands exactl
   });
   const still = await page.getByTestId("meadow-still").boundingBox();
   release();
-  const tile = await page.locator('img[src*="/camp-"]').first().boundingBox();
+  const tile = await page.locator('img[src*="-camp-"]').first().boundingBox();
   const pixel = still.width / STILL.width;
   assert.deepEqual(tile, {
     x: still.x + (-TILE.width / 2 - STILL.left) * pixel,

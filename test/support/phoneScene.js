@@ -11,6 +11,7 @@ import World from "../../components/SceneScreen/world/World";
 import PixelImage from "../../components/shared/pictures/PixelImage";
 import { stageFor } from "../../utils/stage";
 import { WORST } from "../browser/support/outdoors";
+import { storedSize } from "../../utils/world/sheetCuts";
 
 // Reanimated's worklets keep the writer that they find as they load, so import this file first to `watch`.
 jest.mock("react-native-reanimated/lib/module/updateProps/updateProps", () => {
@@ -92,11 +93,11 @@ function mountedPictures() {
 /** Each sheet counts once however often it shows, as expo-image's memory cache shares its bitmap. */
 function megabytesOf(pictures) {
   const sheets = new Set(pictures.map(({ sheet }) => sheet));
-  const pixels = [...sheets].reduce(
-    (sum, { width, height }) => sum + width * height,
-    0,
-  );
-  return (pixels * SCENE_SCALE ** 2 * BYTES_PER_PIXEL) / 1e6;
+  const pixels = [...sheets].reduce((sum, sheet) => {
+    const { width, height } = storedSize(sheet);
+    return sum + width * height * (sheet.storedScale ?? SCENE_SCALE) ** 2;
+  }, 0);
+  return (pixels * BYTES_PER_PIXEL) / 1e6;
 }
 
 /**

@@ -7,17 +7,18 @@ import { figureLight } from "../../../utils/world/lights";
 import SheetFrames from "../../shared/pictures/SheetFrames";
 import Sprite from "../../shared/pictures/Sprite";
 import Drifter from "./Drifter";
+import { landSheet } from "./landSheet";
 import { fadeMs } from "./motion";
 import Strips from "./Strips";
 
 /** The mountains and the lake, too far off to move when the meadow pans. */
-function Distance({ layout, light, hasBirds, isStill }) {
+function Distance({ layout, season, light, hasBirds, isStill }) {
   const { pixel, halfWidth } = layout;
   const ducks = SHEETS[`ducks-${figureLight(light)}`];
   return (
     <>
       <Strips
-        sheet={SHEETS[`backdrop-${light}`]}
+        sheet={landSheet("backdrop", { season, light })}
         left={-halfWidth}
         right={halfWidth}
         y={BACKDROP.top}

@@ -10,6 +10,8 @@ import {
 import { placedAt } from "../../../utils/world/layout";
 import { PONDS } from "../../../utils/world/spots";
 import Sprite from "../../shared/pictures/Sprite";
+import CampLook from "./CampLook";
+import { landSheet } from "./landSheet";
 import { fadeMs } from "./motion";
 import Strips from "./Strips";
 
@@ -17,23 +19,38 @@ import Strips from "./Strips";
 const LOOKAHEAD = 80;
 
 /** The stretch of meadow around the view. */
-function Land({ layout: { pixel, bottom }, view, light, fireLevel, isStill }) {
+function Land({
+  layout: { pixel, bottom },
+  view,
+  season,
+  light,
+  campSeed,
+  campName,
+  fireLevel,
+  isStill,
+}) {
   const [left, right] = [view.left - LOOKAHEAD, view.right + LOOKAHEAD];
   const strips = { left, right, inView: view, pixel, fadeMs: fadeMs(isStill) };
 
-  function tileAt(index) {
-    const isFirelit = index === 0 && light === "night" && fireLevel > 0;
-    return SHEETS[
-      isFirelit ? `camp-fire${fireLevel}` : `${tileKind(index)}-${light}`
-    ];
-  }
+  const lighting = { season, light, fireLevel };
+  const tileAt = (index) =>
+    landSheet(tileKind(index), index === 0 ? lighting : { season, light });
 
   return (
     <>
       <Strips {...strips} sheetAt={tileAt} y={TILE.top} />
+      {left < TILE.width / 2 && right > -TILE.width / 2 && (
+        <CampLook
+          campSeed={campSeed}
+          campName={campName}
+          lighting={lighting}
+          pixel={pixel}
+          fadeMs={strips.fadeMs}
+        />
+      )}
       <Strips
         {...strips}
-        sheet={SHEETS[`fringe-${light}`]}
+        sheet={landSheet("fringe", { season, light })}
         y={Math.min(bottom, TILE.top + TILE.height) - FRINGE_HEIGHT}
       />
       {left < STREAM_BAND.width / 2 && right > -STREAM_BAND.width / 2 && (
@@ -44,7 +61,9 @@ function Land({ layout: { pixel, bottom }, view, light, fireLevel, isStill }) {
           style={placedAt(-STREAM_BAND.width / 2, STREAM_BAND.top, pixel)}
         />
       )}
-      {PONDS.filter(({ x }) => x > left && x < right).map(({ x, y }) => (
+      {PONDS.filter(
+        ({ x }) => season !== "winter" && x > left && x < right,
+      ).map(({ x, y }) => (
         <Sprite
           key={x}
           sheet={SHEETS.glints}

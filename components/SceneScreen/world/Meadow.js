@@ -29,6 +29,8 @@ import { Air } from "./Weather";
 export default function Meadow({
   layout,
   light,
+  campSeed,
+  campName,
   season,
   weather,
   me,
@@ -105,6 +107,9 @@ export default function Meadow({
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={[styles.origin, atOrigin, camera.style]}>
             <Land
+              season={season}
+              campSeed={campSeed}
+              campName={campName}
               layout={layout}
               view={view}
               light={light}

@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
-import { LIGHTS, lightAt } from "../../../constants/sky";
+import { GROUND_COLORS } from "../../../assets/stills/sheets";
+import { lightAt } from "../../../constants/sky";
 import useWantsStillness from "../../../hooks/SceneScreen/world/useWantsStillness";
 import { hasBirds } from "../../../rules/outdoors/wildlife";
 import { fitWorld } from "../../../utils/world/layout";
@@ -66,7 +67,7 @@ export default function World({
           <Animated.View
             style={[
               StyleSheet.absoluteFill,
-              { backgroundColor: LIGHTS[light].grass },
+              { backgroundColor: GROUND_COLORS[season][light] },
               easing("backgroundColor", isStill),
               appearing(300, wantsStillness),
             ]}

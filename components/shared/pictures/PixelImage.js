@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { storedSize } from "../../../utils/world/sheetCuts";
 import { CRISP } from "./pixelStyles";
 
 /**
@@ -12,6 +13,7 @@ function PixelImage({ sheet, pixel, x = 0, y = 0, fadeMs = 0 }) {
   const [firstSheet] = useState(sheet);
   const [hasChanged, setHasChanged] = useState(false);
   if (sheet !== firstSheet && !hasChanged) setHasChanged(true);
+  const { width, height } = storedSize(sheet);
 
   return (
     <Image
@@ -29,8 +31,8 @@ function PixelImage({ sheet, pixel, x = 0, y = 0, fadeMs = 0 }) {
         {
           left: x * pixel,
           top: y * pixel,
-          width: sheet.width * pixel,
-          height: sheet.height * pixel,
+          width: width * pixel,
+          height: height * pixel,
         },
       ]}
     />

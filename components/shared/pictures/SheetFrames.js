@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { placedAt } from "../../../utils/world/layout";
+import { frameGrid } from "../../../utils/world/sheetCuts";
 import PixelImage from "./PixelImage";
 
 /** One still frame of a sheet, the one numbered `first`. */
@@ -12,7 +13,7 @@ export default function SheetFrames({
   style,
 }) {
   const { frameWidth, frameHeight } = sheet;
-  const columns = sheet.width / frameWidth;
+  const { columns, across, down } = frameGrid(sheet);
   return (
     <View
       style={[
@@ -23,8 +24,8 @@ export default function SheetFrames({
     >
       <View
         style={placedAt(
-          -(first % columns) * frameWidth,
-          -Math.floor(first / columns) * frameHeight,
+          -(first % columns) * across,
+          -Math.floor(first / columns) * down,
           pixel,
         )}
       >

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { frameAt, shifted } from "../../../utils/world/movement";
+import { frameGrid } from "../../../utils/world/sheetCuts";
 import { useBeat } from "./Beat";
 import PixelImage from "./PixelImage";
 import { MOVING } from "./pixelStyles";
@@ -26,7 +27,7 @@ function Sprite({
   style,
 }) {
   const { frameWidth, frameHeight } = sheet;
-  const columns = sheet.width / frameWidth;
+  const { columns, across, down } = frameGrid(sheet);
   const { beat, readBeat } = useBeat();
   const [firstBeat] = useState(playsOnce ? readBeat : 0);
   const followed = isHeld ? null : beat;
@@ -38,8 +39,8 @@ function Sprite({
     const frame =
       first + (followed ? frameAt(followed.get() - firstBeat, play) : 0);
     return shifted(
-      -(frame % columns) * frameWidth,
-      -Math.floor(frame / columns) * frameHeight,
+      -(frame % columns) * across,
+      -Math.floor(frame / columns) * down,
       pixel,
     );
   });

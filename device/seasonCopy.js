@@ -1,0 +1,2 @@
+/** An installed app has every season with it. */
+export function keepSeasonOffline() {}
