@@ -12,6 +12,7 @@ test("reading the clock changes nothing, and updating it does", () => {
     now: tokyo("09:00"),
     timeZone: "Asia/Tokyo",
     today: "2027-01-12",
+    dayEndHour: 0,
   };
   expect(readClock()).toEqual(reading);
   expect(useClockStore.getState()).toBe(before);
