@@ -1,42 +1,29 @@
-import { StyleSheet, View } from "react-native";
-
 import { COLORS } from "../../constants/colors";
-import { TOUCH_TARGET } from "../../constants/spacing";
 import { useMe, useOthers, useTraces } from "../../hooks/shared/useCampers";
 import { openSheet } from "../../stores/navigation/navigationStore";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
 
-function Count(props) {
-  return (
-    <Words kind="tag" numberOfLines={1} allowFontScaling={false} {...props} />
-  );
-}
-
-/** The camp's name over how many are working there, and how many have been today. It opens everyone as a list. */
-export default function Company({ campName, style, children }) {
+/** The camp's name over how many are working there, and how many have come today. It opens everyone as a list. */
+export default function Company({ campName, style, lineStyle, children }) {
   const everyone = [useMe(), ...useOthers()];
-  const count = `${everyone.filter(({ state }) => state === "focus").length} working`;
+  const working = `${everyone.filter(({ state }) => state === "focus").length} working`;
   const todayCount = everyone.length + useTraces().length;
   const today = todayCount > 1 && `${todayCount} here today`;
+  const line = { kind: "tag", allowFontScaling: false, style: lineStyle };
   return (
     <Touchable
-      label={[campName, count, today].filter(Boolean).join(", ")}
+      label={[campName, working, today].filter(Boolean).join(", ")}
       onPress={() => openSheet("Campers")}
-      style={[style, styles.growing]}
+      style={style}
     >
       {children}
-      <View style={styles.counts}>
-        <Count testID="working-count" color={COLORS.goal}>
-          {count}
-        </Count>
-        {today && <Count testID="today-count">{` · ${today}`}</Count>}
-      </View>
+      <Words {...line} testID="company" numberOfLines={1}>
+        <Words {...line} testID="working-count" color={COLORS.goal}>
+          {working}
+        </Words>
+        {today && ` · ${today}`}
+      </Words>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  growing: { height: "auto", minHeight: TOUCH_TARGET },
-  counts: { flexDirection: "row", flexWrap: "wrap" },
-});

@@ -53,7 +53,7 @@ test("a campmate who worked leaves a trace without minutes, through a restart, u
   await watcher.isNamed(traceOf(member), /Wren/);
   await watcher.counts(`animal-${member.id}`, 0);
   await watcher.shows("working-count", "0 working");
-  await watcher.shows("today-count", /2 here today/);
+  await watcher.shows("company", /2 here today/);
   await worker.context.close();
 
   await server.restart();
@@ -75,7 +75,7 @@ test("a campmate who worked leaves a trace without minutes, through a restart, u
   await watcher.counts(traceOf(member), 0);
 });
 
-test("each way of withholding a trace takes it away at once, and the server sends nothing of it", async (t) => {
+test("each way of withholding a trace takes it away at once, and the server sends nothing of it", async () => {
   const { camp, owner, members } = await server.api.campOf(9);
   const [staying, hidden, ...withheld] = members;
   const ways = {
@@ -93,15 +93,13 @@ test("each way of withholding a trace takes it away at once, and the server send
   for (const member of members) await workAndGo(member);
   await hidden.ask("PATCH /me", { appearMode: "always" });
 
-  for (const [index, [way, withhold]] of Object.entries(ways).entries()) {
-    await t.test(way, async () => {
-      const member = withheld[index];
-      await watcher.counts(traceOf(member), 1);
-      await withhold(member);
-      await watcher.counts(traceOf(member), 0);
-    });
+  for (const [index, withhold] of Object.values(ways).entries()) {
+    const member = withheld[index];
+    await watcher.counts(traceOf(member), 1);
+    await withhold(member);
+    await watcher.counts(traceOf(member), 0);
   }
-  await watcher.shows("today-count", /2 here today/);
+  await watcher.shows("company", /2 here today/);
   assert.ok(!watcher.frames.join().includes(hidden.id));
 
   await watcher.page.goto("about:blank");
@@ -130,8 +128,8 @@ test("Here now lists traces, keeps its rows still and finds a name", async () =>
     ...options(),
     viewport: { width: 320, height: 700 },
   });
-  await phone.shows("today-count", /5 here today/);
-  const count = phone.page.getByTestId("today-count");
+  await phone.shows("company", "3 working · 5 here today");
+  const count = phone.page.getByTestId("company");
   assert.ok(
     await count.evaluate((node) => node.scrollWidth <= node.clientWidth),
   );
@@ -150,11 +148,12 @@ test("Here now lists traces, keeps its rows still and finds a name", async () =>
   assert.deepEqual(await row(/^Zoë/).boundingBox(), place);
   await assertAccessible(phone.page);
 
+  const search = sheet.getByLabel("Search by name");
   for (const [typed, name] of [
     ["ZOE", /^Zoë/],
     ["モミ", /^もみじ/],
   ]) {
-    await phone.type("Search by name", typed);
+    await search.fill(typed);
     await eventually(async () =>
       assert.match(
         (await sheet.getByTestId("camper-row").allInnerTexts()).join().trim(),
@@ -163,6 +162,6 @@ test("Here now lists traces, keeps its rows still and finds a name", async () =>
     );
     await phone.counts("camper-row", 1);
   }
-  await phone.type("Search by name", "nobody");
+  await search.fill("nobody");
   await phone.sees("Nobody here today has that name");
 });
