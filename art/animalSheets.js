@@ -1,4 +1,6 @@
+import { undyed } from "./animals/dye.js";
 import { animalFrames, FRAME_SIZE, POSES } from "./animals/frames.js";
+import { animalPortrait } from "./animals/portraits.js";
 import { canvasOf } from "./canvas.js";
 import { inkColor } from "./lighting.js";
 import { createPicture, develop, mix, paste, sheetOf } from "./picture.js";
@@ -48,13 +50,30 @@ function furUnder(light) {
   };
 }
 
-export function animalSheet(animal, light) {
+function figure(rows, light) {
+  return develop(canvasOf(rows), undyed(furUnder(light), light));
+}
+
+/** A row of frames, lit as the animals are. */
+export function figureSheet(grids, light) {
+  return sheetOf(grids.map((rows) => figure(rows, light)));
+}
+
+/** An animal's frames, in the order of its sheet. */
+export function sheetFrames(animal) {
   const poses = animalFrames(animal);
-  const frames = POSE_ORDER.flatMap((pose) => poses[pose]);
+  return POSE_ORDER.flatMap((pose) => poses[pose]);
+}
+
+export function animalSheet(animal, light) {
   return sheetOf(
-    frames.map((rows) =>
-      paste(shadow(), develop(canvasOf(rows), furUnder(light)), 0, 0),
+    sheetFrames(animal).map((rows) =>
+      paste(shadow(), figure(rows, light), 0, 0),
     ),
     COLUMNS,
   );
+}
+
+export function portraitPicture(animal) {
+  return figure(animalPortrait(animal), "noon");
 }

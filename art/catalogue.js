@@ -1,8 +1,7 @@
 import { LIGHTS } from "../constants/sky.js";
 import { ANIMALS } from "../rules/account/profile.js";
 import { pawPrints } from "./animals/pawPrints.js";
-import { animalPortrait } from "./animals/portraits.js";
-import { animalSheet } from "./animalSheets.js";
+import { animalSheet, portraitPicture } from "./animalSheets.js";
 import { recolored } from "./canvas.js";
 import { fireBadges, fireSheet } from "./fire.js";
 import { fireHalos, sparkBurst } from "./fireEffects.js";
@@ -85,10 +84,7 @@ export function sceneSheets() {
 /** The sheets that other screens show. Animals are in the order of ANIMALS. */
 export function pictureSheets() {
   return {
-    portraits: sheetOf(
-      ANIMALS.map((animal) => pictureOf(animalPortrait(animal))),
-      4,
-    ),
+    portraits: sheetOf(ANIMALS.map(portraitPicture), 4),
     fire: fireSheet("noon"),
     fireBadges: fireBadges(),
     vignettes: vignettes(),

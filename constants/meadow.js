@@ -108,3 +108,31 @@ export function tileKind(index) {
   if (index === 0) return "camp";
   return OUTER_TILES.at((index > 0 ? index - 1 : index) % OUTER_TILES.length);
 }
+
+/** What an animal's speech bubble can hold, in the order of its sheet. */
+export const REMARKS = ["dots", "heart", "note", "smile"];
+
+/** What answers a tap: its `box`, and the corner of the frame in which its `answer` plays. */
+export const THINGS = [
+  {
+    name: "tent",
+    label: "Tent",
+    news: "A robin lands on the tent and sings",
+    box: { x: -62, y: -62, width: 42, height: 28 },
+    answer: { x: -53, y: -85 },
+  },
+  {
+    name: "canoe",
+    label: "Canoe",
+    news: "A fish leaps by the canoe",
+    box: { x: 1, y: -58, width: 26, height: 14 },
+    answer: { x: 0, y: -74 },
+  },
+  {
+    name: "kettle",
+    label: "Kettle",
+    news: "The kettle whistles",
+    box: { x: -8, y: -36, width: 14, height: 15 },
+    answer: { x: -11, y: -55 },
+  },
+];

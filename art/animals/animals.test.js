@@ -1,9 +1,11 @@
-import { ANIMALS } from "../../rules/account/profile.js";
+import { ANIMALS, SCARVES } from "../../rules/account/profile.js";
 import { appIcon, iconForeground, notificationIcon } from "../icon.js";
 import { PALETTE } from "../palette.js";
+import { dyeBoxes, DYED_INKS, scarfColor } from "./dye.js";
 import { animalFrames, FRAME_SIZE, POSES } from "./frames.js";
 import { layer } from "./layers.js";
 import { pawPrints } from "./pawPrints.js";
+import { pitchGrids } from "./pitches.js";
 import { animalPortrait } from "./portraits.js";
 
 const GROUND_OUTLINE_ROW = 22;
@@ -16,7 +18,25 @@ const countDistinct = (grids) => new Set(grids.map(String)).size;
 
 function expectPaletteGrid(grid, width, height = width) {
   expect(grid.map((row) => row.length)).toEqual(Array(height).fill(width));
-  expect(coloursOf(grid).filter((colour) => !PALETTE[colour])).toEqual([]);
+  expect(
+    coloursOf(grid).filter(
+      (colour) => !PALETTE[colour] && !DYED_INKS.includes(colour),
+    ),
+  ).toEqual([]);
+}
+
+function expectDyed(grid) {
+  const covered = dyeBoxes(grid).flatMap(([left, top, width, height]) =>
+    layer(left, top, Array(height).fill("x".repeat(width))),
+  );
+  const dyed = pixelsOf(grid).filter(({ colour }) =>
+    DYED_INKS.includes(colour),
+  );
+  const isCovered = ({ x, y }) =>
+    covered.some((each) => each.x === x && each.y === y);
+  expect(dyed.length).toBeGreaterThanOrEqual(12);
+  expect(dyed.filter((pixel) => !isCovered(pixel))).toEqual([]);
+  expect(covered.filter(({ x, y }) => grid[y][x] === ".")).toEqual([]);
 }
 
 function silhouetteDifference(first, second) {
@@ -42,6 +62,10 @@ describe.each(ANIMALS)("the %s", (animal) => {
     expectPaletteGrid(animalPortrait(animal), 24);
     expectPaletteGrid(pawPrints(animal), 12, 10);
     expect(coloursOf(pawPrints(animal))).toEqual(["B"]);
+  });
+
+  test("shows its scarf in every frame, and the colour nowhere else", () => {
+    [...grids, animalPortrait(animal)].forEach(expectDyed);
   });
 
   test("touches the ground in every frame, and never sinks", () => {
@@ -70,6 +94,29 @@ test("each animal has its own portrait and tracks", () => {
   expect(countDistinct(ANIMALS.map(animalPortrait))).toBe(ANIMALS.length);
   expect(countDistinct(ANIMALS.map(pawPrints))).toBe(ANIMALS.length);
 });
+
+test("a pitch is in the palette's colours and its member's", () => {
+  for (const grid of pitchGrids(FRAME_SIZE)) {
+    expectPaletteGrid(grid, FRAME_SIZE);
+    expectDyed(grid);
+  }
+});
+
+test.each(["noon", "sunset", "moonlit", "firelit"])(
+  "no two scarves look alike, %s",
+  (light) => {
+    const distance = (one, other) =>
+      Math.hypot(
+        ...scarfColor(one, light).map(
+          (channel, index) => channel - scarfColor(other, light)[index],
+        ),
+      );
+    for (const scarf of SCARVES)
+      expect(SCARVES.filter((other) => distance(scarf, other) < 60)).toEqual([
+        scarf,
+      ]);
+  },
+);
 
 describe("the icons", () => {
   test("the app icon is opaque", () => {

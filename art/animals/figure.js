@@ -1,9 +1,11 @@
 import { moved, outlined, recoloured } from "./layers.js";
 import { ARMS, HOLDING_ARM, LEGS, WINGS } from "./limbs.js";
+import { sleepersScarf, wornScarf } from "./scarf.js";
 
 export const USUAL_SHOULDERS = { near: 7, far: 16 };
 const CHIN_ROW = 14;
 const GROUND_ROW = 21;
+const NEAREST_NAPE = 7;
 const LAST_COLUMN_INSIDE_OUTLINE = 22;
 
 function inFur({ fur, paw }, pixels) {
@@ -41,6 +43,7 @@ export function upright(
   return [
     ...outlined(moved(tail, 0, dip - wag)),
     ...outlined(moved(trunk, 0, dip), inFur(species, legs)),
+    ...moved(wornScarf(species, Number(dip !== 0 || wag !== 0)), 0, dip),
   ];
 }
 
@@ -65,9 +68,12 @@ function restingHead({ head, eyelids }) {
 /** An animal curled up, its back raised by `breath` pixels. */
 export function asleep(species, breath) {
   const { curl, curlHasFace, wrappedTail = [] } = species;
+  const head = restingHead(species);
+  const nape = Math.min(...head.map(({ x }) => x));
   return [
     ...outlined(curl, moved(curl, 0, -breath)),
-    ...(curlHasFace ? [] : outlined(restingHead(species))),
+    ...(curlHasFace ? [] : outlined(head)),
     ...outlined(wrappedTail),
+    ...sleepersScarf(Math.max(nape - 1, NEAREST_NAPE)),
   ];
 }

@@ -18,6 +18,7 @@ import { SQUIRREL } from "./species/squirrel.js";
  * `fur` and `paw` colour the shared limbs, and `armColours` overrides them for
  * the arms. `eyelids` cover the eyes, and `joy` the face in a cheer. `curl` is
  * the body asleep, behind the head (unless `curlHasFace`), with `wrappedTail` in front.
+ * The scarf goes round the `neck` and the `portraitNeck`.
  */
 export const SPECIES = {
   fox: FOX,

@@ -72,7 +72,7 @@ export default function Member({ userId, footprint: tapped }) {
   return (
     <>
       <View style={styles.identity}>
-        <PortraitTile animal={animal} size={96} />
+        <PortraitTile member={member} size={96} />
         <View style={styles.names}>
           <Words kind="heading">{displayName}</Words>
           <Words kind="small">

@@ -17,7 +17,7 @@ import PortraitTile from "../shared/pictures/PortraitTile";
 const PORTRAIT_SIZE = 48;
 
 const CamperRow = memo(function CamperRow({ member }) {
-  const { userId, displayName, animal, state, isMe } = member;
+  const { userId, displayName, state, isMe } = member;
   const { word, tone } = ACTIVITIES[state];
   const title = isMe ? `${displayName} (you)` : displayName;
   const minutes = useMemberMinutes(member);
@@ -26,7 +26,7 @@ const CamperRow = memo(function CamperRow({ member }) {
     <CardRow
       testID="camper-row"
       tone={tone}
-      picture={<PortraitTile animal={animal} />}
+      picture={<PortraitTile member={member} />}
       title={title}
       detail={detail}
       label={`${title}, ${detail}`}

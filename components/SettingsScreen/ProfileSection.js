@@ -2,7 +2,15 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/spacing";
-import { BIO_LIMITS, NAME_LIMITS } from "../../rules/account/profile";
+import { useMe } from "../../hooks/shared/useCampers";
+import {
+  animalName,
+  ANIMALS,
+  BIO_LIMITS,
+  NAME_LIMITS,
+  SCARVES,
+} from "../../rules/account/profile";
+import { scarfOf } from "../../rules/account/scarves";
 import {
   editProfile,
   useProfileStore,
@@ -11,7 +19,7 @@ import Choice from "../../ui/Choice";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";
 import UnsavedGuard from "../shared/forms/UnsavedGuard";
-import AnimalPicker from "./AnimalPicker";
+import PortraitChoice from "./PortraitChoice";
 import ProfileTextField from "./ProfileTextField";
 
 const APPEARANCES = [
@@ -35,8 +43,11 @@ const APPEARANCES = [
   },
 ];
 
+const scarfName = (scarf) => scarf[0].toUpperCase() + scarf.slice(1);
+
 export default function ProfileSection() {
-  const animal = useProfileStore((profile) => profile.animal);
+  const me = useMe();
+  const look = { animal: me.animal, scarf: scarfOf(me) };
   const appearMode = useProfileStore((profile) => profile.appearMode);
   const [isNameUnsaved, setNameUnsaved] = useState(false);
   const [isBioUnsaved, setBioUnsaved] = useState(false);
@@ -56,9 +67,21 @@ export default function ProfileSection() {
         onUnsaved={setBioUnsaved}
         placeholder="What you work on"
       />
-      <AnimalPicker
-        value={animal}
-        onChange={(chosen) => editProfile({ animal: chosen })}
+      <PortraitChoice
+        label="Animal"
+        field="animal"
+        options={ANIMALS}
+        nameOf={animalName}
+        look={look}
+        onChange={editProfile}
+      />
+      <PortraitChoice
+        label="Scarf"
+        field="scarf"
+        options={SCARVES}
+        nameOf={scarfName}
+        look={look}
+        onChange={editProfile}
       />
       <View style={styles.appearance}>
         <Words kind="small" aria-hidden>

@@ -9,6 +9,7 @@ import { formatCount } from "../../utils/format";
 const FIELD_WORDS = {
   displayName: "your name",
   animal: "your animal",
+  scarf: "your scarf",
   bio: "your bio",
   goalMinutes: "your goal",
   appearMode: "when you appear",

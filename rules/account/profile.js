@@ -20,6 +20,16 @@ export const ANIMALS = [
   "squirrel",
   "penguin",
 ];
+export const SCARVES = [
+  "red",
+  "yellow",
+  "green",
+  "sky",
+  "navy",
+  "violet",
+  "pink",
+  "white",
+];
 export const APPEAR_MODES = ["always", "focus", "never"];
 export const NAME_LIMITS = { min: 1, max: 20 };
 export const BIO_LIMITS = { max: 60 };
@@ -47,6 +57,14 @@ export const PROFILE_FIELDS = {
     schema: v.picklist(ANIMALS, `Animal must be one of ${ANIMALS.join(", ")}`),
     isPublic: true,
     reply: v.string(),
+  },
+  // Null until it is chosen, and meanwhile drawn from the member's id.
+  scarf: {
+    schema: v.nullable(
+      v.picklist(SCARVES, `Scarf must be one of ${SCARVES.join(", ")}`),
+    ),
+    initial: null,
+    isPublic: true,
   },
   bio: {
     schema: textSchema("Bio", BIO_LIMITS),

@@ -21,7 +21,12 @@ function replyEntries(fields) {
 }
 
 const card = replyEntries(CARD_FIELDS);
-const namedMember = { userId: text, displayName: text, animal: text };
+const namedMember = {
+  userId: text,
+  displayName: text,
+  animal: text,
+  scarf: card.scarf,
+};
 const presence = { state: v.picklist(PRESENCE_STATES), todayMinutes: number };
 const fire = {
   fireLevel: number,

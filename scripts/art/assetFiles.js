@@ -1,3 +1,4 @@
+import { dyeTables, lifeSheets } from "../../art/animals/catalogue.js";
 import { POSE_STRIPS } from "../../art/animalSheets.js";
 import {
   icons,
@@ -68,6 +69,17 @@ function sheetFiles(folder, sheets, scale, moreExports = []) {
   ];
 }
 
+function tablesFile(path, tables) {
+  const exports = Object.entries(tables).map(
+    ([name, table]) =>
+      `// prettier-ignore\nexport const ${name} = ${JSON.stringify(table)};\n`,
+  );
+  return {
+    path,
+    content: ["// Written by `npm run art`.", ...exports].join("\n"),
+  };
+}
+
 function iconFiles(folder, pictures) {
   return Object.entries(pictures).map(([name, picture]) => ({
     path: `${folder}/${name}.png`,
@@ -96,6 +108,10 @@ const FOLDERS = {
       ],
     ),
   pictures: () => sheetFiles("pictures", pictureSheets(), PICTURE_SCALE),
+  life: () => [
+    ...sheetFiles("life", lifeSheets(), SCENE_SCALE),
+    tablesFile("life/dyes.js", dyeTables()),
+  ],
   sounds: soundFiles,
   ambience: ambienceFiles,
   weather: () => sheetFiles("weather", weatherSheets(), SCENE_SCALE),

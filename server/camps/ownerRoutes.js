@@ -140,6 +140,7 @@ async function listMembers({ db, user, params }) {
         "userId",
         "displayName",
         "animal",
+        "scarf",
         "isNameHidden",
         "status",
         "joinedAt",

@@ -11,6 +11,7 @@ import { keepReportsOfDeletedAccounts } from "./migrations/lastingReports.js";
 import { createModerationAids } from "./migrations/moderationAids.js";
 import { addPastGoals } from "./migrations/pastGoals.js";
 import { addProfileEditTimes } from "./migrations/profileEditTimes.js";
+import { addScarves } from "./migrations/scarves.js";
 import { addSubjectList } from "./migrations/subjectList.js";
 import { createTables } from "./migrations/tables.js";
 import { addTraces } from "./migrations/traces.js";
@@ -29,6 +30,7 @@ const MIGRATIONS = {
   "009-subject-list": addSubjectList,
   "010-camp-growth": addCampGrowth,
   "011-traces": addTraces,
+  "012-scarves": addScarves,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;

@@ -86,8 +86,10 @@ async function addFirewood({ user: { id: userId }, body, write, live, now }) {
   const { footprint, camp, isNew } = await write(async (trx) => {
     const user = await lockUser(trx, userId);
     const earlier = await findOwnFootprint(trx, userId, "requestId", body.id);
-    if (!earlier) return storeLog(trx, user, body, now);
-    return { footprint: earlier, camp: await findCamp(trx, earlier.campId) };
+    const log = earlier
+      ? { footprint: earlier, camp: await findCamp(trx, earlier.campId) }
+      : await storeLog(trx, user, body, now);
+    return { ...log, footprint: { ...log.footprint, scarf: user.scarf } };
   });
   if (isNew) await live.announce({ kind: "footprint", footprint });
   return { footprint, ...describeFire(camp, now()) };

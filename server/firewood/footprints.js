@@ -29,7 +29,7 @@ function selectVisible(db, { campId, viewerId }) {
 export async function listFootprints(db, view, date) {
   const rows = await selectVisible(db, view)
     .selectAll("firewood")
-    .select("isNameHidden")
+    .select(["isNameHidden", "scarf"])
     .where("campDate", "=", date)
     .orderBy("firewood.createdAt", "desc")
     .limit(MOST_FOOTPRINTS_A_DAY)

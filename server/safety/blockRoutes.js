@@ -9,7 +9,13 @@ async function listBlocks({ db, user }) {
   const rows = await selectBlocks(db, user.id)
     .innerJoin("users", "users.id", "blockedId")
     .selectAll("blocks")
-    .select(["users.id as userId", "displayName", "animal", "isNameHidden"])
+    .select([
+      "users.id as userId",
+      "displayName",
+      "animal",
+      "scarf",
+      "isNameHidden",
+    ])
     .orderBy("blocks.createdAt", "desc")
     .execute();
   return {

@@ -96,7 +96,9 @@ function readFootprints(call) {
   return {
     date,
     ...fireOf(tables, camp, now, date),
-    footprints: visible.filter(({ campDate }) => campDate === date),
+    footprints: visible
+      .filter(({ campDate }) => campDate === date)
+      .map((log) => ({ ...log, scarf: getAccount(tables, log.userId).scarf })),
     earlierDate: dates.find((other) => other < date) ?? null,
     laterDate: dates.filter((other) => other > date).at(-1) ?? null,
     myDates: newestDatesOf(own).slice(0, MOST_OWN_DATES),

@@ -76,11 +76,11 @@ export function addCamp(tables, fields) {
 
 /** Adds the footprint of a `log`: what decideLog gives, with a comment. */
 export function addFootprint(tables, account, log, now) {
-  const { id: userId, campId, displayName, animal } = account;
+  const { id: userId, campId, displayName, animal, scarf } = account;
   const camp = findCamp(tables, campId);
   const footprint = {
     ...log,
-    ...{ id: nextId(tables), userId, campId, displayName, animal },
+    ...{ id: nextId(tables), userId, campId, displayName, animal, scarf },
     campDate: dateAt(now, camp.timeZone),
     createdAt: toIsoTime(now),
   };

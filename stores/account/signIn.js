@@ -1,4 +1,5 @@
 import { writeToken } from "../../device/token";
+import { scarfOf } from "../../rules/account/scarves";
 import { CLOCK_TOLERANCE } from "../../rules/sessions/sessionSync";
 import { ACCOUNT } from "../../rules/storage/storedData";
 import { SECOND } from "../../rules/time/units";
@@ -50,7 +51,10 @@ const unansweredAt = new Map();
 
 async function register({ email, password }) {
   const { now, timeZone } = readClock();
-  const profile = profileFieldsOf(useProfileStore.getState());
+  const own = useProfileStore.getState();
+  // The account has another id, from which another scarf would be drawn.
+  const scarf = scarfOf({ ...own, userId: own.id });
+  const profile = { ...profileFieldsOf(own), scarf };
   const body = { email, password, profile, timeZone };
   const triedAt = unansweredAt.get(email);
   try {

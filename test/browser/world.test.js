@@ -127,6 +127,27 @@ test("on a small screen, twelve animals, the fire and five paw prints each take 
   );
 });
 
+test("a name opens its animal, a trace its member, and the kettle answers", async () => {
+  const { page, tap, button, show, presses, counts } = await openWorld({
+    ...sampleCamp(2),
+    traces: sampleMembers(6, 2),
+  });
+  await page.getByText("Sunny Rabbit").click();
+  await tap("Misty Bear, here earlier today");
+  assert.deepEqual(await presses(), ["animal m1", "trace m2"]);
+
+  const pitch = await page.getByTestId("trace-m2").boundingBox();
+  await show({
+    others: [sampleMember(1), { ...sampleMember(2), wasHere: true }],
+  });
+  await counts("trace-m2", 0);
+  assert.equal((await page.getByTestId("animal-m2").boundingBox()).x, pitch.x);
+
+  await tap("Kettle");
+  await button("The kettle whistles").waitFor();
+  await button("Kettle").waitFor();
+});
+
 test("a newcomer walks in from the edge, and can be tapped on the way", async () => {
   const { page, show, presses, sees } = await openWorld(sampleCamp(1));
   // The walk goes only as far as the clock is moved, however slow this machine is.

@@ -30,6 +30,7 @@ export const SAMPLE_SESSION_FIELDS = {
 export const SAMPLE_PROFILE = {
   displayName: "Лиса🦊勉強",
   animal: "owl",
+  scarf: "violet",
   bio: "Café studies",
   goalMinutes: 95,
   appearMode: "focus",

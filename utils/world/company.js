@@ -5,9 +5,6 @@ const EARSHOT = 60;
 // A remark, its answer, and then a quiet while.
 const TURNS_TO_A_CHAT = 5;
 
-/** What a speech bubble can hold, in the order of its sheet. */
-export const REMARKS = ["dots", "heart", "note", "smile"];
-
 /** For each of the `resting` with another in earshot, by key, the nearest one's `key` and `spot`. */
 export function companionsOf(resting, seats) {
   const seated = resting.map(({ key }) => ({

@@ -49,7 +49,14 @@ export function walkersInView(walkers, view) {
     .sort((one, other) => (one.member.key < other.member.key ? -1 : 1));
 }
 
-/** How many members have their spot beyond each edge. */
+/** The traces worth mounting, each as `{ trace, spot }`. */
+export function tracesInView(traces, seats, view) {
+  return traces
+    .map((trace) => ({ trace, spot: SPOTS[seats.get(trace.key)] }))
+    .filter(({ spot }) => spot && isWithin(OFFSTAGE, view, spot));
+}
+
+/** How many members and traces have their spot beyond each edge. */
 export function countBeyond(seats, { left, right }) {
   const xs = [...seats.values()].map((spot) => SPOTS[spot].x);
   return {

@@ -4,6 +4,8 @@ import { layer } from "../layers.js";
 export const CAT = {
   fur: { light: "Y", mid: "y", dark: "O" },
   paw: "w",
+  neck: { left: 8, right: 15 },
+  portraitNeck: { left: 5, right: 18, top: 17 },
   head: layer(6, 4, [
     ".Y.........y.",
     ".YY.......yO.",
@@ -28,7 +30,7 @@ export const CAT = {
     "....R....",
   ]),
   body: layer(8, 15, [
-    ".RRRRyRr",
+    ".wwwwyww",
     "yyywwOcO",
     "yyywwwcO",
     "oyywwwcO",
@@ -76,7 +78,7 @@ export const CAT = {
     ".OYywwwwwCwwCwwwwwyOO.",
     "..OOwwwwwwwwwwwwwcOO..",
     "....OOccccccccccOO....",
-    ".....RRRRRRRRRRrr.....",
+    ".....wwwwwwwwwwww.....",
     ".....YYywwOOwwyOO.....",
     "....YYywwwOOwwwyOO....",
     "...ooyywwwwwwwwyyoo...",

@@ -4,6 +4,8 @@ import { layer } from "../layers.js";
 export const HEDGEHOG = {
   fur: { light: "c", mid: "C", dark: "t" },
   paw: "C",
+  neck: { left: 9, right: 16 },
+  portraitNeck: { left: 5, right: 18, top: 17 },
   shoulders: { near: 9, far: 16 },
   curlHasFace: true,
   head: layer(1, 2, [

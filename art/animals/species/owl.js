@@ -4,6 +4,8 @@ import { layer } from "../layers.js";
 export const OWL = {
   fur: { light: "S", mid: "v", dark: "K" },
   paw: "O",
+  neck: { left: 6, right: 19 },
+  portraitNeck: { left: 2, right: 21, top: 17 },
   shoulders: { near: 4, far: 19 },
   wings: true,
   armColours: { 1: "v", 2: "s", 3: "K", 4: "s" },

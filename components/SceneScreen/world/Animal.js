@@ -2,11 +2,16 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { SHEETS as LIFE } from "../../../assets/life/sheets";
 import { POSE_STRIPS, SHEETS } from "../../../assets/scene/sheets";
+import { REMARKS } from "../../../constants/meadow";
 import useWalk from "../../../hooks/SceneScreen/world/useWalk";
+import { scarfOf } from "../../../rules/account/scarves";
 import { depthAt, placedAt } from "../../../utils/world/layout";
 import { ANIMAL_BOX, tagWidthAt } from "../../../utils/world/view";
+import Dye from "../../shared/pictures/Dye";
 import { MOVING } from "../../shared/pictures/pixelStyles";
+import SheetFrames from "../../shared/pictures/SheetFrames";
 import Sprite from "../../shared/pictures/Sprite";
 import { fadeMs } from "./motion";
 import NameTag from "./NameTag";
@@ -23,6 +28,7 @@ const BEATS_PER_FRAME = {
   nap: 10,
   cheer: 2,
 };
+const BUBBLE = { ahead: 11.5, top: -28 };
 const STATE_WORDS = { focus: "working", break: "on a break", idle: "relaxing" };
 
 // Nobody has chosen to leave when the connection drops, so nobody is seen to walk off.
@@ -42,14 +48,25 @@ function Animal({
   onPress,
   onFocus,
 }) {
-  const { member, pose, facing, temper, isLeaving, isSettled } = walker;
+  const { member, pose, facing, temper, remark, isLeaving, isSettled } = walker;
   const walking = useWalk(walker, { pixel, isStill });
   const zIndex = depthAt((walker.y + (walker.leg?.from ?? walker).y) / 2);
+  const strip = {
+    ...POSE_STRIPS[pose],
+    sheet: SHEETS[`${member.animal}-${light}`],
+    pixel,
+  };
   const sprite = (
     <Sprite
-      {...POSE_STRIPS[pose]}
-      sheet={SHEETS[`${member.animal}-${light}`]}
-      pixel={pixel}
+      {...strip}
+      behind={
+        <Dye
+          {...strip}
+          name={member.animal}
+          scarf={scarfOf(member)}
+          light={light}
+        />
+      }
       beatsPerFrame={BEATS_PER_FRAME[pose]}
       isBlink={pose === "idle" || pose === "read"}
       lead={temper}
@@ -91,6 +108,18 @@ function Animal({
         >
           {sprite}
         </Target>
+      )}
+      {remark && (
+        <SheetFrames
+          sheet={LIFE.remarks}
+          first={REMARKS.indexOf(remark)}
+          pixel={pixel}
+          style={placedAt(
+            facing * BUBBLE.ahead - LIFE.remarks.frameWidth / 2,
+            BUBBLE.top,
+            pixel,
+          )}
+        />
       )}
     </Animated.View>
   );

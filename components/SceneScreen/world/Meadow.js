@@ -14,6 +14,7 @@ import {
   cameraRange,
   countBeyond,
   isInSight,
+  tracesInView,
   viewAround,
   walkersInView,
 } from "../../../utils/world/view";
@@ -23,6 +24,8 @@ import CommentBubble from "./CommentBubble";
 import EdgeButtons from "./EdgeButtons";
 import Land from "./Land";
 import PawPrints from "./PawPrints";
+import Things from "./Things";
+import Trace from "./Trace";
 import { Air } from "./Weather";
 
 /** All that pans: the land, the fire, the paw prints and the animals. */
@@ -46,6 +49,7 @@ export default function Meadow({
   onPressAnimal,
   onPressFire,
   onPressFootprint,
+  onPressTrace,
 }) {
   const { pixel, origin, halfWidth } = layout;
   const [cameraX, setCameraX] = useState(0);
@@ -82,6 +86,7 @@ export default function Meadow({
   const pressAnimal = useLatestCallback(onPressAnimal);
   const pressFire = useLatestCallback(onPressFire);
   const pressFootprint = useLatestCallback(onPressFootprint);
+  const pressTrace = useLatestCallback(onPressTrace);
   const reveal = useLatestCallback(
     (x) => (x < view.left || x > view.right) && camera.glideTo(x),
   );
@@ -116,6 +121,7 @@ export default function Meadow({
               fireLevel={shownLevel}
               isStill={isStill}
             />
+            <Things {...figure} />
             <PawPrints
               {...figure}
               footprints={laidFootprints}
@@ -131,6 +137,16 @@ export default function Meadow({
               light={light}
               onPress={pressFire}
             />
+            {tracesInView(traces, seats, view).map(({ trace, spot }) => (
+              <Trace
+                {...figure}
+                key={trace.key}
+                trace={trace}
+                spot={spot}
+                light={animalLight(spot, light, shownLevel)}
+                onPress={pressTrace}
+              />
+            ))}
             {walkersInView(walkers, view).map((walker) => (
               <Animal
                 {...figure}

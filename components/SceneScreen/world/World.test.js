@@ -9,7 +9,7 @@ afterEach(() => jest.useRealTimers());
 test("on a phone, the fire and the animals in view are buttons", async () => {
   const [onPressAnimal, onPressFire] = [jest.fn(), jest.fn()];
   await showOnPhone({ ...sampleCamp(200), onPressAnimal, onPressFire });
-  expect(screen.getAllByTestId(/^animal-/)).toHaveLength(12);
+  expect(screen.getAllByTestId(/^animal-/)).toHaveLength(16);
   fireEvent.press(screen.getByLabelText("Quiet Fox (you), working"));
   fireEvent.press(screen.getByLabelText("Campfire, level 2"));
   expect(onPressAnimal.mock.calls).toEqual([["m0"]]);

@@ -18,14 +18,8 @@ export default memo(function FootprintCard({
   testID,
 }) {
   const timeOfDay = useTimeOfDay();
-  const {
-    animal,
-    displayName,
-    comment,
-    minutesThatDay,
-    goalMinutes,
-    createdAt,
-  } = footprint;
+  const { displayName, comment, minutesThatDay, goalMinutes, createdAt } =
+    footprint;
   const time = createdAt ? timeOfDay(Date.parse(createdAt)) : "now";
   const Body = onPress ? Touchable : View;
   const minutes = `${minutesThatDay} / ${goalMinutes} min`;
@@ -37,7 +31,7 @@ export default memo(function FootprintCard({
         style={styles.body}
         {...(onPress && { label, onPress: () => onPress(footprint) })}
       >
-        <PortraitTile animal={animal} />
+        <PortraitTile member={footprint} />
         <View style={styles.words}>
           <Words kind="strong">{displayName}</Words>
           <Words color={comment ? COLORS.text : COLORS.quietText}>

@@ -23,7 +23,7 @@ export default function MemberRow({
     <Card>
       <View style={styles.line}>
         <View style={styles.member}>
-          <PortraitTile animal={member.animal} />
+          <PortraitTile member={member} />
           <View style={styles.words}>
             <Words kind="strong">{member.displayName}</Words>
             {detail && <Words kind="small">{detail}</Words>}

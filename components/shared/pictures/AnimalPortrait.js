@@ -1,17 +1,20 @@
 import { SHEETS } from "../../../assets/pictures/sheets";
 import { ANIMALS } from "../../../rules/account/profile";
+import Dye from "./Dye";
 import PictureBox from "./PictureBox";
 import SheetFrames from "./SheetFrames";
 
-export default function AnimalPortrait({ animal, size }) {
-  const sheet = SHEETS.portraits;
+export default function AnimalPortrait({ animal, scarf, size }) {
+  const frame = { sheet: SHEETS.portraits, first: ANIMALS.indexOf(animal) };
   return (
-    <PictureBox size={size} across={sheet.frameWidth}>
+    <PictureBox size={size} across={frame.sheet.frameWidth}>
       {(pixel) => (
         <SheetFrames
-          sheet={sheet}
+          {...frame}
           pixel={pixel}
-          first={ANIMALS.indexOf(animal)}
+          behind={
+            <Dye {...frame} name="portraits" scarf={scarf} pixel={pixel} />
+          }
         />
       )}
     </PictureBox>

@@ -2,13 +2,18 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../../constants/colors";
 import { CORNERS } from "../../../constants/corners";
+import { scarfOf } from "../../../rules/account/scarves";
 import AnimalPortrait from "./AnimalPortrait";
 
-/** An animal's portrait on a tile. It is crisp at multiples of 24. */
-export default function PortraitTile({ animal, size = 48 }) {
+/** A member's portrait on a tile. It is crisp at multiples of 24. */
+export default function PortraitTile({ member, size = 48 }) {
   return (
     <View aria-hidden style={styles.tile}>
-      <AnimalPortrait animal={animal} size={size} />
+      <AnimalPortrait
+        animal={member.animal}
+        scarf={scarfOf(member)}
+        size={size}
+      />
     </View>
   );
 }

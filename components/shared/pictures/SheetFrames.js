@@ -4,12 +4,13 @@ import { placedAt } from "../../../utils/world/layout";
 import { frameGrid } from "../../../utils/world/sheetCuts";
 import PixelImage from "./PixelImage";
 
-/** One still frame of a sheet, the one numbered `first`. */
+/** One still frame of a sheet, the one numbered `first`, over whatever is `behind` the sheet. */
 export default function SheetFrames({
   sheet,
   pixel,
   first = 0,
   fadeMs,
+  behind,
   style,
 }) {
   const { frameWidth, frameHeight } = sheet;
@@ -29,6 +30,7 @@ export default function SheetFrames({
           pixel,
         )}
       >
+        {behind}
         <PixelImage sheet={sheet} pixel={pixel} fadeMs={fadeMs} />
       </View>
     </View>

@@ -12,6 +12,7 @@ import { MOVING } from "./pixelStyles";
  * Plays frames of a sheet, by default a whole row, by sliding it behind a window.
  * `isBlink` shows the second of two only now and then, `playsOnce` stops on the
  * last, `isHeld` stays on the first, and `lead`, from 0 to 1, keeps sprites out of step.
+ * Whatever is `behind` the sheet slides with it.
  */
 function Sprite({
   sheet,
@@ -24,6 +25,7 @@ function Sprite({
   playsOnce = false,
   isHeld = false,
   fadeMs,
+  behind,
   style,
 }) {
   const { frameWidth, frameHeight } = sheet;
@@ -49,6 +51,7 @@ function Sprite({
   return (
     <View style={[styles.window, size, style]}>
       <Animated.View style={[styles.sheet, sliding]}>
+        {behind}
         <PixelImage sheet={sheet} pixel={pixel} fadeMs={fadeMs} />
       </Animated.View>
     </View>

@@ -7,6 +7,20 @@ import { finishedSession, sentSession } from "../support/sessions.js";
 const lateNight = (time) => tokyo(`2027-01-13T${time}`);
 
 export const CASES = {
+  async "shows a footprint in its member's present scarf"({ campOf, clock }) {
+    const { id, owner } = await campOf(1);
+    await owner.ask("PATCH /me", { scarf: "pink" });
+    await owner.ask("POST /sessions/sync", {
+      sessions: [finishedSession(clock.now(), 60)],
+    });
+    const { footprint } = await owner.ask("POST /firewood", {
+      comment: "Done",
+    });
+    await owner.ask("PATCH /me", { scarf: "green" });
+    const { footprints } = await owner.ask("GET /camps/:id/footprints", { id });
+    assert.deepEqual([footprint.scarf, footprints[0].scarf], ["pink", "green"]);
+  },
+
   async "dates a log by the day's end that is sent, and never gives a date twice"({
     campOf,
     clock,

@@ -6,6 +6,34 @@ import { finishedSession, sentSession } from "../support/sessions.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 export const CASES = {
+  async "shows a member's scarf wherever their animal is named"({ campOf }) {
+    const {
+      id,
+      owner,
+      members: [member],
+    } = await campOf(2);
+    const userId = member.id;
+    async function scarvesSeen() {
+      const card = await owner.ask("GET /camps/:id/members/:userId", {
+        id,
+        userId,
+      });
+      const { members } = await owner.ask("GET /camps/:id/members", { id });
+      return [card.member, members.find((each) => each.userId === userId)].map(
+        ({ scarf }) => scarf,
+      );
+    }
+    assert.deepEqual(await scarvesSeen(), [null, null]);
+    await assert.rejects(
+      member.ask("PATCH /me", { scarf: "plaid" }),
+      /Scarf must be one of red/,
+    );
+    await member.ask("PATCH /me", { scarf: "navy" });
+    assert.deepEqual(await scarvesSeen(), ["navy", "navy"]);
+    const { blocks } = await owner.ask("POST /blocks", { userId });
+    assert.equal(blocks[0].scarf, "navy");
+  },
+
   async "counts held minutes on until the member's day ends"({
     campOf,
     clock,

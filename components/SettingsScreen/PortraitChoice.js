@@ -3,25 +3,35 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { CORNERS } from "../../constants/corners";
 import { SPACING } from "../../constants/spacing";
-import { animalName, ANIMALS } from "../../rules/account/profile";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
 import AnimalPortrait from "../shared/pictures/AnimalPortrait";
 
-export default function AnimalPicker({ value, onChange }) {
+/** A grid of your portrait with each of the `options` for one `field` of your `look`, which is `{ animal, scarf }`. */
+export default function PortraitChoice({
+  label,
+  field,
+  options,
+  nameOf,
+  look,
+  onChange,
+}) {
   return (
     <View style={styles.picker}>
-      <Words kind="small" aria-hidden>{`Animal: ${animalName(value)}`}</Words>
-      <View role="group" aria-label="Animal" style={styles.grid}>
-        {ANIMALS.map((animal) => (
+      <Words
+        kind="small"
+        aria-hidden
+      >{`${label}: ${nameOf(look[field])}`}</Words>
+      <View role="group" aria-label={label} style={styles.grid}>
+        {options.map((option) => (
           <Touchable
-            key={animal}
-            label={animalName(animal)}
-            isChosen={animal === value}
-            onPress={() => onChange(animal)}
-            style={[styles.option, animal === value && styles.chosen]}
+            key={option}
+            label={nameOf(option)}
+            isChosen={option === look[field]}
+            onPress={() => onChange({ [field]: option })}
+            style={[styles.option, option === look[field] && styles.chosen]}
           >
-            <AnimalPortrait animal={animal} size={48} />
+            <AnimalPortrait {...look} {...{ [field]: option }} size={48} />
           </Touchable>
         ))}
       </View>
