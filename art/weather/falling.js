@@ -18,14 +18,18 @@ function scattered(across, down, seed) {
   });
 }
 
-/** Each mark is rows of digits, from 1 for faint to 9 for solid. */
-function tileOf(marks, places, color) {
+/** Each mark is rows of digits, from 1 for faint to 9 for solid, and "s" for shade. */
+function tileOf(marks, places, ink, light) {
+  const colorOf = (digit) =>
+    digit === "s"
+      ? [...inkColor("m", light), 110]
+      : [...inkColor(ink, light), (digit / 9) * 255];
   const tile = createPicture(TILE, TILE);
   places.forEach(([left, top], index) =>
     marks[Math.floor(hash(index, 5) * marks.length)].forEach((row, y) =>
       [...row].forEach((digit, x) => {
         if (digit === ".") return;
-        const dot = createPicture(1, 1, () => [...color, (digit / 9) * 255]);
+        const dot = createPicture(1, 1, () => colorOf(digit));
         paste(tile, dot, wrap(left + x, TILE), wrap(top + y, TILE));
       }),
     ),
@@ -40,23 +44,23 @@ const STREAKS = [
 ];
 
 export function rain(light) {
-  return tileOf(STREAKS, scattered(8, 6, 1), inkColor("A", light));
+  return tileOf(STREAKS, scattered(8, 6, 1), "A", light);
 }
 
+// Shade under a flake lets it show against fallen snow.
 const NEAR_FLAKES = [
-  grid(`.6. 696 .6.`),
-  grid(`272 797 272`),
-  grid(`96 63`),
-  grid(`59 97`),
+  grid(`.8. 899 .9s .s.`),
+  grid(`99. 99s .s.`),
+  grid(`99 9s`),
 ];
-const FAR_FLAKES = [["8"], ["6"], ["8"]];
+const FAR_FLAKES = [grid(`9 s`), grid(`7`), grid(`9`)];
 
 export function nearSnow(light) {
-  return tileOf(NEAR_FLAKES, scattered(4, 4, 2), inkColor("w", light));
+  return tileOf(NEAR_FLAKES, scattered(4, 4, 2), "w", light);
 }
 
 export function farSnow(light) {
-  return tileOf(FAR_FLAKES, scattered(6, 6, 3), inkColor("w", light));
+  return tileOf(FAR_FLAKES, scattered(6, 6, 3), "w", light);
 }
 
 // A drop lands, leaps and spreads, and then its place is dry for a while.

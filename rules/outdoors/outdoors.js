@@ -1,6 +1,8 @@
 // Each day's weather and visitor. They follow from a place and a date alone, so campmates share them.
 import MurmurHash from "imurmurhash";
 
+import { isWet } from "./wildlife.js";
+
 // The share of a season's days that each weather takes. The rest are fair.
 const WEATHER_SHARES = {
   spring: { rain: 0.14, mist: 0.08, petals: 0.14 },
@@ -11,7 +13,7 @@ const WEATHER_SHARES = {
 
 // None is an animal that a member can be. Nothing swims in winter, and no balloon flies in the wet.
 const VISITS = {
-  balloon: ({ weather }) => weather !== "rain" && weather !== "snow",
+  balloon: ({ weather }) => !isWet(weather),
   geese: ({ season }) => season !== "summer",
   swans: ({ season }) => season !== "winter",
   serpent: ({ season }) => season !== "winter",

@@ -47,7 +47,7 @@ test("a place's days are always the same, and unlike another's", () => {
 test.each([
   ["summer", "fair", "butterflies", "fireflies", true],
   ["summer", "rain", null, null, false],
-  ["spring", "mist", null, "fireflies", false],
+  ["spring", "mist", null, null, false],
   ["autumn", "fair", null, "fireflies", true],
   ["winter", "fair", null, null, true],
   ["winter", "snow", null, null, false],

@@ -1,6 +1,7 @@
 // What is about, to be seen or heard, in each season and weather.
 
-function isWet(weather) {
+/** Whether it rains or snows, from a sky that is all cloud. */
+export function isWet(weather) {
   return weather === "rain" || weather === "snow";
 }
 
@@ -11,10 +12,9 @@ export function hasBirds(weather) {
 
 /** "butterflies", "fireflies" or null. */
 export function insectsOf({ season, weather, isDark }) {
-  if (season === "winter" || isWet(weather) || weather === "leaves")
-    return null;
+  if (season === "winter" || weather !== "fair") return null;
   if (isDark) return "fireflies";
-  return season !== "autumn" && weather === "fair" ? "butterflies" : null;
+  return season === "autumn" ? null : "butterflies";
 }
 
 /** The loops to play: a near one, and a far one or null. */

@@ -12,7 +12,7 @@ import { MOVING } from "../../shared/pictures/pixelStyles";
  * A sheet repeated across the screen at `y`, or all over it without one, and
  * moved as one view by its `pace`, which `scrollAt` explains.
  */
-export default function Scrolling({ sheet, layout, y, pace, opacity }) {
+export default function Scrolling({ sheet, layout, y, pace }) {
   const { pixel, halfWidth, top, bottom } = layout;
   const { width, height } = sheet;
   const { beat } = useBeat();
@@ -26,7 +26,7 @@ export default function Scrolling({ sheet, layout, y, pace, opacity }) {
   const rows = isBand ? 1 : Math.ceil((bottom - top) / height) + 1;
   const corner = placedAt(-halfWidth - width, y ?? top - height, pixel);
   return (
-    <Animated.View style={[styles.layer, corner, { opacity }, moving]}>
+    <Animated.View style={[styles.layer, corner, moving]}>
       {Array.from({ length: columns * rows }, (_, index) => (
         <PixelImage
           key={index}

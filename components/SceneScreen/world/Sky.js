@@ -6,6 +6,7 @@ import Animated from "react-native-reanimated";
 import { SHEETS } from "../../../assets/scene/sheets";
 import { FAR_SHORE, SKY_GLOW } from "../../../constants/meadow";
 import { LIGHTS } from "../../../constants/sky";
+import { isWet } from "../../../rules/outdoors/wildlife";
 import { placedAt, stripsBetween } from "../../../utils/world/layout";
 import SheetFrames from "../../shared/pictures/SheetFrames";
 import Sprite from "../../shared/pictures/Sprite";
@@ -55,7 +56,7 @@ function Stars({ layout, isStill }) {
 }
 
 /** The sky's colours, its stars and the glow on the horizon. */
-function Sky({ layout, light, isStill }) {
+function Sky({ layout, light, weather, isStill }) {
   const { pixel, halfWidth, top } = layout;
   return (
     <>
@@ -87,7 +88,9 @@ function Sky({ layout, light, isStill }) {
           </Animated.View>
         ))}
       </Animated.View>
-      {light === "night" && <Stars layout={layout} isStill={isStill} />}
+      {light === "night" && !isWet(weather) && (
+        <Stars layout={layout} isStill={isStill} />
+      )}
       <Strips
         sheet={SHEETS[`glow-${light}`]}
         left={-halfWidth}

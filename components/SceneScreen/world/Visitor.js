@@ -11,7 +11,7 @@ import Looping from "./Looping";
 // Each starts in sight, where it also stays under reduced motion.
 const FLIGHTS = {
   balloon: { y: -128, msPerPixel: 900, lead: 0.84, beatsPerFrame: 12 },
-  geese: { y: -126, msPerPixel: 250, lead: 0.93, beatsPerFrame: 2 },
+  geese: { y: -126, msPerPixel: 250, lead: 0.8, beatsPerFrame: 2 },
 };
 const PADDLE = [{ x: 0 }, { x: 5 }, { x: 0 }];
 

@@ -112,25 +112,25 @@ function Snow({ layout, light, isStill }) {
   ));
 }
 
-// It lies over the mountains, the lake and the stream, and never over the clearing.
-function Mist({ layout, light }) {
+/** The mist on the mountains and the lake, which lies behind the camp. */
+export const FarMist = memo(function FarMist({ layout, light }) {
   const bank = { sheet: sheetIn("mist", light), layout };
   return (
     <>
-      <Scrolling
-        {...bank}
-        y={FAR_SHORE - 36}
-        pace={PACES.highMist}
-        opacity={0.6}
-      />
-      <Scrolling {...bank} y={FAR_SHORE - 19} pace={PACES.farMist} />
-      <Scrolling
-        {...bank}
-        y={STREAM_BAND.top - 3}
-        pace={PACES.nearMist}
-        opacity={0.85}
-      />
+      <Scrolling {...bank} y={FAR_SHORE - 34} pace={PACES.highMist} />
+      <Scrolling {...bank} y={FAR_SHORE - 14} pace={PACES.farMist} />
     </>
+  );
+});
+
+function StreamMist({ layout, light }) {
+  return (
+    <Scrolling
+      sheet={sheetIn("mist", light)}
+      layout={layout}
+      y={STREAM_BAND.top - 3}
+      pace={PACES.nearMist}
+    />
   );
 }
 
@@ -141,7 +141,7 @@ function Blown({ layout, light, weather }) {
 const WEATHERS = {
   rain: Rain,
   snow: Snow,
-  mist: Mist,
+  mist: StreamMist,
   leaves: Blown,
   petals: Blown,
 };

@@ -6,7 +6,7 @@ import Animated from "react-native-reanimated";
 import { GROUND_COLORS } from "../../../assets/stills/sheets";
 import { lightAt } from "../../../constants/sky";
 import useWantsStillness from "../../../hooks/SceneScreen/world/useWantsStillness";
-import { hasBirds } from "../../../rules/outdoors/wildlife";
+import { hasBirds, isWet } from "../../../rules/outdoors/wildlife";
 import { fitWorld } from "../../../utils/world/layout";
 import { describeSky } from "../../../utils/world/lights";
 import { withOutdoors } from "../../../utils/world/outdoorWords";
@@ -19,7 +19,7 @@ import { appearing, easing } from "./motion";
 import Sky from "./Sky";
 import SunAndMoon from "./SunAndMoon";
 import Visitor from "./Visitor";
-import { Overcast } from "./Weather";
+import { FarMist, Overcast } from "./Weather";
 
 /**
  * The pixel scene, filling its parent. The fire and the animals keep clear of
@@ -84,12 +84,13 @@ export default function World({
             >
               <View style={atOrigin}>
                 <Sky {...scene} />
-                <Clouds {...scene} />
+                {!isWet(weather) && <Clouds {...scene} />}
                 <Overcast {...scene} />
                 <Visitor {...scene} visitor={visitor} place="sky" />
                 {/* The sun tells the day's progress, so nothing hides it. */}
                 <SunAndMoon {...scene} dayProgress={dayProgress} />
                 <Distance {...scene} hasBirds={hasBirds(weather)} />
+                {weather === "mist" && <FarMist {...scene} />}
                 <Visitor {...scene} visitor={visitor} place="lake" />
               </View>
             </View>
