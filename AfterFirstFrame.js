@@ -12,6 +12,7 @@ import { CAMP_PAGES } from "./screens/campPages";
 import { OWN_PAGES } from "./screens/ownPages";
 import { SHEETS } from "./screens/sheets";
 import { goOnline } from "./stores/managers/goOnline";
+import { followGrowth } from "./stores/managers/growth";
 import { followRewards } from "./stores/managers/rewards";
 import { followUpgrades } from "./stores/managers/upgrade";
 
@@ -31,6 +32,7 @@ export function OverScene() {
   useEffect(() => goOnline(), []);
   useEffect(() => followUpgrades(), []);
   useEffect(() => followRewards(), []);
+  useEffect(() => followGrowth(), []);
   useDesk();
   return <Overlays pages={PAGES} sheets={SHEETS} />;
 }

@@ -4,12 +4,14 @@ import { LIGHTS } from "../constants/sky.js";
 import { SEASONS } from "../rules/time/seasons.js";
 import { landSheetName } from "../utils/world/lights.js";
 import { sceneSheets } from "./catalogue.js";
+import { growthLayers } from "./growth/growthLayers.js";
 import { seasonSheets } from "./landscape/catalogue.js";
 import { mix, rgb, sheetOf } from "./picture.js";
 import { flattened, meadowLayers, placed } from "./still.js";
 
 const PHONE_VIEW = { left: -68, top: -130, width: 136, height: 230 };
 const WIDE_VIEW = { ...PHONE_VIEW, left: -288, width: 576 };
+const AGES = [0, 7, 30, 100, 365];
 const LIGHTINGS = [
   ...Object.keys(LIGHTS).map((light) => ({ light })),
   { light: "night", fireLevel: 3 },
@@ -32,6 +34,7 @@ export function contactSheets() {
           255,
         ],
         ...meadowLayers(sheets, look),
+        ...(look.counts ? growthLayers(look, look.counts) : []),
         ...(box.height < PHONE_VIEW.height ? [] : [-1.5, -0.5, 0.5]).map(
           (tiles) => placed(fringe, { left: tiles * TILE.width, top }),
         ),
@@ -42,6 +45,8 @@ export function contactSheets() {
 
   const inEachLight = (season) =>
     LIGHTINGS.map((lighting) => view({ season, ...lighting }));
+  const aged = (nights, look) =>
+    view({ ...look, counts: { nights, logs: nights * 5, mossDays: nights } });
   const eachCamp = (season) =>
     TENT_CLOTHS.map((_, cloth) =>
       view(
@@ -60,6 +65,19 @@ export function contactSheets() {
     ...Object.fromEntries(
       SEASONS.map((season) => [season, () => sheetOf(inEachLight(season), 3)]),
     ),
+    ages: () =>
+      sheetOf(
+        AGES.map((nights) => aged(nights, { season: "summer", light: "noon" })),
+      ),
+    oldest: () =>
+      sheetOf(
+        SEASONS.flatMap((season) =>
+          LIGHTINGS.map((lighting) =>
+            aged(AGES.at(-1), { season, ...lighting }),
+          ),
+        ),
+        LIGHTINGS.length,
+      ),
     year: () => sheetOf(SEASONS.flatMap(inEachLight), LIGHTINGS.length),
     meadows: () =>
       sheetOf(

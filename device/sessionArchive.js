@@ -15,7 +15,7 @@ function byName(names, values) {
   );
 }
 
-function outboxAfter({ months }, changed) {
+function outboxAfter({ months, uncounted }, changed) {
   const waiting = new Set(months);
   for (const [name, sessions] of Object.entries(changed)) {
     const hasUnsynced =
@@ -23,7 +23,11 @@ function outboxAfter({ months }, changed) {
     if (hasUnsynced) waiting.add(name);
     else waiting.delete(name);
   }
-  return { months: [...waiting].sort() };
+  const filed = Object.keys(changed).filter((name) => name !== OPEN_SHELF);
+  return {
+    months: [...waiting].sort(),
+    uncounted: uncounted && [...new Set([...uncounted, ...filed])].sort(),
+  };
 }
 
 /** The shelves among a list of document names. */

@@ -5,4 +5,5 @@ export const SHEETS = {
   Animal: () => require("./AnimalSheet").default,
   Campers: () => require("./CampersSheet").default,
   Firewood: () => require("./FirewoodSheet").default,
+  Signpost: () => require("./SignpostSheet").default,
 };

@@ -4,6 +4,7 @@ import { SHEETS } from "../../assets/scene/sheets";
 import { lightAt } from "../../constants/sky";
 import { useHasFetched } from "../../hooks/SceneScreen/useHasFetched";
 import { useOutdoors } from "../../hooks/SceneScreen/useOutdoors";
+import { useSceneGrowth } from "../../hooks/SceneScreen/useSceneGrowth";
 import { useSeason } from "../../hooks/SceneScreen/useSeason";
 import { useSeasonOffline } from "../../hooks/SceneScreen/useSeasonOffline";
 import { useSky } from "../../hooks/SceneScreen/useSky";
@@ -12,6 +13,7 @@ import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
 import { useIsOffline } from "../../hooks/shared/useIsOffline";
 import { useAccountStore } from "../../stores/account/accountStore";
 import {
+  openPage,
   openSheet,
   useNavigationStore,
 } from "../../stores/navigation/navigationStore";
@@ -32,6 +34,11 @@ function openFirewood() {
   openSheet("Firewood");
 }
 
+function openFromGrowth(id) {
+  if (id === "rock") openPage("Records");
+  else openSheet("Signpost");
+}
+
 /** Gives the World what the stores know. */
 function LiveWorld({ stage }) {
   const { dayProgress, isNight } = useSky();
@@ -39,6 +46,7 @@ function LiveWorld({ stage }) {
   const outdoors = useOutdoors();
   const campId = useAccountStore(({ camp }) => camp?.id);
   const campName = useAccountStore(({ camp }) => camp?.name);
+  const growth = useSceneGrowth();
   const me = useDeferredValue(useMe());
   const others = useDeferredValue(useOthers());
   const traces = useDeferredValue(useTraces());
@@ -65,6 +73,7 @@ function LiveWorld({ stage }) {
       {...outdoors}
       campSeed={campSeedOf(campId)}
       campName={campName}
+      growth={growth}
       me={me}
       others={others}
       traces={traces}
@@ -78,6 +87,7 @@ function LiveWorld({ stage }) {
       onPressAnimal={openAnimal}
       onPressTrace={openAnimal}
       onPressFire={openFirewood}
+      onPressGrowth={openFromGrowth}
       onPressFootprint={openFootprint}
     />
   );

@@ -1,4 +1,5 @@
 // Text that this version can't use is kept under "set-aside/<document>/<id>".
+import { GROWTH } from "./growthDocument.js";
 import {
   ACCOUNT,
   OUTBOX,
@@ -37,14 +38,14 @@ export function originOf(name) {
 export function documentNamed(name) {
   if (name.startsWith(SHELF_PREFIX))
     return shelfDocument(name.slice(SHELF_PREFIX.length));
-  return [PROFILE, PREFERENCES, TIMER, ACCOUNT, OUTBOX].find(
+  return [PROFILE, PREFERENCES, TIMER, ACCOUNT, OUTBOX, GROWTH].find(
     (document) => document.name === name,
   );
 }
 
 /** Whether a set-aside text may travel in a backup. The account's holds an email address. */
 export function belongsInBackup({ name }) {
-  return ![ACCOUNT, TIMER, OUTBOX].some(
+  return ![ACCOUNT, TIMER, OUTBOX, GROWTH].some(
     (document) => document.name === originOf(name),
   );
 }

@@ -124,11 +124,11 @@ export const ACCOUNT = fieldsDocument(
   },
 );
 
-/** The months that hold sessions which the server hasn't got. */
+/** The `months` that hold sessions which the server hasn't got, and those `uncounted` by the meadow: null for all. */
 export const OUTBOX = fieldsDocument(
   "outbox",
-  { months: v.array(v.string()) },
-  { months: [] },
+  { months: v.array(v.string()), uncounted: v.nullable(v.array(v.string())) },
+  { months: [], uncounted: null },
 );
 
 function readShelf(data) {

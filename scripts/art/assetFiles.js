@@ -6,6 +6,7 @@ import {
   sceneSheets,
   webIcons,
 } from "../../art/catalogue.js";
+import { growthSheets, layOutPieces } from "../../art/growth/catalogue.js";
 import { landSheets } from "../../art/landscape/catalogue.js";
 import { enlarged, withGutters } from "../../art/picture.js";
 import { groundColors, stillSheets } from "../../art/still.js";
@@ -112,6 +113,12 @@ const FOLDERS = {
     ...sheetFiles("life", lifeSheets(), SCENE_SCALE),
     tablesFile("life/dyes.js", dyeTables()),
   ],
+  growth: () =>
+    sheetFiles("growth", growthSheets(), SCENE_SCALE, [
+      "",
+      "// prettier-ignore",
+      `export const PIECES = ${JSON.stringify(layOutPieces())};`,
+    ]),
   sounds: soundFiles,
   ambience: ambienceFiles,
   weather: () => sheetFiles("weather", weatherSheets(), SCENE_SCALE),

@@ -22,6 +22,7 @@ import Animal from "./Animal";
 import Campfire from "./Campfire";
 import CommentBubble from "./CommentBubble";
 import EdgeButtons from "./EdgeButtons";
+import Growth from "./Growth";
 import Land from "./Land";
 import PawPrints from "./PawPrints";
 import Things from "./Things";
@@ -39,6 +40,7 @@ export default function Meadow({
   me,
   others,
   traces: givenTraces,
+  growth,
   fireLevel,
   isFireInviting,
   footprints,
@@ -50,6 +52,7 @@ export default function Meadow({
   onPressFire,
   onPressFootprint,
   onPressTrace,
+  onPressGrowth,
 }) {
   const { pixel, origin, halfWidth } = layout;
   const [cameraX, setCameraX] = useState(0);
@@ -87,6 +90,7 @@ export default function Meadow({
   const pressFire = useLatestCallback(onPressFire);
   const pressFootprint = useLatestCallback(onPressFootprint);
   const pressTrace = useLatestCallback(onPressTrace);
+  const pressGrowth = useLatestCallback(onPressGrowth);
   const reveal = useLatestCallback(
     (x) => (x < view.left || x > view.right) && camera.glideTo(x),
   );
@@ -122,6 +126,16 @@ export default function Meadow({
               isStill={isStill}
             />
             <Things {...figure} />
+            {growth && (
+              <Growth
+                {...figure}
+                growth={growth}
+                season={season}
+                light={light}
+                fireLevel={shownLevel}
+                onPress={pressGrowth}
+              />
+            )}
             <PawPrints
               {...figure}
               footprints={laidFootprints}

@@ -1,0 +1,5 @@
+import Signpost from "../components/SignpostSheet/Signpost";
+
+export default function SignpostSheet() {
+  return <Signpost />;
+}
