@@ -24,7 +24,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  ["alone by day", sampleCamp(1)],
+  ["alone by day", { ...sampleCamp(1), season: "summer" }],
   ["among 200 by night", { ...sampleCamp(200), ...NIGHT }],
 ])(
   "%s, the scene changes eight times a second, without React",
