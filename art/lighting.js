@@ -27,9 +27,9 @@ const GRADES = {
   },
   noon: { gain: [1, 1, 1], lift: [0, 0, 0] },
   afternoon: {
-    gain: [1.05, 0.93, 0.74],
-    shade: [0.96, 0.86, 0.92],
-    lift: [20, 5, 8],
+    gain: [1, 0.94, 0.76],
+    shade: [0.94, 0.87, 0.92],
+    lift: [16, 6, 8],
   },
   dusk: { gain: [0.86, 0.71, 0.6], shade: [0.5, 0.6, 0.8], lift: [14, 6, 24] },
   night: {
@@ -59,12 +59,12 @@ const FIRELIT_LEAVES = {
 // so its tones are chosen by hand.
 // prettier-ignore
 const SNOW_TONES = {
-  morning: ["#fff7f2", "#ece6f4", "#d2d2f0", "#b6b9e6", "#9197d1", "#6d73b1"],
-  afternoon: ["#fff6d6", "#f6eae0", "#d6cfe0", "#b2b1d8", "#9092c2", "#6c70a4"],
-  dusk: ["#f9cdc0", "#d7afc4", "#b295bf", "#907db1", "#73669b", "#544e82"],
-  night: ["#7c93cc", "#5b70ae", "#4b5d9a", "#3d4c86", "#303d70", "#252f5a"],
-  emberlit: ["#b59cc4", "#9a82b0", "#846fa2", "#6e5a90", "#604c7c", "#483a64"],
-  firelit: ["#ffdca4", "#f7bf8e", "#eaa47e", "#d0866c", "#c4705e", "#8c5050"],
+  morning: ["#fff7f2", "#ece6f4", "#d2d2f0", "#b6b9e6", "#9197d1", "#6d73b1", "#bcdaf2"],
+  afternoon: ["#fff6d6", "#f6eae0", "#d6cfe0", "#b2b1d8", "#9092c2", "#6c70a4", "#c4dfe6"],
+  dusk: ["#f9cdc0", "#d7afc4", "#b295bf", "#907db1", "#73669b", "#544e82", "#a9a8d2"],
+  night: ["#7c93cc", "#5b70ae", "#4b5d9a", "#3d4c86", "#303d70", "#252f5a", "#5583b8"],
+  emberlit: ["#b59cc4", "#9a82b0", "#846fa2", "#6e5a90", "#604c7c", "#483a64", "#8290ba"],
+  firelit: ["#ffdca4", "#f7bf8e", "#eaa47e", "#d0866c", "#c4705e", "#8c5050", "#dcc0ac"],
 };
 
 // How far each level of fire throws its light, and how many bands bright it is.

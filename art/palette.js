@@ -38,6 +38,7 @@ export const PALETTE = {
   j: "#a6bee4", // hollow in snow
   J: "#8099cb", // snow's edge
   Q: "#6076ae", // snow in deep shade
+  E: "#b4e2ee", // ice
 };
 
 /** What the grass's tones, "nN3g2G1hH", become in the seasons that have their own. */
@@ -49,4 +50,5 @@ export const TURF = {
 
 export const GRASS = "nN3g2G1hH";
 
-export const SNOW = "WIijJQ";
+/** From lit to shaded, and then ice. */
+export const SNOW = "WIijJQE";

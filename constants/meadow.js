@@ -1,7 +1,7 @@
 // The map that both the art and the animals follow. Units are art pixels, from
 // the middle of the fire, with y growing towards the viewer.
 
-export const TILE = { width: 192, top: -104, height: 216 };
+export const TILE = { width: 192, top: -104, height: 248 };
 export const BACKDROP = { width: 384, top: -118, height: 82 };
 export const SKY_GLOW = { width: 192, top: -150, height: 92 };
 export const STREAM_BAND = { width: 108, top: 52, height: 17 };

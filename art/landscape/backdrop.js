@@ -22,7 +22,7 @@ const FAR_SEASONS = {
   spring: { snowLine: -86, hills: "77", pines: "gN", crowns: ["hG", "pP", "Hh", "wp", "hG"] },
   summer: { snowLine: -94, hills: "77", pines: "gN", crowns: [] },
   autumn: { snowLine: -91, hills: "77", pines: "gN", crowns: ["yO", "or", "Oo", "Rr", "Oo"] },
-  winter: { snowLine: -70, hills: "im", pines: "I7", crowns: [] },
+  winter: { snowLine: -70, hills: "mm", pines: "IN", crowns: [] },
 };
 
 const FAR_CROWN = grid(`..xxx.. .xxxxz. xxxxzzz xxzxzzz .zzzzz. ..nnn..`);
@@ -170,7 +170,7 @@ export function backdrop(season, light) {
       const isFloe =
         out > 6 && noise(x, y, { wide: 8, tall: 1.5, seed: 7, period }) > 0.84;
       if (out < shelf || isFloe)
-        return inkColor(out < 2 || out > shelf - 1 ? "I" : "A", light);
+        return inkColor(out < 2 || out > shelf - 1 ? "I" : "E", light);
     }
     if (out === 0 || ripple > 0.9)
       return mix(horizon, inkColor("a", light), 0.4);

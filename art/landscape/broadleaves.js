@@ -69,6 +69,13 @@ function snowOnBoughs(canvas) {
   const isLedge = (x, y) =>
     y < FOOT - 3 && !canvas.at(x, y) && isWood(x, y + 1) && !isWood(x, y + 3);
   canvas.fill((x, y) => isLedge(x, y) && (x > 5 ? "I" : "W"), { isSnow: true });
+  // It heaps up where a bough is level enough to hold it.
+  const isHeap = (x, y) =>
+    !canvas.at(x, y) &&
+    canvas.at(x, y + 1)?.isSnow &&
+    [-1, 1].some((side) => canvas.at(x + side, y + 1)?.isSnow);
+  canvas.fill((x, y) => isHeap(x, y) && "W", { isSnow: true });
+  canvas.stamp([".WW...I.", "WWWIIIii"], -4, FOOT - 1);
 }
 
 function hangFruit(canvas, crown, ink) {

@@ -16,7 +16,7 @@ const BOOT_PRINT = grid(`jj ii`);
 const HARE_PRINT = grid(`j.... ..j.j j....`);
 
 function snowTone(tone) {
-  return SNOW[Math.max(0, Math.min(SNOW.length - 1, tone))];
+  return SNOW[Math.max(0, Math.min(SNOW.indexOf("Q"), tone))];
 }
 
 // The wind leaves ridges, each with a bright crest and a blue lee that tapers away.
@@ -38,7 +38,7 @@ function shoreIce(x, y, out) {
   const shelf = 3 + noise(x, 0, { wide: 12, seed: 21 }) * 4;
   if (out > shelf) return null;
   if (out > shelf - 1) return "W";
-  return wrap(x + y * 2, 16) < 3 ? "I" : out === 1 ? "M" : "A";
+  return wrap(x + y * 2, 16) < 3 ? "I" : out === 1 ? "j" : "E";
 }
 
 export function paintSnow(canvas) {

@@ -32,7 +32,7 @@ function paintIce(canvas, isWater, inkAt) {
 function iceTone(x, y) {
   const streak = wrap(x + y * 2, 23);
   if (streak < 2 || streak === 4) return "I";
-  return noise(x, y, { wide: 12, tall: 3, seed: 13 }) > 0.62 ? "a" : "A";
+  return noise(x, y, { wide: 12, tall: 3, seed: 13 }) > 0.62 ? "j" : "E";
 }
 
 function waterTone(nearness, x, y) {
@@ -73,7 +73,7 @@ export function paintStream(canvas, season) {
       const channel = 1.2 + noise(x, 0, { wide: 8, seed: 16 }) * 2.2;
       const offMiddle = y - streamAt(x) - 0.6;
       if (Math.abs(offMiddle) > channel)
-        return Math.abs(offMiddle) < channel + 1 ? "I" : "A";
+        return Math.abs(offMiddle) < channel + 1 ? "I" : "E";
       return offMiddle < 1 - channel
         ? "d"
         : waterTone(nearness(x, y) - 0.15, x, y);
