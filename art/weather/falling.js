@@ -63,19 +63,20 @@ export function farSnow(light) {
   return tileOf(FAR_FLAKES, scattered(6, 6, 3), "w", light);
 }
 
-// A drop lands, leaps and spreads, and then its place is dry for a while.
+// A drop lands, leaps and spreads, and then its place is still for a moment.
 const SPLASH = [
   grid(`..... ..... ..A..`),
   grid(`.A.A. ..... ..A..`),
   grid(`..... A...A .....`),
 ];
-const SPLASH_FRAMES = 6;
+const SPLASH_FRAMES = 4;
 
 export function splashes(light) {
   const frames = Array.from({ length: SPLASH_FRAMES }, (_, frame) => {
     const picture = createPicture(TILE * 2, 12);
     for (let drop = 0; drop < 16; drop++) {
-      const rows = SPLASH[(frame + drop * 5) % SPLASH_FRAMES];
+      const rows =
+        SPLASH[(frame + Math.floor(hash(drop, 3) * 8)) % SPLASH_FRAMES];
       const [x, y] = [drop * 12 + hash(drop, 1) * 7, hash(drop, 2) * 10];
       if (rows)
         paste(picture, pictureOf(rows, light), Math.floor(x), Math.floor(y));
