@@ -1,5 +1,5 @@
 // What the tent, the canoe and the kettle do when tapped. Each ends on a clear frame.
-import { flatten, layer, moved, outlined } from "./layers.js";
+import { flatten, layer, moved, outlined, recoloured } from "./layers.js";
 
 const SIZE = 24;
 
@@ -30,7 +30,9 @@ const ROBIN = {
     "..bccwoR.",
   ])),
 };
-const NOTE = layer(0, 0, [".YY", ".Y.", ".Y.", "YY.", "yy."]);
+const NOTE = outlined(
+  layer(-2, 0, ["..YYy", "..Y..", "..Y..", "YYY..", "Yy..."]),
+);
 
 // prettier-ignore
 const FISH = {
@@ -82,8 +84,12 @@ const PUFFS = [
   layer(-2, -2, [".ww..w.", "wwl.wwl", ".l...l.", "...w..."]),
 ];
 // Each puff grows as it climbs from the spout.
-const puff = (age) =>
-  PUFFS[age] ? moved(PUFFS[age], 15 + [0, 1, 0, 2][age], 21 - age * 6) : [];
+function puff(age) {
+  if (!PUFFS[age]) return [];
+  // A grey edge keeps steam in sight against snow.
+  const edged = recoloured(outlined(PUFFS[age]), { k: "S" });
+  return moved(edged, 15 + [0, 1, 0, 2][age], 21 - age * 6);
+}
 
 const FRAMES = {
   tent: [

@@ -27,7 +27,10 @@ export function lifeSheets() {
       figureSheet(pitchGrids(FRAME_SIZE), light),
     ]),
     ...ANSWERING.map((thing) => [thing, plainSheet(answerGrids(thing))]),
-    ["remarks", plainSheet(REMARKS.map(remarkGrid))],
+    ...Object.entries({ left: -1, right: 1 }).map(([side, facing]) => [
+      `remarks-${side}`,
+      plainSheet(REMARKS.map((remark) => remarkGrid(remark, facing))),
+    ]),
   ]);
 }
 

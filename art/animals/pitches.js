@@ -17,17 +17,17 @@ const PLAID = layer(0, 13, [
 ]);
 
 // prettier-ignore
-const BRAIDED_RUG = layer(0, 13, [
-  ".......KKKKKKKKKK.......",
-  "....KKK^^^^^^^^@@KKK....",
-  "..KK^^^cccccccccc@@@KK..",
-  ".K^^ccc@@@@@@@@@@ccc@@K.",
-  ".K^cc@@@@cccccc@@@@cc#K.",
-  ".K@cc@@@@CccccC@@@@cC#K.",
-  ".K@@ccc@@@@@@@@@@ccC##K.",
-  "..KK@@@cccccccCCC###KK..",
-  "....KKK##########KKK....",
-  ".......KKKKKKKKKK.......",
+const STRIPED = layer(0, 13, [
+  ".KKKKKKKKKKKKKKKKKKK....",
+  "cK^^cc^^^^^^^^^cc^^Kc...",
+  ".K^@@cc@@@@@@@@@cc@@K...",
+  ".cK@@cc@@@@@@@@@cc@@Kc..",
+  "..K@@@cc@@@c@c@@@cc@@K..",
+  "..cK@@cc@@@@c@@@@cc@@Kc.",
+  "...K@@@cc@@c@c@@@@cc@@K.",
+  "...cK@@cc@@@@@@@@@cc@#Kc",
+  "....K###CC#########CC#K.",
+  ".....KKKKKKKKKKKKKKKKK..",
 ]);
 
 // prettier-ignore
@@ -91,7 +91,7 @@ const TWO_BOOKS = outlined(layer(1, 1, [
 
 const PITCHES = [
   [PLAID, PILLOW, moved(MUG, 15, 11)],
-  [BRAIDED_RUG, moved(TWO_BOOKS, 2, 9), moved(MUG, 16, 11)],
+  [STRIPED, moved(TWO_BOOKS, 1, 8), moved(MUG, 16, 10)],
   [TURNED_DOWN, PILLOW, moved(CLOSED_BOOK, 12, 9)],
   [PLAID, moved(BEDROLL, 2, 0), moved(CLOSED_BOOK, 11, 16)],
 ];

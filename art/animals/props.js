@@ -87,9 +87,10 @@ export const STEAM = [
 
 // prettier-ignore
 export const SNORE = layer(10, 0, [
-  "wwwww",
-  "...w.",
-  "..w..",
-  ".w...",
-  "wwwww",
+  "wwwww.",
+  ".sswss",
+  "..wss.",
+  ".wss..",
+  "wwwwws",
+  ".sssss",
 ]);

@@ -1,19 +1,18 @@
-import { flatten, layer, moved } from "./layers.js";
+import { mirrored } from "../canvas.js";
+import { flatten, layer } from "./layers.js";
 
 // prettier-ignore
-const BUBBLE = layer(0, 0, [
-  "..kkkkkkk..",
-  ".kwwwwwwwk.",
-  "kwwwwwwwwwk",
-  "kwwwwwwwwwk",
-  "kwwwwwwwwwk",
-  "kwwwwwwwwwk",
-  "kwwwwwwwwck",
-  ".kwwwwwcck.",
-  "..kkkwkkk..",
-  "....kwk....",
-  ".....k.....",
-]);
+const BUBBLE = [
+  "....kkkkkkk..",
+  "...kwwwwwwwk.",
+  "..kwwwwwwwwwk",
+  "..kwwwwwwwwwk",
+  "..kwwwwwwwwwk",
+  "..kwwwwwwwwwk",
+  ".kwwwwwwwwwck",
+  "kwwwwwwwwcck.",
+  ".kkkkkkkkkk..",
+];
 
 // prettier-ignore
 const SIGNS = {
@@ -23,6 +22,10 @@ const SIGNS = {
   smile: [".K.K.", ".K.K.", ".....", "K...K", ".KKK."],
 };
 
-export function remarkGrid(remark) {
-  return flatten(11, [BUBBLE, moved(layer(0, 0, SIGNS[remark]), 3, 2)]);
+/** A speech bubble, for a speaker `facing` right (1) or left (-1). */
+export function remarkGrid(remark, facing) {
+  return flatten(BUBBLE[0].length, [
+    layer(0, 0, facing > 0 ? BUBBLE : mirrored(BUBBLE)),
+    layer(4 + facing, 2, SIGNS[remark]),
+  ]);
 }

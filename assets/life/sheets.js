@@ -6,7 +6,8 @@ import pitchesFirelit from "./pitches-firelit.png";
 import tent from "./tent.png";
 import canoe from "./canoe.png";
 import kettle from "./kettle.png";
-import remarks from "./remarks.png";
+import remarksLeft from "./remarks-left.png";
+import remarksRight from "./remarks-right.png";
 
 // prettier-ignore
 export const SHEETS = {
@@ -17,5 +18,6 @@ export const SHEETS = {
   "tent": { source: tent, width: 192, height: 24, frameWidth: 24, frameHeight: 24, gutter: 1 },
   "canoe": { source: canoe, width: 192, height: 24, frameWidth: 24, frameHeight: 24, gutter: 1 },
   "kettle": { source: kettle, width: 192, height: 24, frameWidth: 24, frameHeight: 24, gutter: 1 },
-  "remarks": { source: remarks, width: 44, height: 11, frameWidth: 11, frameHeight: 11, gutter: 1 },
+  "remarks-left": { source: remarksLeft, width: 52, height: 13, frameWidth: 13, frameHeight: 13, gutter: 1 },
+  "remarks-right": { source: remarksRight, width: 52, height: 13, frameWidth: 13, frameHeight: 13, gutter: 1 },
 };

@@ -10,7 +10,7 @@ const SECTIONS = {
     "It sees your network address, and uses it to limit floods of requests.",
   ],
   "What others see": [
-    "Your camp sees your name, animal, bio, daily goal and today’s minutes, and whether you are working. In Settings you choose when your animal appears, or that it never does. The camp’s owner always sees your name and animal in its member list.",
+    "Your camp sees your name, animal, scarf, bio, daily goal and today’s minutes, and whether you are working. In Settings you choose when your animal appears, or that it never does. The camp’s owner always sees your name and animal in its member list.",
     "If your camp saw you working, your pitch stays when you go, with your name and animal, until the camp’s day ends. It shows no minutes or times, and the server keeps only the latest such date. Choosing Never, or leaving the camp, removes it at once.",
     "Adding firewood leaves a footprint for the camp, with your profile, comment, minutes and goal. A public camp’s name, purpose and description are open to anyone.",
     "No member sees your email, your sessions or your subjects. The operator can read what the server keeps, including the copy of the text that a report is about.",

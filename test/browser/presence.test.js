@@ -30,6 +30,23 @@ async function twoPhones() {
   return { watcher, worker, member, animal };
 }
 
+test("a scarf chosen in Settings shows on a campmate's screen", async () => {
+  const { watcher, worker, animal } = await twoPhones();
+  const colors = () =>
+    watcher.page
+      .getByTestId(animal)
+      .locator("div")
+      .evaluateAll((parts) => parts.map((part) => part.style.backgroundColor));
+  await worker.tap("Settings");
+  for (const [name, color] of [
+    ["Pink", "rgb(244, 166, 163)"],
+    ["Navy", "rgb(44, 74, 124)"],
+  ]) {
+    await worker.tap(name);
+    await eventually(async () => assert.ok((await colors()).includes(color)));
+  }
+});
+
 test("a campmate appears, works, rests and goes", async () => {
   const { watcher, worker, animal } = await twoPhones();
   await watcher.shows("working-count", "0 working");

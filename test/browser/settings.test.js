@@ -33,6 +33,7 @@ test("every setting saves at once, and is there after a restart", async () => {
   await phone.field("Name").fill(" Лиса🦊勉強 ");
   await phone.field("Bio").pressSequentially("Two words");
   await phone.tap("Hedgehog");
+  await phone.tap("Violet");
   await phone.tap("Only during focus");
   for (const name of switches) await toggle(name).click();
   await assertAccessible(phone.page);
@@ -43,7 +44,7 @@ test("every setting saves at once, and is there after a restart", async () => {
   await phone.tap("Settings");
   assert.equal(await phone.field("Name").inputValue(), "Лиса🦊勉強");
   assert.equal(await phone.field("Bio").inputValue(), "Two words");
-  for (const name of ["Hedgehog", "Only during focus"])
+  for (const name of ["Hedgehog", "Violet", "Only during focus"])
     assert.equal(await phone.button(name).getAttribute("aria-pressed"), "true");
   for (const name of switches)
     assert.equal(await toggle(name).isChecked(), false);

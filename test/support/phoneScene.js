@@ -6,12 +6,13 @@ import { Profiler } from "react";
 import { updatePropsJestWrapper as writeStyle } from "react-native-reanimated/lib/module/updateProps/updateProps";
 
 import { SHEETS } from "../../assets/scene/sheets";
-import { sampleCamp } from "../../bench/scene/sampleCamp";
+import { sampleCamp, sampleMembers } from "../../bench/scene/sampleCamp";
 import World from "../../components/SceneScreen/world/World";
 import PixelImage from "../../components/shared/pictures/PixelImage";
+import { THINGS } from "../../constants/meadow";
 import { stageFor } from "../../utils/stage";
-import { WORST } from "../browser/support/outdoors";
 import { storedSize } from "../../utils/world/sheetCuts";
+import { WORST } from "../browser/support/outdoors";
 
 // Reanimated's worklets keep the writer that they find as they load, so import this file first to `watch`.
 jest.mock("react-native-reanimated/lib/module/updateProps/updateProps", () => {
@@ -137,5 +138,12 @@ export async function worstPictureMemory() {
     fireEvent.press(screen.getByLabelText(/more to the right/));
     pass(1000);
   }
+
+  // Traces lie beyond a full camp's first screens, so they are weighed among fewer.
+  show({ others: sampleMembers(11), traces: sampleMembers(40, 12) });
+  fireEvent.press(screen.getByLabelText("Back to the fire"));
+  pass(1000);
+  for (const { name } of THINGS) fireEvent.press(screen.getByTestId(name));
+  for (const sky of SKIES) weigh(sky);
   return worst;
 }

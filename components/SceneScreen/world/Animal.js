@@ -2,19 +2,17 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
-import { SHEETS as LIFE } from "../../../assets/life/sheets";
 import { POSE_STRIPS, SHEETS } from "../../../assets/scene/sheets";
-import { REMARKS } from "../../../constants/meadow";
 import useWalk from "../../../hooks/SceneScreen/world/useWalk";
 import { scarfOf } from "../../../rules/account/scarves";
 import { depthAt, placedAt } from "../../../utils/world/layout";
 import { ANIMAL_BOX, tagWidthAt } from "../../../utils/world/view";
 import Dye from "../../shared/pictures/Dye";
 import { MOVING } from "../../shared/pictures/pixelStyles";
-import SheetFrames from "../../shared/pictures/SheetFrames";
 import Sprite from "../../shared/pictures/Sprite";
 import { fadeMs } from "./motion";
 import NameTag from "./NameTag";
+import Remark from "./Remark";
 import Target from "./Target";
 
 const BEATS_PER_FRAME = {
@@ -28,7 +26,6 @@ const BEATS_PER_FRAME = {
   nap: 10,
   cheer: 2,
 };
-const BUBBLE = { ahead: 11.5, top: -28 };
 const STATE_WORDS = { focus: "working", break: "on a break", idle: "relaxing" };
 
 // Nobody has chosen to leave when the connection drops, so nobody is seen to walk off.
@@ -109,18 +106,7 @@ function Animal({
           {sprite}
         </Target>
       )}
-      {remark && (
-        <SheetFrames
-          sheet={LIFE.remarks}
-          first={REMARKS.indexOf(remark)}
-          pixel={pixel}
-          style={placedAt(
-            facing * BUBBLE.ahead - LIFE.remarks.frameWidth / 2,
-            BUBBLE.top,
-            pixel,
-          )}
-        />
-      )}
+      {remark && <Remark remark={remark} facing={facing} pixel={pixel} />}
     </Animated.View>
   );
 }
