@@ -71,6 +71,24 @@ const Footprint = v.object({
   goalMinutes: number,
   createdAt: text,
 });
+const SeenFootprint = v.object({
+  ...Footprint.entries,
+  isSparked: v.optional(flag),
+});
+const OwnFootprint = v.object({
+  ...Footprint.entries,
+  campName: text,
+  sparks: v.array(v.object(namedMember)),
+});
+const Spark = v.object({
+  id: text,
+  ...namedMember,
+  footprintId: text,
+  campId: text,
+  date: text,
+  comment: text,
+  createdAt: text,
+});
 const Membership = v.object({ ...namedMember, status: text, joinedAt: text });
 const Session = v.object({
   ...replyEntries(SESSION_FIELDS),
@@ -125,11 +143,23 @@ export const REPLIES = {
   footprints: v.object({
     date: text,
     ...fire,
-    footprints: v.array(Footprint),
+    footprints: v.array(SeenFootprint),
     earlierDate: textOrNull,
     laterDate: textOrNull,
     myDates: v.array(text),
+    lastNight: v.optional(
+      v.object({
+        date: text,
+        wasLit: flag,
+        footprints: v.array(SeenFootprint),
+      }),
+    ),
   }),
+  ownFootprints: v.object({
+    footprints: v.array(OwnFootprint),
+    nextCursor: textOrNull,
+  }),
+  sparks: v.object({ sparks: v.array(Spark) }),
   blocks: v.object({
     blocks: v.array(
       v.object({
@@ -176,6 +206,8 @@ export const SOCKET_MESSAGES = {
     footprint: v.optional(Footprint),
     isListStale: v.optional(flag),
   }),
+  "spark:new": v.object({ spark: Spark }),
+  "sparks:changed": v.object({}),
   "sessions:changed": v.object({ cursor: text }),
   "account:changed": v.object({
     reason: v.picklist(ACCOUNT_CHANGE_REASONS),

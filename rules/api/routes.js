@@ -17,6 +17,10 @@ import {
 } from "../camps/camp.js";
 import { SearchSchema } from "../camps/campSearch.js";
 import { FirewoodSchema, FootprintsQuerySchema } from "../firewood/firewood.js";
+import {
+  OwnFootprintsQuerySchema,
+  ToldSparksSchema,
+} from "../firewood/sparks.js";
 import { IdSchema } from "../input/fields.js";
 import { PresenceSchema } from "../presence/presence.js";
 import { ReportSchema } from "../safety/reports.js";
@@ -80,6 +84,14 @@ export const ROUTES = {
   "GET /camps/:id/footprints": {
     query: FootprintsQuerySchema,
     reply: REPLIES.footprints,
+  },
+  "PUT /firewood/:id/spark": { reply: REPLIES.nothing },
+  "DELETE /firewood/:id/spark": { reply: REPLIES.nothing },
+  "GET /me/sparks": { reply: REPLIES.sparks },
+  "POST /me/sparks/told": { body: ToldSparksSchema, reply: REPLIES.nothing },
+  "GET /me/footprints": {
+    query: OwnFootprintsQuerySchema,
+    reply: REPLIES.ownFootprints,
   },
   "GET /blocks": { reply: REPLIES.blocks },
   "POST /blocks": { body: MemberChoiceSchema, reply: REPLIES.blocks },

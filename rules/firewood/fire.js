@@ -21,3 +21,8 @@ export function nextFireStep({ logCount, memberCount }) {
     level: fireLevelOf({ logCount: needed, memberCount }),
   };
 }
+
+/** What the scene shows of yesterday. A fire that only leavers fed has no level, but it burned. */
+export function describeLastNight({ date, fireLevel, footprints }) {
+  return { date, wasLit: fireLevel > 0 || footprints.length > 0, footprints };
+}

@@ -39,6 +39,7 @@ export const FirewoodSchema = v.object({
 
 export const FootprintsQuerySchema = v.object({
   date: v.optional(v.union([v.literal(""), DateSchema], "Must be a date")),
+  include: v.optional(v.literal("lastNight", "Must be lastNight")),
 });
 
 /** Whether the log of this date is spent. Neither travelling west nor a later day's end gives a date twice. */

@@ -81,6 +81,11 @@ export function describeFire(camp, now) {
   };
 }
 
+/** The name that members see. */
+export function publicCampName({ name, isHidden }) {
+  return isHidden ? HIDDEN_TEXT.name : name;
+}
+
 /** A camp as one viewer may see it, or null for none. */
 export function describeCamp(camp, viewerId, now) {
   if (!camp) return null;

@@ -17,6 +17,7 @@ export const MOVED_TABLES = [
   "camps",
   "memberships",
   "firewood",
+  "sparks",
   "fires",
   "blocks",
   "reports",

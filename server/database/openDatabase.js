@@ -12,6 +12,7 @@ import { createModerationAids } from "./migrations/moderationAids.js";
 import { addPastGoals } from "./migrations/pastGoals.js";
 import { addProfileEditTimes } from "./migrations/profileEditTimes.js";
 import { addScarves } from "./migrations/scarves.js";
+import { addSparks } from "./migrations/sparks.js";
 import { addSubjectList } from "./migrations/subjectList.js";
 import { createTables } from "./migrations/tables.js";
 import { addTraces } from "./migrations/traces.js";
@@ -31,6 +32,7 @@ const MIGRATIONS = {
   "010-camp-growth": addCampGrowth,
   "011-traces": addTraces,
   "012-scarves": addScarves,
+  "013-sparks": addSparks,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;

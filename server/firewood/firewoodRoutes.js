@@ -1,10 +1,10 @@
 import { Refusal } from "../../rules/api/refusals.js";
 import { requireMember } from "../../rules/camps/camp.js";
-import { fireLevelOf } from "../../rules/firewood/fire.js";
+import { describeLastNight, fireLevelOf } from "../../rules/firewood/fire.js";
 import { decideLog } from "../../rules/firewood/firewood.js";
 import { withLogCounted } from "../../rules/growth/growth.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
-import { dateAt } from "../../rules/time/calendar.js";
+import { addDays, dateAt } from "../../rules/time/calendar.js";
 import { dayAt } from "../../rules/time/memberDay.js";
 import { toIsoTime } from "../../rules/time/units.js";
 import { lockUser, publicName, updateUser } from "../accounts/users.js";
@@ -25,6 +25,7 @@ import {
   findOwnFootprint,
   listFootprints,
   listOwnDates,
+  listOwnFootprints,
 } from "./footprints.js";
 
 async function lockOwnCamp(trx, userId) {
@@ -107,6 +108,13 @@ async function findPastFire(db, campId, date) {
     : { logCount: 0, fireLevel: 0 };
 }
 
+async function findLastNight(db, view, today) {
+  const date = addDays(today, -1);
+  const { fireLevel } = await findPastFire(db, view.campId, date);
+  const footprints = await listFootprints(db, view, date);
+  return describeLastNight({ date, fireLevel, footprints });
+}
+
 async function readFootprints(call) {
   const { db, user, query, now } = call;
   const standing = await findStanding(call);
@@ -124,10 +132,13 @@ async function readFootprints(call) {
     earlierDate: await findNeighbouringDate(db, view, "<", date),
     laterDate: await findNeighbouringDate(db, view, ">", date),
     myDates: await listOwnDates(db, view),
+    lastNight: query.include && (await findLastNight(db, view, fire.fireDate)),
   };
 }
 
 export const firewoodRoutes = {
   "POST /firewood": addFirewood,
   "GET /camps/:id/footprints": readFootprints,
+  "GET /me/footprints": ({ db, user, query }) =>
+    listOwnFootprints(db, user.id, query.cursor),
 };

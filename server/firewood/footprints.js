@@ -1,7 +1,13 @@
 import { MOST_OWN_DATES } from "../../rules/firewood/firewood.js";
+import {
+  OWN_FOOTPRINTS_PER_PAGE,
+  pageOfOwnFootprints,
+} from "../../rules/firewood/sparks.js";
 import { publicName } from "../accounts/users.js";
+import { publicCampName } from "../camps/camps.js";
 import { selectMemberships } from "../camps/memberships.js";
 import { selectBlocks } from "../safety/blocks.js";
+import { isSparkedBy, listSparksOn } from "./sparks.js";
 
 // Members come and go, so one day can hold more footprints than the camp has seats.
 const MOST_FOOTPRINTS_A_DAY = 1000;
@@ -30,11 +36,16 @@ export async function listFootprints(db, view, date) {
   const rows = await selectVisible(db, view)
     .selectAll("firewood")
     .select(["isNameHidden", "scarf"])
+    .select((eb) => isSparkedBy(eb, view.viewerId).as("isSparked"))
     .where("campDate", "=", date)
     .orderBy("firewood.createdAt", "desc")
     .limit(MOST_FOOTPRINTS_A_DAY)
     .execute();
-  return rows.map((row) => ({ ...row, displayName: publicName(row) }));
+  return rows.map(({ isSparked, ...row }) => ({
+    ...row,
+    displayName: publicName(row),
+    ...(isSparked ? { isSparked: true } : {}),
+  }));
 }
 
 /** The nearest date before ("<") or after (">") a date on which a viewer sees footprints. */
@@ -68,6 +79,32 @@ export async function listOwnDates(db, { campId, viewerId }) {
     .limit(MOST_OWN_DATES)
     .execute();
   return rows.map(({ campDate }) => campDate);
+}
+
+/** A page of a member's footprints from every camp, dated before any `cursor`, with their sparks. */
+export async function listOwnFootprints(db, userId, cursor) {
+  const own = db
+    .selectFrom("firewood")
+    .innerJoin("camps", "camps.id", "campId")
+    .innerJoin("users", "users.id", "userId")
+    .selectAll("firewood")
+    .select(["camps.name", "scarf", "camps.isHidden as isCampHidden"])
+    .where("userId", "=", userId)
+    .orderBy("date", "desc")
+    .limit(OWN_FOOTPRINTS_PER_PAGE + 1);
+  const page = pageOfOwnFootprints(
+    await (cursor ? own.where("date", "<", cursor) : own).execute(),
+  );
+  const sparks = await listSparksOn(
+    db,
+    page.footprints.map(({ id }) => id),
+  );
+  const footprints = page.footprints.map((row) => ({
+    ...row,
+    campName: publicCampName({ name: row.name, isHidden: row.isCampHidden }),
+    sparks: sparks.filter(({ footprintId }) => footprintId === row.id),
+  }));
+  return { ...page, footprints };
 }
 
 /** A member's own footprint with this "date" or "requestId", or null. */

@@ -9,6 +9,7 @@ import { signInRoutes } from "../accounts/signInRoutes.js";
 import { memberRoutes } from "../camps/memberRoutes.js";
 import { ownerRoutes } from "../camps/ownerRoutes.js";
 import { firewoodRoutes } from "../firewood/firewoodRoutes.js";
+import { sparkRoutes } from "../firewood/sparkRoutes.js";
 import { presenceRoutes } from "../live/presenceRoutes.js";
 import { rightRoutes } from "../rights/rightRoutes.js";
 import { blockRoutes } from "../safety/blockRoutes.js";
@@ -25,6 +26,7 @@ const HANDLERS = {
   ...memberRoutes,
   ...ownerRoutes,
   ...firewoodRoutes,
+  ...sparkRoutes,
   ...blockRoutes,
   ...reportRoutes,
   ...presenceRoutes,

@@ -29,6 +29,14 @@ const CHANGE_HANDLERS = {
   footprint: (live, { footprint }) =>
     live.inTurn(() => refreshCamps(live, [footprint.campId], footprint)),
 
+  /** A member's footprint got a new spark. */
+  spark: (live, { userId, spark }) =>
+    sendToAccount(live, userId, "spark:new", { spark }),
+
+  /** One of a member's untold sparks was told, taken back or sent again. */
+  untoldSparks: (live, { userId }) =>
+    sendToAccount(live, userId, "sparks:changed", {}),
+
   /** One of an account's phones synced a change. */
   sessions: (live, { userId, cursor }) =>
     sendToAccount(live, userId, "sessions:changed", { cursor }),

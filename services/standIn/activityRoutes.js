@@ -1,6 +1,7 @@
 import { cardOf } from "../../rules/account/profile.js";
 import { Refusal } from "../../rules/api/refusals.js";
 import { requireMember } from "../../rules/camps/camp.js";
+import { describeLastNight } from "../../rules/firewood/fire.js";
 import { decideLog, MOST_OWN_DATES } from "../../rules/firewood/firewood.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
 import {
@@ -8,6 +9,8 @@ import {
   presenceOfCheckIn,
   toCheckIn,
 } from "../../rules/presence/presence.js";
+import { addDays } from "../../rules/time/calendar.js";
+import { withOwnSpark } from "./sparkRoutes.js";
 import {
   addFootprint,
   findCamp,
@@ -93,15 +96,21 @@ function readFootprints(call) {
   const visible = visibleFootprints(call, camp);
   const dates = newestDatesOf(visible);
   const own = visible.filter(({ userId }) => userId === account.id);
-  return {
-    date,
-    ...fireOf(tables, camp, now, date),
+  const nightOf = (night) => ({
+    date: night,
+    ...fireOf(tables, camp, now, night),
     footprints: visible
-      .filter(({ campDate }) => campDate === date)
-      .map((log) => ({ ...log, scarf: getAccount(tables, log.userId).scarf })),
+      .filter(({ campDate }) => campDate === night)
+      .map((log) => ({ ...log, scarf: getAccount(tables, log.userId).scarf }))
+      .map((log) => withOwnSpark(log, account)),
+  });
+  return {
+    ...nightOf(date),
     earlierDate: dates.find((other) => other < date) ?? null,
     laterDate: dates.filter((other) => other > date).at(-1) ?? null,
     myDates: newestDatesOf(own).slice(0, MOST_OWN_DATES),
+    lastNight:
+      query.include && describeLastNight(nightOf(addDays(camp.fireDate, -1))),
   };
 }
 

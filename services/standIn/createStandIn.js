@@ -11,6 +11,7 @@ import { ACTIVITY_ROUTES } from "./activityRoutes.js";
 import { CAMP_ROUTES } from "./campRoutes.js";
 import { lookAround, messagesBetween } from "./liveMessages.js";
 import { SAFETY_ROUTES } from "./safetyRoutes.js";
+import { SPARK_ROUTES } from "./sparkRoutes.js";
 import { SYNC_ROUTES } from "./syncRoutes.js";
 import { emptyTables } from "./tables.js";
 import { noteWhoIsSeen } from "./traces.js";
@@ -19,6 +20,7 @@ const HANDLERS = {
   ...ACCOUNT_ROUTES,
   ...CAMP_ROUTES,
   ...ACTIVITY_ROUTES,
+  ...SPARK_ROUTES,
   ...SAFETY_ROUTES,
   ...SYNC_ROUTES,
 };

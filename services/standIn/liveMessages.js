@@ -5,6 +5,7 @@ import { accountChange } from "../../rules/account/account.js";
 import { PROFILE_FIELD_NAMES } from "../../rules/account/profile.js";
 import { cursorAt } from "../../rules/sessions/sessionSync.js";
 import { memberCard } from "./activityRoutes.js";
+import { sparksSentTo, untoldSparks } from "./sparkRoutes.js";
 import {
   findCamp,
   fireOf,
@@ -31,6 +32,8 @@ export function lookAround({ tables, account, now }) {
       .filter(({ state }) => state),
     traces: tracesOf(campmates, camp, now),
     footprints: camp ? visibleFootprints({ tables, account }, camp) : [],
+    sparkIds: sparksSentTo({ tables, account }).map(({ id }) => id),
+    untoldSparks: untoldSparks({ tables, account }),
     lastId: tables.lastId,
     sessionVersion: account.sessionVersion,
     // By the reason that a change in each is announced with.
@@ -101,6 +104,16 @@ function sessionChanges({ account }, last, { sessionVersion }) {
   return hasSynced ? [{ cursor: cursorAt(account.id, sessionVersion) }] : [];
 }
 
+function sparkMessages(last, view) {
+  if (!last) return [];
+  const isNew = ({ id }) => !last.sparkIds.includes(id);
+  const older = view.untoldSparks.filter((spark) => !isNew(spark));
+  return [
+    ...view.untoldSparks.filter(isNew).map((spark) => ["spark:new", { spark }]),
+    ...(isEqual(older, last.untoldSparks) ? [] : [["sparks:changed", {}]]),
+  ];
+}
+
 /** Each [event, message] that takes a socket from its `last` view, if any, to the present `view`. */
 export function messagesBetween(viewer, last, view) {
   const as = (event, messages) => messages.map((message) => [event, message]);
@@ -111,6 +124,7 @@ export function messagesBetween(viewer, last, view) {
   return [
     ...as("account:changed", changes),
     ...as("sessions:changed", sessionChanges(viewer, last, view)),
+    ...sparkMessages(last, view),
     ...(startsAfresh
       ? as("presence:list", [{ ...view, isFull: true }])
       : [

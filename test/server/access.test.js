@@ -50,6 +50,7 @@ const NOT_BANNED = "signed_out ok ok ok banned suspended ok";
 const MEMBERS = "signed_out ok not_member ok banned suspended ok";
 const OWNER =
   "signed_out not_owner not_owner owner_right_needed not_owner suspended ok";
+const NO_SUCH_FOOTPRINT = SIGNED_IN.replaceAll("ok", "footprint_not_found");
 const EXPECTED = {
   "GET /health": OPEN,
   "GET /server-info": OPEN,
@@ -82,6 +83,12 @@ const EXPECTED = {
   "POST /firewood":
     "signed_out daytime daytime daytime no_camp suspended daytime",
   "GET /camps/:id/footprints": MEMBERS,
+  // The sample names no footprint. contract/sparks.js has who may spark one.
+  "PUT /firewood/:id/spark": NO_SUCH_FOOTPRINT,
+  "DELETE /firewood/:id/spark": NO_SUCH_FOOTPRINT,
+  "GET /me/sparks": SIGNED_IN,
+  "POST /me/sparks/told": SIGNED_IN,
+  "GET /me/footprints": SIGNED_IN,
   "GET /blocks": SIGNED_IN,
   "POST /blocks": SIGNED_IN,
   "DELETE /blocks/:userId": SIGNED_IN,

@@ -44,6 +44,7 @@ export function sampleRequest(name, { caller, camp, target, now }) {
     "POST /camps/:id/ban": { userId: target.id },
     "POST /camps/:id/unban": { userId: target.id },
     "POST /firewood": { comment: "Done", timeZone: TOKYO, id: randomUUID() },
+    "POST /me/sparks/told": { ids: [randomUUID()] },
     "POST /blocks": { userId: target.id },
     "POST /reports": {
       targetType: "profile",

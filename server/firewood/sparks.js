@@ -1,0 +1,109 @@
+// Blocks, bans and a moderator's flags are applied as sparks are read, as for
+// footprints. So they hold at once on every server, and lifting one undoes it.
+import { sql } from "kysely";
+
+import { SPARKS_AT_ONCE } from "../../rules/firewood/sparks.js";
+import { publicName } from "../accounts/users.js";
+
+function isBanned(eb, userColumn) {
+  return eb.exists(
+    eb
+      .selectFrom("memberships as bans")
+      .select("bans.userId")
+      .whereRef("bans.campId", "=", "firewood.campId")
+      .whereRef("bans.userId", "=", userColumn)
+      .where("bans.status", "=", "banned"),
+  );
+}
+
+function blocks(eb, blocker, blocked) {
+  return eb.exists(
+    eb
+      .selectFrom("blocks")
+      .select("blockerId")
+      .where("blockerId", "=", blocker)
+      .where("blockedId", "=", blocked),
+  );
+}
+
+function eitherBlocks(eb, one, other) {
+  return eb.or([blocks(eb, one, other), blocks(eb, other, one)]);
+}
+
+/** The footprint if its camp sees it, with the sender's `status` there and whether a block `isParted` the two. */
+export function findSparkable(db, footprintId, senderId) {
+  return db
+    .selectFrom("firewood")
+    .innerJoin("users", "users.id", "firewood.userId")
+    .leftJoin("memberships", (join) =>
+      join
+        .onRef("memberships.campId", "=", "firewood.campId")
+        .on("memberships.userId", "=", senderId),
+    )
+    .select(["firewood.campId", "firewood.userId", "date", "comment", "status"])
+    .select((eb) =>
+      eitherBlocks(eb, senderId, eb.ref("firewood.userId")).as("isParted"),
+    )
+    .where("firewood.id", "=", footprintId)
+    .where("isHidden", "=", 0)
+    .where("isSuspended", "=", 0)
+    .where((eb) => eb.not(isBanned(eb, "firewood.userId")))
+    .executeTakeFirst();
+}
+
+function selectReceived(db) {
+  return db
+    .selectFrom("sparks")
+    .innerJoin("firewood", "firewood.id", "footprintId")
+    .innerJoin("users", "users.id", "senderId")
+    .select(["footprintId", "senderId as userId"])
+    .select(["users.displayName", "users.animal", "scarf", "isNameHidden"])
+    .where("isTakenBack", "=", 0)
+    .where("isHidden", "=", 0)
+    .where("isSuspended", "=", 0)
+    .where((eb) =>
+      eb.not(
+        eb.or([
+          isBanned(eb, "senderId"),
+          isBanned(eb, "authorId"),
+          eitherBlocks(eb, eb.ref("senderId"), eb.ref("authorId")),
+        ]),
+      ),
+    )
+    .orderBy("sparks.createdAt");
+}
+
+async function listNamed(query) {
+  const rows = await query.execute();
+  return rows.map((row) => ({ ...row, displayName: publicName(row) }));
+}
+
+/** The sparks that an author may see on some of their footprints, oldest first. */
+export function listSparksOn(db, footprintIds) {
+  if (footprintIds.length === 0) return [];
+  return listNamed(selectReceived(db).where("footprintId", "in", footprintIds));
+}
+
+/** The sparks that an author hasn't been told of, oldest first. */
+export function listUntoldSparks(db, authorId) {
+  return listNamed(
+    selectReceived(db)
+      .select(["sparks.id", "sparks.createdAt", "campId", "date", "comment"])
+      .where("authorId", "=", authorId)
+      // A literal, so that the partial index applies.
+      .where("isTold", "=", sql.lit(0))
+      .limit(SPARKS_AT_ONCE),
+  );
+}
+
+/** For a query of firewood: whether the viewer has sparked each row. */
+export function isSparkedBy(eb, viewerId) {
+  return eb.exists(
+    eb
+      .selectFrom("sparks")
+      .select("senderId")
+      .whereRef("footprintId", "=", "firewood.id")
+      .where("senderId", "=", viewerId)
+      .where("isTakenBack", "=", 0),
+  );
+}
