@@ -2,6 +2,7 @@
 import { useEffect } from "react";
 
 import Company from "./components/SceneScreen/Company";
+import Hint from "./components/SceneScreen/Hint";
 import SceneNotices from "./components/SceneScreen/SceneNotices";
 import Scenery from "./components/SceneScreen/Scenery";
 import SoundToggle from "./components/SceneScreen/SoundToggle";
@@ -25,6 +26,7 @@ export const sceneParts = {
   Company,
   SubjectChip,
   SoundToggle,
+  Hint,
   Notices: SceneNotices,
 };
 

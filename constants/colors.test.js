@@ -54,6 +54,10 @@ test.each([
     ],
   ),
   ...onEach([text, focus, fire, goal], [["#ffffff", glass]]),
+  ...onEach(
+    [COLORS.brightText, COLORS.paleFocus, COLORS.paleFire, COLORS.paleGoal],
+    [["#ffffff", COLORS.pane]],
+  ),
   ...onEach([COLORS.textOnBright], [[focus], [fire], [COLORS.strip]]),
   ...Object.values(TONES).flatMap((tone) =>
     onEach([text, quietText, tone.accent], [[tone.card, veil]]),

@@ -1,7 +1,7 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
-import { SPACING } from "../../constants/spacing";
 import { useDialPhase } from "../../hooks/SceneScreen/useDial";
 import { useJustEnded } from "../../hooks/SceneScreen/useJustEnded";
 import { useRanOutAt } from "../../hooks/shared/useRanOutAt";
@@ -19,16 +19,18 @@ import {
 import BriefCover from "../../ui/BriefCover";
 import RoundControl from "./RoundControl";
 
-const MAIN_SIZE = 84;
-const SIDE_SIZE = 68;
-
 const START = {
   label: "Start",
   icon: "play",
   fill: COLORS.focus,
   action: start,
 };
-const START_AGAIN = { ...START, label: "Start again", icon: "refresh" };
+const START_AGAIN = {
+  ...START,
+  label: "Start again",
+  shortWord: "Again",
+  icon: "again",
+};
 const BREAK = {
   label: "Break",
   icon: "pause",
@@ -38,24 +40,26 @@ const BREAK = {
 const RESUME = { ...START, label: "Resume", action: resume };
 const FINISH = { label: "Finish", icon: "stop", action: finish };
 const NO_FINISH = { ...FINISH, isDisabled: true };
-const REST = { label: "Rest", icon: "cafe", action: startRest };
+const REST = { label: "Rest", icon: "mug", action: startRest };
 const SKIP_REST = {
   label: "Skip rest",
   word: "Skip",
-  icon: "play-skip-forward",
+  icon: "skip",
   action: stopRest,
 };
 
-// Made once, so that Start doesn't wait for it to be drawn again.
-const SETUP_CONTROL = (
-  <RoundControl
-    label="Timer setup"
-    word="Setup"
-    icon="options"
-    size={SIDE_SIZE}
-    onPress={() => openSheet("TimerSetup")}
-  />
-);
+// Kept as it is, so that Start doesn't wait for it to be drawn again.
+const SetupControl = memo(function SetupControl({ size }) {
+  return (
+    <RoundControl
+      label="Timer setup"
+      word="Setup"
+      icon="sliders"
+      size={size}
+      onPress={() => openSheet("TimerSetup")}
+    />
+  );
+});
 
 /** At zero Break turns into Start again by itself, and a finger on its way can't stop in time. */
 function ZeroGuard() {
@@ -76,24 +80,25 @@ function controlsFor(phase, hasJustEnded) {
   return hasJustEnded ? [START_AGAIN, REST] : [START, NO_FINISH];
 }
 
-export default function Controls() {
+/** The three controls, in their sizes. */
+export default function Controls({ main: mainSize, side: sideSize, gap }) {
   const [{ action: mainAction, ...main }, { action: sideAction, ...side }] =
     controlsFor(useDialPhase(), useJustEnded());
   return (
-    <View style={styles.row}>
-      {SETUP_CONTROL}
+    <View style={[styles.row, { gap }]}>
+      <SetupControl size={sideSize} />
       <RoundControl
         {...main}
-        size={MAIN_SIZE}
+        size={mainSize}
         pressesOnRelease
         onPress={() => mainAction()}
       />
-      <RoundControl {...side} size={SIDE_SIZE} onPress={() => sideAction()} />
+      <RoundControl {...side} size={sideSize} onPress={() => sideAction()} />
       {ZERO_GUARD}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "center", flexDirection: "row", gap: SPACING.section },
+  row: { alignItems: "center", flexDirection: "row" },
 });

@@ -1,49 +1,35 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
-import { CORNERS } from "../../constants/corners";
 import { PIXEL_SIZES } from "../../constants/typography";
 import { useDialPhase } from "../../hooks/SceneScreen/useDial";
-import { useTodayStore } from "../../stores/sessions/todayStore";
-import { useProfileStore } from "../../stores/settings/profileStore";
 import Words from "../../ui/Words";
 import DialRing from "./DialRing";
 import Digits from "./Digits";
+import Glass from "./pixels/Glass";
 import SetPips from "./SetPips";
+import TodayTotal from "./TodayTotal";
 
+// Words take the paler `ink`, which lets the dial's glass be thin.
+const FOCUS = { color: COLORS.focus, ink: COLORS.paleFocus };
+const PAUSE = { color: COLORS.fire, ink: COLORS.paleFire };
 const PHASES = {
-  ready: { title: "Ready", color: COLORS.text },
-  focus: { title: "Focusing", color: COLORS.focus },
-  break: { title: "On a break", color: COLORS.fire },
-  breakOver: { title: "Break is over", color: COLORS.fire },
-  rest: { title: "Resting", color: COLORS.fire },
-  restOver: { title: "Rest is over", color: COLORS.fire },
+  ready: { title: "Ready", color: COLORS.text, ink: COLORS.brightText },
+  focus: { title: "Focusing", ...FOCUS },
+  break: { title: "On a break", ...PAUSE },
+  breakOver: { title: "Break is over", ...PAUSE },
+  rest: { title: "Resting", ...PAUSE },
+  restOver: { title: "Rest is over", ...PAUSE },
 };
 
-function TodayMinutes({ style }) {
-  const { isKnown, minutes, isNight } = useTodayStore();
-  const goalMinutes = useProfileStore((profile) => profile.goalMinutes);
-  return (
-    <Words
-      kind="tag"
-      testID={isKnown ? "today-minutes" : undefined}
-      color={isNight ? COLORS.goal : COLORS.text}
-      maxFontSizeMultiplier={1.1}
-      accessibilityHint="Today, against your goal"
-      style={style}
-    >
-      {isKnown ? `${minutes} / ${goalMinutes} min` : " "}
-    </Words>
-  );
-}
-
 function Title({ style }) {
-  const { title, color } = PHASES[useDialPhase()];
+  const { title, ink } = PHASES[useDialPhase()];
   return (
     <Words
       kind="tag"
       aria-live="polite"
-      color={color}
+      color={ink}
       maxFontSizeMultiplier={1.1}
       style={style}
     >
@@ -56,26 +42,30 @@ function Ring({ size }) {
   return <DialRing size={size} color={PHASES[useDialPhase()].color} />;
 }
 
+function lineSizeIn(size) {
+  if (size > 190) return PIXEL_SIZES.heading;
+  return size > 138 ? PIXEL_SIZES.tag : PIXEL_SIZES.small;
+}
+
 /** Each part follows the timer by itself, so a tap redraws only those that change. */
-export default function Dial({ size }) {
-  const lineStyle = size > 190 && styles.largerLine;
+function Dial({ size }) {
+  const lineStyle = { fontSize: lineSizeIn(size) };
   return (
-    <View style={[styles.dial, { width: size, height: size }]}>
+    <View testID="dial" style={[styles.dial, { width: size, height: size }]}>
+      <Glass height={size} color={COLORS.pane} rim={COLORS.rim} />
       <Ring size={size} />
-      <Title style={lineStyle} />
+      <Title style={[lineStyle, styles.title]} />
       <Digits dialSize={size} />
-      <TodayMinutes style={lineStyle} />
+      <TodayTotal lineStyle={lineStyle} style={styles.total} />
       <SetPips dialSize={size} />
     </View>
   );
 }
 
+export default memo(Dial);
+
 const styles = StyleSheet.create({
-  dial: {
-    alignItems: "center",
-    backgroundColor: COLORS.glass,
-    borderRadius: CORNERS.round,
-    justifyContent: "center",
-  },
-  largerLine: { fontSize: PIXEL_SIZES.heading },
+  dial: { alignItems: "center", justifyContent: "center" },
+  title: { bottom: "65%", position: "absolute" },
+  total: { position: "absolute", top: "64%" },
 });

@@ -1,42 +1,51 @@
 import { StyleSheet } from "react-native";
 
 import { COLORS } from "../../constants/colors";
-import { CORNERS } from "../../constants/corners";
-import Icon from "../../ui/Icon";
+import { SPACING } from "../../constants/spacing";
+import { PIXEL_SIZES } from "../../constants/typography";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
+import Glass from "./pixels/Glass";
+import { Glyph } from "./pixels/shapes";
 
-/** `fill` makes it the bright main control. */
+const ROOMY = 76;
+const CRAMPED = 60;
+
+/** `fill` makes it the bright main control. A small one shows its `shortWord`. */
 export default function RoundControl({
   label,
   word = label,
+  shortWord = word,
   icon,
   size,
   fill,
   ...props
 }) {
-  const plainColor = props.isDisabled ? COLORS.line : COLORS.text;
+  const plainColor = props.isDisabled ? COLORS.spent : COLORS.text;
   const color = fill ? COLORS.textOnBright : plainColor;
+  const shown = size < ROOMY ? shortWord : word;
   return (
     <Touchable
       label={label}
       meaning={label}
       secondTap="ignored"
-      style={[
-        styles.control,
-        { width: size, height: size, backgroundColor: fill ?? COLORS.glass },
-      ]}
+      style={[styles.control, { width: size, height: size }]}
       {...props}
     >
-      <Icon name={icon} size={fill ? 32 : 24} color={color} />
+      <Glass
+        height={size}
+        color={fill}
+        rim={fill ? COLORS.textOnBright : COLORS.faintRim}
+      />
+      <Glyph name={icon} cell={size < ROOMY ? 2 : 3} color={color} />
       <Words
         kind="tag"
         color={color}
         numberOfLines={1}
         allowFontScaling={false}
-        style={word.length > 8 && styles.longWord}
+        style={(shown.length > 8 || size < CRAMPED) && styles.smallWord}
       >
-        {word}
+        {shown}
       </Words>
     </Touchable>
   );
@@ -45,9 +54,9 @@ export default function RoundControl({
 const styles = StyleSheet.create({
   control: {
     alignItems: "center",
-    borderRadius: CORNERS.round,
+    gap: SPACING.hair,
     justifyContent: "center",
     opacity: 1,
   },
-  longWord: { fontSize: 16.5 },
+  smallWord: { fontSize: PIXEL_SIZES.small },
 });

@@ -1,34 +1,47 @@
 import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
-import { CORNERS } from "../../constants/corners";
-import { SPACING, TOUCH_TARGET } from "../../constants/spacing";
+import { SPACING } from "../../constants/spacing";
+import { PIXEL_SIZES } from "../../constants/typography";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { openPage } from "../../stores/navigation/navigationStore";
-import GlyphButton from "../../ui/GlyphButton";
+import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
 import Dispensable from "../shared/faults/Dispensable";
+import Glass from "./pixels/Glass";
+import { Glyph } from "./pixels/shapes";
 
-const PAGES = {
-  Records: "stats-chart",
-  Camps: "bonfire",
-  Settings: "settings-sharp",
-};
+const PAGES = { Records: "bars", Camps: "tent", Settings: "gear" };
+// What "12 working · 30 here today" needs at its full size.
+const ROOMY_PLACE = 210;
 
 /** `Company` shows the camp's name with who is working there, once it has loaded. */
-export default function SceneHeader({ Company }) {
+export default function SceneHeader({ Company, height, placeWidth }) {
   const campName = useAccountStore(({ camp }) => camp?.name);
+  const isTight = placeWidth < ROOMY_PLACE;
   const name = (
-    <Words kind="tag" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-      {campName ?? "Your meadow"}
-    </Words>
+    <>
+      <Glass height={height} />
+      <Words kind="tag" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {campName ?? "Your meadow"}
+      </Words>
+    </>
   );
-  const place = <View style={styles.place}>{name}</View>;
+  const placeStyle = [
+    styles.place,
+    isTight && styles.tightPlace,
+    { height, maxWidth: placeWidth },
+  ];
+  const place = <View style={placeStyle}>{name}</View>;
   return (
     <View style={styles.header}>
       {Company && campName ? (
         <Dispensable fallback={place}>
-          <Company campName={campName} style={styles.place}>
+          <Company
+            campName={campName}
+            style={placeStyle}
+            lineStyle={isTight && styles.tightLine}
+          >
             {name}
           </Company>
         </Dispensable>
@@ -36,33 +49,36 @@ export default function SceneHeader({ Company }) {
         place
       )}
       <View style={styles.pages}>
-        {Object.entries(PAGES).map(([page, icon]) => (
-          <GlyphButton
+        <Glass height={height} />
+        {Object.entries(PAGES).map(([page, glyph]) => (
+          <Touchable
             key={page}
             label={page}
-            icon={icon}
             onPress={() => openPage(page)}
-          />
+            style={styles.page}
+          >
+            <Glyph name={glyph} color={COLORS.text} />
+          </Touchable>
         ))}
       </View>
     </View>
   );
 }
 
-const glass = { backgroundColor: COLORS.glass, borderRadius: CORNERS.round };
-
 const styles = StyleSheet.create({
   header: {
+    alignSelf: "stretch",
     flexDirection: "row",
-    gap: SPACING.small,
     justifyContent: "space-between",
+    pointerEvents: "box-none",
   },
   place: {
-    ...glass,
     flexShrink: 1,
-    height: TOUCH_TARGET,
     justifyContent: "center",
     paddingHorizontal: SPACING.large,
   },
-  pages: { ...glass, flexDirection: "row", paddingHorizontal: SPACING.hair },
+  tightPlace: { paddingHorizontal: SPACING.medium },
+  tightLine: { fontSize: PIXEL_SIZES.small },
+  pages: { flexDirection: "row" },
+  page: { alignItems: "center", justifyContent: "center" },
 });

@@ -8,7 +8,7 @@ export function sceneSize({ width, height }) {
   return { width, height: Math.max(height, SMALLEST_STAGE.height) };
 }
 
-/** Scrolls a Scene that `isCramped`, as in split screen, beginning with its controls in view. */
+/** Scrolls a Scene that `isCramped`, as in the smallest split screen, beginning with its controls in view. */
 export default function SceneWindow({ isCramped, children }) {
   const scroller = useRef(null);
   const showControls = () => scroller.current?.scrollToEnd({ animated: false });

@@ -10,7 +10,7 @@ function lookOf(index, { done, isFocusing }) {
   return index === done && isFocusing ? styles.present : styles.toCome;
 }
 
-/** A pip for each session of the set, at the foot of the dial. With no set under way there are none. */
+/** A pip for each session of the set, at the head of the dial. With no set under way there are none. */
 export default function SetPips({ dialSize }) {
   const pips = usePips();
   // A new set's pips come a moment after the tap, which needn't wait for them.
@@ -24,7 +24,7 @@ export default function SetPips({ dialSize }) {
       aria-label={describeSet(pips)}
       accessible
       testID="set-pips"
-      style={[styles.row, { bottom: dialSize * 0.135, gap: side / 2 }]}
+      style={[styles.row, { top: dialSize * 0.14, gap: side / 2 }]}
     >
       {Array.from({ length: pips.size }, (_, index) => (
         <View key={index} style={[shape, lookOf(index, pips)]} />

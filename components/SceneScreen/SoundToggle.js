@@ -2,22 +2,31 @@ import { StyleSheet } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { useAmbientSound } from "../../hooks/SceneScreen/useAmbientSound";
-import GlyphButton from "../../ui/GlyphButton";
+import Touchable from "../../ui/Touchable";
+import GlassPill from "./pixels/GlassPill";
+import { Glyph } from "./pixels/shapes";
 
 /** Turns the scene's sounds on and off. They play only while this is mounted. */
-export default function SoundToggle({ style }) {
+export default function SoundToggle() {
   const { isOn, toggle } = useAmbientSound();
   return (
-    <GlyphButton
+    <Touchable
       label="Ambient sound"
-      icon={isOn ? "volume-medium" : "volume-mute"}
-      color={isOn ? COLORS.goal : COLORS.text}
       isChosen={isOn}
       secondTap="ignored"
       onPress={toggle}
-      style={[styles.glass, style]}
-    />
+      style={styles.target}
+    >
+      <GlassPill isRound color={COLORS.pane}>
+        <Glyph
+          name={isOn ? "sound" : "silence"}
+          color={isOn ? COLORS.paleGoal : COLORS.brightText}
+        />
+      </GlassPill>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ glass: { backgroundColor: COLORS.glass } });
+const styles = StyleSheet.create({
+  target: { alignItems: "center", justifyContent: "center" },
+});

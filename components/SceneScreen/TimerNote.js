@@ -50,7 +50,7 @@ function JustDone() {
   );
 }
 
-function AlertOffer() {
+function AlertOffer({ isTight }) {
   const hasAsked = useTimerStore(({ hasAskedForAlerts }) => hasAskedForAlerts);
   const lacksPermission = useAlertsStore(
     ({ permission }) => permission && permission !== "granted",
@@ -66,7 +66,7 @@ function AlertOffer() {
       style={styles.line}
     >
       <Chip icon="notifications" color={COLORS.fire}>
-        Alert me at zero
+        {!isTight && "Alert me at zero"}
       </Chip>
     </Touchable>
   );
@@ -113,13 +113,13 @@ function RestDone() {
   );
 }
 
-function Countdown() {
+function Countdown({ isTight }) {
   const isCountdown = useDial(() => currentSession()?.mode === "remaining");
   const hasTapSettled = useActivityStore(({ hasSession }) => hasSession);
   if (!isCountdown || !hasTapSettled) return null;
   return (
     <>
-      <AlertOffer />
+      <AlertOffer isTight={isTight} />
       <AddMinutes />
     </>
   );
@@ -134,12 +134,12 @@ const NOTES = {
   restOver: RestDone,
 };
 
-/** The line above the controls, which goes with the dial's phase. */
-export default function TimerNote() {
+/** The line above the controls, which goes with the dial's phase. Where room `isTight`, the alert's offer is only a bell. */
+export default function TimerNote({ isTight }) {
   const Note = NOTES[useDialPhase()];
   return (
     <View style={styles.line}>
-      <Note />
+      <Note isTight={isTight} />
     </View>
   );
 }

@@ -76,6 +76,7 @@ export const TIMER = fieldsDocument(
       v.object({ id: v.string(), startedAt: v.number(), place: v.number() }),
     ),
     hasAskedForAlerts: v.boolean(),
+    seenHints: v.array(v.string()),
   },
   {
     lastEnded: null,
@@ -85,6 +86,7 @@ export const TIMER = fieldsDocument(
     upNext: null,
     unattended: [],
     hasAskedForAlerts: false,
+    seenHints: [],
   },
 );
 

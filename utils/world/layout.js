@@ -6,7 +6,7 @@ const SHORTEST_STAGE = CLEARING.bottom - CLEARING.top + 3;
 const SMALLEST_PIXEL = 1.5;
 
 // From the bottom of the clearing to the top of the sun's lowest arc.
-const SHORTEST_SCENE = CLEARING.bottom + 125;
+const SHORTEST_SCENE = CLEARING.bottom + 124;
 
 // Of any room to spare, the rest goes to the lake and the mountains.
 const SPARE_ROOM_BELOW = { share: 0.15, most: 4 };
@@ -49,7 +49,9 @@ export function fitWorld({ width, height, stage, deviceScale }) {
     bottom: Math.ceil((height - origin.y) / pixel),
     stageTop: Math.ceil((stage.top - origin.y) / pixel),
     underHeader: Math.ceil((headerBottom - origin.y) / pixel),
-    dialRadius: stage.dialSize / 2 / pixel,
+    dialRadius: stage.dial.size / 2 / pixel,
+    dialX: (stage.dial.x - width / 2) / pixel,
+    hasClearFoot: stage.shape !== "tall",
   };
 }
 

@@ -84,7 +84,7 @@ test("the sun only moves right, stays on screen under the header, and is seldom 
     expect(Math.min(...places.map(({ y }) => y))).toBeGreaterThan(
       stage.headerTop + 44,
     );
-    const radius = stage.dialSize / 2;
+    const radius = stage.dial.size / 2;
     expect(
       places.filter(
         ({ x, y }) => Math.hypot(x, y - stage.top + radius) < radius,

@@ -3,12 +3,12 @@ import { Pressable, StyleSheet, Text, View } from "react-native";
 
 import { SHEETS } from "../../../assets/scene/sheets";
 import { COLORS } from "../../../constants/colors";
-import { CORNERS } from "../../../constants/corners";
 import { CLEARING } from "../../../constants/meadow";
 import { SPACING, TOUCH_TARGET } from "../../../constants/spacing";
 import { PIXEL_FONT, PIXEL_SIZES } from "../../../constants/typography";
 import FirePicture from "../../shared/pictures/FirePicture";
 import SheetFrames from "../../shared/pictures/SheetFrames";
+import GlassPill from "../pixels/GlassPill";
 
 const SCREENS_PER_LOOK = 0.8;
 
@@ -20,14 +20,14 @@ function EdgeButton({ label, isLeft, onPress, children }) {
       onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <View style={[styles.chip, isLeft && styles.leftChip]}>
+      <GlassPill style={[styles.chip, isLeft && styles.leftChip]}>
         {children}
         <SheetFrames
           sheet={SHEETS.arrow}
           pixel={2}
           style={isLeft && styles.mirrored}
         />
-      </View>
+      </GlassPill>
     </Pressable>
   );
 }
@@ -37,7 +37,7 @@ function EdgeButtons({
   side,
   count,
   isFireThisWay,
-  layout: { origin, pixel, halfWidth },
+  layout: { origin, pixel, halfWidth, hasClearFoot },
   glideBy,
   glideTo,
 }) {
@@ -47,7 +47,9 @@ function EdgeButtons({
       style={[
         styles.column,
         isLeft ? styles.left : styles.right,
-        { height: origin.y + CLEARING.top * pixel },
+        hasClearFoot
+          ? styles.atFoot
+          : { height: origin.y + CLEARING.top * pixel },
       ]}
     >
       {isFireThisWay && (
@@ -89,6 +91,8 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     pointerEvents: "box-none",
   },
+  // The dial and the controls fill a short window's sky.
+  atFoot: { bottom: 0 },
   left: { left: SPACING.tight, alignItems: "flex-start" },
   right: { right: SPACING.tight, alignItems: "flex-end" },
   button: {
@@ -97,16 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   pressed: { opacity: 0.7 },
-  chip: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.tight,
-    height: 30,
-    paddingHorizontal: SPACING.small,
-    borderRadius: CORNERS.round,
-    backgroundColor: COLORS.glass,
-  },
+  chip: { gap: SPACING.tight, paddingHorizontal: SPACING.small },
   leftChip: { flexDirection: "row-reverse" },
   mirrored: { transform: [{ scaleX: -1 }] },
   count: {

@@ -1,0 +1,40 @@
+import { use } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../../constants/spacing";
+import { ArtPixel } from "./ArtPixel";
+import Glass from "./Glass";
+
+const HEIGHT = 30;
+
+/** A low row of things on glass. One that `isRound` holds only an icon. */
+export default function GlassPill({
+  color,
+  rim,
+  isRound,
+  style,
+  children,
+  ...props
+}) {
+  const pixel = use(ArtPixel);
+  const height = Math.round(HEIGHT / pixel) * pixel;
+  const width = isRound ? { width: height } : styles.padded;
+  return (
+    <View style={[styles.pill, { height }, width, style]} {...props}>
+      <Glass height={height} color={color} rim={rim} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignItems: "center",
+    flexDirection: "row",
+    flexShrink: 1,
+    gap: SPACING.tight + SPACING.hair,
+    justifyContent: "center",
+    maxWidth: "100%",
+  },
+  padded: { paddingHorizontal: SPACING.medium },
+});
