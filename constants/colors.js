@@ -21,13 +21,13 @@ export const COLORS = {
   strip: "#b6d5da",
   veil: "rgba(255, 255, 255, 0.1)",
   // Dark enough that light text keeps 4.5:1 over the palest sky.
-  glass: "rgba(5, 44, 64, 0.8)",
+  glass: "rgba(4, 44, 70, 0.83)",
   // The dial's thinner glass, on which only brightText and the pale inks keep it.
-  pane: "rgba(4, 52, 84, 0.73)",
+  pane: "rgba(0, 55, 102, 0.74)",
   paleFocus: "#b8f4fb",
   paleFire: "#ffe7ad",
   paleGoal: "#b5f7df",
-  rim: "rgba(255, 255, 255, 0.45)",
+  rim: "rgba(255, 255, 255, 0.3)",
   faintRim: "rgba(255, 255, 255, 0.2)",
   spent: "#5b909c",
   unlit: "rgba(255, 255, 255, 0.18)",

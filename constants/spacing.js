@@ -9,4 +9,5 @@ export const SPACING = {
 };
 
 export const TOUCH_TARGET = 44;
+export const CHIP_HEIGHT = 30;
 export const READING_WIDTH = 560;

@@ -1,5 +1,8 @@
 import { PIXEL_GLYPHS } from "../constants/pixelGlyphs";
 
+// A true circle of few pixels has a nub on each side.
+const FULLNESS = 0.2;
+
 /**
  * The corner of a circle `diameter` pixels wide, as steps from its top down.
  * A step's edge lies `inset` pixels in, from row `top` to row `bottom`.
@@ -8,9 +11,11 @@ export function cornerSteps(diameter) {
   const radius = diameter / 2;
   const steps = [];
   for (let row = 0; row < radius; row++) {
-    const reach = Math.sqrt(radius ** 2 - (radius - row - 0.5) ** 2);
+    const reach = Math.sqrt(
+      (radius + FULLNESS) ** 2 - (radius - row - 0.5) ** 2,
+    );
     const inset = Math.round(radius - reach);
-    if (inset === 0) break;
+    if (inset <= 0) break;
     if (steps.at(-1)?.inset === inset) steps.at(-1).bottom++;
     else steps.push({ inset, top: row, bottom: row + 1 });
   }

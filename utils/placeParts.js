@@ -1,8 +1,9 @@
-import { SPACING, TOUCH_TARGET } from "../constants/spacing";
+import { CLEARING } from "../constants/meadow";
+import { CHIP_HEIGHT, SPACING, TOUCH_TARGET } from "../constants/spacing";
 import { rowWidth } from "./stage";
 
 // A chip's target is taller than the chip.
-const CHIP_MARGIN = 6;
+const CHIP_MARGIN = (TOUCH_TARGET - CHIP_HEIGHT) / 2;
 
 /** Moves points onto the art's pixel grid. Sizes are an even count of pixels, so that a middle is on it too. */
 function gridOf({ pixel, origin }) {
@@ -56,6 +57,7 @@ export function placeParts({ size, insets, stage, layout, noticesHeight = 0 }) {
   const controls = placeControls(stage.controls, grid);
   const dialRight = dial.left + dial.size;
   const underDial = dial.top + dial.size - CHIP_MARGIN;
+  const clearingTop = layout.origin.y + CLEARING.top * layout.pixel;
   const noteTop = controls.top - TOUCH_TARGET;
 
   const header = { top, left, right: isTall ? right : right + height, height };
@@ -72,7 +74,13 @@ export function placeParts({ size, insets, stage, layout, noticesHeight = 0 }) {
     sound: { right, top: isTall ? noticesEnd : top },
     notices: isTall ? { left, right, top: top + height } : foot,
     hint: isTall
-      ? { left, right, top: grid.y(underDial + TOUCH_TARGET) }
+      ? {
+          left,
+          right,
+          top: grid.y(
+            Math.min(underDial + TOUCH_TARGET, clearingTop - CHIP_HEIGHT),
+          ),
+        }
       : { ...foot, bottom: foot.bottom + noticesHeight },
     subject:
       shape === "small"

@@ -1,4 +1,4 @@
-import { SPACING, TOUCH_TARGET } from "../constants/spacing";
+import { CHIP_HEIGHT, SPACING, TOUCH_TARGET } from "../constants/spacing";
 import { clamp } from "./world/layout";
 
 /** In less room than this, as in a much zoomed browser, the Scene scrolls. */
@@ -7,8 +7,7 @@ export const SMALLEST_STAGE = { width: 300, height: 320 };
 const SHORTEST_TALL = 500;
 const NARROWEST_WIDE = 600;
 const CONTROLS = { main: 84, side: 68, gap: SPACING.section };
-const SMALL_CONTROLS = { main: 64, side: 54, gap: SPACING.tight };
-const SUBJECT_HEIGHT = 30;
+const SMALL_CONTROLS = { main: 64, side: 52, gap: SPACING.hair };
 
 /** The width of the three controls in their row. */
 export function rowWidth({ main, side, gap }) {
@@ -43,7 +42,7 @@ function tallStage({ width, height }, insets) {
 function wideStage({ width, height }, insets) {
   const headerTop = insets.top + SPACING.tight;
   const size = clamp((height - insets.top - insets.bottom) * 0.385, 132, 180);
-  const top = headerTop + size + SUBJECT_HEIGHT;
+  const top = headerTop + size + CHIP_HEIGHT;
   const sizes = {
     ...(width >= 760 && top - headerTop >= 176 ? CONTROLS : SMALL_CONTROLS),
     gap: SPACING.small,

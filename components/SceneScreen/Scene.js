@@ -14,7 +14,7 @@ import Dial from "./Dial";
 import MeadowStill from "./MeadowStill";
 import { ArtPixel } from "./pixels/ArtPixel";
 import SceneHeader from "./SceneHeader";
-import SceneWindow, { sceneSize } from "./SceneWindow";
+import SceneWindow from "./SceneWindow";
 import TimerNote from "./TimerNote";
 
 function ScreenAwake() {
@@ -52,7 +52,7 @@ export default function Scene({
   Hint,
   Notices = StorageNotice,
 }) {
-  const room = useStage(sceneSize);
+  const room = useStage();
   const { size, stage, layout, isCramped } = room;
   const [hasWorld, setHasWorld] = useState(false);
   const [noticesHeight, setNoticesHeight] = useState(0);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
-import { PIXEL_SIZES } from "../../constants/typography";
+import { TEXT_SIZES } from "../../constants/typography";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { openPage } from "../../stores/navigation/navigationStore";
 import Touchable from "../../ui/Touchable";
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
   },
   tightPlace: { paddingHorizontal: SPACING.medium },
-  tightLine: { fontSize: PIXEL_SIZES.small },
+  tightLine: { fontSize: TEXT_SIZES.small },
   pages: { flexDirection: "row" },
   page: { alignItems: "center", justifyContent: "center" },
 });

@@ -2,14 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import { SMALLEST_STAGE } from "../../utils/stage";
 
-/** The Scene's size in a window. */
-export function sceneSize({ width, height }) {
-  return {
-    width: Math.max(width, SMALLEST_STAGE.width),
-    height: Math.max(height, SMALLEST_STAGE.height),
-  };
-}
-
 /** Scrolls a Scene that `isCramped`, as in a zoomed browser. A ScrollView would add to the first download. */
 export default function SceneWindow({ isCramped, children }) {
   return (

@@ -86,7 +86,7 @@ test("the second half of a double tap can't answer the dialog that the first ope
 
 test("in a window too small for it, the Scene scrolls", async () => {
   for (const viewport of [
-    { width: 568, height: 320 },
+    { width: 568, height: 240 },
     { width: 195, height: 422 },
   ]) {
     const phone = await open({ viewport });

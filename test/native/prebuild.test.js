@@ -66,6 +66,20 @@ test("iOS starts React Native from a scene", () => {
   assert.doesNotMatch(delegate, /startReactNative/);
 });
 
+test("phones stay upright, and tablets may turn", () => {
+  const turns = (key) =>
+    read("ios/FocusCamp/Info.plist")
+      .match(new RegExp(`<key>${key}</key>\\s*<array>(.*?)</array>`, "s"))[1]
+      .match(/Landscape/g)?.length ?? 0;
+  assert.equal(turns("UISupportedInterfaceOrientations"), 0);
+  assert.equal(turns("UISupportedInterfaceOrientations~ipad"), 2);
+
+  // Android 16 lets a tablet turn whatever the manifest says, unless the app opts out.
+  const manifest = read("android/app/src/main/AndroidManifest.xml");
+  assert.match(manifest, /android:screenOrientation="portrait"/);
+  assert.doesNotMatch(manifest, /ALLOW_RESTRICTED_RESIZABILITY/);
+});
+
 test("iOS lets the alert at zero through Focus", () => {
   assert.match(
     read("ios/FocusCamp/FocusCamp.entitlements"),

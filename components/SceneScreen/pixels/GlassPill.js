@@ -1,11 +1,9 @@
 import { use } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "../../../constants/spacing";
+import { CHIP_HEIGHT, SPACING } from "../../../constants/spacing";
 import { ArtPixel } from "./ArtPixel";
 import Glass from "./Glass";
-
-const HEIGHT = 30;
 
 /** A low row of things on glass. One that `isRound` holds only an icon. */
 export default function GlassPill({
@@ -17,7 +15,7 @@ export default function GlassPill({
   ...props
 }) {
   const pixel = use(ArtPixel);
-  const height = Math.round(HEIGHT / pixel) * pixel;
+  const height = Math.round(CHIP_HEIGHT / pixel) * pixel;
   const width = isRound ? { width: height } : styles.padded;
   return (
     <View style={[styles.pill, { height }, width, style]} {...props}>
