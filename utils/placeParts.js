@@ -4,6 +4,7 @@ import { rowWidth } from "./stage";
 
 // A chip's target is taller than the chip.
 const CHIP_MARGIN = (TOUCH_TARGET - CHIP_HEIGHT) / 2;
+const HINT_WIDTH = 290;
 
 /** Moves points onto the art's pixel grid. Sizes are an even count of pixels, so that a middle is on it too. */
 function gridOf({ pixel, origin }) {
@@ -66,6 +67,21 @@ export function placeParts({ size, insets, stage, layout, noticesHeight = 0 }) {
       ? dial.left - SPACING.small
       : size.width - header.right - 3 * TOUCH_TARGET - SPACING.small;
   const foot = { left, right, bottom: insets.bottom + SPACING.tight };
+
+  function hintPlace() {
+    if (isTall) {
+      const lowest = clearingTop - CHIP_HEIGHT;
+      return {
+        left,
+        right,
+        top: grid.y(Math.min(underDial + TOUCH_TARGET, lowest)),
+      };
+    }
+    return dial.left - left >= HINT_WIDTH
+      ? { left, top: grid.y(top + height + SPACING.small) }
+      : { ...foot, bottom: foot.bottom + noticesHeight };
+  }
+
   return {
     header,
     placeWidth: placeEnd - left,
@@ -73,15 +89,7 @@ export function placeParts({ size, insets, stage, layout, noticesHeight = 0 }) {
     controls,
     sound: { right, top: isTall ? noticesEnd : top },
     notices: isTall ? { left, right, top: top + height } : foot,
-    hint: isTall
-      ? {
-          left,
-          right,
-          top: grid.y(
-            Math.min(underDial + TOUCH_TARGET, clearingTop - CHIP_HEIGHT),
-          ),
-        }
-      : { ...foot, bottom: foot.bottom + noticesHeight },
+    hint: hintPlace(),
     subject:
       shape === "small"
         ? { left: dialRight - SPACING.medium, top: noteTop }

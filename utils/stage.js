@@ -83,7 +83,8 @@ function smallStage({ width, height }, insets) {
       top: top - SPACING.hair - SMALL_CONTROLS.main,
     },
     top,
-    bottom: insets.bottom,
+    // At this scale the front row's name tags hang a little below the clearing.
+    bottom: insets.bottom + SPACING.hair,
   };
 }
 

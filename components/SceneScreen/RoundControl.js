@@ -9,7 +9,7 @@ import Glass from "./pixels/Glass";
 import { Glyph } from "./pixels/shapes";
 
 const ROOMY = 76;
-const CRAMPED = 60;
+const CRAMPED = 65;
 
 /** `fill` makes it the bright main control. A small one shows its `shortWord`. */
 export default function RoundControl({
