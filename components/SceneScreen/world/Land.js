@@ -16,7 +16,8 @@ import { fadeMs } from "./motion";
 import Strips from "./Strips";
 
 // Tiles are mounted this far ahead, so that they have loaded before a pan shows them.
-const LOOKAHEAD = 80;
+// Any further, and a phone would hold three tiles in memory instead of two.
+const LOOKAHEAD = 30;
 
 /** The stretch of meadow around the view. */
 function Land({
