@@ -4,7 +4,7 @@ import { formatCount } from "./format";
 export const STEP_WORDS = {
   lanterns: { name: "Lanterns", news: "Lanterns now light the bridge" },
   bunting: { name: "Bunting", news: "The bunting is up" },
-  bench: { name: "A bench", news: "There’s a bench by the lake" },
+  bench: { name: "A bench", news: "There’s a bench by the stream" },
   vegetables: { name: "A vegetable patch", news: "A vegetable patch is dug" },
   jetty: { name: "A jetty", news: "The canoe has a jetty" },
   beehives: { name: "Beehives", news: "Bees have moved in" },
