@@ -40,7 +40,8 @@ function sheetsIn(season, light) {
       ),
     ]),
     ["fringe", develop(fringe(season), colorsIn(light, []))],
-    ["backdrop", backdrop(season, light)],
+    // What is far off can have softer edges, in less than half the memory.
+    ["backdrop", { ...backdrop(season, light), storedScale: 4 }],
   ];
 }
 
