@@ -166,3 +166,32 @@ test("the operator's commands reset a password and grant a right", async () => {
     },
   );
 });
+
+test("hiding and suspension take sparks with them, until they are undone", async () => {
+  const { owner, offender, footprint } = await campWithOffender();
+  const { footprint: ownersLog } = await owner.addLog();
+  await offender.ask(`PUT /firewood/${ownersLog.id}/spark`);
+  await owner.ask(`PUT /firewood/${footprint.id}/spark`);
+  async function namesKnownTo(author) {
+    const { footprints } = await author.ask("GET /me/footprints");
+    const { sparks } = await author.ask("GET /me/sparks");
+    return [...footprints[0].sparks, ...sparks].map(
+      (spark) => spark.displayName,
+    );
+  }
+
+  await moderate("Hide a comment", footprint.id);
+  assert.deepEqual(await namesKnownTo(offender), []);
+  await assertRefused(
+    owner.send(`PUT /firewood/${footprint.id}/spark`),
+    404,
+    "footprint_not_found",
+  );
+  await moderate("Suspend an account", offender.id);
+  assert.deepEqual(await namesKnownTo(owner), []);
+  await moderate("Suspend an account", offender.id, { isUndo: true });
+  assert.deepEqual(await namesKnownTo(owner), ["Rude", "Rude"]);
+  await moderate("Hide a name", offender.id);
+  const hidden = animalName(offender.profile.animal);
+  assert.deepEqual(await namesKnownTo(owner), [hidden, hidden]);
+});

@@ -128,6 +128,23 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
     await (await north.api.asMember(member).connect()).sees(owner);
   });
 
+  test("a spark sent to two servers at once is one spark, and reaches its author on either", async (t) => {
+    const { east, west, owner, member, socket } = await campAcrossTwo(t);
+    const { footprint } = await member.addLog();
+    const route = `/firewood/${footprint.id}/spark`;
+    const phones = [owner, west.api.asMember(owner)];
+    await Promise.all(
+      [...phones, ...phones].map(({ ask }) => ask(`PUT ${route}`)),
+    );
+    const { spark } = await socket.hears("spark:new");
+    assert.deepEqual(await member.ask("GET /me/sparks"), { sparks: [spark] });
+    await east.api
+      .asMember(member)
+      .ask("POST /me/sparks/told", { ids: [spark.id] });
+    await socket.hears("sparks:changed");
+    assert.equal(socket.all("spark:new").length, 1);
+  });
+
   test("servers refuse as busy while PostgreSQL is away, and catch up once it is back", async (t) => {
     const { east, west, owner, member, watcher, socket } =
       await campAcrossTwo(t);
@@ -160,7 +177,8 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
     });
     const member = await old.api.register({ timeZone: noonZone() });
     await member.join(camp);
-    await member.addLog();
+    const { footprint } = await member.addLog();
+    await owner.ask(`PUT /firewood/${footprint.id}/spark`);
     await member.ask("POST /blocks", { userId: owner.id });
     await member.ask("POST /reports", {
       targetType: "camp",

@@ -80,9 +80,9 @@
     <main>
       <h1>Delete your Focus Camp account</h1>
       <p>
-        This removes your profile, memberships, footprints, blocks, owner right
-        and synced sessions from this server. Records on your phone stay there
-        until you choose Erase local data in Settings.
+        This removes your profile, memberships, footprints, sparks, blocks,
+        owner right and synced sessions from this server. Records on your phone
+        stay there until you choose Erase local data in Settings.
       </p>
       <form method="post">
         <label
