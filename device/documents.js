@@ -1,4 +1,5 @@
 // Versioned, validated documents (see rules/storage/storedData) on top of plain storage.
+import { CAMP_LOGS_PREFIX } from "../rules/storage/logNames";
 import {
   isStandby,
   originOf,
@@ -101,12 +102,16 @@ export async function listDocuments() {
   return namesAmong(await listKeys());
 }
 
-/** Removes every document, all or none. */
-export async function eraseDocuments() {
-  const names = await listDocuments();
-  await updateTexts([], () =>
+/** Removes the named documents, all or none. */
+export function removeDocuments(names) {
+  return updateTexts([], () =>
     Object.fromEntries(names.map((name) => [PREFIX + name, null])),
   );
+}
+
+/** Removes every document, all or none. */
+export async function eraseDocuments() {
+  await removeDocuments(await listDocuments());
   newerNames.clear();
 }
 
@@ -122,12 +127,15 @@ export function onNewerData(listener) {
   return () => newerDataListeners.delete(listener);
 }
 
+function comesAndGoes(name) {
+  return name.startsWith(SET_ASIDE_PREFIX) || name.startsWith(CAMP_LOGS_PREFIX);
+}
+
 /** Tells of { names, wereErased } when another tab changes documents. */
 export function onDocumentsChanged(listener) {
   return onChangeElsewhere(({ keys, hasRemovals }) => {
     const names = namesAmong(keys);
-    const wereErased =
-      hasRemovals && names.some((name) => !name.startsWith(SET_ASIDE_PREFIX));
+    const wereErased = hasRemovals && !names.every(comesAndGoes);
     if (wereErased) newerNames.clear();
     listener({
       names: names.map((name) => (isStandby(name) ? originOf(name) : name)),

@@ -3,6 +3,7 @@ import { NativeModules } from "react-native";
 
 export const ALERT_CHANNEL = "alerts";
 export const QUIET_CHANNEL = "quiet-alerts";
+export const REMINDER_CHANNEL = "log-reminder";
 export const STATUS_CHANNEL = "running-session";
 export const ACTION_TITLES = {
   startAgain: "Start again",
@@ -41,6 +42,12 @@ export function prepareNotifee() {
         name: "Alerts while the app chimes",
         importance: library.AndroidImportance.HIGH,
         vibration: true,
+      },
+      {
+        id: REMINDER_CHANNEL,
+        name: "Log reminder",
+        importance: library.AndroidImportance.LOW,
+        vibration: false,
       },
       {
         id: STATUS_CHANNEL,

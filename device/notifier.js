@@ -10,6 +10,7 @@ import {
   notifee,
   prepareNotifee,
   QUIET_CHANNEL,
+  REMINDER_CHANNEL,
   STATUS_CHANNEL,
 } from "./notifee";
 
@@ -28,7 +29,17 @@ function triggerTimeOf(time) {
 
 function notificationOf(
   text,
-  { id, title, actions = [], sessionId = "", isUrgent, isQuiet },
+  {
+    id,
+    title,
+    actions = [],
+    sessionId = "",
+    isUrgent,
+    isQuiet,
+    isSilent,
+    at,
+    lapsesAt,
+  },
   android,
 ) {
   return {
@@ -45,10 +56,13 @@ function notificationOf(
         pressAction: { id: action },
       })),
       ...(isUrgent && { category: library.AndroidCategory.ALARM }),
+      ...(isSilent && { channelId: REMINDER_CHANNEL }),
+      ...(lapsesAt && { timeoutAfter: lapsesAt - at }),
       ...android,
     },
     ios: {
-      ...(!isQuiet && { sound: "default" }),
+      ...(!isQuiet && !isSilent && { sound: "default" }),
+      ...(isSilent && { interruptionLevel: "passive" }),
       ...(isUrgent && { interruptionLevel: "timeSensitive" }),
       ...(actions.length > 0 && { categoryId: categoryOf(actions) }),
     },
@@ -85,8 +99,9 @@ async function ignoreIfNotPermitted(error) {
 }
 
 /**
- * Shows an alert at once. `details` is { id, title, actions?, sessionId?, isUrgent?, isQuiet? }.
+ * Shows an alert at once. `details` is { id, title, actions?, sessionId?, isUrgent?, isQuiet?, isSilent? }.
  * An urgent one asks to pass Focus and Do Not Disturb, and a quiet one has no sound.
+ * A silent one neither sounds, vibrates nor lights the screen.
  */
 export async function showNow(text, details) {
   if (!notifee) return;

@@ -36,14 +36,14 @@ export async function requestPermission() {
 /** A page can't open the browser's settings. */
 export const openPermissionSettings = null;
 
-/** Shows an alert at once. `details` is { id, title, isQuiet? }. */
-export async function showNow(text, { id, title, isQuiet }) {
+/** Shows an alert at once. `details` is { id, title, isQuiet?, isSilent? }. */
+export async function showNow(text, { id, title, isQuiet, isSilent }) {
   if (!isAllowed()) return;
   const options = {
     body: text,
     tag: id,
     renotify: true,
-    silent: isQuiet || null,
+    silent: isQuiet || isSilent || null,
     icon: "/favicon.ico",
   };
   try {
@@ -64,13 +64,14 @@ async function deliverAt(time, text, details) {
     if (pending.get(details.id) !== alert) return;
   } while (Date.now() < time);
 
-  showNewsInTab(details.title);
+  if (Date.now() >= details.lapsesAt) return;
+  if (!details.isSilent) showNewsInTab(details.title);
   await showNow(text, details);
 }
 
 /**
  * Sets an alert for an instant, in place of any pending one with the same id.
- * It shows in the tab's title too.
+ * Unless silent, it shows in the tab's title too. One slept through until it `lapsesAt` is dropped.
  */
 export async function scheduleAt(time, text, details) {
   deliverAt(time, text, details).catch(console.warn);

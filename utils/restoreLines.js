@@ -26,6 +26,8 @@ export function restoreLines({ profile, preferences, ...result }) {
   const taken = profile.taken.filter((name) => name !== "goalMinutes");
   return [
     `Added ${sessions(result.count)}`,
+    result.logCount > 0 &&
+      `Added ${formatCount(result.logCount, "meadow log")}.`,
     result.updatedCount > 0 && `Updated ${sessions(result.updatedCount)}.`,
     result.unchangedCount > 0 &&
       `You already had ${sessions(result.unchangedCount)}.`,

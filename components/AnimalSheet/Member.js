@@ -60,7 +60,7 @@ function Progress({ member }) {
 export default function Member({ userId, footprint: tapped }) {
   const { fire, footprints } = useFire();
   // Today's list is live, so a footprint that is hidden meanwhile goes from here too.
-  const isLive = footprints && tapped?.campDate === fire.fireDate;
+  const isLive = fire && footprints && tapped?.campDate === fire.fireDate;
   const footprint = isLive
     ? footprints.find(({ id }) => id === tapped.id)
     : tapped;

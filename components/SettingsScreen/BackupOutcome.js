@@ -24,8 +24,9 @@ const TASKS = {
   backUp: {
     doing: "Backing up",
     failure: ["Couldn’t back up", FREE_SOME_SPACE],
-    done: ({ count }) => [
+    done: ({ count, logCount }) => [
       `Backup ready, with ${sessions(count)}`,
+      logCount > 0 && `It has your ${formatCount(logCount, "meadow log")} too.`,
       ONLY_IF_SAVED,
     ],
   },

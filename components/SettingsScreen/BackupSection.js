@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 import { useBackupStore } from "../../stores/backup/backupStore";
 import { restore } from "../../stores/backup/restoreBackup";
 import { backUp, exportCsv } from "../../stores/backup/shareRecords";
+import { readSoloLogs } from "../../stores/nights/soloLogs";
 import { countUnsyncedSessions } from "../../stores/sessions/wholeHistory";
 import Button from "../../ui/Button";
 import ButtonRow from "../../ui/ButtonRow";
@@ -35,14 +36,15 @@ export default function BackupSection() {
 
   async function askToErase() {
     const unsyncedCount = await countUnsyncedSessions().catch(() => null);
-    setQuestion({ unsyncedCount });
+    const logs = await readSoloLogs().catch(() => null);
+    setQuestion({ unsyncedCount, logCount: logs?.length ?? null });
   }
 
   return (
     <HeadedSection title="Your data">
       <Words kind="small">
-        A backup is one file with your sessions, profile, presets and settings.
-        Restoring adds to what is here, and removes nothing.
+        A backup is one file with your sessions, meadow logs, profile, presets
+        and settings. Restoring adds to what is here, and removes nothing.
       </Words>
       <BackupAdvice />
       <ButtonRow>

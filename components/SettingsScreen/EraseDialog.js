@@ -5,14 +5,24 @@ import Words from "../../ui/Words";
 import { formatCount } from "../../utils/format";
 import LooseEnds from "./LooseEnds";
 
+function existNowhereElse(count, noun) {
+  return `${formatCount(count, noun)} ${count === 1 ? "exists" : "exist"} nowhere else, unless you have made a backup.`;
+}
+
+function describeLogLoss(count) {
+  if (count === null)
+    return "Meadow logs exist nowhere else, and will be lost.";
+  return existNowhereElse(count, "meadow log");
+}
+
 function describeLoss(count) {
   if (count === null) return "Sessions that no account has will be lost.";
   if (count === 0) return "No session exists only on this phone.";
-  return `${formatCount(count, "session")} ${count === 1 ? "exists" : "exist"} nowhere else, unless you have made a backup.`;
+  return existNowhereElse(count, "session");
 }
 
-/** `unsyncedCount` is null if storage couldn't tell. */
-export default function EraseDialog({ unsyncedCount, onClose }) {
+/** A count is null if storage couldn't tell. */
+export default function EraseDialog({ unsyncedCount, logCount, onClose }) {
   const isSignedIn = useAccountStore(({ accountId }) => accountId !== null);
   const aboutAccount = isSignedIn
     ? " You will be signed out. Your account keeps what it has, and signing in brings that back."
@@ -33,6 +43,11 @@ export default function EraseDialog({ unsyncedCount, onClose }) {
       <Words kind="strong" isCentered>
         {describeLoss(unsyncedCount)}
       </Words>
+      {logCount !== 0 && (
+        <Words kind="strong" isCentered>
+          {describeLogLoss(logCount)}
+        </Words>
+      )}
       <LooseEnds fate="Whatever can’t be sent now is lost." />
     </ConfirmDialog>
   );

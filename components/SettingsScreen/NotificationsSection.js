@@ -16,6 +16,11 @@ const KINDS = {
     detail: "At zero, and when a break is over",
   },
   goalReached: { label: "Goal reached", detail: "When night falls" },
+  logReminder: {
+    label: "Log reminder",
+    detail:
+      "Silently, before your day ends, if night has come and you have added no log",
+  },
   fireLit: {
     label: "Fire lit",
     detail:

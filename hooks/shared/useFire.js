@@ -8,6 +8,7 @@ import { useFireStore } from "../../stores/firewood/fireStore";
 import { useTodayStore } from "../../stores/sessions/todayStore";
 import { useClockStore } from "../../stores/timer/clockStore";
 import { useIsOffline } from "./useIsOffline";
+import { useMeadowFire } from "./useMeadowFire";
 
 const NONE = [];
 
@@ -24,7 +25,7 @@ export function useUnblocked(footprints) {
   );
 }
 
-/** The camp's `fire` (null without a camp), today's `footprints` (null until known) and the `newLogs`. */
+/** The camp's `fire` (null in the meadow), today's `footprints` (null until known) and the `newLogs`. */
 export function useFire() {
   const camp = useAccountStore((account) => account.camp);
   const live = useFireStore();
@@ -38,14 +39,16 @@ export function useFire() {
       camp !== null &&
       dateAt(now, camp.timeZone) > lastKnown.fireDate,
   );
-  return {
+  const campFire = {
     fire: isOld ? { ...lastKnown, fireLevel: 0, logCount: 0 } : lastKnown,
     footprints: useUnblocked(isLive && !isOld ? live.footprints : null),
     newLogs: isLive ? live.newLogs : NONE,
   };
+  const meadowFire = useMeadowFire();
+  return camp ? campFire : meadowFire;
 }
 
-/** "open" when a log can be added, or why not: noCamp, added, offline or daytime. */
+/** "open" when a log can be added, or why not: added, daytime, or in a camp offline. */
 export function useFirewoodState() {
   const isInCamp = useAccountStore(({ camp }) => camp !== null);
   const isOffline = useIsOffline();
@@ -53,9 +56,9 @@ export function useFirewoodState() {
   const hasAdded = useClockStore(({ today }) =>
     hasAddedLog(lastLogDate, today),
   );
+  const hasAddedAlone = useMeadowFire().footprints.length > 0;
   const isNight = useTodayStore((today) => today.isNight);
-  if (!isInCamp) return "noCamp";
-  if (hasAdded) return "added";
-  if (isOffline) return "offline";
+  if (isInCamp ? hasAdded : hasAddedAlone) return "added";
+  if (isInCamp && isOffline) return "offline";
   return isNight ? "open" : "daytime";
 }

@@ -11,6 +11,7 @@ import {
 } from "../input/fields.js";
 import { mapFields } from "../input/fieldTables.js";
 import { asStored } from "../input/text.js";
+import { SoloLogSchema } from "../nights/ownLogs.js";
 import { SETTINGS_ENTRIES } from "../settings/settings.js";
 import { isGroup } from "../storage/fieldPaths.js";
 import { BACKUP_MIGRATIONS } from "../storage/migrations.js";
@@ -69,6 +70,7 @@ const BackupSchema = v.object({
     }),
     {},
   ),
+  soloLogs: v.nullish(v.array(SoloLogSchema, NOT_A_LIST), []),
   setAside: v.nullish(v.array(SetAsideSchema, NOT_A_LIST), []),
   sessions: v.custom(Array.isArray, NOT_A_LIST),
   events: v.array(v.looseObject({ sessionId: IdSchema }), NOT_A_LIST),
@@ -120,7 +122,7 @@ function checkKind(file) {
 
 /**
  * Checks a whole backup and gives { exportedAt, profile, presets, settings,
- * sessions, setAside }, or throws a BackupError. Sessions without a zone take `timeZone`.
+ * sessions, soloLogs, setAside }, or throws a BackupError. Sessions without a zone take `timeZone`.
  * In a long file, `onProgress(fraction)` is awaited now and then.
  */
 export async function readBackup(text, { timeZone, onProgress }) {
@@ -139,7 +141,7 @@ export async function readBackup(text, { timeZone, onProgress }) {
     abortEarly: true,
   });
   if (issues) throw new BackupError(describeIssues(issues));
-  const { exportedAt, profiles, presets, settings } = output;
+  const { exportedAt, profiles, presets, settings, soloLogs } = output;
   const sessions = await readSessions(output, { timeZone, onProgress });
   const setAside = output.setAside.filter(belongsInBackup);
   return {
@@ -148,6 +150,7 @@ export async function readBackup(text, { timeZone, onProgress }) {
     presets,
     settings,
     sessions,
+    soloLogs,
     setAside,
   };
 }

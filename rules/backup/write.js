@@ -73,6 +73,7 @@ export function writeBackup({
   profile,
   preferences,
   parts,
+  soloLogs = [],
   setAside = [],
   now,
 }) {
@@ -93,6 +94,7 @@ export function writeBackup({
     ],
     presets: preferences.presets,
     settings: datedFields(preferences, settingNames, PREFERENCES.datedPaths),
+    soloLogs,
     setAside: [
       ...setAside.filter(belongsInBackup),
       ...parts.flatMap((part) => part.setAside),

@@ -18,6 +18,7 @@ export const SETTINGS_ENTRIES = {
     sessionEnd: v.boolean(),
     fireLit: v.boolean(),
     goalReached: v.boolean(),
+    logReminder: v.boolean(),
   }),
   keepsScreenAwake: v.boolean(),
   playsChime: v.boolean(),
@@ -28,7 +29,12 @@ export const SETTINGS_ENTRIES = {
 export const DEFAULT_SETTINGS = {
   setup: DEFAULT_SETUP,
   suppliedPresets: SUPPLIED_PRESETS,
-  notifications: { sessionEnd: true, fireLit: true, goalReached: true },
+  notifications: {
+    sessionEnd: true,
+    fireLit: true,
+    goalReached: true,
+    logReminder: true,
+  },
   keepsScreenAwake: true,
   playsChime: true,
   playsAmbience: false,

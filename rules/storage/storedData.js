@@ -101,6 +101,7 @@ export const ACCOUNT = fieldsDocument(
     blocked: v.array(v.looseObject({ userId: v.string() })),
     draftComment: v.string(),
     logAttempt: v.nullable(v.object({ id: v.string(), date: DateSchema })),
+    lastLogDate: v.nullable(DateSchema),
     otherRecords: v.nullable(
       v.object({
         accounts: v.array(
@@ -122,8 +123,16 @@ export const ACCOUNT = fieldsDocument(
     blocked: [],
     draftComment: "",
     logAttempt: null,
+    lastLogDate: null,
     otherRecords: null,
   },
+);
+
+/** A copy of the last few nights' solo logs. Their months are in rules/nights/ownLogs. */
+export const MEADOW = fieldsDocument(
+  "meadow",
+  { recentLogs: v.array(v.looseObject({ id: v.string(), date: DateSchema })) },
+  { recentLogs: [] },
 );
 
 /** The `months` that hold sessions which the server hasn't got, and those `uncounted` by the meadow: null for all. */

@@ -9,6 +9,7 @@ import {
   stateOf,
   zeroOf,
 } from "../sessions/session.js";
+import { endOfDayAt } from "../time/memberDay.js";
 import { MINUTE } from "../time/units.js";
 import { isComplete, SET_LIMITS } from "./sets.js";
 import { turnsAhead } from "./turns.js";
@@ -16,9 +17,14 @@ import { turnsAhead } from "./turns.js";
 const END_IDS = { focus: "session-end", break: "break-end" };
 const PLACES = Array.from({ length: SET_LIMITS.max }, (_, index) => index + 1);
 
+// Focus that runs past the day's end can bring a second night.
+const REMINDER_IDS = { tonight: "log-reminder", next: "log-reminder-next" };
+const REMINDER_LEAD = 30 * MINUTE;
+
 export const ALERT_IDS = [
   ...Object.values(END_IDS),
   "goal",
+  ...Object.values(REMINDER_IDS),
   ...PLACES.flatMap((place) =>
     Object.values(END_IDS).map((id) => `${id}-${place}`),
   ),
@@ -44,14 +50,19 @@ function focusReached(stretches, { since, needed }) {
   return null;
 }
 
-function goalAlert(stretches, today, now) {
+// When the focus ahead brings night, before the day's end and after it.
+function nightsAhead(stretches, today, now) {
   const goal = today.goalMinutes * MINUTE;
   const needed = goal - today.focusTime;
-  const tonight = needed > 0 && focusReached(stretches, { since: now, needed });
-  const reached =
-    tonight && tonight.at <= today.endsAt
-      ? tonight
-      : focusReached(stretches, { since: today.endsAt, needed: goal });
+  const reached = needed > 0 && focusReached(stretches, { since: now, needed });
+  return {
+    hasFallen: needed <= 0,
+    tonight: reached && reached.at <= today.endsAt ? reached : null,
+    next: focusReached(stretches, { since: today.endsAt, needed: goal }),
+  };
+}
+
+function goalAlert({ tonight, next }, today) {
   return {
     id: "goal",
     setting: "goalReached",
@@ -59,8 +70,38 @@ function goalAlert(stretches, today, now) {
     text: `You reached today's goal of ${today.goalMinutes} min.`,
     actions: [],
     isUrgent: false,
-    ...reached,
+    ...(tonight ?? next),
   };
+}
+
+// A night that falls later than the usual time is reminded of as it falls.
+function logReminder(id, nightAt, lapsesAt) {
+  const at = Math.max(lapsesAt - REMINDER_LEAD, nightAt);
+  return (
+    at < lapsesAt && {
+      id,
+      setting: "logReminder",
+      at,
+      lapsesAt,
+      title: "Tonight’s log is waiting",
+      text: "You earned it. Add it to the fire before your day ends.",
+      isSilent: true,
+    }
+  );
+}
+
+function logReminders({ hasFallen, tonight, next }, today) {
+  return [
+    !today.hasLog &&
+      (hasFallen || tonight) &&
+      logReminder(REMINDER_IDS.tonight, tonight?.at ?? 0, today.endsAt),
+    next &&
+      logReminder(
+        REMINDER_IDS.next,
+        next.at,
+        endOfDayAt(today.endsAt, today.calendar),
+      ),
+  ].filter(Boolean);
 }
 
 function focusEndWords({ session }, rest) {
@@ -116,17 +157,19 @@ function breakAlert(session) {
 }
 
 /**
- * The alerts { id, at, title, text, actions, isUrgent, sessionId } still to come,
- * up to the end of an automatic run.
+ * The alerts { id, at, title, text, actions, isUrgent, isSilent, sessionId }
+ * still to come, up to the end of an automatic run.
  * Only a timer running out is urgent enough to break into Do Not Disturb.
- * `today` is { focusTime, goalMinutes, endsAt }; `allowed` holds the switches.
+ * `today` is { focusTime, goalMinutes, endsAt, calendar, hasLog }; `allowed` holds the switches.
  */
 export function wantedAlerts({ session, timer, today, allowed, now }) {
   const turns = turnsAhead({ session, timer });
+  const nights = nightsAhead(focusAhead(session, turns), today, now);
   return [
     ...turns.map(turnEndAlert),
     ...(session ? [breakAlert(session)] : []),
-    goalAlert(focusAhead(session, turns), today, now),
+    goalAlert(nights, today),
+    ...logReminders(nights, today),
   ].filter(({ at, setting }) => at > now && allowed[setting]);
 }
 

@@ -18,6 +18,8 @@ import {
 import { countsFor, monthOf, shelve } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { reviewOtherRecords } from "../account/otherRecords";
+import { recoverSoloLogs } from "../nights/recoverSoloLogs";
+import { soloLogEdits } from "../nights/soloLogs";
 import { mapHistory } from "../sessions/wholeHistory";
 import { preferencesDocument } from "../settings/preferencesStore";
 import { profileDocument } from "../settings/profileStore";
@@ -69,7 +71,7 @@ async function merge(backup, isSignedIn) {
   const clock = readClock();
   const { now, today } = clock;
   const lived = isSignedIn ? null : await findLivedDays(clock);
-  const merged = {};
+  const merged = { logCount: 0 };
 
   function mergeSessions(shelves) {
     const held = Object.values(shelves).flat();
@@ -97,6 +99,7 @@ async function merge(backup, isSignedIn) {
     [
       [profileDocument, mergeProfile],
       [preferencesDocument, mergePreferences],
+      ...soloLogEdits(backup.soloLogs, (count) => (merged.logCount += count)),
     ],
   );
   return merged;
@@ -114,6 +117,7 @@ async function storeBackup(backup) {
   if (setAside.length > 0) {
     await addSetAside(setAside);
     await recoverSetAside();
+    await recoverSoloLogs();
   }
   const { added, updated, future } = sessions;
   const foreign = added.filter((session) => !countsFor(session, accountId));

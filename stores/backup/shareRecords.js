@@ -4,6 +4,7 @@ import { readUnusableTexts } from "../../device/setAside";
 import { backupPart, writeBackup } from "../../rules/backup/write";
 import { sessionsAsCsv } from "../../rules/sessions/sessionsCsv";
 import { useAccountStore } from "../account/accountStore";
+import { readSoloLogs } from "../nights/soloLogs";
 import { mapHistory } from "../sessions/wholeHistory";
 import { usePreferencesStore } from "../settings/preferencesStore";
 import { useProfileStore } from "../settings/profileStore";
@@ -14,6 +15,7 @@ export function backUp() {
   return runTask("backUp", async () => {
     const { now, today } = readClock();
     const parts = await mapHistory(null, backupPart, showProgress);
+    const soloLogs = await readSoloLogs();
     await shareFile({
       name: `focus-camp-backup-${today}.json`,
       mimeType: "application/json",
@@ -21,6 +23,7 @@ export function backUp() {
         profile: useProfileStore.getState(),
         preferences: usePreferencesStore.getState(),
         parts,
+        soloLogs,
         // Read after the history, which may have set more aside.
         setAside: await readUnusableTexts(),
         now,
@@ -30,7 +33,7 @@ export function backUp() {
       (sum, part) => sum + part.sessions.length + part.setAside.length,
       0,
     );
-    return { count };
+    return { count, logCount: soloLogs.length };
   });
 }
 

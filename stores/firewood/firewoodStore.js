@@ -12,6 +12,7 @@ import {
 import { createPerAccountStore } from "../account/perAccountStores";
 import { callApi } from "../api/callApi";
 import { ignoreApiError } from "../api/ignoreApiError";
+import { addSoloLog } from "../nights/soloLogs";
 import { syncToday } from "../sessions/syncStore";
 import { readClock, updateClock } from "../timer/clockStore";
 import { takeFireLevel, takeFootprint, useFireStore } from "./fireStore";
@@ -50,9 +51,16 @@ function describe({ code, message, details }) {
   return `The camp counts ${details.minutesLeft} min more until your night. Check the phone’s clock, and try again soon.`;
 }
 
-/** Adds today's log with a valid comment, counting the open sessions of `runningIds`. Resolves with whether this call added it. */
+function addInMeadow(comment) {
+  const isAdded = addSoloLog(comment);
+  if (isAdded) keepDraft("");
+  return isAdded;
+}
+
+/** Adds today's log, in the camp or the meadow, with a valid comment, counting the open sessions of `runningIds`. Resolves with whether this call added it. */
 export async function addFirewood(comment, runningIds) {
   if (useFirewoodStore.getState().isSending) return false;
+  if (!useAccountStore.getState().camp) return addInMeadow(comment);
   const { today } = readClock();
   const { logAttempt } = useAccountStore.getState();
   const id = logAttempt?.date === today ? logAttempt.id : newId();

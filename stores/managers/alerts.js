@@ -1,5 +1,7 @@
 // Sets the notifications anew after each change, and asks for leave to show them.
 import { vibrate } from "../../device/vibration";
+import { useAccountStore } from "../account/accountStore";
+import { useMeadowStore } from "../nights/meadowStore";
 import { useHistoryStore } from "../sessions/historyStore";
 import { usePreferencesStore } from "../settings/preferencesStore";
 import { useProfileStore } from "../settings/profileStore";
@@ -34,9 +36,14 @@ export function followAlerts() {
     useTimerStore,
     usePreferencesStore,
     useProfileStore,
+    useMeadowStore,
   ]) {
     store.subscribe(() => refreshAlerts());
   }
+  useAccountStore.subscribe(({ accountId, lastLogDate }, last) => {
+    if (accountId !== last.accountId || lastLogDate !== last.lastLogDate)
+      refreshAlerts();
+  });
   useTimerStore.subscribe(askAtFirstEnd);
   useAlertsStore.subscribe(askAtFirstEnd);
   useClockStore.subscribe(vibrateInsteadOfAlert);

@@ -2,6 +2,7 @@ import { followAccountChanges } from "./accountChanges";
 import { followCatchUp } from "./catchUp";
 import { followLocalChanges } from "./localChanges";
 import { followNetwork } from "./network";
+import { followNights } from "./nights";
 import { followOwnLog } from "./ownLog";
 import { followPresence } from "./presence";
 import { followRenamings } from "./renamings";
@@ -17,6 +18,7 @@ const MANAGERS = [
   followLocalChanges,
   followPresence,
   followOwnLog,
+  followNights,
   followRenamings,
 ];
 

@@ -1,10 +1,17 @@
 import { readDocuments } from "../../device/documents";
 import { storedAccount } from "../account/accountStore";
+import { storedMeadow } from "../nights/meadowStore";
 import { storedPreferences } from "../settings/preferencesStore";
 import { storedProfile } from "../settings/profileStore";
 import { storedTimer } from "../timer/timerStore";
 
-const STORES = [storedAccount, storedPreferences, storedProfile, storedTimer];
+const STORES = [
+  storedAccount,
+  storedPreferences,
+  storedProfile,
+  storedTimer,
+  storedMeadow,
+];
 
 /** Reads the stores' documents: all, or the named ones. */
 export async function loadStoredStores(names) {

@@ -10,6 +10,8 @@ import {
   wantedAlerts,
   wantedStatus,
 } from "../../rules/timer/alerts";
+import { useAccountStore } from "../account/accountStore";
+import { hasSoloLog, useMeadowStore } from "../nights/meadowStore";
 import { todayFocusTime } from "../sessions/todayStore";
 import { usePreferencesStore } from "../settings/preferencesStore";
 import { useProfileStore } from "../settings/profileStore";
@@ -34,6 +36,13 @@ let shownStatus;
 let lastDelivery = Promise.resolve();
 let isWaiting = false;
 
+function hasLogOn(date) {
+  return (
+    useAccountStore.getState().lastLogDate >= date ||
+    hasSoloLog(useMeadowStore.getState(), date)
+  );
+}
+
 function wantedNow() {
   // An alert that has just come due must vibrate before it is dropped from the list.
   const { now, ...calendar } = updateClock();
@@ -46,6 +55,8 @@ function wantedNow() {
       focusTime: todayFocusTime(),
       goalMinutes: useProfileStore.getState().goalMinutes,
       endsAt: endOfDayAt(now, calendar),
+      calendar,
+      hasLog: hasLogOn(calendar.today),
     },
     allowed: usePreferencesStore.getState().notifications,
     now,
@@ -111,9 +122,10 @@ export function checkAlertPermission() {
   return takePermission(notifier.readPermission());
 }
 
-/** Whether an alert has just come due, between two readings of the clock. */
+/** Whether an alert that isn't silent has just come due, between two readings of the clock. */
 export function hasAlertComeDue(since, now) {
   return scheduled.some(
-    ({ at }) => at > since && at <= now && now - at < STILL_NEWS,
+    ({ at, isSilent }) =>
+      !isSilent && at > since && at <= now && now - at < STILL_NEWS,
   );
 }

@@ -51,7 +51,12 @@ export const SAMPLE_SETTINGS = {
   suppliedPresets: [
     { id: "supplied-50", label: "Essay", focusMinutes: 50, breakMinutes: 10 },
   ],
-  notifications: { sessionEnd: false, fireLit: false, goalReached: false },
+  notifications: {
+    sessionEnd: false,
+    fireLit: false,
+    goalReached: false,
+    logReminder: false,
+  },
   keepsScreenAwake: false,
   playsChime: false,
   playsAmbience: true,
