@@ -1,3 +1,4 @@
+import NightsLink from "../components/RecordsScreen/NightsLink";
 import Records from "../components/RecordsScreen/Records";
 import RejectedNotice from "../components/RecordsScreen/RejectedNotice";
 import UndoNotice from "../components/RecordsScreen/UndoNotice";
@@ -9,6 +10,7 @@ export default function RecordsScreen() {
     <AppPage
       title="Records"
       hasOwnList
+      link={<NightsLink />}
       notices={
         <>
           <SyncNotice />

@@ -22,9 +22,10 @@ export function usePagePadding() {
   };
 }
 
-/** A page under its header. It scrolls, unless it `hasOwnList`. `notices` stay under the header. */
+/** A page under its header. It scrolls, unless it `hasOwnList`. `notices` stay under the header, and a `link` ends it. */
 export default function Page({
   title,
+  link,
   notices,
   hasOwnList,
   isInFront,
@@ -58,6 +59,7 @@ export default function Page({
           >
             {title}
           </Words>
+          {link && <View style={styles.link}>{link}</View>}
         </View>
         <View style={styles.notices}>{notices}</View>
         {hasOwnList ? (
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
     padding: SPACING.tight,
   },
   title: { flex: 1 },
+  link: { maxWidth: "50%" },
   notices: { gap: SPACING.tight, paddingHorizontal: SPACING.large },
   content: { gap: SPACING.section },
 });

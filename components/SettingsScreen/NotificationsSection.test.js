@@ -26,8 +26,8 @@ test("one that Android calls denied before any asking is asked for", () => {
   ).toBeOnTheScreen();
 });
 
-test("a granted one leaves only the three alerts and the chime", () => {
+test("a granted one leaves only the four alerts and the chime", () => {
   show("granted", true);
   expect(screen.queryByRole("button")).toBeNull();
-  expect(screen.getAllByRole("switch")).toHaveLength(4);
+  expect(screen.getAllByRole("switch")).toHaveLength(5);
 });

@@ -52,6 +52,7 @@ test("reaching zero with the app open doesn't cancel the alert that is due", asy
 });
 
 test("the goal has an alert, which follows the goal and its switch", async () => {
+  app.allowNotification("logReminder", false);
   app.changeSetup({ mode: "countUp" });
   await act(app.start, "09:00");
   expect(phone.pendingAlerts()).toEqual({ goal: tokyo("10:00") });

@@ -67,6 +67,7 @@ test("a whole automatic set runs with the app killed at each turn", async () => 
 test("every alert of a run is set at its start, the goal's too", async () => {
   await startWith(AUTOMATIC);
   expect(phone.pendingAlerts()).toEqual({
+    "log-reminder": tokyo("23:30"),
     "session-end": tokyo("09:25"),
     "break-end-1": tokyo("09:30"),
     "session-end-2": tokyo("09:55"),
