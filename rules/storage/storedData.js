@@ -102,6 +102,8 @@ export const ACCOUNT = fieldsDocument(
     draftComment: v.string(),
     logAttempt: v.nullable(v.object({ id: v.string(), date: DateSchema })),
     lastLogDate: v.nullable(DateSchema),
+    unsentSparks: v.record(v.string(), v.boolean()),
+    toldSparkIds: v.array(v.string()),
     otherRecords: v.nullable(
       v.object({
         accounts: v.array(
@@ -124,6 +126,8 @@ export const ACCOUNT = fieldsDocument(
     draftComment: "",
     logAttempt: null,
     lastLogDate: null,
+    unsentSparks: {},
+    toldSparkIds: [],
     otherRecords: null,
   },
 );

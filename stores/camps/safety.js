@@ -1,9 +1,11 @@
 import { setBlocked } from "../account/memberStore";
 import { callApi } from "../api/callApi";
+import { pruneSparks } from "../firewood/receivedSparks";
 
 export async function blockMember(userId) {
   const { blocks } = await callApi("POST /blocks", { body: { userId } });
   setBlocked(blocks);
+  pruneSparks();
 }
 
 export async function unblockMember(userId) {

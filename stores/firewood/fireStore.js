@@ -13,28 +13,35 @@ import { ignoreApiError } from "../api/ignoreApiError";
 import { oneAtATime } from "../api/oneAtATime";
 import { queryClient } from "../api/queryClient";
 import { usePreferencesStore } from "../settings/preferencesStore";
+import { expectFootprints } from "./sparkStore";
 
 const MOST_NEW_LOGS = 20;
 
 /**
  * `fire` is { fireLevel, fireDate, logCount, memberCount } for the camp
  * `campId`. `footprints` are today's, newest first, and null until fetched.
+ * `lastNight` is { date, wasLit, footprints }, and comes with them.
  * `newLogs` are the last that arrived live, oldest first.
  */
 export const useFireStore = createPerAccountStore(() => ({
   campId: null,
   fire: null,
   footprints: null,
+  lastNight: null,
   earlierDate: null,
   myDates: [],
   newLogs: [],
 }));
 
-export function fetchFootprints(campId, date) {
-  return callApi("GET /camps/:id/footprints", {
+/** A camp's footprints of a date. Without one, today's and last night's. */
+export async function fetchFootprints(campId, date) {
+  const takeSparked = expectFootprints();
+  const reply = await callApi("GET /camps/:id/footprints", {
     params: { id: campId },
-    query: { date },
+    query: date ? { date } : { include: "lastNight" },
   });
+  takeSparked([...reply.footprints, ...(reply.lastNight?.footprints ?? [])]);
+  return reply;
 }
 
 function withFootprints(footprints, more) {
@@ -45,7 +52,12 @@ function withFootprints(footprints, more) {
 export const refreshFootprints = oneAtATime(async () => {
   const { campId, newLogs: logsBefore } = useFireStore.getState();
   if (!campId) return;
-  const { footprints, earlierDate, myDates } = await fetchFootprints(campId);
+  const {
+    footprints,
+    lastNight = null,
+    earlierDate,
+    myDates,
+  } = await fetchFootprints(campId);
   useFireStore.setState((state) => {
     if (state.campId !== campId) return state;
     const arrivedMeanwhile = state.newLogs
@@ -53,6 +65,7 @@ export const refreshFootprints = oneAtATime(async () => {
       .reverse();
     return {
       footprints: withFootprints(footprints, arrivedMeanwhile),
+      lastNight,
       earlierDate,
       myDates,
     };

@@ -9,6 +9,8 @@ import {
 } from "../account/memberStore";
 import { callApi } from "../api/callApi";
 import { useConnectionStore } from "../api/connectionStore";
+import { refreshSparks, sendToldSparks } from "../firewood/receivedSparks";
+import { sendSparks } from "../firewood/sparkStore";
 import { checkIn } from "../presence/presenceStore";
 import { syncSessions } from "../sessions/syncStore";
 import { useClockStore } from "../timer/clockStore";
@@ -26,6 +28,8 @@ async function catchUp() {
         sendProfile().then(refreshMember).then(sendTimeZone),
         // An idle phone first learns whether another one is running a session.
         syncSessions().finally(() => currentSession() || checkIn()),
+        sendSparks(),
+        sendToldSparks().then(refreshSparks),
       ]);
     } else if (!useConnectionStore.getState().isServerReachable) {
       await callApi("GET /health");

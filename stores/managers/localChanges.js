@@ -1,7 +1,9 @@
-// Sends the server what changes on this phone: sessions and the profile.
-import { currentAccountId } from "../account/accountStore";
+// Sends the server what changes on this phone: sessions, the profile and sparks.
+import { currentAccountId, useAccountStore } from "../account/accountStore";
 import { sendProfile } from "../account/memberStore";
 import { ignoreApiError } from "../api/ignoreApiError";
+import { sendToldSparks } from "../firewood/receivedSparks";
+import { sendSparks } from "../firewood/sparkStore";
 import { checkIn } from "../presence/presenceStore";
 import { useHistoryStore } from "../sessions/historyStore";
 import { syncChanges } from "../sessions/syncStore";
@@ -24,7 +26,14 @@ function gathered(job) {
 export function followLocalChanges() {
   const syncSoon = gathered(syncChanges);
   const sendProfileSoon = gathered(sendProfile);
+  const sendSparksSoon = gathered(() =>
+    Promise.all([sendSparks(), sendToldSparks()]),
+  );
   return [
+    useAccountStore.subscribe(({ unsentSparks, toldSparkIds }) => {
+      if (Object.keys(unsentSparks).length + toldSparkIds.length > 0)
+        sendSparksSoon();
+    }),
     useHistoryStore.subscribe(({ localChanges }, last) => {
       if (localChanges !== last.localChanges) syncSoon();
     }),

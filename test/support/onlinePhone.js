@@ -38,6 +38,8 @@ function requireOnlineStores() {
     ...require("../../stores/camps/safety"),
     ...require("../../stores/firewood/fireStore"),
     ...require("../../stores/firewood/firewoodStore"),
+    ...require("../../stores/firewood/receivedSparks"),
+    ...require("../../stores/firewood/sparkStore"),
     ...require("../../stores/presence/presenceStore"),
     ...require("../../stores/sessions/historyStore"),
     ...require("../../stores/sessions/recordsStore"),
