@@ -1,10 +1,11 @@
 // The package's own component would put its font loader on the way to the first frame.
-import GLYPHS from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json";
 import { StyleSheet, Text } from "react-native";
 
 import { COLORS } from "../constants/colors";
 import { ICON_FONT } from "../constants/typography";
 import { textLine } from "../utils/textLine";
+// The font's whole table would add 13 kB of unused icons to the first download.
+import GLYPHS from "./iconCodes.json";
 
 /** An Ionicon as decoration: its neighbour or its button carries the name. */
 export default function Icon({ name, size = 22, color = COLORS.text }) {

@@ -28,7 +28,9 @@ function noteSeen(hint) {
 
 function useHintDue() {
   const createdAt = useProfileStore((profile) => profile.createdAt);
-  const hasNoLog = useMemberStore(({ lastLogDate }) => lastLogDate === null);
+  const hasNoLog = useMemberStore(
+    ({ isKnown, lastLogDate }) => isKnown && lastLogDate === null,
+  );
   const facts = {
     seen: useTimerStore(({ seenHints }) => seenHints),
     // Not the dial's phase, or the tap on Start would wait for this.

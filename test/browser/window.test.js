@@ -7,7 +7,7 @@ import { assertAccessible } from "./support/access.js";
 import { withServerAndPhones } from "./support/member.js";
 import { eventually } from "./support/phone.js";
 
-const { server, open, openAs } = withServerAndPhones();
+const { server, open, openAs } = withServerAndPhones({ at: tokyo("18:00") });
 
 for (const viewport of [
   { width: 844, height: 390 },
@@ -61,11 +61,9 @@ test("a newcomer hears of the goal and of Camps once, and nothing before Start",
 });
 
 test("a member's first night in a camp points to the fire", async () => {
-  const member = await server.api.register();
-  await member.buyRight();
-  await member.createCamp();
+  const { owner } = await server.api.campOf(1);
   const end = server.clock.now();
-  const phone = await openAs(member, {
+  const phone = await openAs(owner, {
     time: end,
     contents: { sessions: [sessionOf({ start: end - 61 * MINUTE, end })] },
   });
