@@ -1,6 +1,7 @@
 // The demo's camps and characters, all made up. `logs` of a camp's `size` members
 // have added firewood when the demo opens, and its first `earlyBirds` have worked and
-// gone. Its `past` is what it earned before today.
+// gone. Its `past` is what it earned before today, and `lastNight` of them left a line
+// yesterday.
 export const SAMPLE_CAMPS = [
   {
     name: "Pine Hollow",
@@ -9,6 +10,7 @@ export const SAMPLE_CAMPS = [
       "A sample camp, over a year old. Bring whatever needs doing, and stay for the fire.",
     size: 14,
     logs: 7,
+    lastNight: 4,
     past: { litNights: 400, totalLogs: 2600 },
   },
   {
@@ -18,6 +20,7 @@ export const SAMPLE_CAMPS = [
       "A quiet sample camp. Most of its authors wrote this morning, and have gone.",
     size: 9,
     logs: 3,
+    lastNight: 2,
     earlyBirds: 7,
     past: { litNights: 34, totalLogs: 196 },
   },
@@ -28,6 +31,16 @@ export const SAMPLE_CAMPS = [
     size: 6,
     logs: 1,
     past: { litNights: 7, totalLogs: 15 },
+  },
+  {
+    name: "Ember Glade",
+    purpose: "Evening classes",
+    description:
+      "A sample camp whose fire burned last night, and is still warm.",
+    size: 4,
+    logs: 0,
+    lastNight: 3,
+    past: { litNights: 13, totalLogs: 31 },
   },
   {
     name: "Café Compiler",
@@ -82,6 +95,10 @@ export const NAMES = [
   "Nutmeg",
   "Flint",
   "Ember",
+  "Cinder",
+  "Sedge",
+  "Damson",
+  "Wren",
 ];
 
 export const PURSUITS = [
@@ -105,4 +122,11 @@ export const COMMENTS = [
   "今日もおつかれさま",
   "Done before dark for once",
   "The hard part is behind me",
+];
+
+export const LAST_NIGHTS_COMMENTS = [
+  "Last one up. Goodnight, all",
+  "Nearly skipped it. Glad I didn’t",
+  "Left the kettle on for you",
+  "Rough day, small win",
 ];

@@ -5,10 +5,12 @@ import { SECOND } from "../../rules/time/units.js";
 import { usableZone } from "../../rules/time/zones.js";
 import { openDatabase } from "../../server/database/openDatabase.js";
 import { COMMENTS, NAMES, PURSUITS, SAMPLE_CAMPS } from "./cast.js";
+import { addLastNight } from "./lastNight.js";
 import { pick, registerSampleMember } from "./sampleMember.js";
 
 const OPENING_STATES = ["focus", "focus", "break", "focus", "idle", "focus"];
 const GOALS = [60, 45, 120, 90, 30];
+const SPARKERS_PER_CAMP = 3;
 const LOG_EVERY = 75 * SECOND;
 
 const nth = (choices, index) => choices[index % choices.length];
@@ -24,7 +26,7 @@ function profileOf(displayName, index) {
 
 async function pitchCamp(
   db,
-  { size, logs, earlyBirds = 0, past, ...fields },
+  { size, logs, earlyBirds = 0, lastNight, past, ...fields },
   members,
 ) {
   const [owner, ...others] = members;
@@ -42,6 +44,7 @@ async function pitchCamp(
   if (past)
     await db.updateTable("camps").set(past).where("id", "=", camp.id).execute();
   for (const member of others) await member.post(`/camps/${camp.id}/join`);
+  if (lastNight) await addLastNight(db, camp, members, lastNight);
   for (const [index, member] of members.slice(0, logs).entries()) {
     await member.addLog(nth(COMMENTS, index + size));
   }
@@ -72,6 +75,10 @@ export async function populateDemo(address, storage) {
   camps
     .flatMap(({ staying }) => staying)
     .forEach((member, index) => member.start(nth(OPENING_STATES, index)));
+  for (const { staying } of camps)
+    staying
+      .slice(0, SPARKERS_PER_CAMP)
+      .forEach((member, place) => member.answerLogs(place));
 
   // A log now and then in each lit camp, so that a visitor sees one being added.
   const logger = setInterval(() => {

@@ -17,6 +17,8 @@ const SECONDS_IN = {
   idle: [15, 40],
   away: [20, 60],
 };
+// Time for the log's ceremony to end.
+const FIRST_SPARK_AFTER = 6 * SECOND;
 const NEXT_STATES = {
   focus: ["break", "break", "idle"],
   break: ["focus"],
@@ -43,7 +45,7 @@ export async function registerSampleMember(address, profile) {
   const timeZone = noonZone();
   const http = axios.create({ baseURL: address, proxy: false });
   const post = async (path, body = {}) => (await http.post(path, body)).data;
-  const { token } = await post("/auth/register", {
+  const { token, profile: stored } = await post("/auth/register", {
     email: `${randomUUID()}@example.com`,
     password: randomUUID(),
     profile,
@@ -57,6 +59,7 @@ export async function registerSampleMember(address, profile) {
     at: Date.now(),
   };
   let socket, heartbeat, nextChange;
+  const sparkTimers = [];
 
   function checkIn(state = day.state) {
     day = {
@@ -115,11 +118,38 @@ export async function registerSampleMember(address, profile) {
     turnTo(state, between(0.2, 1));
   }
 
+  const spark = ({ id }) => http.put(`/firewood/${id}/spark`);
+
+  /** Once started, sparks campmates' logs: each of them soon in `place` 0, and fewer and later in the places after. */
+  function answerLogs(place) {
+    socket.on("fire:level", ({ footprint }) => {
+      if (!footprint || footprint.userId === stored.id) return;
+      if (Math.random() > 1 / (place + 1)) return;
+      const send = () =>
+        spark(footprint).catch(({ message }) =>
+          console.error(`A sample spark failed: ${message}`),
+        );
+      sparkTimers.push(
+        setTimeout(send, FIRST_SPARK_AFTER + place * between(10, 40) * SECOND),
+      );
+    });
+  }
+
   function stop() {
+    sparkTimers.forEach(clearTimeout);
     clearInterval(heartbeat);
     clearTimeout(nextChange);
     socket?.close();
   }
 
-  return { post, addLog, workAndGo, start, stop };
+  return {
+    profile: stored,
+    post,
+    addLog,
+    spark,
+    answerLogs,
+    workAndGo,
+    start,
+    stop,
+  };
 }

@@ -9,7 +9,8 @@ import {
   toCheckIn,
 } from "../../rules/presence/presence.js";
 import { dateAt } from "../../rules/time/calendar.js";
-import { SECOND } from "../../rules/time/units.js";
+import { DAY, SECOND, toIsoTime } from "../../rules/time/units.js";
+import { addSpark, findSpark } from "./sparkRoutes.js";
 import {
   addAccount,
   addCamp,
@@ -21,7 +22,8 @@ import {
 } from "./tables.js";
 
 // `comments` are the logs that its members add each day. The last `earlyBirds` of
-// them have always worked and gone already.
+// them have always worked and gone already. `lateComments` were left last night, by
+// whoever had added no log that day.
 const CAMPS = [
   {
     name: "Lantern Lake",
@@ -30,6 +32,7 @@ const CAMPS = [
     litNights: 400,
     totalLogs: 2600,
     comments: ["Finished the hard chapter", "Slow day, but I came"],
+    lateComments: ["Rough day, small win", "Last one up. Goodnight, all"],
   },
   {
     name: "Early Pines",
@@ -39,6 +42,15 @@ const CAMPS = [
     litNights: 34,
     totalLogs: 196,
     comments: ["Done before the kettle boiled"],
+  },
+  {
+    name: "Owl Hours",
+    purpose: "For those who work late",
+    size: 4,
+    litNights: 12,
+    totalLogs: 28,
+    comments: [],
+    lateComments: ["Left the fire warm for you", "One more page, then bed"],
   },
   { name: "Essay Orchard", purpose: "Writing", size: 3, comments: [] },
   {
@@ -54,6 +66,8 @@ const BEAT = 20 * SECOND;
 // What a member does on each beat. On null they are away.
 const ROUTINE = [...Array(7).fill("focus"), "break", "break", "idle", null];
 const GOAL_MINUTES = 60;
+// How long after a visitor's log each of a camp's first members sparks it.
+const SPARK_DELAYS = [6 * SECOND, 90 * SECOND];
 
 function addActor(tables, script, now) {
   const place = tables.accounts.length;
@@ -71,11 +85,22 @@ function addActor(tables, script, now) {
 /** Tables with the sample camps in them. */
 export function sampleTables(now) {
   const tables = emptyTables();
-  for (const { size, earlyBirds = 0, comments, ...fields } of CAMPS) {
+  for (const {
+    size,
+    earlyBirds = 0,
+    comments,
+    lateComments = [],
+    ...fields
+  } of CAMPS) {
     const actors = Array.from({ length: size }, (_, index) =>
       addActor(
         tables,
-        { comment: comments[index], isEarlyBird: index >= size - earlyBirds },
+        {
+          comment: comments[index],
+          lateComment: lateComments[index],
+          sparkDelay: SPARK_DELAYS[index],
+          isEarlyBird: index >= size - earlyBirds,
+        },
         now,
       ),
     );
@@ -106,16 +131,37 @@ function wanderIn(tables, actor, now) {
   if (camp) moveTo(tables, actor, camp.id, now);
 }
 
+function addDailyLog(tables, actor, comment, at) {
+  const date = dateAt(at, actor.timeZone);
+  if (!comment || hasAddedLog(actor.lastLogDate, date)) return;
+  const minutesThatDay = GOAL_MINUTES + actor.script.place * 4;
+  addFootprint(
+    tables,
+    actor,
+    { date, comment, minutesThatDay, goalMinutes: GOAL_MINUTES },
+    at,
+  );
+}
+
+function answerVisitors(tables, actor, now) {
+  const { sparkDelay } = actor.script;
+  if (!sparkDelay) return;
+  const dueBy = toIsoTime(now - sparkDelay);
+  for (const { id } of tables.accounts.filter(({ script }) => !script)) {
+    const log = tables.footprints.find(({ userId }) => userId === id);
+    const isDue = log?.campId === actor.campId && log.createdAt <= dueBy;
+    if (isDue && !findSpark(log, actor.id)) addSpark(tables, log, actor, now);
+  }
+}
+
 function act(tables, actor, now) {
   const { place, comment, isEarlyBird } = actor.script;
   const state = ROUTINE[(Math.floor(now / BEAT) + place * 3) % ROUTINE.length];
   const minutes = (comment ? GOAL_MINUTES : 0) + place * 4;
   const today = dateAt(now, actor.timeZone);
 
-  if (comment && !hasAddedLog(actor.lastLogDate, today)) {
-    const log = { date: today, comment, minutesThatDay: minutes };
-    addFootprint(tables, actor, { ...log, goalMinutes: GOAL_MINUTES }, now);
-  }
+  addDailyLog(tables, actor, comment, now);
+  answerVisitors(tables, actor, now);
 
   if (isEarlyBird) {
     actor.seenDate = today;
@@ -133,9 +179,13 @@ function act(tables, actor, now) {
   actor.checkIn = toCheckIn({ state, todayMinutes, isLeaving: !state }, now);
 }
 
-/** Has each scripted member work, rest, come, go and add their log, as the time says. */
+/** Has each scripted member work, rest, come, go, add their log and spark a visitor's, as the time says. */
 export function playScript(tables, now) {
-  for (const actor of tables.accounts.filter(({ script }) => script)) {
+  const actors = tables.accounts.filter(({ script }) => script);
+  // Before today's, since footprints are kept newest first.
+  for (const actor of actors)
+    addDailyLog(tables, actor, actor.script.lateComment, now - DAY);
+  for (const actor of actors) {
     if (!actor.campId) wanderIn(tables, actor, now);
     if (actor.campId) act(tables, actor, now);
   }

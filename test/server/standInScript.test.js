@@ -81,3 +81,34 @@ test("what is kept across a restart is enough for tonight's log", async () => {
     [owner.id, 60],
   );
 });
+
+test("the late camp has embers every morning, and its members spark a visitor's log", async () => {
+  const { stranger, register, clock } = openDemo();
+  const visitor = await register();
+  const {
+    camps: [camp],
+  } = await stranger.ask("GET /camps", { query: { q: "owl hours" } });
+  await visitor.ask("POST /camps/:id/join", camp);
+  for (const days of [0, 1, 5]) {
+    clock.time += days * DAY;
+    const { fireLevel, lastNight } = await visitor.ask(
+      "GET /camps/:id/footprints",
+      {
+        id: camp.id,
+        query: { include: "lastNight" },
+      },
+    );
+    assert.deepEqual(
+      [fireLevel, lastNight.wasLit, lastNight.footprints.length],
+      [0, true, 2],
+    );
+  }
+  await visitor.focusFor(60);
+  await visitor.ask("POST /firewood", { comment: "Done" });
+  const counts = [];
+  for (const seconds of [0, 10, 100, 100]) {
+    clock.time += seconds * SECOND;
+    counts.push((await visitor.ask("GET /me/sparks")).sparks.length);
+  }
+  assert.deepEqual(counts, [0, 1, 2, 2]);
+});
