@@ -104,6 +104,7 @@ export const ACCOUNT = fieldsDocument(
     lastLogDate: v.nullable(DateSchema),
     unsentSparks: v.record(v.string(), v.boolean()),
     toldSparkIds: v.array(v.string()),
+    heardLines: v.object({ since: v.string(), ids: v.array(v.string()) }),
     otherRecords: v.nullable(
       v.object({
         accounts: v.array(
@@ -128,6 +129,7 @@ export const ACCOUNT = fieldsDocument(
     lastLogDate: null,
     unsentSparks: {},
     toldSparkIds: [],
+    heardLines: { since: "", ids: [] },
     otherRecords: null,
   },
 );
