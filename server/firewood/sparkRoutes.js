@@ -1,8 +1,20 @@
 import { requireMaySpark } from "../../rules/firewood/sparks.js";
 import { toIsoTime } from "../../rules/time/units.js";
 import { publicName } from "../accounts/users.js";
+import { createTurns } from "../live/turns.js";
 import { newId } from "../newId.js";
 import { findSparkable, listUntoldSparks } from "./sparks.js";
+
+const inTurn = createTurns();
+
+// Sparks come in crowds and nobody waits for them, so they are written one
+// at a time, and every other request that has arrived goes first.
+function writeInTurn({ write }, work) {
+  // A turn would only log a refusal.
+  return new Promise((resolve, reject) =>
+    inTurn(() => write(work).then(resolve, reject)),
+  );
+}
 
 async function getSparkable(trx, { user, params }) {
   const footprint = await findSparkable(trx, params.id, user.id);
@@ -51,7 +63,7 @@ async function storeSpark(trx, call, footprint) {
 }
 
 async function changeSpark(call, store) {
-  const change = await call.write(async (trx) =>
+  const change = await writeInTurn(call, async (trx) =>
     store(trx, call, await getSparkable(trx, call)),
   );
   if (change) await call.live.announce(change);
@@ -66,9 +78,10 @@ async function readUntold({ db, user }) {
   return { sparks: await listUntoldSparks(db, user.id) };
 }
 
-async function markTold({ user, body, write, live }) {
+async function markTold(call) {
+  const { user, body, live } = call;
   if (body.ids.length === 0) return {};
-  const { numUpdatedRows } = await write((trx) =>
+  const { numUpdatedRows } = await writeInTurn(call, (trx) =>
     trx
       .updateTable("sparks")
       .set({ isTold: 1 })
