@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
+import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
 import { fillDiary, showEarlierNights } from "../../stores/nights/diaryStore";
 import Button from "../../ui/Button";
 import EmptyState from "../../ui/EmptyState";
@@ -37,6 +38,7 @@ export default function DiaryEnd({
   isUnreadable,
   isSearching,
 }) {
+  const returnToScene = useReturnToScene();
   if (isUnreadable) {
     return (
       <EmptyState
@@ -88,8 +90,10 @@ export default function DiaryEnd({
       icon="moon"
       tone="night"
       title="No nights here yet"
-      message="Reach your goal, tap the fire and leave a line. Each one is kept here, for you alone."
-    />
+      message="Reach your goal, tap the fire and leave a line. Each one is kept on this page, which only you can see."
+    >
+      <Button label="Go to the timer" look="main" onPress={returnToScene} />
+    </EmptyState>
   );
 }
 

@@ -18,9 +18,8 @@ export default function Memory({ unit, log, today }) {
           A {unit} ago
         </Words>
         <Words kind="strong">“{log.comment}”</Words>
-        <Words kind="small">
-          {nameOfDay(log.date, today)} · {describeNight(log)}
-        </Words>
+        <Words kind="small">{nameOfDay(log.date, today)}</Words>
+        <Words kind="small">{describeNight(log)}</Words>
       </View>
     </Card>
   );

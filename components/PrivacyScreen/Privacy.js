@@ -3,7 +3,7 @@ import OperatorContact from "../shared/OperatorContact";
 
 const SECTIONS = {
   "Without an account": [
-    "Your records and settings stay on this phone, and in its own backups. If you search for camps, the server gets the words that you type. There are no adverts and no trackers.",
+    "Your records, meadow logs and settings stay on this phone, and in its own backups. If you search for camps, the server gets the words that you type. There are no adverts and no trackers.",
   ],
   "With an account": [
     "The server keeps your email, a hash of your password, your profile, past goals and time zone, your sessions and subjects, camps, firewood, sparks, blocks and reports, and your owner right.",

@@ -60,8 +60,8 @@ async function readMonths(visit, months) {
   });
 }
 
-async function showStored(visit, changedMonths = []) {
-  changedMonths.forEach((month) => visit.months.delete(month));
+async function showStored(visit) {
+  for (const month of visit.changedMonths.splice(0)) visit.months.delete(month);
   const months = await listLogMonths([SOLO_LOGS_PREFIX, CAMP_LOGS_PREFIX]);
   const past = anniversaries(readClock().today).map(monthOfLog);
   await readMonths(visit, [...months.slice(0, 2), ...past]);
@@ -93,11 +93,10 @@ function needsPage({ page, wanted }) {
 }
 
 // Reading takes turns with itself, and never waits for the network.
-const changedMonths = [];
 const readDiary = oneAtATime(async () => {
   const { visit } = useDiaryStore.getState();
   if (!visit) return;
-  await showStored(visit, changedMonths.splice(0)).then(
+  await showStored(visit).then(
     () => show(visit, { isUnreadable: false }),
     (error) => {
       console.warn(error);
@@ -111,9 +110,10 @@ const fetchDiary = oneAtATime(async () => {
   if (!visit || !currentAccountId()) return;
   try {
     while (isOpen(visit) && needsPage(visit)) {
-      show(visit, { isFetching: true, fetchError: null });
+      show(visit, { isFetching: true });
       visit.page = await fetchCampLogs(visit.page);
-      changedMonths.push(...visit.page.months);
+      show(visit, { fetchError: null });
+      visit.changedMonths.push(...visit.page.months);
       await readDiary();
     }
   } catch (fetchError) {
@@ -129,7 +129,12 @@ export async function fillDiary() {
 }
 
 export async function openDiary() {
-  const visit = { wanted: LOGS_PER_STEP, months: new Map(), page: null };
+  const visit = {
+    wanted: LOGS_PER_STEP,
+    months: new Map(),
+    changedMonths: [],
+    page: null,
+  };
   const isFetching = Boolean(currentAccountId());
   useDiaryStore.setState({
     ...useDiaryStore.getInitialState(),
