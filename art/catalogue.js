@@ -1,10 +1,9 @@
 import { LIGHTS } from "../constants/sky.js";
 import { ANIMALS } from "../rules/account/profile.js";
-import { pawPrints } from "./animals/pawPrints.js";
+import { trackSheet } from "./animals/pawPrints.js";
 import { animalSheet, portraitPicture } from "./animalSheets.js";
-import { recolored } from "./canvas.js";
-import { fireBadges, fireSheet } from "./fire.js";
-import { fireHalos, sparkBurst } from "./fireEffects.js";
+import { embersSheet, fireBadges, fireSheet } from "./fire.js";
+import { fireHalos, sparkBurst, sparkLight } from "./fireEffects.js";
 import { appIcon, iconForeground, notificationIcon } from "./icon.js";
 import { vignettes } from "./landscape/vignette.js";
 import { createPicture, enlarged, sheetOf } from "./picture.js";
@@ -41,12 +40,6 @@ function soft(sheet) {
   return { ...sheet, storedScale: 3 };
 }
 
-function trackSheet(ink) {
-  return sheetOf(
-    ANIMALS.map((animal) => pictureOf(recolored(pawPrints(animal), "B", ink))),
-  );
-}
-
 /** The scene's sheets by name, at one pixel to an art pixel. */
 export function sceneSheets() {
   return {
@@ -62,8 +55,10 @@ export function sceneSheets() {
         [`${animal}-${light}`]: animalSheet(animal, light),
       })),
     ),
-    tracks: trackSheet("B"),
-    paleTracks: trackSheet("Y"),
+    ...each(FIGURE_LIGHTS, (light) => ({
+      [`embers-${light}`]: embersSheet(light),
+    })),
+    tracks: trackSheet(),
     ...each(FIGURE_LIGHTS, (light) => ({ [`ducks-${light}`]: ducks(light) })),
     arrow: arrow(),
     birds: birds(),
@@ -75,6 +70,7 @@ export function sceneSheets() {
     halos: soft(fireHalos()),
     invitation: invitation(),
     orbs: orbs(),
+    sparkLight: sparkLight(),
     sparks: soft(sparkBurst()),
     star: star(),
     stars: soft(stars()),

@@ -1,5 +1,6 @@
 import { FIRE_FRAME } from "../constants/meadow.js";
 import { createCanvas, grid, recolored } from "./canvas.js";
+import { paintEmbers } from "./embers.js";
 import { inkColor, litBy } from "./lighting.js";
 import { hash, toneOf } from "./noise.js";
 import { develop, mix, sheetOf } from "./picture.js";
@@ -100,14 +101,14 @@ function flameAt(tongues, x, y, frame) {
   return heat >= 0 && toneOf("RRoOOyyYYw", heat);
 }
 
-function hearth(level, frame) {
+function hearth(level, frame, hasEmbers) {
   const { width, height, baseY } = FIRE_FRAME;
   const canvas = createCanvas({ width, height, left: -width / 2, top: -baseY });
   const glowing = { isGlowing: true };
   const placeStones = (places, warmed) =>
     places.forEach(([x, y], index) =>
       canvas.stamp(
-        recolored(STONES[index % 3], level ? "lS" : "", warmed),
+        recolored(STONES[index % 3], level || hasEmbers ? "lS" : "", warmed),
         x - 3,
         y - 2,
       ),
@@ -124,12 +125,13 @@ function hearth(level, frame) {
       toneOf("rrRoO", hash(x, y, frame >> 1)),
     glowing,
   );
-  placeStones(BACK_STONES, "cC");
-  if (level < 2) canvas.stamp(LOGS, -9, -4);
+  placeStones(BACK_STONES, hasEmbers ? "lC" : "cC");
+  if (hasEmbers) paintEmbers(canvas, frame);
+  else if (level < 2) canvas.stamp(LOGS, -9, -4);
   canvas.fill((x, y) => flameAt(TONGUES[level], x, y, frame), glowing);
   if (level === 2) canvas.stamp(LOGS, -9, -3);
   if (level === 3) canvas.stamp(STACK.slice(3), -10, -4);
-  placeStones(FRONT_STONES, "cS");
+  placeStones(FRONT_STONES, hasEmbers ? "CS" : "cS");
 
   for (let spark = 0; spark < SPARK_COUNTS[level]; spark++) {
     const age = (frame / FRAMES + hash(spark, 1)) % 1;
@@ -158,6 +160,17 @@ export function fireSheet(light, levels = [...TONGUES.keys()]) {
     ),
   );
   return sheetOf(frames, FRAMES);
+}
+
+/** What is left in the morning of a fire that burned last night. */
+export function embersSheet(light) {
+  return sheetOf(
+    Array.from({ length: FRAMES }, (_, frame) =>
+      develop(hearth(0, frame, true), ({ ink, isGlowing }) =>
+        isGlowing ? inkColor(ink) : inkColor(ink, light),
+      ),
+    ),
+  );
 }
 
 const BADGE_TONGUES = [

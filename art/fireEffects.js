@@ -1,7 +1,7 @@
-import { createCanvas } from "./canvas.js";
+import { createCanvas, grid } from "./canvas.js";
 import { inkColor } from "./lighting.js";
 import { ditherStep, hash, toneOf } from "./noise.js";
-import { createPicture, develop, sheetOf } from "./picture.js";
+import { createPicture, develop, paste, sheetOf } from "./picture.js";
 
 /** The warm air around each level of lit fire. */
 export function fireHalos() {
@@ -41,4 +41,30 @@ export function sparkBurst() {
     return develop(canvas, ({ ink }) => inkColor(ink));
   });
   return sheetOf(frames);
+}
+
+const SPARK_LIGHTS = [
+  "....o.... ....O.... ...oyo... ..oyYyo.. oOyYwYyOo ..oyYyo.. ...oyo... ....O.... ....o....",
+  "......... .O..o..O. ...oyo... ..oyYyo.. .oyYwYyo. ..oyYyo.. ...oyo... .O..o..O. .........",
+];
+
+/** The small light that a spark is, twinkling in its own glow. */
+export function sparkLight() {
+  return sheetOf(
+    SPARK_LIGHTS.map((rows, frame) => {
+      const canvas = createCanvas({ width: 15, height: 15, left: -7, top: -7 });
+      canvas.stamp(grid(rows), -4, -4);
+      const picture = createPicture(15, 15, (x, y) => {
+        const nearness = 7.4 - frame - Math.hypot(x - 7, y - 7);
+        return nearness > 0 && [...inkColor("y"), nearness > 2 ? 130 : 60];
+      });
+      paste(
+        picture,
+        develop(canvas, ({ ink }) => inkColor(ink)),
+        0,
+        0,
+      );
+      return picture;
+    }),
+  );
 }

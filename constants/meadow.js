@@ -29,14 +29,17 @@ export const FIRE_FRAME = {
   count: 8,
 };
 
-/** Where paw prints lie: a trail from the fire down the path. */
+/**
+ * Where the head of a track may lie, as [x, y], in the order of their use. Five
+ * are on the path, where nobody sits; the others are free while their spots are.
+ */
+// prettier-ignore
 export const PRINT_PLACES = [
-  { x: -3, y: 12 },
-  { x: 9, y: 12 },
-  { x: -1, y: 24 },
-  { x: 4, y: 36 },
-  { x: 0, y: 48 },
-];
+  [-3, 15], [9, 24], [23, 12], [-21, 23], [3, 40], [26, -5], [25, 29], [-25, -2],
+  [-42, 22], [44, 4], [-23, 39], [47, 23], [-28, -17], [30, -19], [-48, -6],
+  [49, -12], [-3, 28], [9, 12],
+].map(([x, y]) => ({ x, y }));
+export const PRINT_SIZE = 9;
 
 /**
  * Each kind of tile's `spots`, as [x, y] of an animal's feet, and its `pond`.

@@ -4,7 +4,7 @@ import { PALETTE } from "../palette.js";
 import { dyeBoxes, DYED_INKS, scarfColor } from "./dye.js";
 import { animalFrames, FRAME_SIZE, POSES } from "./frames.js";
 import { layer } from "./layers.js";
-import { pawPrints } from "./pawPrints.js";
+import { pawPrint } from "./pawPrints.js";
 import { pitchGrids } from "./pitches.js";
 import { animalPortrait } from "./portraits.js";
 
@@ -60,8 +60,8 @@ describe.each(ANIMALS)("the %s", (animal) => {
   test("is drawn at its size in the palette's colours", () => {
     for (const grid of grids) expectPaletteGrid(grid, FRAME_SIZE);
     expectPaletteGrid(animalPortrait(animal), 24);
-    expectPaletteGrid(pawPrints(animal), 12, 10);
-    expect(coloursOf(pawPrints(animal))).toEqual(["B"]);
+    expectPaletteGrid(pawPrint(animal), 9);
+    expect(coloursOf(pawPrint(animal)).sort()).toEqual([..."BOYy"]);
   });
 
   test("shows its scarf in every frame, and the colour nowhere else", () => {
@@ -92,7 +92,7 @@ describe.each(ANIMALS)("the %s", (animal) => {
 
 test("each animal has its own portrait and tracks", () => {
   expect(countDistinct(ANIMALS.map(animalPortrait))).toBe(ANIMALS.length);
-  expect(countDistinct(ANIMALS.map(pawPrints))).toBe(ANIMALS.length);
+  expect(countDistinct(ANIMALS.map(pawPrint))).toBe(ANIMALS.length);
 });
 
 test("a pitch is in the palette's colours and its member's", () => {

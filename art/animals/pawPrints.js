@@ -1,105 +1,59 @@
-import { flatten, layer } from "./layers.js";
+import { ANIMALS } from "../../rules/account/profile.js";
+import { canvasOf, createCanvas, grid, recolored } from "../canvas.js";
+import { litBy } from "../lighting.js";
+import { develop, sheetOf } from "../picture.js";
 
-const WIDTH = 12;
-const HEIGHT = 10;
+const SIZE = 9;
 
-// prettier-ignore
-const TRACKS = {
-  fox: [
-    ".B.B.",
-    ".B.B.",
-    "B...B",
-    "..B..",
-    ".BBB.",
-  ],
-  rabbit: [
-    ".BB..",
-    "BBBB.",
-    "BBBB.",
-    ".BB..",
-    ".BB..",
-    ".BB..",
-  ],
-  bear: [
-    "B.B.B",
-    "B.B.B",
-    ".....",
-    "BBBBB",
-    "BBBBB",
-    "BBBB.",
-    ".BBB.",
-  ],
-  cat: [
-    ".B.B.",
-    "B...B",
-    ".BBB.",
-    ".BBB.",
-  ],
-  dog: [
-    ".B.B.",
-    ".B.B.",
-    "B...B",
-    ".BBB.",
-    "BBBBB",
-    "BB.BB",
-  ],
-  deer: [
-    ".B.B.",
-    ".B.B.",
-    "BB.BB",
-    "BB.BB",
-    "BB.BB",
-  ],
-  raccoon: [
-    "..B..",
-    "B.B.B",
-    "B.B.B",
-    ".BBB.",
-    "BBBB.",
-    "..BB.",
-  ],
-  owl: [
-    "B...B",
-    ".B.B.",
-    "..B..",
-    "..B..",
-    ".B.B.",
-  ],
-  hedgehog: [
-    "B.B.B",
-    ".BBB.",
-    ".BBB.",
-  ],
-  frog: [
-    ".BB..",
-    "..B.B",
-    "B.BBB",
-    "BBBB.",
-    "..BB.",
-  ],
-  squirrel: [
-    "B.B.B",
-    "B.B.B",
-    ".....",
-    ".BBB.",
-    ".BB..",
-    ".BB..",
-  ],
-  penguin: [
-    "B.B.B",
-    "BBBBB",
-    "BBBBB",
-    ".BBB.",
-    "..B..",
-  ],
+// Toes point up. A dark rim is added, which fills the gaps between the pads.
+const PRINTS = {
+  fox: "..Y.Y.. ..y.y.. Y.....Y y..Y..y ..yyy.. .yyyyy. .OO.OO.",
+  rabbit: "..Y.Y.. .Y...Y. ..YYy.. ..yyy.. ..yyy.. ..yyO.. ...O...",
+  bear: "Y.Y.Y.Y y.y.y.y ....... YYYyyyy yyyyyyy .yyyyO. ..OOO..",
+  cat: "....... ..Y.Y.. Y.y.y.Y y.....y ..YYy.. .yyyyy. ..OOO..",
+  dog: ".YY.YY. .yy.yy. Y.....Y y.YYy.y ..yyy.. .yyyyy. .OOOOO.",
+  deer: "..Y.Y.. .YY.Yy. .Yy.yy. Yyy.yyy yyy.yyy yyO.yyO .OO.OO.",
+  raccoon: "...Y... .Y.y.Y. .y.y.y. Y.yyy.Y .yyyyy. ..yyy.. ..OOO..",
+  owl: "Y.....Y .Y...y. ..y.y.. ...y... ...y... ..y.y.. .O...O.",
+  hedgehog: "....... ...Y... .Y.y.Y. ....... ..YYy.. ..yyy.. ...O...",
+  frog: "...Y... Y..y..Y yy.y.yy ..yyy.. ..yyy.. ...y... ...O...",
+  squirrel: "..Y.Y.. Y.y.y.Y y.....y ..YYy.. ..yyy.. ..yyO.. ..O.O..",
+  penguin: "Y..Y..Y yY.y.Yy yyyyyyy .yyyyy. ..yyy.. ..yyO.. ...O...",
 };
+const STEP = grid("yy OO BB");
 
-/** A left and a right track of an animal, one a step ahead of the other. */
-export function pawPrints(animal) {
-  const track = TRACKS[animal];
-  const mirrored = track.map((row) => [...row].reverse().join(""));
-  return flatten(WIDTH, [
-    layer(0, HEIGHT - track.length, track),
-    layer(WIDTH - track[0].length, 0, mirrored),
-  ]).slice(0, HEIGHT);
+function rimmed(rows, ink) {
+  const canvas = createCanvas({ width: SIZE, height: SIZE });
+  canvas.stamp(rows, 1, 1);
+  canvas.outline(ink);
+  // Gaps too wide for the rim to close would show the ground through the paw.
+  const isShutIn = (x, y) =>
+    (canvas.at(x - 1, y) && canvas.at(x + 1, y) && canvas.at(x, y + 1)) ??
+    false;
+  canvas.fill((x, y) => !canvas.at(x, y) && isShutIn(x, y) && ink);
+  return canvas.toGrid();
+}
+
+/** An animal's print, which is the head of its track. */
+export function pawPrint(animal) {
+  return rimmed(grid(PRINTS[animal]), "B");
+}
+
+function smallStep() {
+  const canvas = createCanvas({ width: SIZE, height: SIZE });
+  canvas.stamp(STEP, 4, 3);
+  return canvas.toGrid();
+}
+
+/**
+ * Each animal's print and then a small step: a row in gold for today, and a row
+ * in ash for last night. They keep their colours in every light, as flames do.
+ */
+export function trackSheet() {
+  const warm = [...ANIMALS.map(pawPrint), smallStep()];
+  const cold = warm.map((rows) => recolored(rows, "YyOB", "wwls"));
+  return sheetOf(
+    [...warm, ...cold].map((rows) => develop(canvasOf(rows), litBy("noon"))),
+    warm.length,
+  );
 }

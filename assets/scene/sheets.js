@@ -69,8 +69,10 @@ import penguinNoon from "./penguin-noon.png";
 import penguinSunset from "./penguin-sunset.png";
 import penguinMoonlit from "./penguin-moonlit.png";
 import penguinFirelit from "./penguin-firelit.png";
+import embersNoon from "./embers-noon.png";
+import embersSunset from "./embers-sunset.png";
+import embersMoonlit from "./embers-moonlit.png";
 import tracks from "./tracks.png";
-import paleTracks from "./paleTracks.png";
 import ducksNoon from "./ducks-noon.png";
 import ducksSunset from "./ducks-sunset.png";
 import ducksMoonlit from "./ducks-moonlit.png";
@@ -84,6 +86,7 @@ import glints from "./glints.png";
 import halos from "./halos.png";
 import invitation from "./invitation.png";
 import orbs from "./orbs.png";
+import sparkLight from "./sparkLight.png";
 import sparks from "./sparks.png";
 import star from "./star.png";
 import stars from "./stars.png";
@@ -160,8 +163,10 @@ export const SHEETS = {
   "penguin-sunset": { source: penguinSunset, width: 96, height: 125, frameWidth: 24, frameHeight: 25, gutter: 1 },
   "penguin-moonlit": { source: penguinMoonlit, width: 96, height: 125, frameWidth: 24, frameHeight: 25, gutter: 1 },
   "penguin-firelit": { source: penguinFirelit, width: 96, height: 125, frameWidth: 24, frameHeight: 25, gutter: 1 },
-  "tracks": { source: tracks, width: 144, height: 10, frameWidth: 12, frameHeight: 10, gutter: 1 },
-  "paleTracks": { source: paleTracks, width: 144, height: 10, frameWidth: 12, frameHeight: 10, gutter: 1 },
+  "embers-noon": { source: embersNoon, width: 320, height: 60, frameWidth: 40, frameHeight: 60, gutter: 1 },
+  "embers-sunset": { source: embersSunset, width: 320, height: 60, frameWidth: 40, frameHeight: 60, gutter: 1 },
+  "embers-moonlit": { source: embersMoonlit, width: 320, height: 60, frameWidth: 40, frameHeight: 60, gutter: 1 },
+  "tracks": { source: tracks, width: 117, height: 18, frameWidth: 9, frameHeight: 9, gutter: 1 },
   "ducks-noon": { source: ducksNoon, width: 19, height: 6, frameWidth: 19, frameHeight: 6 },
   "ducks-sunset": { source: ducksSunset, width: 19, height: 6, frameWidth: 19, frameHeight: 6 },
   "ducks-moonlit": { source: ducksMoonlit, width: 19, height: 6, frameWidth: 19, frameHeight: 6 },
@@ -175,6 +180,7 @@ export const SHEETS = {
   "halos": { source: halos, width: 264, height: 88, frameWidth: 88, frameHeight: 88, gutter: 1, storedScale: 3 },
   "invitation": { source: invitation, width: 34, height: 13, frameWidth: 17, frameHeight: 13, gutter: 1 },
   "orbs": { source: orbs, width: 120, height: 40, frameWidth: 40, frameHeight: 40, gutter: 1 },
+  "sparkLight": { source: sparkLight, width: 30, height: 15, frameWidth: 15, frameHeight: 15, gutter: 1 },
   "sparks": { source: sparks, width: 624, height: 60, frameWidth: 52, frameHeight: 60, gutter: 1, storedScale: 3 },
   "star": { source: star, width: 9, height: 8, frameWidth: 9, frameHeight: 8 },
   "stars": { source: stars, width: 384, height: 128, frameWidth: 192, frameHeight: 128, gutter: 1, storedScale: 3 },

@@ -1,8 +1,11 @@
-import { memo, useCallback, useDeferredValue, useEffect } from "react";
+import { memo, useDeferredValue, useEffect } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { SHEETS } from "../../assets/scene/sheets";
 import { lightAt } from "../../constants/sky";
+import { useFireNews } from "../../hooks/SceneScreen/useFireNews";
 import { useHasFetched } from "../../hooks/SceneScreen/useHasFetched";
+import { useLastNight } from "../../hooks/SceneScreen/useLastNight";
 import { useOutdoors } from "../../hooks/SceneScreen/useOutdoors";
 import { useSceneGrowth } from "../../hooks/SceneScreen/useSceneGrowth";
 import { useSeason } from "../../hooks/SceneScreen/useSeason";
@@ -15,6 +18,7 @@ import { useAccountStore } from "../../stores/account/accountStore";
 import {
   openPage,
   openSheet,
+  selectIsSceneCovered,
   useNavigationStore,
 } from "../../stores/navigation/navigationStore";
 import { useClockStore } from "../../stores/timer/clockStore";
@@ -43,6 +47,8 @@ function openFromGrowth(id) {
 function LiveWorld({ stage }) {
   const { dayProgress, isNight } = useSky();
   const { fire, footprints, newLogs } = useFire();
+  const lastNight = useLastNight();
+  const fireNews = useFireNews(footprints, lastNight);
   const outdoors = useOutdoors();
   const campId = useAccountStore(({ camp }) => camp?.id);
   const campName = useAccountStore(({ camp }) => camp?.name);
@@ -52,18 +58,25 @@ function LiveWorld({ stage }) {
   const traces = useDeferredValue(useTraces());
   const isInForeground = useClockStore((clock) => clock.isInForeground);
   const isPageOpen = useNavigationStore((navigation) => navigation.isPageOpen);
+  const isCovered = useDeferredValue(useNavigationStore(selectIsSceneCovered));
 
   // The dial's tick falls on a beat, so that the two are drawn in one frame.
   useEffect(() => useClockStore.subscribe(alignBeat), []);
 
-  const openFootprint = useCallback(
-    (id) => {
-      const footprint = footprints?.find((candidate) => candidate.id === id);
-      if (footprint)
-        openSheet("Animal", { userId: footprint.userId, footprint });
-    },
-    [footprints],
-  );
+  const openFootprint = useLatestCallback((id) => {
+    const footprint = [...(footprints ?? NONE), ...lastNight.footprints].find(
+      (candidate) => candidate.id === id,
+    );
+    if (!fire) openPage("Nights");
+    else if (footprint)
+      openSheet("Animal", { userId: footprint.userId, footprint });
+  });
+  const openNews = useLatestCallback((news) => {
+    fireNews.onNewsTold(news);
+    if (news.kind === "sparks") openPage("Nights");
+    else if (news.kind === "list") openSheet("Firewood", { date: news.date });
+    else openFootprint(news.ids[0]);
+  });
 
   return (
     <SettledWorld
@@ -81,7 +94,11 @@ function LiveWorld({ stage }) {
       fireLevel={fire?.fireLevel ?? 0}
       isFireInviting={useFirewoodState() === "open"}
       footprints={footprints ?? NONE}
+      lastNight={lastNight.footprints}
+      wasLit={lastNight.wasLit}
       newLogs={newLogs}
+      {...fireNews}
+      isHushed={isCovered || me.state === "focus"}
       isOffline={useIsOffline()}
       isPaused={!isInForeground || isPageOpen}
       onPressAnimal={openAnimal}
@@ -89,6 +106,7 @@ function LiveWorld({ stage }) {
       onPressFire={openFirewood}
       onPressGrowth={openFromGrowth}
       onPressFootprint={openFootprint}
+      onPressNews={openNews}
     />
   );
 }

@@ -135,6 +135,7 @@ export async function worstPictureMemory() {
     show({ newLogs: [{ id: `log ${look}`, userId: "gone", comment: "Done" }] });
     weigh(SKIES[4]);
     weigh({ fireLevel: 3 });
+    weigh({ fireLevel: 0, wasLit: true });
     fireEvent.press(screen.getByLabelText(/more to the right/));
     pass(1000);
   }

@@ -2,10 +2,12 @@ import { advanceCeremony, createCeremony } from "./ceremony";
 import { advanceHerd, createHerd, stokingPlaceFor } from "./herd";
 import { roam, seatEveryone } from "./seating";
 import { SPOTS } from "./spots";
+import { layTracks } from "./tracks";
 import { isAt } from "./walking";
 
 const FIRST_ROAM_MS = 12_000;
 const ROAM_MS = 6000;
+const CHEER_MS = 3000;
 
 export function createCampLife({ logs, fireLevel }, now) {
   return {
@@ -13,17 +15,19 @@ export function createCampLife({ logs, fireLevel }, now) {
     seats: new Map(),
     ceremony: createCeremony(logs),
     shownLevel: fireLevel,
+    cheersUntil: 0,
+    tracks: [],
     roamsAt: now + FIRST_ROAM_MS,
     turn: 0,
   };
 }
 
 /**
- * The camp as it is `now`: who sits where, or has left a trace there, who is walking, and which log is
- * being added. It next needs advancing at `wakesAt`, or when `scene` changes.
+ * The camp as it is `now`: who sits where, or has left a trace there, who is walking, which log is
+ * being added, and where the tracks lie. It next needs advancing at `wakesAt`, or when `scene` changes.
  */
 export function advanceCampLife(life, scene, now, random) {
-  const { members, traces, logs, fireLevel } = scene;
+  const { members, traces, logs, fireLevel, footprints, lastNight } = scene;
   const { isNight, view, isStill, isPaused } = scene;
   const isRoamDue = now >= life.roamsAt && !isPaused;
   const seated = seatEveryone(life.seats, { members, traces, isNight });
@@ -55,12 +59,25 @@ export function advanceCampLife(life, scene, now, random) {
   });
   const { current } = ceremony;
   const bearerId = current?.hasBearer ? current.log.userId : null;
+  const isCarried = current?.phase === "carried";
+  const shownLevel = isCarried
+    ? Math.min(life.shownLevel, fireLevel)
+    : fireLevel;
+  const cheersUntil =
+    current && shownLevel > life.shownLevel ? now + CHEER_MS : life.cheersUntil;
+  const isCheered = cheersUntil > now;
+  const watching = isCheered ? "cheer" : current && "idle";
   const herd = advanceHerd(
     life,
-    { members, seats, bearerId, view, isStill, turn },
+    { members, seats, bearerId, watching, view, isStill, turn },
     now,
   );
-  const isCarried = current?.phase === "carried";
+
+  const laid = footprints.filter(
+    ({ id }) => !isCarried || id !== current.log.id,
+  );
+  const isOld = laid.length === 0 && shownLevel === 0;
+  const tracks = layTracks(life.tracks, isOld ? lastNight : laid, seats);
 
   // A bearer who got there unseen has no leg whose end would wake the ceremony.
   const hasArrived =
@@ -72,12 +89,16 @@ export function advanceCampLife(life, scene, now, random) {
     ceremony,
     roamsAt,
     turn,
-    shownLevel: isCarried ? Math.min(life.shownLevel, fireLevel) : fireLevel,
+    shownLevel,
+    cheersUntil,
+    tracks,
+    areTracksOld: isOld,
     wakesAt: isPaused
       ? null
       : Math.min(
           hasArrived ? now : roamsAt,
           current?.endsAt ?? Infinity,
+          isCheered ? cheersUntil : Infinity,
           herd.wakesAt,
         ),
   };

@@ -25,6 +25,8 @@ function openCamp(opening, watch = () => {}) {
   let scene = {
     traces: [],
     logs: [],
+    footprints: [],
+    lastNight: [],
     fireLevel: 0,
     isNight: false,
     view: viewAround(0, 65),
@@ -412,5 +414,54 @@ describe("campmates at rest", () => {
     expect(speakersAmong(twoAtRest)).toEqual(["m0", "m6"]);
     expect(speakersAmong(twoAtRest.slice(0, 6))).toEqual([]);
     expect(speakersAmong(twoAtRest, { isStill: true })).toEqual([]);
+  });
+});
+
+describe("a log that lands", () => {
+  const log = { id: "log", userId: "m1" };
+  const states = ["focus", "idle", "break", "idle", "break", "idle"];
+  const open = (scene) =>
+    openCamp({ members: crowd(6, (number) => states[number]), ...scene });
+  const resting = (camp) => [2, 3, 4, 5].map(camp.walker);
+  const posesOf = (walkers) => [...new Set(walkers.map(({ pose }) => pose))];
+
+  function land(camp, fireLevel) {
+    camp.change({ logs: [log], footprints: [log], fireLevel });
+    while (camp.life.ceremony.current.phase === "carried") camp.wait(50);
+  }
+
+  test("is watched by all who aren't working, who then go back to their rest", () => {
+    const camp = open({ fireLevel: 2 });
+    const before = resting(camp).map(({ pose, facing }) => [pose, facing]);
+    land(camp, 2);
+    expect(posesOf(resting(camp))).toEqual(["idle"]);
+    for (const { x, facing } of resting(camp))
+      expect(facing).toBe(-Math.sign(x));
+    expect(["read", "write", "type"]).toContain(camp.walker(0).pose);
+    camp.wait(4500);
+    expect(resting(camp).map(({ pose }) => pose)).toEqual(
+      before.map(([pose]) => pose),
+    );
+  });
+
+  test.each([false, true])(
+    "is cheered for a moment if it raises the fire (still: %s)",
+    (isStill) => {
+      const camp = open({ fireLevel: 1, isStill });
+      land(camp, 2);
+      expect(posesOf(resting(camp))).toEqual(["cheer"]);
+      expect(camp.walker(0).pose).not.toBe("cheer");
+      camp.wait(3100);
+      expect(posesOf(resting(camp))).toEqual(["idle"]);
+    },
+  );
+
+  test("takes the place of last night's tracks only as it lands", () => {
+    const camp = open({ lastNight: [{ id: "old" }] });
+    const laid = () => camp.life.tracks.map(({ footprint }) => footprint.id);
+    camp.change({ logs: [log], footprints: [log], fireLevel: 1 });
+    expect([laid(), camp.life.areTracksOld]).toEqual([["old"], true]);
+    camp.wait(5000);
+    expect([laid(), camp.life.areTracksOld]).toEqual([["log"], false]);
   });
 });

@@ -51,10 +51,13 @@ export function createHerd() {
   return { walkers: new Map(), entrancesOpenAt: {}, wakesAt: Infinity };
 }
 
-/** Moves each member's animal on towards its seat, or the fire if it is `bearerId`'s, and the rest away. */
+/**
+ * Moves each member's animal on towards its seat, or the fire if it is `bearerId`'s, and the rest away.
+ * While a log lands, `watching` is the pose of all who aren't working.
+ */
 export function advanceHerd(
   earlier,
-  { members, seats, bearerId, view, isStill, turn },
+  { members, seats, bearerId, watching, view, isStill, turn },
   now,
 ) {
   const walkers = new Map();
@@ -74,7 +77,7 @@ export function advanceHerd(
     );
   }
   const companions = companionsOf(members.filter(isOpenToCompany), seats);
-  const speaker = isStill ? null : speakerOn(turn, companions);
+  const speaker = isStill || watching ? null : speakerOn(turn, companions);
 
   // Each end of each lane lets one animal into view at a time.
   function inTurn(known, walker) {
@@ -98,6 +101,19 @@ export function advanceHerd(
     return { ...place, leg: null, facing: 1, temper: temperOf(key) };
   }
 
+  function lookAtRest(walker, isBearer) {
+    const { member, x } = walker;
+    if (watching && (isBearer || member.state !== "focus"))
+      return {
+        pose: member.isCheering ? "cheer" : watching,
+        facing: x < 0 ? 1 : -1,
+      };
+    return {
+      pose: poseOf(walker, now),
+      facing: facingOf(walker, companions.get(member.key)),
+    };
+  }
+
   for (const member of members.filter(({ key }) => seats.has(key))) {
     const spot = SPOTS[seats.get(member.key)];
     const known = withChanges(walkerOf(member, spot), {
@@ -113,10 +129,7 @@ export function advanceHerd(
         );
     const look = walker.leg
       ? { pose: isBearer ? "carry" : "walk" }
-      : {
-          pose: isBearer ? "idle" : poseOf(walker, now),
-          facing: facingOf(walker, companions.get(member.key)),
-        };
+      : lookAtRest(walker, isBearer);
     walkers.set(
       member.key,
       withChanges(walker, {

@@ -1,12 +1,6 @@
 import fc from "fast-check";
 
-import {
-  CLEARING,
-  FIRE_FRAME,
-  HEARTH,
-  PRINT_PLACES,
-  TILE,
-} from "../../constants/meadow";
+import { CLEARING, FIRE_FRAME, HEARTH, TILE } from "../../constants/meadow";
 import { lightAt } from "../../constants/sky";
 import { stageFor } from "../stage";
 import { fitWorld, stripsBetween } from "./layout";
@@ -158,23 +152,15 @@ describe("the spots", () => {
     expect(home.filter((spot) => abreast(spot).length > 2)).toEqual([]);
   });
 
-  test("keep animals and tags off the fire and the paw prints", () => {
+  test("keep animals and tags off the fire", () => {
     const flames = {
       x: -12,
       y: -FIRE_FRAME.baseY,
       width: 24,
       height: FIRE_FRAME.baseY + HEARTH.radiusY,
     };
-    const prints = PRINT_PLACES.map(({ x, y }) => ({
-      x: x - 6,
-      y: y - 5,
-      width: 12,
-      height: 10,
-    }));
     const covers = (spot) =>
-      [flames, ...prints].some(
-        (each) => overlap(body(spot), each) || overlap(tag(spot), each),
-      );
+      overlap(body(spot), flames) || overlap(tag(spot), flames);
     expect(SPOTS.filter(covers)).toEqual([]);
   });
 });

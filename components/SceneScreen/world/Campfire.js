@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SHEETS } from "../../../assets/scene/sheets";
 import { FIRE_FRAME, HEARTH } from "../../../constants/meadow";
@@ -12,6 +12,7 @@ import { fadeMs } from "./motion";
 import Target from "./Target";
 
 const FLAME_HEIGHTS = [8, 14, 25, 38];
+const SMOKE = { width: 12, height: 12 };
 
 const FLICKER = [1, 0.7, 0.92, 0.6, 0.85, 1].map((opacity) => ({ opacity }));
 
@@ -22,7 +23,7 @@ function Halo({ level, pixel }) {
       path={FLICKER}
       ms={2100}
       pixel={pixel}
-      style={[styles.halo, placedAt(-radius, -radius - level * 4, pixel)]}
+      style={[styles.untouched, placedAt(-radius, -radius - level * 4, pixel)]}
     >
       <SheetFrames sheet={SHEETS.halos} pixel={pixel} first={level - 1} />
     </Looping>
@@ -33,6 +34,7 @@ function Halo({ level, pixel }) {
 function Campfire({
   level,
   shownLevel,
+  wasLit,
   burningLogId,
   isInviting,
   light,
@@ -42,6 +44,7 @@ function Campfire({
   onFocus,
 }) {
   const { invitation, sparks } = SHEETS;
+  const hasEmbers = wasLit && shownLevel === 0;
   const top =
     -FLAME_HEIGHTS[shownLevel] - (isInviting ? invitation.frameHeight : 0);
   const box = {
@@ -67,10 +70,15 @@ function Campfire({
         onFocus={() => onFocus(0)}
       >
         <Sprite
-          sheet={SHEETS[`fire${shownLevel}-${figureLight(light)}`]}
+          sheet={
+            SHEETS[
+              `${hasEmbers ? "embers" : `fire${shownLevel}`}-${figureLight(light)}`
+            ]
+          }
           pixel={pixel}
           fadeMs={fadeMs(isStill)}
-          isHeld={shownLevel === 0}
+          beatsPerFrame={hasEmbers ? 3 : 1}
+          isHeld={shownLevel === 0 && !hasEmbers}
           style={centered(FIRE_FRAME.width, -FIRE_FRAME.baseY)}
         />
         {burningLogId && !isStill && (
@@ -91,10 +99,23 @@ function Campfire({
           />
         )}
       </Target>
+      {hasEmbers && (
+        <View
+          accessible
+          testID="embers"
+          role="img"
+          aria-label="Warm embers from last night, and a thread of smoke"
+          style={[
+            styles.untouched,
+            placedAt(-SMOKE.width / 2, box.y - SMOKE.height, pixel),
+            { width: SMOKE.width * pixel, height: SMOKE.height * pixel },
+          ]}
+        />
+      )}
     </>
   );
 }
 
 export default memo(Campfire);
 
-const styles = StyleSheet.create({ halo: { pointerEvents: "none" } });
+const styles = StyleSheet.create({ untouched: { pointerEvents: "none" } });

@@ -4,10 +4,12 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
 
+import { HEARTH } from "../../../constants/meadow";
 import useCamera from "../../../hooks/SceneScreen/world/useCamera";
 import useCampLife from "../../../hooks/SceneScreen/world/useCampLife";
 import useDeskPanning from "../../../hooks/SceneScreen/world/useDeskPanning";
 import useMembers from "../../../hooks/SceneScreen/world/useMembers";
+import useTelling from "../../../hooks/SceneScreen/world/useTelling";
 import useTraces from "../../../hooks/SceneScreen/world/useTraces";
 import { animalLight } from "../../../utils/world/lights";
 import {
@@ -20,16 +22,19 @@ import {
 } from "../../../utils/world/view";
 import Animal from "./Animal";
 import Campfire from "./Campfire";
-import CommentBubble from "./CommentBubble";
 import EdgeButtons from "./EdgeButtons";
+import FireWords from "./FireWords";
 import Growth from "./Growth";
 import Land from "./Land";
 import PawPrints from "./PawPrints";
+import SparkLight from "./SparkLight";
 import Things from "./Things";
 import Trace from "./Trace";
 import { Air } from "./Weather";
 
-/** All that pans: the land, the fire, the paw prints and the animals. */
+const NONE = [];
+
+/** All that pans: the land, the fire, the paw prints and the animals. Others' words wait while it `isHushed`. */
 export default function Meadow({
   layout,
   light,
@@ -44,7 +49,11 @@ export default function Meadow({
   fireLevel,
   isFireInviting,
   footprints,
+  lastNight = NONE,
+  wasLit,
   newLogs,
+  news,
+  isHushed,
   isOffline,
   isPaused,
   isStill,
@@ -53,6 +62,9 @@ export default function Meadow({
   onPressFootprint,
   onPressTrace,
   onPressGrowth,
+  onPressNews,
+  onNewsTold,
+  onLogHeard,
 }) {
   const { pixel, origin, halfWidth } = layout;
   const [cameraX, setCameraX] = useState(0);
@@ -63,21 +75,35 @@ export default function Meadow({
   const members = useMembers(me, others);
   const traces = useTraces(givenTraces, members);
   const isNight = light === "night";
-  const { seats, walkers, ceremony, shownLevel } = useCampLife(
-    useMemo(
-      () => ({
-        members,
-        traces,
-        logs: newLogs,
-        fireLevel,
-        isNight,
-        view,
-        isStill,
-        isPaused,
-      }),
-      [members, traces, newLogs, fireLevel, isNight, view, isStill, isPaused],
-    ),
-  );
+  const { seats, walkers, ceremony, shownLevel, tracks, areTracksOld } =
+    useCampLife(
+      useMemo(
+        () => ({
+          members,
+          traces,
+          logs: newLogs,
+          footprints,
+          lastNight,
+          fireLevel,
+          isNight,
+          view,
+          isStill,
+          isPaused,
+        }),
+        [
+          members,
+          traces,
+          newLogs,
+          footprints,
+          lastNight,
+          fireLevel,
+          isNight,
+          view,
+          isStill,
+          isPaused,
+        ],
+      ),
+    );
   const camera = useCamera({
     ...cameraRange(seats, halfWidth),
     pixel,
@@ -102,10 +128,13 @@ export default function Meadow({
     if (myLogId) returnToFire();
   }, [myLogId]);
 
-  const laidFootprints = useMemo(
-    () => footprints.filter(({ id }) => phase !== "carried" || id !== log.id),
-    [footprints, phase, log],
-  );
+  const telling = useTelling(news, {
+    isOpen: !isHushed && !isPaused && !log,
+    onTold: onNewsTold,
+  });
+  const myWalker = walkers.get(members[0].key);
+  const isLogHeard = phase === "burning" && (!isHushed || myLogId);
+
   const atOrigin = { left: origin.x, top: origin.y };
   const beyond = countBeyond(seats, view);
   const figure = { pixel, isStill, onFocus: reveal };
@@ -138,14 +167,15 @@ export default function Meadow({
             )}
             <PawPrints
               {...figure}
-              footprints={laidFootprints}
-              isNight={isNight}
+              tracks={tracks}
+              isOld={areTracksOld}
               onPress={pressFootprint}
             />
             <Campfire
               {...figure}
               level={fireLevel}
               shownLevel={shownLevel}
+              wasLit={wasLit}
               burningLogId={phase === "burning" ? log.id : null}
               isInviting={isFireInviting && !log}
               light={light}
@@ -172,6 +202,15 @@ export default function Meadow({
                 onPress={pressAnimal}
               />
             ))}
+            {telling?.kind === "sparks" && myWalker && (
+              <SparkLight
+                key={telling.ids[0]}
+                from={walkers.get(telling.members[0].userId) ?? HEARTH}
+                to={myWalker}
+                pixel={pixel}
+                isStill={isStill}
+              />
+            )}
           </Animated.View>
         </View>
       </GestureDetector>
@@ -198,20 +237,16 @@ export default function Meadow({
           glideTo={camera.glideTo}
         />
       ))}
-      {phase === "burning" && (
-        <CommentBubble
-          key={log.id}
-          name={
-            [...footprints, ...members].find(
-              ({ userId }) => userId === log.userId,
-            )?.displayName
-          }
-          comment={log.comment}
-          hasTail={cameraX === 0}
-          layout={layout}
-          isStill={isStill}
-        />
-      )}
+      <FireWords
+        log={isLogHeard ? log : null}
+        people={[...members, ...footprints]}
+        news={telling}
+        hasTail={cameraX === 0}
+        layout={layout}
+        isStill={isStill}
+        onLogHeard={onLogHeard}
+        onPressNews={onPressNews}
+      />
     </View>
   );
 }

@@ -48,6 +48,8 @@ export default function World({
   const light = lightAt({ dayProgress, isNight });
   const isStill = isPaused || wantsStillness;
   const scene = { layout, light, season, weather, campSeed, isStill };
+  // Alone, night kindles the fire, and your log raises it.
+  const soloLevel = Number(isNight) + Number(camp.footprints.length > 0);
   const atOrigin = layout && [
     styles.origin,
     { left: layout.origin.x, top: layout.origin.y },
@@ -97,7 +99,7 @@ export default function World({
             <Meadow
               {...scene}
               {...camp}
-              fireLevel={isInCamp ? fireLevel : Number(isNight)}
+              fireLevel={isInCamp ? fireLevel : soloLevel}
               isPaused={isPaused}
             />
           </Animated.View>
