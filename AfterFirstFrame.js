@@ -3,8 +3,8 @@ import { useEffect } from "react";
 
 import Company from "./components/SceneScreen/Company";
 import Hint from "./components/SceneScreen/Hint";
+import LiftedScenery from "./components/SceneScreen/LiftedScenery";
 import SceneNotices from "./components/SceneScreen/SceneNotices";
-import Scenery from "./components/SceneScreen/Scenery";
 import SoundToggle from "./components/SceneScreen/SoundToggle";
 import SubjectChip from "./components/SceneScreen/SubjectChip";
 import Overlays from "./components/shared/navigation/Overlays";
@@ -22,7 +22,7 @@ export { tellServer } from "./stores/managers/localChanges";
 const PAGES = { ...OWN_PAGES, ...CAMP_PAGES };
 
 export const sceneParts = {
-  Scenery,
+  Scenery: LiftedScenery,
   Company,
   SubjectChip,
   SoundToggle,

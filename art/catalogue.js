@@ -5,7 +5,6 @@ import { animalSheet, portraitPicture } from "./animalSheets.js";
 import { embersSheet, fireBadges, fireSheet } from "./fire.js";
 import { fireHalos, sparkBurst, sparkLight } from "./fireEffects.js";
 import { appIcon, iconForeground, notificationIcon } from "./icon.js";
-import { vignettes } from "./landscape/vignette.js";
 import { createPicture, enlarged, sheetOf } from "./picture.js";
 import { clouds, orbs, skyGlow, stars } from "./sky.js";
 import {
@@ -83,7 +82,6 @@ export function pictureSheets() {
     portraits: sheetOf(ANIMALS.map(portraitPicture), 4),
     fire: fireSheet("noon"),
     fireBadges: fireBadges(),
-    vignettes: vignettes(),
   };
 }
 

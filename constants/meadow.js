@@ -5,7 +5,6 @@ export const TILE = { width: 192, top: -104, height: 248 };
 export const BACKDROP = { width: 384, top: -118, height: 82 };
 export const SKY_GLOW = { width: 192, top: -150, height: 92 };
 export const STREAM_BAND = { width: 108, top: 52, height: 17 };
-export const VIGNETTE = { width: 60, height: 60, left: -30, top: -46 };
 export const FRINGE_HEIGHT = 26;
 export const FAR_SHORE = -62;
 

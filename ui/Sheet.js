@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { createContext, use } from "react";
+import { createContext, use, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -15,11 +15,11 @@ import { useTakesFocus } from "./focus";
 import GlyphButton from "./GlyphButton";
 import { IsInSheet } from "./IsInSheet";
 import { usePagePadding } from "./Page";
+import { READING_COLUMN } from "./readingColumn";
 import { shieldScreen, useShieldOnArrival } from "./TapShield";
 import { useDismissedKeyboard } from "./useDismissedKeyboard";
 import Words from "./Words";
 
-const TALL = ["100%"];
 // Left to take every direction, the sheet would steal a slider's drag.
 const UP_OR_DOWN = [-DRAG_SLOP, DRAG_SLOP];
 const SIDEWAYS = [-3 * DRAG_SLOP, 3 * DRAG_SLOP];
@@ -41,13 +41,17 @@ function Backdrop(props) {
   );
 }
 
+function ClearBackdrop(props) {
+  return <Backdrop {...props} style={[props.style, styles.clear]} />;
+}
+
 // The handle takes no props of ours, and one made anew would lose its state.
 const HeadingProps = createContext(null);
 
 function Heading() {
-  const { title, notices, onClose } = use(HeadingProps);
+  const { title, action, notices, onClose } = use(HeadingProps);
   return (
-    <>
+    <View style={styles.column}>
       <View style={styles.header}>
         <Words
           kind="heading"
@@ -57,10 +61,11 @@ function Heading() {
         >
           {title}
         </Words>
+        {action}
         <GlyphButton label="Close" icon="close" onPress={onClose} />
       </View>
       <View style={styles.notices}>{notices}</View>
-    </>
+    </View>
   );
 }
 
@@ -71,12 +76,16 @@ function Background({ style }) {
 /**
  * A bottom sheet, open while it is mounted. It fits its content and scrolls,
  * unless it `hasOwnList`: then it is tall, and its child is a SheetList.
- * `notices` stay under the heading.
+ * `notices` stay under the heading, and an `action` beside Close.
+ * A `low` sheet, { height, position }, is no higher than that and leaves what is
+ * above it undimmed. It keeps the shared value `position` at its top edge.
  * Keep the state of inputs inside its children, or typing loses letters.
  */
 export default function Sheet({
   title,
+  action,
   notices,
+  low,
   hasOwnList,
   onClose,
   children,
@@ -84,6 +93,9 @@ export default function Sheet({
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const padding = usePagePadding();
+  const margin = low ? 0 : Math.max(0, (width - READING_WIDTH) / 2);
+  const height = low?.height ?? "100%";
+  const snapPoints = useMemo(() => [height], [height]);
   useShieldOnArrival();
   useDismissedKeyboard();
   return (
@@ -95,7 +107,7 @@ export default function Sheet({
       {...useTakesFocus(true)}
     >
       <GestureHandlerRootView>
-        <HeadingProps value={{ title, notices, onClose }}>
+        <HeadingProps value={{ title, action, notices, onClose }}>
           <BottomSheet
             accessible={false}
             accessibilityRole="none"
@@ -103,19 +115,19 @@ export default function Sheet({
             activeOffsetY={UP_OR_DOWN}
             failOffsetX={SIDEWAYS}
             animationConfigs={SLIDE}
-            backdropComponent={Backdrop}
+            animatedPosition={low?.position}
+            backdropComponent={low ? ClearBackdrop : Backdrop}
             backgroundComponent={Background}
-            containerStyle={{
-              marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2),
-            }}
+            containerStyle={{ marginHorizontal: margin }}
             enableDynamicSizing={!hasOwnList}
             enablePanDownToClose
             handleComponent={Heading}
             enableOverDrag={false}
             overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
+            maxDynamicContentSize={low?.height}
             onClose={onClose}
-            snapPoints={hasOwnList ? TALL : undefined}
+            snapPoints={hasOwnList ? snapPoints : undefined}
             topInset={top + SPACING.large}
           >
             <IsInSheet value>
@@ -126,7 +138,9 @@ export default function Sheet({
                   keyboardShouldPersistTaps="handled"
                   tabIndex={0}
                 >
-                  <View style={[padding, styles.content]}>{children}</View>
+                  <View style={[padding, styles.column, styles.content]}>
+                    {children}
+                  </View>
                 </BottomSheetScrollView>
               )}
             </IsInSheet>
@@ -143,6 +157,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: CORNERS.sheet,
     backgroundColor: COLORS.sheet,
   },
+  clear: { backgroundColor: COLORS.clear },
+  column: READING_COLUMN,
   header: {
     alignItems: "center",
     flexDirection: "row",

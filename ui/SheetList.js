@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import ListGap from "./ListGap";
 import { usePagePadding } from "./Page";
+import { READING_COLUMN } from "./readingColumn";
 
 /** A FlashList that scrolls within a Sheet. */
 export default function SheetList(props) {
@@ -23,4 +24,4 @@ export default function SheetList(props) {
   );
 }
 
-const styles = StyleSheet.create({ bounds: { flex: 1 } });
+const styles = StyleSheet.create({ bounds: { ...READING_COLUMN, flex: 1 } });

@@ -14,7 +14,7 @@ import EmptyState from "../../ui/EmptyState";
 import Pill from "../../ui/Pill";
 import Words from "../../ui/Words";
 import { ACTIVITIES } from "../../utils/describeCamp";
-import FootprintCard from "../shared/members/FootprintCard";
+import Footprint from "../shared/footprints/Footprint";
 import GoalBar from "../shared/members/GoalBar";
 import PortraitTile from "../shared/pictures/PortraitTile";
 import BlockAndReport from "./BlockAndReport";
@@ -82,7 +82,7 @@ export default function Member({ userId, footprint: tapped }) {
         </View>
       </View>
       {Boolean(bio) && <Words>{bio}</Words>}
-      {footprint && <FootprintCard isOwn={isMe} footprint={footprint} />}
+      {footprint && <Footprint footprint={footprint} isOwn={isMe} />}
       {state !== "gone" && <Progress member={member} />}
       {isMe ? (
         <Button

@@ -21,10 +21,11 @@ import { useClockStore } from "../../stores/timer/clockStore";
 import Button from "../../ui/Button";
 import TextField from "../../ui/TextField";
 import Words from "../../ui/Words";
-import FootprintCard from "../shared/members/FootprintCard";
+import FootprintCard from "../shared/footprints/FootprintCard";
 import { useUnheardQuestion } from "../shared/sessions/UnheardQuestion";
 
-export default function CommentForm({ isDisabled }) {
+/** One line and one button. Offline there is only the line, which is kept. */
+export default function CommentForm({ isInCamp, isOffline }) {
   const me = useMe();
   const minutesThatDay = useTodayStore(({ minutes }) => minutes);
   const draft = useAccountStore(({ draftComment }) => draftComment);
@@ -38,7 +39,7 @@ export default function CommentForm({ isDisabled }) {
 
   async function submit() {
     setHasTried(true);
-    if (issues || isDisabled) return;
+    if (issues || isOffline) return;
     const runningIds = await askFirst();
     if (!runningIds) return;
     const { openSheets } = useNavigationStore.getState();
@@ -60,19 +61,29 @@ export default function CommentForm({ isDisabled }) {
         onChangeText={keepDraft}
         onSubmitEditing={submit}
       />
-      <Button
-        label="Add firewood"
-        icon="flame"
-        look="fire"
-        isBusy={isSending}
-        isDisabled={isDisabled}
-        onPress={submit}
-      />
-      <Words kind="small">Your camp will see just this:</Words>
-      <FootprintCard
-        isOwn
-        footprint={{ ...me, minutesThatDay, comment: cleanText(draft) }}
-      />
+      {!isOffline && (
+        <Button
+          label="Add firewood"
+          icon="flame"
+          look="fire"
+          isBusy={isSending}
+          onPress={submit}
+        />
+      )}
+      {!isInCamp && (
+        <Words kind="small">
+          Only you see it. It stays on this phone and in your backups.
+        </Words>
+      )}
+      {isInCamp && !isBlank && !isOffline && (
+        <>
+          <Words kind="small">Your camp will see just this:</Words>
+          <FootprintCard
+            look="preview"
+            footprint={{ ...me, minutesThatDay, comment: cleanText(draft) }}
+          />
+        </>
+      )}
       {question}
     </View>
   );

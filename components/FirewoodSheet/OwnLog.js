@@ -11,33 +11,38 @@ import { useFirewoodStore } from "../../stores/firewood/firewoodStore";
 import { useTodayStore } from "../../stores/sessions/todayStore";
 import { useProfileStore } from "../../stores/settings/profileStore";
 import { useClockStore } from "../../stores/timer/clockStore";
-import Button from "../../ui/Button";
-import CardRow from "../../ui/CardRow";
-import IconTile from "../../ui/IconTile";
+import Icon from "../../ui/Icon";
+import Words from "../../ui/Words";
 import { nameOfDay } from "../../utils/dayNames";
-import FootprintCard from "../shared/members/FootprintCard";
 import GoalBar from "../shared/members/GoalBar";
 import CommentForm from "./CommentForm";
 
-function Reason({ icon, tone, ...props }) {
+function Reason({ icon, color, title, detail, children }) {
   return (
-    <CardRow
-      tone={tone}
-      picture={<IconTile icon={icon} tone={tone} />}
-      {...props}
-    />
+    <View style={styles.reason}>
+      <Icon name={icon} size={20} color={color} />
+      <View style={styles.words}>
+        <Words kind="strong">{title}</Words>
+        {children}
+        <Words kind="small">{detail}</Words>
+      </View>
+    </View>
   );
 }
 
-function Daytime() {
+function Daytime({ isInCamp }) {
   const minutes = useTodayStore((today) => today.minutes);
   const goalMinutes = useProfileStore((profile) => profile.goalMinutes);
   return (
     <Reason
       icon="moon"
-      tone="night"
+      color={COLORS.night}
       title={`${goalMinutes - minutes} min until night`}
-      detail="Reach today’s goal, and you can add your log."
+      detail={
+        isInCamp
+          ? "Night is each member’s own. Yours falls when you reach today’s goal, and then you can add your log."
+          : "Reach today’s goal, and your fire lights. Then you can add a log with one line about your day."
+      }
     >
       <GoalBar share={minutes / goalMinutes} color={COLORS.night} />
     </Reason>
@@ -52,7 +57,18 @@ function describeWhereItWent(footprint, campId, fireDate) {
   return "";
 }
 
-function AlreadyAdded() {
+function Added({ where = "", when = "tomorrow" }) {
+  return (
+    <Reason
+      icon="checkmark-circle"
+      color={COLORS.goal}
+      title="You’ve already added today’s log"
+      detail={`${where}Add another ${when}, once night falls.`}
+    />
+  );
+}
+
+function AddedInCamp() {
   const campId = useAccountStore(({ camp }) => camp?.id);
   const { fire } = useFire();
   const { lastLogDate, lastFootprint } = useMemberStore();
@@ -63,49 +79,47 @@ function AlreadyAdded() {
     nextDate === addDays(today, 1)
       ? "tomorrow"
       : `on ${nameOfDay(nextDate, today)}`;
-  return (
-    <>
-      <Reason
-        icon="checkmark"
-        tone="goal"
-        title="You’ve already added today’s log"
-        detail={`${where}You can add another ${when}, once night falls.`}
-      />
-      {lastFootprint && <FootprintCard isOwn footprint={lastFootprint} />}
-    </>
-  );
+  return <Added where={where} when={when} />;
 }
 
 function Offline() {
   return (
     <Reason
       icon="cloud-offline"
-      tone="night"
+      color={COLORS.night}
       title={OFFLINE_MESSAGE}
       detail="Your minutes still count. The fire is here again once you reconnect."
     />
   );
 }
 
-const CLOSED = { daytime: Daytime, added: AlreadyAdded, offline: Offline };
+const CLOSED_IN_MEADOW = { daytime: Daytime, added: Added };
+const CLOSED_IN_CAMP = {
+  daytime: Daytime,
+  added: AddedInCamp,
+  offline: Offline,
+};
 
 /** The form for today's log, or why it is closed and what to do next. */
-export default function OwnLog() {
+export default function OwnLog({ isInCamp }) {
   const state = useFirewoodState();
   const hasDraft = useAccountStore(({ draftComment }) => draftComment !== "");
   const isSending = useFirewoodStore((firewood) => firewood.isSending);
-  const Closed = !isSending && CLOSED[state];
+  const Closed =
+    !isSending && (isInCamp ? CLOSED_IN_CAMP : CLOSED_IN_MEADOW)[state];
   const showsForm = !Closed || (state === "offline" && hasDraft);
   return (
     <View style={styles.log}>
-      {Closed && <Closed />}
-      {showsForm ? (
-        <CommentForm isDisabled={Boolean(Closed)} />
-      ) : (
-        <Button label="Add firewood" icon="lock-closed" isDisabled />
+      {showsForm && (
+        <CommentForm isInCamp={isInCamp} isOffline={Boolean(Closed)} />
       )}
+      {Closed && <Closed isInCamp={isInCamp} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ log: { gap: SPACING.small } });
+const styles = StyleSheet.create({
+  log: { gap: SPACING.medium },
+  reason: { flexDirection: "row", gap: SPACING.small },
+  words: { flex: 1, gap: SPACING.tight },
+});

@@ -9,7 +9,7 @@ import { useServerData } from "../shared/useServerData";
 export function useFootprintDay() {
   const campId = useAccountStore(({ camp }) => camp?.id);
   const { fire, footprints: liveFootprints } = useFire();
-  const { earlierDate, myDates } = useFireStore();
+  const earlierDate = useFireStore((live) => live.earlierDate);
   const [chosenDate, setChosenDate] = useState(null);
   const today = fire?.fireDate;
   const date = chosenDate ?? today;
@@ -24,7 +24,6 @@ export function useFootprintDay() {
   return {
     date,
     today,
-    myDates,
     footprints: isLive ? liveFootprints : fetched,
     earlierDate: isLive ? earlierDate : data?.earlierDate,
     laterDate: date === today ? null : (data?.laterDate ?? today),

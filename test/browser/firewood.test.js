@@ -37,6 +37,29 @@ async function openFire(phone) {
   await phone.button("Close").waitFor();
 }
 
+function sheetOf(phone) {
+  return phone.page.getByRole("dialog", { name: "Firewood" });
+}
+
+/** The hearth is on screen above the sheet, and so is the whole of Add firewood below it. */
+function assertFireInView(phone) {
+  return eventually(async () => {
+    const [fire, close, add] = await Promise.all(
+      [
+        phone.page.getByTestId("fire"),
+        phone.button("Close"),
+        phone.button("Add firewood"),
+      ].map((part) => part.boundingBox()),
+    );
+    const hearth = fire.y + fire.height;
+    assert.ok(
+      hearth > 44 && hearth < close.y,
+      `hearth at ${hearth}, Close at ${close.y}`,
+    );
+    assert.ok(add.y + add.height <= phone.page.viewportSize().height);
+  });
+}
+
 async function commentsIn(camp, member) {
   const { footprints } = await member.ask(`GET /camps/${camp.id}/footprints`);
   return footprints.map(({ comment }) => comment);
@@ -50,13 +73,15 @@ test("a log is added once, and its footprint shows today's minutes", async () =>
   await phone.sees("Comment can't be empty");
   await phone.field("Comment").pressSequentially("hello fire");
   await phone.sees("10 / 40");
+  await phone.sees(/hello fire.*72 \/ 60 min · now/);
   await assertAccessible(phone.page);
   await phone.button("Add firewood").dblclick();
   await phone.shows("log-bubble", /hello fire/);
 
   await openFire(phone);
   await phone.sees("already added");
-  assert.ok(await phone.button("Add firewood").isDisabled());
+  assert.equal(await phone.button("Add firewood").count(), 0);
+  assert.equal(await sheetOf(phone).getByText("hello fire").count(), 1);
   await phone.shows("footprint", /hello fire.*72 \/ 60 min/);
   await assertAccessible(phone.page);
   assert.deepEqual(await commentsIn(camp, owner), ["hello fire"]);
@@ -103,18 +128,103 @@ test("each closed fire says why", async () => {
   const phone = await phoneOf(owner, 42);
   await openFire(phone);
   await phone.sees("18 min until night");
-  assert.ok(await phone.button("Add firewood").isDisabled());
+  await phone.sees("Night is each member’s own");
+  assert.equal(await phone.button("Add firewood").count(), 0);
+  await assertAccessible(phone.page);
   await phone.context.setOffline(true);
   await phone.sees("Offline – camp features paused");
+});
 
-  const alone = await open();
-  await openFire(alone);
-  await assertAccessible(alone.page);
-  await alone.tap("Find a camp");
-  await alone
-    .field("Search camps")
-    .or(alone.page.getByRole("searchbox"))
-    .waitFor();
+test("the meadow has the same ritual, offline and without an account, and leads to Your nights", async () => {
+  const sessions = [sessionOf({ start: tokyo("09:00"), end: tokyo("10:10") })];
+  const phone = await open({
+    time: server.clock.now(),
+    reducedMotion: "reduce",
+    prepare: storing(server.address, { sessions }),
+  });
+  await openFire(phone);
+  await phone.context.setOffline(true);
+  await phone.sees("Only you see it");
+  await assertAccessible(phone.page);
+  await assertFireInView(phone);
+  await phone.type("Comment", "Quiet day");
+  await phone.press("Add firewood");
+  await phone.shows("log-bubble", /Quiet day/);
+
+  await phone.context.setOffline(false);
+  await openFire(phone);
+  await phone.shows("footprint", /Quiet day.*70 \/ 60 min/);
+  assert.equal(await phone.button("Send a spark").count(), 0);
+  await phone.tap("Your nights");
+  await phone.sees("Your meadow");
+});
+
+test("the fire stays in view above the sheet as the window changes, and settles back afterwards", async () => {
+  const { owner } = await server.api.campOf(1);
+  const phone = await phoneOf(owner, 60);
+  const fireTop = async () =>
+    (await phone.page.getByTestId("fire").boundingBox()).y;
+  await phone.isNamed("sky", /^Night/);
+  const atRest = await fireTop();
+  await openFire(phone);
+  for (const [width, height] of [
+    [320, 568],
+    [320, 310],
+    [844, 390],
+    [1280, 720],
+    [390, 844],
+  ]) {
+    await phone.page.setViewportSize({ width, height });
+    await assertFireInView(phone);
+  }
+  await phone.page.mouse.click(300, 100);
+  await sheetOf(phone).waitFor({ state: "detached" });
+  await eventually(async () => assert.equal(await fireTop(), atRest));
+});
+
+test("a tap on a footprint sends a spark and another takes it back, and its author reads who sent it", async () => {
+  const { owner, members } = await server.api.campOf(2);
+  const [friend] = members;
+  await friend.addLog("Awful day but did it");
+  const time = server.clock.now();
+  const [phone, author] = await Promise.all([
+    openAs(owner, { time }),
+    openAs(friend, { time }),
+  ]);
+  const hasSparks = (count) =>
+    eventually(async () => {
+      const { footprints } = await friend.ask("GET /me/footprints");
+      assert.equal(footprints[0].sparks.length, count);
+      const button = phone.button("Send a spark").last();
+      assert.equal(
+        await button.getAttribute("aria-pressed"),
+        String(count > 0),
+      );
+    });
+  await Promise.all([openFire(phone), openFire(author)]);
+  await author.counts("footprint", 1);
+  assert.equal(await author.button("Send a spark").count(), 0);
+  await assertAccessible(phone.page);
+
+  await phone.page.getByTestId("footprint").dblclick();
+  await hasSparks(1);
+  await author.shows(
+    "footprint",
+    new RegExp(`${owner.profile.displayName} warmed their paws`),
+  );
+  await assertAccessible(author.page);
+
+  await phone.press(`More about ${friend.profile.displayName}`);
+  await phone.button("Report").waitFor();
+  await phone.press("Send a spark");
+  await hasSparks(0);
+  await phone.tap("Close");
+
+  await phone.context.setOffline(true);
+  await phone.tap("Send a spark");
+  await phone.sees("Your spark goes once you are back online");
+  await phone.context.setOffline(false);
+  await hasSparks(1);
 });
 
 test("a comment of 40 characters in any script goes whole, and 41 don't", async () => {
@@ -156,7 +266,7 @@ test("a failed send keeps the comment, and a lost reply makes one log", async ()
   assert.deepEqual(await commentsIn(camp, owner), ["Still here"]);
 });
 
-test("the fire goes out at the camp's midnight, and earlier days stay, with your own marked", async () => {
+test("the fire goes out at the camp's midnight, and earlier days stay", async () => {
   const { owner, members } = await server.api.campOf(2);
   await owner.addLog("Two days ago");
   server.clock.advance(2 * DAY);
@@ -168,9 +278,6 @@ test("the fire goes out at the camp's midnight, and earlier days stay, with your
 
   await openFire(phone);
   await phone.sees("No footprints yet");
-  await phone.page
-    .getByRole("img", { name: "You added a log on: Tue 12 Jan" })
-    .waitFor();
   await phone.tap("Earlier footprints");
   await phone.shows("footprint", /Before midnight/);
   await phone.tap("Earlier footprints");
@@ -178,7 +285,7 @@ test("the fire goes out at the camp's midnight, and earlier days stay, with your
   assert.ok(await phone.button("Earlier footprints").isDisabled());
   await phone.tap("Later footprints");
   await phone.shows("footprint", /Before midnight/);
-  await phone.page.getByTestId("footprint").click();
+  await phone.tap(`More about ${members[0].profile.displayName}`);
   await phone.button("Report").waitFor();
   await phone.tap("Close");
   await phone.shows("footprint", /Before midnight/);

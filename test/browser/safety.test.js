@@ -72,7 +72,7 @@ test("a profile, a footprint and a camp are each reported with their text", asyn
   await phone.tap("Close");
 
   await phone.page.getByTestId("fire").click();
-  await phone.page.getByTestId("footprint").click();
+  await phone.page.getByRole("button", { name: /^More about/ }).click();
   await tapAndConfirm(phone, "Report");
   await phone.tap("OK");
   await phone.tap("Close");
@@ -140,7 +140,7 @@ test("from a departed member's footprint, an owner reports the name and bans the
   await phone.page.getByTestId("fire").click();
   await phone.sees(/day turns at 0?9:00/);
   await phone.sees("their logs no longer count");
-  await phone.page.getByTestId("footprint").click();
+  await phone.page.getByRole("button", { name: /^More about/ }).click();
   await phone.tap("Report");
   await phone.tap("Name or bio");
   await phone.tap("Report");
