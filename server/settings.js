@@ -9,6 +9,10 @@ import { describeIssues } from "../rules/input/fields.js";
 import { OperatorError } from "./OperatorError.js";
 
 const WEB_DIR = fileURLToPath(new URL("../dist", import.meta.url));
+/** Where `npm start` keeps its data. An installed package has no such folder. */
+export const CHECKOUT_DATA_DIR = fileURLToPath(
+  new URL("../data", import.meta.url),
+);
 const NOT_A_PORT = "Must be a whole number from 0 to 65535";
 const NEARBY = ["loopback", "uniquelocal"];
 const PROXY_SHORTHANDS = new Map([
@@ -46,7 +50,10 @@ const EnvironmentSchema = v.object({
     v.pipe(
       v.string(),
       v.toLowerCase(),
-      v.picklist(["off", "local"], "Must be off or local"),
+      v.picklist(
+        ["off", "this-machine", "local"],
+        "Must be off, this-machine or local",
+      ),
     ),
     "off",
   ),
@@ -81,6 +88,7 @@ export function readSettings(environment) {
     dataDir: resolve(output.DATA_DIR),
     databaseUrl: output.DATABASE_URL,
     acceptsLocalReceipts: output.OWNER_RIGHTS === "local",
+    ownerRights: output.OWNER_RIGHTS,
     trustedProxies: output.TRUST_PROXY,
     operatorContact: output.OPERATOR_CONTACT ?? null,
     webDir: WEB_DIR,
