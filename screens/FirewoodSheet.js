@@ -1,5 +1,5 @@
 import Firewood from "../components/FirewoodSheet/Firewood";
 
-export default function FirewoodSheet() {
-  return <Firewood />;
+export default function FirewoodSheet({ date }) {
+  return <Firewood date={date} />;
 }

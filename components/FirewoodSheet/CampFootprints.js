@@ -30,9 +30,9 @@ function NoFootprints({ day }) {
 }
 
 /** Your log, and then a day's footprints, with your own on top. */
-export default function CampFootprints() {
+export default function CampFootprints({ firstDate }) {
   const { fire } = useFire();
-  const day = useFootprintDay();
+  const day = useFootprintDay(firstDate);
   const accountId = useAccountStore((account) => account.accountId);
   const footprints = useMemo(() => {
     const all = day.footprints ?? [];

@@ -23,7 +23,8 @@ function MeadowFootprint() {
   );
 }
 
-export default function Firewood() {
+/** A camp's list begins on `date`, or else today. */
+export default function Firewood({ date }) {
   const campId = useAccountStore(({ camp }) => camp?.id);
   const state = useFirewoodState();
   const view = useFireView();
@@ -43,7 +44,7 @@ export default function Firewood() {
       hasOwnList={Boolean(campId)}
       tellsOfOffline={state === "offline"}
     >
-      {campId ? <CampFootprints /> : <MeadowFootprint />}
+      {campId ? <CampFootprints firstDate={date} /> : <MeadowFootprint />}
     </AppSheet>
   );
 }

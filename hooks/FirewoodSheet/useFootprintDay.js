@@ -6,11 +6,11 @@ import { useFire, useUnblocked } from "../shared/useFire";
 import { useServerData } from "../shared/useServerData";
 
 /** One day of the camp's footprints: today's are live, and earlier ones are fetched. */
-export function useFootprintDay() {
+export function useFootprintDay(firstDate = null) {
   const campId = useAccountStore(({ camp }) => camp?.id);
   const { fire, footprints: liveFootprints } = useFire();
   const earlierDate = useFireStore((live) => live.earlierDate);
-  const [chosenDate, setChosenDate] = useState(null);
+  const [chosenDate, setChosenDate] = useState(firstDate);
   const today = fire?.fireDate;
   const date = chosenDate ?? today;
   const isLive = date === today && liveFootprints !== null;

@@ -2,11 +2,7 @@
 import isEqual from "fast-deep-equal";
 
 import { showNow } from "../../device/notifier";
-import {
-  changeAccount,
-  currentAccountId,
-  useAccountStore,
-} from "../account/accountStore";
+import { changeAccount, useAccountStore } from "../account/accountStore";
 import { createPerAccountStore } from "../account/perAccountStores";
 import { callApi } from "../api/callApi";
 import { ignoreApiError } from "../api/ignoreApiError";
@@ -29,7 +25,6 @@ export const useFireStore = createPerAccountStore(() => ({
   footprints: null,
   lastNight: null,
   earlierDate: null,
-  myDates: [],
   newLogs: [],
 }));
 
@@ -56,7 +51,6 @@ export const refreshFootprints = oneAtATime(async () => {
     footprints,
     lastNight = null,
     earlierDate,
-    myDates,
   } = await fetchFootprints(campId);
   useFireStore.setState((state) => {
     if (state.campId !== campId) return state;
@@ -67,7 +61,6 @@ export const refreshFootprints = oneAtATime(async () => {
       footprints: withFootprints(footprints, arrivedMeanwhile),
       lastNight,
       earlierDate,
-      myDates,
     };
   });
 });
@@ -107,11 +100,9 @@ export function takeFootprint(footprint) {
   useFireStore.setState((state) => {
     const isKnown = state.newLogs.some(({ id }) => id === footprint.id);
     if (isKnown || state.campId !== footprint.campId) return state;
-    const isOwn = footprint.userId === currentAccountId();
     return {
       footprints: withFootprints(state.footprints ?? [], [footprint]),
       newLogs: [...state.newLogs, footprint].slice(-MOST_NEW_LOGS),
-      myDates: isOwn ? [footprint.campDate, ...state.myDates] : state.myDates,
     };
   });
 }
