@@ -4,8 +4,9 @@ import { test } from "node:test";
 import { SOLO_LOGS_PREFIX } from "../../rules/storage/logNames.js";
 import { sentSession } from "../server/support/sessions.js";
 import { logDocuments, nightlyLogs } from "../support/ownLogs.js";
-import { tokyo } from "../support/sessions.js";
+import { sessionOf, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
+import { download, eraseLocalData, restoreFrom } from "./support/files.js";
 import { withServerAndPhones } from "./support/member.js";
 import { eventually } from "./support/phone.js";
 import { storing } from "./support/storage.js";
@@ -18,6 +19,33 @@ async function openNights(phone) {
   await phone.tap("Records");
   await phone.tap("Your nights");
 }
+
+test("offline, a solo log goes through a backup, an erase and a restore", async () => {
+  const phone = await open({
+    time,
+    prepare: storing(server.address, { sessions: [sessionOf(hour)] }),
+  });
+  await phone.page.getByTestId("fire").click();
+  await phone.field("Comment").fill("Awful day but did it");
+  await phone.context.setOffline(true);
+  await phone.tap("Add firewood");
+  const print = phone.page.locator('[data-testid^="paw-prints-"]');
+  await print.waitFor();
+
+  await phone.tap("Settings");
+  const { text } = await download(phone, "Back up");
+  await phone.tap("Erase local data");
+  await phone.sees("1 meadow log exists nowhere else");
+  await phone.tap("Cancel");
+  await eraseLocalData(phone);
+  await print.waitFor({ state: "detached" });
+  await restoreFrom(phone, text);
+  await phone.sees("Added 1 meadow log.");
+  await phone.tap("Go back");
+  await print.waitFor();
+  await openNights(phone);
+  await phone.shows("night", /Awful day but did it1 h 5 min · Your meadow/);
+});
 
 test("the diary names who sent sparks, offline too", async () => {
   const { camp, owner } = await server.api.campOf(1, { name: "Pine Hollow" });
