@@ -100,7 +100,9 @@ test("on plain HTTP the end chimes and shows in the title, and Settings says why
       /^[^,]*chime[^,]*$/,
     ),
   );
-  assert.equal(await page.title(), "Session complete · Focus Camp");
+  await eventually(async () =>
+    assert.equal(await page.title(), "Session complete · Focus Camp"),
+  );
   await phone.tap("Settings");
   await phone.sees("only on an https address");
   assert.equal(await page.title(), "Focus Camp");

@@ -214,7 +214,7 @@ test("an open sheet keeps the newest profile offline, and doesn't outlive a ban"
   await inSheet("Working");
 
   await member.ask("PUT /presence", LEAVING);
-  await inSheet("Away");
+  await inSheet("Was here today");
   await owner.ask(`POST /camps/${camp.id}/ban`, { userId: member.id });
   await inSheet("They are no longer here");
 });

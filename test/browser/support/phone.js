@@ -2,9 +2,11 @@
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { DOUBLE_TAP } from "../../../constants/touch.js";
 import { chooseOutdoors, FAIR } from "./outdoors.js";
 
 const PATIENCE = 20_000;
+const MAIN_CONTROL = ["Start", "Start again", "Break", "Resume"];
 
 /** Retries a check until it passes, as the screen follows the tap by a moment. */
 export async function eventually(check, patience = PATIENCE) {
@@ -34,6 +36,16 @@ export function handsOn(page) {
     });
   }
 
+  let mainControlRests;
+
+  // Two taps are meant as two, so they mustn't come as a double tap.
+  async function tap(name) {
+    const isMain = MAIN_CONTROL.includes(name);
+    if (isMain) await mainControlRests;
+    await button(name).last().click();
+    mainControlRests = isMain && sleep(DOUBLE_TAP);
+  }
+
   async function tabTo(target) {
     await target.waitFor();
     const hasFocus = () =>
@@ -56,7 +68,7 @@ export function handsOn(page) {
           pattern,
         ),
       ),
-    tap: (name) => button(name).last().click(),
+    tap,
     /** Presses a button by keyboard alone. */
     async press(name) {
       await tabTo(button(name).last());
