@@ -21,13 +21,16 @@ const EVENTS_PER_SESSION = 10;
 const BATCH_TIME = 5 * SECOND;
 const BIGGEST_STEP = 4;
 export const MOST_SESSIONS_PER_ACCOUNT = 200000;
+/** Counted on the sessions as JSON. It leaves room for as many ordinary ones as an account may have. */
+export const MOST_SESSION_BYTES_PER_ACCOUNT = 250 * 1000 * 1000;
 /** How far ahead of the server's clock a phone's may be. */
 export const CLOCK_TOLERANCE = 10 * MINUTE;
 
 const REJECTIONS = {
   in_future: "This session is ahead of the server's clock",
   other_account: "This session belongs to another account",
-  too_many_sessions: "An account can hold at most 200,000 sessions",
+  too_many_sessions:
+    "An account can hold at most 200,000 sessions, or 250 MB of them",
 };
 
 /** Sessions are read one by one, so that a bad one doesn't hold up the rest. */

@@ -7,53 +7,84 @@ import { toExchangedSession } from "./sessionExchange.js";
 import { isSameVersion, mergeVersions } from "./sessionMerge.js";
 import {
   cursorAt,
+  MOST_SESSION_BYTES_PER_ACCOUNT,
   MOST_SESSIONS_PER_ACCOUNT,
   rejection,
   takeBatch,
 } from "./sessionSync.js";
+import { isLostVersion } from "./versionGaps.js";
 
 const VERSIONS_PER_MILLISECOND = 1000;
 
 const byId = (sessions) =>
   new Map(sessions.map((session) => [session.id, session]));
 
+function bytesOf(session) {
+  if (!session) return 0;
+  const stored = JSON.stringify({ ...session, version: undefined });
+  return new TextEncoder().encode(stored).length;
+}
+
+// What makes a session large. Finishing, trimming or deleting one adds nothing to it.
+function lengthOf({ events, trimmedBreaks }) {
+  const unfinished = events.filter(({ kind }) => kind !== "finish");
+  return unfinished.length + (trimmedBreaks?.length ?? 0);
+}
+
+/** Whether an account may take a change, given its `tally` with that change in it. */
+function hasRoom(tally, before, session) {
+  const fits = tally.sessionBytes <= MOST_SESSION_BYTES_PER_ACCOUNT;
+  return before
+    ? fits || lengthOf(session) <= lengthOf(before)
+    : fits && tally.sessionCount <= MOST_SESSIONS_PER_ACCOUNT;
+}
+
 /**
  * Merges an upload into the `held` sessions with the same ids. Gives the upload
  * as `merged`, the sessions to store as `changed`, the rejections `turnedAway`,
- * and the account's new `tally`: { sessionCount, sessionVersion }.
+ * the `gap` in versions before the first change, and the account's new `tally`:
+ * { sessionCount, sessionBytes, sessionVersion }.
  */
 export function mergeUpload(uploaded, { held, tally, now }) {
   const merged = byId(held);
   const changed = new Map();
   const turnedAway = [];
-  let { sessionCount, sessionVersion } = tally;
+  const { sessionCount, sessionBytes, sessionVersion } = tally;
+  // Versions keep up with the clock, so that once the database is restored from
+  // a backup, new ones still come after the cursors that phones hold.
+  const start = Math.max(sessionVersion, now * VERSIONS_PER_MILLISECOND);
+  let total = { sessionCount, sessionBytes, sessionVersion: start };
 
   for (const incoming of uploaded) {
     const before = merged.get(incoming.id);
-    if (!before && sessionCount >= MOST_SESSIONS_PER_ACCOUNT) {
-      turnedAway.push(rejection(incoming.id, "too_many_sessions"));
-      continue;
-    }
     const winner = mergeVersions(
       before,
       withEchoedSubjectRedated(before, incoming),
     );
     if (before && isSameVersion(before, winner)) continue;
-    if (!before) sessionCount++;
-    // Versions keep up with the clock, so that once the database is restored from
-    // a backup, new ones still come after the cursors that phones hold.
-    sessionVersion =
-      Math.max(sessionVersion, now * VERSIONS_PER_MILLISECOND) + 1;
-    const session = { ...winner, syncedAt: now, version: sessionVersion };
+    const version = total.sessionVersion + 1;
+    const session = { ...winner, syncedAt: now, version };
+    const next = {
+      sessionCount: total.sessionCount + Number(!before),
+      sessionBytes: total.sessionBytes + bytesOf(session) - bytesOf(before),
+      sessionVersion: version,
+    };
+    if (!hasRoom(next, before, session)) {
+      turnedAway.push(rejection(incoming.id, "too_many_sessions"));
+      continue;
+    }
+    total = next;
     merged.set(session.id, session);
     changed.set(session.id, session);
   }
 
+  const refused = byId(turnedAway);
   return {
-    merged: [...merged.values()],
+    merged: [...merged.values()].filter(({ id }) => !refused.has(id)),
     changed: [...changed.values()],
     turnedAway,
-    tally: { sessionCount, sessionVersion },
+    gap: { afterVersion: sessionVersion, beforeVersion: start + 1 },
+    tally: total,
   };
 }
 
@@ -77,10 +108,13 @@ function toDownload(session, now) {
   return { ...sent, clockTime: toIsoTime(now + session.clockAhead) };
 }
 
-/** The reply to a sync. `account` is { id, sessionVersion } as before the upload. */
+/**
+ * The reply to a sync. `account` is { id, sessionVersion } as before the upload,
+ * and `nextGap` its first gap to end past the version `after`.
+ */
 export function syncReply(
   account,
-  { after, merged, rejected, page, version, remaining, now },
+  { after, nextGap, merged, rejected, page, version, remaining, now },
 ) {
   return {
     sessions: [...byId([...merged, ...page]).values()].map((session) =>
@@ -90,7 +124,6 @@ export function syncReply(
     rejected,
     hasMore: remaining > 0,
     remaining,
-    // Only a database restored from a backup can be behind a cursor that it gave out.
-    hasLostSessions: after > account.sessionVersion,
+    hasLostSessions: isLostVersion(after, { ...account, nextGap }),
   };
 }

@@ -122,7 +122,7 @@ describe("another program's later edit", () => {
       userId: "me",
       now,
     });
-    const tally = { sessionCount: 1, sessionVersion: 1 };
+    const tally = { sessionCount: 1, sessionBytes: 500, sessionVersion: 1 };
     const { merged } = mergeUpload(accepted, { held: [held], tally, now });
     expect(merged[0].subject).toBe(subject);
   });

@@ -13,6 +13,7 @@ export const MOVED_TABLES = [
   "ownerRights",
   "receipts",
   "sessions",
+  "sessionGaps",
   "heldCheckIns",
   "camps",
   "memberships",

@@ -12,6 +12,7 @@ import { createModerationAids } from "./migrations/moderationAids.js";
 import { addPastGoals } from "./migrations/pastGoals.js";
 import { addProfileEditTimes } from "./migrations/profileEditTimes.js";
 import { addScarves } from "./migrations/scarves.js";
+import { addSessionLedger } from "./migrations/sessionLedger.js";
 import { addSparks } from "./migrations/sparks.js";
 import { addSubjectList } from "./migrations/subjectList.js";
 import { createTables } from "./migrations/tables.js";
@@ -33,6 +34,7 @@ const MIGRATIONS = {
   "011-traces": addTraces,
   "012-scarves": addScarves,
   "013-sparks": addSparks,
+  "014-session-ledger": addSessionLedger,
 };
 const WRITE_PATIENCE = 2000;
 const RETRY_PAUSE = 40;

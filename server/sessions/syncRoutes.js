@@ -9,6 +9,7 @@ import {
   takePage,
 } from "../../rules/sessions/syncAnswer.js";
 import { lockUser, updateUser } from "../accounts/users.js";
+import { findNextGap, storeGap } from "./gaps.js";
 import {
   countChangesAfter,
   findChangesAfter,
@@ -26,6 +27,7 @@ async function storeUpload(trx, userId, uploaded, now) {
   const upload = mergeUpload(uploaded, { held, tally, now });
   if (upload.changed.length > 0) {
     await storeSessions(trx, upload.changed);
+    await storeGap(trx, userId, upload.gap);
     await updateUser(trx, userId, upload.tally);
   }
   return upload;
@@ -68,6 +70,7 @@ async function sync(call) {
   return syncReply(user, {
     now: now(),
     after,
+    nextGap: await findNextGap(db, userId, after),
     merged,
     rejected: [...rejected, ...turnedAway],
     ...(await download(db, userId, { after, merged, limit: body.limit })),

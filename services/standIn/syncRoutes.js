@@ -9,21 +9,29 @@ import {
   syncReply,
   takePage,
 } from "../../rules/sessions/syncAnswer.js";
+import { withGap } from "../../rules/sessions/versionGaps.js";
 
 // An account's sessions stay in the order of their versions.
 function storeUpload(account, uploaded, now) {
   const ids = new Set(uploaded.map(({ id }) => id));
   const upload = mergeUpload(uploaded, {
     held: account.sessions.filter(({ id }) => ids.has(id)),
-    // Tables kept by an earlier demo have no count.
-    tally: { sessionCount: account.sessions.length, ...account },
+    // Tables kept by an earlier demo have no counts.
+    tally: {
+      sessionCount: account.sessions.length,
+      sessionBytes: 0,
+      ...account,
+    },
     now,
   });
+  if (upload.changed.length === 0) return upload;
+  const changedIds = new Set(upload.changed.map(({ id }) => id));
   const sessions = [
-    ...account.sessions.filter(({ id }) => !ids.has(id)),
-    ...upload.merged,
+    ...account.sessions.filter(({ id }) => !changedIds.has(id)),
+    ...upload.changed,
   ].sort((first, second) => first.version - second.version);
-  Object.assign(account, upload.tally, { sessions });
+  const sessionGaps = withGap(account.sessionGaps ?? [], upload.gap);
+  Object.assign(account, upload.tally, { sessions, sessionGaps });
   return upload;
 }
 
@@ -54,6 +62,7 @@ function sync({ account, body, now }) {
   return syncReply(before, {
     now,
     after,
+    nextGap: account.sessionGaps?.find((gap) => gap.beforeVersion > after),
     merged,
     rejected: [...rejected, ...turnedAway],
     page,

@@ -104,6 +104,17 @@ for (const engine of ["sqlite", "postgres"]) {
         );
       });
 
+      it("counts the bytes of the old sessions and the new", async () => {
+        const bytes = async (query) =>
+          Number((await server.sql(query))[0].bytes);
+        assert.equal(
+          await bytes("select sum(session_bytes) as bytes from users"),
+          await bytes(
+            "select sum(octet_length(content)) as bytes from sessions",
+          ),
+        );
+      });
+
       it("keeps the moderator's reports, and acts on their SQL", async () => {
         const reports = await server.sql(
           "select * from open_reports order by created_at, id",

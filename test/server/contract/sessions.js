@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 
-import { MOST_SESSIONS_PER_ACCOUNT } from "../../../rules/sessions/sessionSync.js";
+import {
+  MOST_SESSION_BYTES_PER_ACCOUNT,
+  MOST_SESSIONS_PER_ACCOUNT,
+} from "../../../rules/sessions/sessionSync.js";
+import { MOST_GAPS } from "../../../rules/sessions/versionGaps.js";
 import { DAY, MINUTE, SECOND, toIsoTime } from "../../../rules/time/units.js";
 import { pluck } from "../support/contractClient.js";
 import { finishedSession, sentSession } from "../support/sessions.js";
@@ -114,6 +118,101 @@ export const CASES = {
     await sync({ sessions: [fromAnotherPhone] });
     const { sessions } = await sync({ cursor });
     assert.deepEqual(pluck(sessions, "id"), [fromAnotherPhone.id]);
+  },
+
+  async "tells each phone of a restore, whichever uploads first"({
+    register,
+    clock,
+    backend,
+  }) {
+    const member = await register();
+    const sync = (input) => member.ask("POST /sessions/sync", input);
+    const isLost = async ({ cursor }) =>
+      (await sync({ cursor })).hasLostSessions;
+    function upload(cursor) {
+      clock.advance(MINUTE);
+      return sync({ sessions: [finishedSession(clock.now(), 1)], cursor });
+    }
+    const first = await upload();
+    const restore = await backend.backUpSessions();
+    const second = await upload((await upload()).cursor);
+    await restore();
+
+    const afterwards = await upload(first.cursor);
+    await upload(afterwards.cursor);
+    assert.equal(afterwards.hasLostSessions, false);
+    assert.deepEqual(
+      [await isLost(first), await isLost(second), await isLost(afterwards)],
+      [false, true, false],
+    );
+  },
+
+  async "trusts a cursor whose session has changed since, until it is too old to check"({
+    register,
+    clock,
+  }) {
+    const member = await register();
+    const sync = (input) => member.ask("POST /sessions/sync", input);
+    const isLost = async ({ cursor }) =>
+      (await sync({ cursor })).hasLostSessions;
+    const session = finishedSession(clock.now(), 25);
+    function edit() {
+      clock.advance(MINUTE);
+      return sync({
+        sessions: [{ ...session, updatedAt: toIsoTime(clock.now()) }],
+      });
+    }
+    const [oldest, next] = [await edit(), await edit()];
+    for (let count = 2; count < MOST_GAPS; count++) await edit();
+    assert.equal(await isLost(oldest), false);
+    await edit();
+    assert.deepEqual(
+      [await isLost(oldest), await isLost(next), await isLost({})],
+      [true, false, false],
+    );
+  },
+
+  async "lets nothing grow past an account's bytes, but still finishes and deletes"({
+    register,
+    clock,
+    backend,
+  }) {
+    const member = await register();
+    const refused = async (...sessions) =>
+      (await member.ask("POST /sessions/sync", { sessions })).rejected.map(
+        ({ id, error }) => `${id} ${error}`,
+      );
+    const whole = sentSession(
+      ["start", "breakStart", "breakEnd", "finish"].map((kind, index) => [
+        kind,
+        clock.now() - (9 - index) * MINUTE,
+      ]),
+      { id: "open" },
+    );
+    const [start, breakStart, breakEnd, finish] = whole.events;
+    const withEvents = (...events) => ({
+      ...whole,
+      events,
+      updatedAt: events.at(-1).at,
+    });
+    await refused(withEvents(start));
+    await backend.setSessionBytes(MOST_SESSION_BYTES_PER_ACCOUNT - 600);
+    const [last, extra] = ["last", "extra"].map((id) =>
+      finishedSession(clock.now() - DAY, 25, { id }),
+    );
+    assert.deepEqual(await refused(last, extra), ["extra too_many_sessions"]);
+
+    await backend.setSessionBytes(MOST_SESSION_BYTES_PER_ACCOUNT);
+    assert.deepEqual(await refused(withEvents(start, breakStart, breakEnd)), [
+      "open too_many_sessions",
+    ]);
+    assert.deepEqual(
+      await refused(withEvents(start, finish), {
+        ...last,
+        deletedAt: last.updatedAt,
+      }),
+      [],
+    );
   },
 
   async "takes no new session past an account's limit, but still its edits"({

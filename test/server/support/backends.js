@@ -1,7 +1,8 @@
 // The server and the app's stand-in behind one shape: `send` and `openSocket`
 // as the app's transports have them, a `clock`, and `close`. For what no route
-// can do there are `setSessionCount`, and `loseSessions`, which acts as restoring
-// a backup from before any sync. Both change every account.
+// can do there are `setSessionCount`, `setSessionBytes`, `backUpSessions`, and
+// `loseSessions`, which acts as restoring a backup from before any sync. All
+// change every account.
 import { createStandIn } from "../../../services/standIn/createStandIn.js";
 import { emptyTables } from "../../../services/standIn/tables.js";
 import { createSocket } from "./socket.js";
@@ -29,13 +30,41 @@ async function startRealServer(at) {
 
   async function loseSessions() {
     await sql("delete from sessions");
-    await sql("update users set session_count = 0, session_version = 0");
+    await sql("delete from session_gaps");
+    await sql(
+      "update users set session_count = 0, session_bytes = 0, session_version = 0",
+    );
   }
+
+  /** Gives a function that puts the sessions back as they are now. */
+  async function backUpSessions() {
+    for (const table of ["users", "sessions", "session_gaps"])
+      await sql(`create table old_${table} as select * from ${table}`);
+    return async () => {
+      await loseSessions();
+      for (const table of ["sessions", "session_gaps"])
+        await sql(`insert into ${table} select * from old_${table}`);
+      await sql(`update users set (session_count, session_bytes, session_version) =
+        (select session_count, session_bytes, session_version from old_users where id = users.id)`);
+    };
+  }
+
+  const setSessionBytes = (bytes) =>
+    sql(`update users set session_bytes = ${bytes}`);
 
   const setSessionCount = (count) =>
     sql(`update users set session_count = ${count}`);
 
-  return { send, openSocket, clock, loseSessions, setSessionCount, close };
+  return {
+    send,
+    openSocket,
+    clock,
+    loseSessions,
+    backUpSessions,
+    setSessionCount,
+    setSessionBytes,
+    close,
+  };
 }
 
 function startStandIn(at) {
@@ -48,7 +77,21 @@ function startStandIn(at) {
     ...createStandIn({ tables, now: clock.now }),
     clock,
     loseSessions: () =>
-      changeAccounts({ sessions: [], sessionCount: 0, sessionVersion: 0 }),
+      changeAccounts({
+        sessions: [],
+        sessionGaps: [],
+        sessionCount: 0,
+        sessionBytes: 0,
+        sessionVersion: 0,
+      }),
+    backUpSessions() {
+      const copies = structuredClone(tables.accounts);
+      return () =>
+        tables.accounts.forEach((account, index) =>
+          Object.assign(account, copies[index]),
+        );
+    },
+    setSessionBytes: (sessionBytes) => changeAccounts({ sessionBytes }),
     setSessionCount: (sessionCount) => changeAccounts({ sessionCount }),
     close() {},
   };
