@@ -1,8 +1,6 @@
 // These work beside a running server, which notices their changes by itself.
 import { randomBytes } from "node:crypto";
-import { existsSync } from "node:fs";
 
-import { sql } from "kysely";
 import * as v from "valibot";
 
 import { EmailSchema } from "../rules/account/account.js";
@@ -10,6 +8,7 @@ import { toIsoTime } from "../rules/time/units.js";
 import { createPasswords } from "./accounts/passwords.js";
 import { replacePassword } from "./accounts/tokens.js";
 import { findUserByEmail, lockUser } from "./accounts/users.js";
+import { backUpSqlite } from "./database/backUpSqlite.js";
 import { isUnavailable, openDatabase } from "./database/openDatabase.js";
 import { requireSqliteFile } from "./database/sqlite.js";
 import { OperatorError } from "./OperatorError.js";
@@ -61,13 +60,8 @@ export async function grantOwnerRight(settings, email, productId) {
 export async function backUp(settings, file) {
   if (settings.databaseUrl)
     throw new OperatorError("Back PostgreSQL up with pg_dump");
-  if (existsSync(file)) throw new OperatorError(`${file} already exists`);
   // The copy holds emails and password hashes.
   process.umask(0o077);
-  await withDatabase(settings, ({ db }) =>
-    sql`vacuum into ${file}`.execute(db).catch((error) => {
-      throw new OperatorError(`Can't write ${file}: ${error.message}`);
-    }),
-  );
+  await backUpSqlite(settings.dataDir, file);
   return `Backed up to ${file}`;
 }

@@ -1,5 +1,6 @@
 import { lockCamps } from "../camps/camps.js";
 import { recountCamp } from "../camps/recount.js";
+import { eraseDeleted } from "../database/erasing.js";
 import { lockUser } from "./users.js";
 
 async function findTouchedCampIds(trx, userId) {
@@ -21,7 +22,8 @@ async function findTouchedCampIds(trx, userId) {
 }
 
 /** Removes an account. The database's foreign keys remove all that was its own, and unsign its reports. */
-export async function deleteAccount({ write, live, now }, userId) {
+export async function deleteAccount(call, userId) {
+  const { write, live, now } = call;
   const campIds = await write(async (trx) => {
     await lockUser(trx, userId);
     const touchedIds = await findTouchedCampIds(trx, userId);
@@ -36,4 +38,5 @@ export async function deleteAccount({ write, live, now }, userId) {
     return touchedIds;
   });
   await live.announce({ kind: "membership", userId, campIds });
+  await eraseDeleted(call);
 }

@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from "node:fs";
+import { existsSync, mkdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 
 import Sqlite from "better-sqlite3";
@@ -6,6 +6,7 @@ import { SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
 
 import { OperatorError } from "../OperatorError.js";
+import { startErasing } from "./erasing.js";
 
 const MOST_CACHED_SQL = 200000;
 
@@ -33,24 +34,35 @@ class Dialect extends SqliteDialect {
   }
 }
 
-function sqliteFile(dataDir) {
+export function sqliteFile(dataDir) {
   return join(dataDir, "focus-camp.sqlite");
+}
+
+// SQLite would take it for a new database, on which every phone signs itself out.
+function refuseEmptyFile(file) {
+  if (statSync(file, { throwIfNoEntry: false })?.size !== 0) return;
+  throw new OperatorError(
+    `${file} is empty. Restore a backup, or delete it to start with no accounts`,
+  );
 }
 
 /** Stops a command that would otherwise make, and work on, an empty database. */
 export function requireSqliteFile(dataDir) {
-  if (existsSync(sqliteFile(dataDir))) return;
+  const file = sqliteFile(dataDir);
+  if (existsSync(file)) return refuseEmptyFile(file);
   throw new OperatorError(`There is no database in ${dataDir}. Check DATA_DIR`);
 }
 
 export function connectSqlite(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  refuseEmptyFile(sqliteFile(dataDir));
   const database = new Sqlite(sqliteFile(dataDir));
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
   // SQLite would wait for a lock by stalling the whole process. `write` waits instead.
   database.pragma("busy_timeout = 0");
+  startErasing(database);
   // Kysely prepares each query anew, which costs more than running most of them.
   const statements = new LRUCache({
     maxSize: MOST_CACHED_SQL,
