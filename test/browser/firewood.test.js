@@ -312,7 +312,10 @@ test("of many footprints, only those near the screen are mounted, and all can be
     await member.addLog(`Log ${index} of many`);
   const phone = await openAs(owner, { time: server.clock.now() });
   await openFire(phone);
-  await phone.page.getByText("Log 59 of many").hover();
+  await phone.page
+    .getByTestId("footprint")
+    .filter({ hasText: "Log 59 of many" })
+    .hover();
   assert.ok((await phone.page.getByTestId("footprint").count()) < 30);
   await eventually(async () => {
     await phone.page.mouse.wheel(0, 1000);
