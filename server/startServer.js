@@ -30,13 +30,15 @@ async function drain(app) {
 
 /**
  * Starts a server, and gives its `address` and a `close` that drains it.
- * `reviewEvery` is how often it looks for changes made straight in the database.
+ * `reviewEvery` is how often it looks for changes made straight in the database, and
+ * `patience` how long PostgreSQL may be silent.
  */
 export async function startServer(
   settings,
-  { now = Date.now, reviewEvery = 20 * SECOND, passwordCost } = {},
+  { now = Date.now, reviewEvery = 20 * SECOND, passwordCost, patience } = {},
 ) {
-  const database = await openDatabase(settings);
+  const database = await openDatabase(settings, { patience });
+  database.pool?.watch();
   const services = {
     ...database,
     settings,

@@ -71,6 +71,10 @@ export function connectSqlite(dataDir) {
   });
   const cached = {
     prepare: (text) => statements.memo(text),
+    // A full disk ends a transaction by itself, and Kysely must not then roll it back.
+    get inTransaction() {
+      return database.inTransaction;
+    },
     close: () => database.close(),
   };
   return { dialect: new Dialect({ database: cached }) };

@@ -8,7 +8,8 @@ import { serveApi } from "./serveApi.js";
 import { toRefusal } from "./toRefusal.js";
 
 function refuse(error, request, reply) {
-  const { status, body } = toRefusal(error);
+  const route = `${request.method} ${request.routeOptions.url}`;
+  const { status, body } = toRefusal(error, route);
   if (body.retryAfter) reply.header("Retry-After", body.retryAfter);
   reply.code(status).send(body);
 }

@@ -16,9 +16,12 @@ function createLimiter(name, pool) {
   return new RateLimiterPostgres({
     ...options,
     storeClient: pool,
+    storeType: "pool",
     tableName: "rate_limits",
     tableCreated: true,
     inMemoryBlockOnConsumed: count + 1,
+    // Counting is a write, and reads must go on while the database is full or read-only.
+    insuranceLimiter: new RateLimiterMemory(options),
   });
 }
 

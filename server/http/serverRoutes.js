@@ -1,7 +1,5 @@
-import { sql } from "kysely";
-
-async function checkHealth({ db }) {
-  await sql`select 1`.execute(db);
+async function checkHealth({ checkDatabase }) {
+  await checkDatabase();
   return { status: "ok" };
 }
 

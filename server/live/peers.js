@@ -1,7 +1,6 @@
 // The other servers on the same PostgreSQL. They trade check-ins, and word of what
 // changed in the database.
 import { createAdapter } from "@socket.io/postgres-adapter";
-import pg from "pg";
 
 import { onlyRenews } from "../../rules/presence/presence.js";
 import { SECOND } from "../../rules/time/units.js";
@@ -53,15 +52,15 @@ export function joinPeers(
   async function connect() {
     // Once closed, a failure here would only make the adapter try again for ever.
     const never = new Promise(() => {});
-    const client = (listener = new pg.Client(pool.options));
-    client.on("error", () => {});
-    client.release = () => client.end();
-    try {
-      await client.connect();
-    } catch (error) {
+    // Nor does it end one on which LISTEN failed, as on a standby.
+    listener?.removeAllListeners("end").end();
+    const client = await pool.connectListener().catch((error) => {
       if (!isClosed) throw error;
-    }
+    });
     if (isClosed) return never;
+    listener = client;
+    client.release = () => client.end();
+    clearTimeout(settleTimer);
     settleTimer = setTimeout(catchUp, SETTLE_FOR);
     return client;
   }
@@ -97,10 +96,9 @@ export function joinPeers(
       isClosed = true;
       clearTimeout(settleTimer);
       sendUnsent();
-      listener.removeAllListeners("end");
+      listener?.removeAllListeners("end");
       io.sockets.adapter.close();
       while (queries.size > 0) await Promise.all(queries);
-      await listener.end();
     },
   };
 }

@@ -29,6 +29,7 @@ export async function startTestServer({
   webDir,
   storage,
   reviewEvery = 250,
+  patience,
 } = {}) {
   storage ??= await createStorage();
   const clock = createClock();
@@ -47,6 +48,7 @@ export async function startTestServer({
       now: clock.now,
       reviewEvery,
       passwordCost: 4,
+      patience,
     });
     settings.port = Number(new URL(running.address).port);
   }
