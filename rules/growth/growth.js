@@ -46,11 +46,11 @@ export function nextArrival(nights, seenNights) {
 export function withLogCounted(
   { litNights = 0, totalLogs = 0, lastLitDate = "" },
   campDate,
+  isNewNight = campDate > lastLitDate,
 ) {
-  const isNewNight = campDate > lastLitDate;
   return {
     litNights: litNights + Number(isNewNight),
     totalLogs: totalLogs + 1,
-    lastLitDate: isNewNight ? campDate : lastLitDate,
+    lastLitDate: campDate > lastLitDate ? campDate : lastLitDate,
   };
 }

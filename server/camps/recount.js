@@ -2,7 +2,9 @@ import { sql } from "kysely";
 
 import { isAbandoned } from "../../rules/camps/camp.js";
 import { fireLevelOf } from "../../rules/firewood/fire.js";
-import { dateAt, nextMidnight } from "../../rules/time/calendar.js";
+import { addDays, dateAt, nextMidnight } from "../../rules/time/calendar.js";
+import { DAY } from "../../rules/time/units.js";
+import { chunksOf } from "../database/chunks.js";
 import { countRows, upsert } from "../database/queries.js";
 import { lockCamp, removeCamp, updateCamp } from "./camps.js";
 import { selectMemberships } from "./memberships.js";
@@ -66,6 +68,31 @@ export async function findCampIdsToRecount(db, now) {
     .limit(MOST_RECOUNTS_AT_ONCE)
     .execute();
   return [...marked, ...burntOut].map(({ id }) => id);
+}
+
+/** Marks for a recount each camp lit today whose fire doesn't end tonight, as a wrong clock leaves it. */
+export async function markMistimedFires({ db, write, now }) {
+  const at = now();
+  const suspects = await db
+    .selectFrom("camps")
+    .select(["id", "timeZone", "lastLitDate"])
+    .where("lastLitDate", ">=", addDays(dateAt(at, "UTC"), -1))
+    .where((camp) =>
+      camp.or([camp("fireEndsAt", "=", 0), camp("fireEndsAt", ">", at + DAY)]),
+    )
+    .execute();
+  const mistimedIds = suspects
+    .filter(({ lastLitDate, timeZone }) => lastLitDate >= dateAt(at, timeZone))
+    .map(({ id }) => id);
+  for (const ids of chunksOf(mistimedIds)) {
+    await write((trx) =>
+      trx
+        .updateTable("camps")
+        .set({ needsRecount: 1 })
+        .where("id", "in", ids)
+        .execute(),
+    );
+  }
 }
 
 export function recountCampById({ write, now }, id) {

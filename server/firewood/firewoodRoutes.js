@@ -18,6 +18,7 @@ import {
 import { findStanding } from "../camps/memberRoutes.js";
 import { findStatus } from "../camps/memberships.js";
 import { recountCamp } from "../camps/recount.js";
+import { countRows } from "../database/queries.js";
 import { newId } from "../newId.js";
 import { findSessionsTouching } from "../sessions/sessions.js";
 import {
@@ -35,6 +36,16 @@ async function lockOwnCamp(trx, userId) {
   if (!camp || (await findStatus(trx, camp.id, userId)) !== "active")
     throw new Refusal("no_camp");
   return camp;
+}
+
+async function isFirstLog(trx, { id, lastLitDate }, campDate) {
+  if (campDate >= lastLitDate) return campDate > lastLitDate;
+  // A later date is lit already, by a clock that has since been set back.
+  const logs = trx
+    .selectFrom("firewood")
+    .where("campId", "=", id)
+    .where("campDate", "=", campDate);
+  return (await countRows(logs)) === 0;
 }
 
 async function storeLog(
@@ -72,12 +83,13 @@ async function storeLog(
     comment,
     createdAt: toIsoTime(now),
   };
+  const isNewNight = await isFirstLog(trx, camp, footprint.campDate);
   await trx
     .insertInto("firewood")
     .values({ ...footprint, requestId: id })
     .execute();
   await updateUser(trx, user.id, { lastLogDate: footprint.date, timeZone });
-  const counts = withLogCounted(camp, footprint.campDate);
+  const counts = withLogCounted(camp, footprint.campDate, isNewNight);
   const grown = await updateCamp(trx, camp, counts);
   return { footprint, camp: await recountCamp(trx, grown, now), isNew: true };
 }

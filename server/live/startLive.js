@@ -5,6 +5,7 @@ import { acceptSockets } from "./acceptSockets.js";
 import { applyChange, applyPeerChange } from "./changes.js";
 import { createCheckIns } from "./checkIns.js";
 import { closeGap, review, tick } from "./chores.js";
+import { watchClock } from "./clockSteps.js";
 import { loadHeldCheckIns, saveHeldCheckIns } from "./heldCheckIns.js";
 import { joinPeers, NO_PEERS } from "./peers.js";
 import { createPeople } from "./people.js";
@@ -53,8 +54,15 @@ export async function startLive(services, { reviewEvery }) {
       })
     : NO_PEERS;
   acceptSockets(live, { update: checkIns.update, refresh });
+  const clock = watchClock(live, checkIns, signal);
+  const tickEvery = Math.min(SECOND, reviewEvery);
+  function noticeAndTick() {
+    clock.notice();
+    return tick(live);
+  }
   const chores = [
-    repeat(() => tick(live), Math.min(SECOND, reviewEvery), signal),
+    repeat(noticeAndTick, tickEvery, signal),
+    repeat(clock.repair, tickEvery, signal),
     repeat(saveHolds, SECOND, signal),
     repeat(saveSeen, Math.min(SAVE_SEEN_EVERY, reviewEvery), signal),
     repeat(() => review(live, signal), reviewEvery, signal),
