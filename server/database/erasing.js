@@ -1,35 +1,40 @@
-// SQLite leaves a deleted row readable in two places: the file's free space, and
-// the earlier pages in its write-ahead log.
+// SQLite leaves a deleted row readable in three places. `secure_delete` overwrites
+// the row itself, and a checkpoint empties the write-ahead log. About one row in a
+// hundred also left a copy behind when its page was split. Only rewriting the whole
+// file removes those, which stops every writer, so it waits for the next start.
 import { setTimeout as sleep } from "node:timers/promises";
 
+import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 
 import { SECOND } from "../../rules/time/units.js";
 
-const EMPTY_LOG = "pragma wal_checkpoint(truncate)";
-/** The `user_version` of a file whose free space holds nothing. */
-const ERASED = 1;
+// Whether the file may hold such copies, kept as its `user_version`.
+const [HAS_LEFTOVERS, IS_CLEAN] = [0, 1];
 
-/** Has a connection overwrite what it deletes, and once rewrites a file that was kept without that. */
-export function startErasing(database) {
-  database.pragma("secure_delete = ON");
+/** Rewrites a file from which something was deleted, unless anyone else has it open. */
+export function removeLeftovers(file) {
+  const database = new Sqlite(file, { timeout: 0 });
   try {
-    if (database.pragma("user_version", { simple: true }) < ERASED) {
-      database.exec("vacuum");
-      database.pragma(`user_version = ${ERASED}`);
-    }
-    database.exec(EMPTY_LOG);
+    database.pragma("locking_mode = EXCLUSIVE");
+    if (database.pragma("user_version", { simple: true }) === IS_CLEAN) return;
+    database.exec("vacuum");
+    database.pragma(`user_version = ${IS_CLEAN}`);
   } catch (error) {
-    // A full disk or a lock mustn't keep the server down.
-    console.error(
-      `Deleted data stays in the database file until the next start: ${error.message}`,
-    );
+    // Only a file that can't be opened at all keeps the server down, and opening it says why.
+    if (/^SQLITE_(FULL|IOERR)/.test(error.code))
+      console.error(
+        `No room to rewrite ${file} without its deleted data: ${error.message}`,
+      );
+  } finally {
+    database.close();
   }
 }
 
 async function tryEmptyingLog(db) {
   try {
-    const { rows } = await sql.raw(EMPTY_LOG).execute(db);
+    await sql`pragma user_version = ${sql.lit(HAS_LEFTOVERS)}`.execute(db);
+    const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
     return !rows[0].busy;
   } catch (error) {
     // Closing the database empties its log too.

@@ -6,7 +6,7 @@ import { SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
 
 import { OperatorError } from "../OperatorError.js";
-import { startErasing } from "./erasing.js";
+import { removeLeftovers } from "./erasing.js";
 
 const MOST_CACHED_SQL = 200000;
 
@@ -56,13 +56,14 @@ export function requireSqliteFile(dataDir) {
 export function connectSqlite(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   refuseEmptyFile(sqliteFile(dataDir));
+  removeLeftovers(sqliteFile(dataDir));
   const database = new Sqlite(sqliteFile(dataDir));
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
   // SQLite would wait for a lock by stalling the whole process. `write` waits instead.
   database.pragma("busy_timeout = 0");
-  startErasing(database);
+  database.pragma("secure_delete = ON");
   // Kysely prepares each query anew, which costs more than running most of them.
   const statements = new LRUCache({
     maxSize: MOST_CACHED_SQL,
