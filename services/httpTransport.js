@@ -1,9 +1,7 @@
 import axios from "axios";
 
 import { SERVER_ADDRESS } from "../device/network";
-import { SECOND } from "../rules/time/units";
-
-const TIMEOUT = 15 * SECOND;
+import { REQUEST_TIMEOUT } from "../rules/api/connection";
 
 /**
  * Sends one request to a route such as "GET /camps/:id" and gives
@@ -23,7 +21,7 @@ export async function sendOverHttp(
     params: query,
     data: body ?? (method === "POST" ? {} : undefined),
     headers: token ? { Authorization: `Bearer ${token}` } : {},
-    timeout: TIMEOUT,
+    timeout: REQUEST_TIMEOUT,
     validateStatus: null,
   });
   return { status, body: data };

@@ -1,10 +1,8 @@
 // Whether a socket that says it is connected really is.
 import { isInForeground } from "../device/appState";
-import { SECOND } from "../rules/time/units";
+import { ANSWER_WITHIN, QUIET_FOR } from "../rules/api/connection";
 
 const CHECK = "connection:check";
-const QUIET_FOR = 12 * SECOND;
-const ANSWER_WITHIN = 6 * SECOND;
 const CHECKS_OF_POLLING = 4;
 
 /**

@@ -1,11 +1,11 @@
 import { io } from "socket.io-client";
 
 import { SERVER_ADDRESS } from "../device/network";
+import { SOCKET_PATIENCE } from "../rules/api/connection";
 import { ACCOUNT_REFUSALS } from "../rules/api/refusals";
 import { SECOND } from "../rules/time/units";
 import { dropWhenSilent, keepsPolling } from "./socketChecks";
 
-const BACKOFF = { reconnectionDelay: 500, reconnectionDelayMax: 5 * SECOND };
 const TRANSPORTS = ["websocket", "polling"];
 
 /**
@@ -18,11 +18,10 @@ export function openSocket(
   address = SERVER_ADDRESS,
 ) {
   const socket = io(address, {
-    ...BACKOFF,
+    ...SOCKET_PATIENCE,
     transports: TRANSPORTS,
     tryAllTransports: true,
     auth: { token },
-    timeout: 8 * SECOND,
     forceNew: true,
   });
   let retry;

@@ -1,13 +1,13 @@
-import {
-  MOST_SOCKETS_PER_ACCOUNT,
-  SOCKET_RATE,
-} from "../../rules/api/limits.js";
+import proxyAddress from "@fastify/proxy-addr";
+
+import { SOCKET_RATE } from "../../rules/api/limits.js";
 import { Refusal } from "../../rules/api/refusals.js";
 import { readRequest } from "../../rules/api/request.js";
 import { PresenceSchema } from "../../rules/presence/presence.js";
 import { SECOND } from "../../rules/time/units.js";
 import { authenticate } from "../http/authenticate.js";
 import { toRefusal } from "../http/toRefusal.js";
+import { addSocket, requireTurn } from "./socketLimit.js";
 
 // The limiter of the HTTP side sets a timer for each key, which is too dear for every check-in.
 function countMessage({ data }) {
@@ -21,16 +21,16 @@ function countMessage({ data }) {
 
 /** Lets signed-in sockets in, and hands their check-ins to `update`. */
 export function acceptSockets(live, { update, refresh }) {
-  const { io, people } = live;
+  const { io, people, settings } = live;
+  const isTrustedProxy = proxyAddress.compile(settings.trustedProxies);
 
   async function admit(socket, next) {
     try {
       const { id, tokenHash } = await authenticate(live, {
         token: socket.handshake.auth.token,
+        address: proxyAddress(socket.request, isTrustedProxy),
       });
-      if (people.byId.get(id)?.sockets.size >= MOST_SOCKETS_PER_ACCOUNT) {
-        throw new Refusal("too_many_sockets");
-      }
+      requireTurn(people.byId.get(id), tokenHash);
       socket.data = {
         userId: id,
         tokenHash,
@@ -69,8 +69,7 @@ export function acceptSockets(live, { update, refresh }) {
   io.use(admit);
   io.on("connection", (socket) => {
     const person = people.meet(socket.data.userId);
-    person.sockets.add(socket);
-    socket.on("disconnect", () => person.sockets.delete(socket));
+    addSocket(person, socket);
     // Socket.IO would throw a client's event named "error" if nothing listened.
     socket.on("error", () => {});
     socket.onAny((event, ...parts) => hear(socket, event, parts));

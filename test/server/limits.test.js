@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import {
-  MOST_SOCKETS_PER_ACCOUNT,
   MOST_TOKENS_PER_ACCOUNT,
   RATE_LIMITS,
   SOCKET_RATE,
@@ -112,19 +111,6 @@ test("a noisy socket is cut off, and others in its camp carry on", async () => {
   await quiet.sees(member);
   assert.deepEqual(await quiet.checkIn("focus"), {});
   assert.ok(quiet.heard.length <= SOCKET_RATE.count);
-});
-
-test("an account's sockets are limited, even when they connect at once", async () => {
-  const member = await server.api.register();
-  const outcomes = await times(MOST_SOCKETS_PER_ACCOUNT + 5, () =>
-    member.connect().catch(({ data }) => data.error),
-  );
-  assert.equal(
-    outcomes.filter((outcome) => outcome === "too_many_sockets").length,
-    5,
-  );
-  outcomes.find(({ socket }) => socket).socket.close();
-  await waitUntil(() => member.connect().catch(() => false));
 });
 
 test("one sign-in too many signs the oldest phone out", async () => {
