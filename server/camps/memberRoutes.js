@@ -97,7 +97,7 @@ async function readMember(call) {
     member: {
       userId,
       ...publicCard(member),
-      ...live.presenceOf(campId, userId),
+      ...live.presenceOf(campId, member),
     },
   };
 }

@@ -12,18 +12,22 @@ const DEVICE_LENGTH = 8;
  * Each person's latest check-in. `refresh(userId)` loads a newcomer's account, and
  * `share(userId, checkIn, before)` passes a check-in made here to the other servers.
  */
-export function createCheckIns({ people, now }, { refresh, share }) {
+export function createCheckIns({ people, rooms, now }, { refresh, share }) {
   const latestOf = (userId) => people.byId.get(userId)?.checkIn;
 
-  function take(userId, checkIn) {
+  function lacksRoom({ room, account: { campId }, isFromPeer }) {
+    return !room && campId && (!isFromPeer || rooms.byCampId.has(campId));
+  }
+
+  function take(userId, checkIn, isFromPeer) {
     const person = people.meet(userId);
-    people.setCheckIn(person, checkIn);
-    if (!person.account) return refresh(userId);
+    people.setCheckIn(person, checkIn, isFromPeer);
+    if (!person.account || lacksRoom(person)) return refresh(userId);
   }
 
   function publish(userId, checkIn) {
     share(userId, checkIn, latestOf(userId));
-    return take(userId, checkIn);
+    return take(userId, checkIn, false);
   }
 
   /** Takes a member's own word, as PresenceSchema has read it, from the device with that token. */
@@ -33,11 +37,13 @@ export function createCheckIns({ people, now }, { refresh, share }) {
   }
 
   /** Takes [userId, checkIn] pairs from the database or another server, unless they are outdated. */
-  function takeNewer(checkIns) {
+  function takeNewer(checkIns, isFromPeer) {
     for (const [userId, checkIn] of checkIns) {
       const latest = latestOf(userId);
-      if (!latest || latest.checkedInAt <= checkIn.checkedInAt)
-        take(userId, checkIn);
+      // One of our own may come back from a peer, and stays ours.
+      if (latest?.checkedInAt === checkIn.checkedInAt) take(userId, checkIn);
+      else if (!latest || latest.checkedInAt < checkIn.checkedInAt)
+        take(userId, checkIn, isFromPeer);
     }
   }
 

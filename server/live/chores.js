@@ -1,9 +1,23 @@
 // What the live side does by the clock, with no request to prompt it.
+import { FRESH_FOR } from "../../rules/presence/presence.js";
 import { dateAt } from "../../rules/time/calendar.js";
 import { findCampIdsToRecount, recountCampById } from "../camps/recount.js";
 import { chunksOf } from "../database/chunks.js";
+import { isOurs } from "./people.js";
 import { announceFire, refreshCamps } from "./refreshCamps.js";
 import { refreshPeople, refreshTraces } from "./refreshPeople.js";
+
+// Another server's people are read again in one review of so many, in case its word was lost.
+const REVIEWS_PER_SECOND_LOOK = 8;
+
+/** Whether a review reads a person again. The server that they lately checked in on does that for all. */
+function isDueForReview(person, round, at) {
+  const { id, room, checkIn } = person;
+  if (isOurs(person)) return true;
+  if (!room) return false;
+  if (!checkIn || checkIn.checkedInAt + FRESH_FOR <= at) return true;
+  return (id.charCodeAt(0) + round) % REVIEWS_PER_SECOND_LOOK === 0;
+}
 
 /** Lets old check-ins run out, and puts a fire out at its camp's midnight. */
 export function tick(live) {
@@ -20,14 +34,20 @@ export async function closeGap(live, signal) {
   const camps = [...live.rooms.byCampId.values()].map(({ camp }) => camp);
   for (const chunk of chunksOf(camps))
     await live.inTurn(() => refreshTraces(live, chunk));
-  await review(live, signal);
+  await reviewWhere(live, signal, () => true);
 }
 
 /** Catches what no one announced: a moderator's SQL, or a message lost between servers. */
-export async function review(live, signal) {
+export function review(live, signal, round) {
+  const at = live.now();
+  return reviewWhere(live, signal, (person) => isDueForReview(person, round, at));
+}
+
+async function reviewWhere(live, signal, isDue) {
   const { db, people, rooms, inTurn, now } = live;
   await inTurn(people.forgetDesertedCamps);
-  for (const userIds of chunksOf([...people.byId.keys()]))
+  const due = [...people.byId.values()].filter(isDue);
+  for (const userIds of chunksOf(due.map(({ id }) => id)))
     await inTurn(() => refreshPeople(live, userIds));
   for (const campIds of chunksOf([...rooms.byCampId.keys()]))
     await inTurn(() => refreshCamps(live, campIds));

@@ -3,10 +3,15 @@ import { NEVER_SEEN } from "../../rules/presence/traces.js";
 
 const NO_ONE = new Set();
 
+/** Whether a person has a socket here or checked in here. Only for them does this server open a room. */
+export function isOurs({ sockets, checkIn, isFromPeer }) {
+  return sockets.size > 0 || (checkIn !== null && !isFromPeer);
+}
+
 /**
  * Everyone who has a socket here or a check-in on any server, and their campmates who
  * have left a trace. A person's `account`, `card`, `blockedIds` and `room`
- * are filled in by refreshPeople.
+ * are filled in by refreshPeople. A check-in made on another server `isFromPeer`.
  */
 export function createPeople({ rooms, roster, now, onHoldChanged }) {
   const byId = new Map();
@@ -17,6 +22,7 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
         id,
         sockets: new Set(),
         checkIn: null,
+        isFromPeer: false,
         account: null,
         card: null,
         blockedIds: NO_ONE,
@@ -27,10 +33,11 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
     return byId.get(id);
   }
 
-  function setCheckIn(person, checkIn) {
-    if ([person.checkIn, checkIn].some((one) => one && isHeld(one)))
+  function setCheckIn(person, checkIn, isFromPeer = person.isFromPeer) {
+    if (!isFromPeer && [person.checkIn, checkIn].some((one) => one && isHeld(one)))
       onHoldChanged(person.id);
     person.checkIn = checkIn;
+    person.isFromPeer = isFromPeer;
     roster.update(person);
   }
 
@@ -57,16 +64,11 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
     }
   }
 
-  /** Lets go of the camps that hold only traces. The database has those for the next to come. */
+  /** Lets go of the camps in which nobody is ours. Their members are read again for the next to come. */
   function forgetDesertedCamps() {
     for (const room of rooms.byCampId.values()) {
-      if (room.unsavedIds.size > 0 || room.traces.size < room.people.size)
-        continue;
-      const traced = [...room.people];
-      if (
-        traced.every(({ sockets, checkIn }) => sockets.size === 0 && !checkIn)
-      )
-        traced.forEach(forget);
+      if (room.unsavedIds.size > 0 || [...room.people].some(isOurs)) continue;
+      room.people.forEach(rooms.leave);
     }
   }
 

@@ -13,6 +13,7 @@ import { publicCard } from "../accounts/users.js";
 import { describeFire, findCamp, findCamps } from "../camps/camps.js";
 import { findStatus } from "../camps/memberships.js";
 import { findValidTokens, loadAccounts } from "./loadAccounts.js";
+import { isOurs } from "./people.js";
 import { send } from "./rooms.js";
 import { loadSeenAccounts } from "./seenDates.js";
 
@@ -43,7 +44,7 @@ async function findCampChange(db, { id, account: before }, after) {
 }
 
 function applyAccount(
-  { rooms, roster, now },
+  { rooms, roster, now, shareChange },
   person,
   { account, camp, campChange, sockets },
 ) {
@@ -65,6 +66,9 @@ function applyAccount(
     notices.length > 0 ||
     differ(before, account, ["timeZone", ...CARD_COLUMNS])
   ) {
+    // The other servers leave it to us to notice a moderator's change.
+    if (before && isOurs(person))
+      shareChange({ kind: "account", userId: person.id });
     if (differ(before, account, CARD_COLUMNS))
       person.card = publicCard(account);
     person.account = account;
@@ -91,10 +95,14 @@ function applyAccount(
   }
 }
 
-async function loadCamps({ db, rooms }, accounts) {
-  const ids = new Set(
-    [...accounts.values()].map(({ campId }) => campId).filter(Boolean),
-  );
+/** The accounts' camps that have a room here or need one, as a Map by id. */
+async function loadCamps({ db, rooms, people }, accounts) {
+  const ids = new Set();
+  for (const { id, campId } of accounts.values()) {
+    const person = people.byId.get(id);
+    if (rooms.byCampId.has(campId) || (campId && person && isOurs(person)))
+      ids.add(campId);
+  }
   const known = [...ids]
     .map((id) => rooms.byCampId.get(id)?.camp)
     .filter(Boolean);
@@ -105,13 +113,13 @@ async function loadCamps({ db, rooms }, accounts) {
   return new Map([...known, ...loaded].map((camp) => [camp.id, camp]));
 }
 
-/** Meets the members of some camps who were seen working today, before this server was listening. */
+/** Meets the members of some camps who came before this server had a room for them. */
 export async function refreshTraces(live, camps) {
   for (const account of await loadSeenAccounts(live, camps)) {
     const camp = camps.find(({ id }) => id === account.campId);
     if (!camp || account.isSuspended) continue;
     const person = live.people.meet(account.id);
-    if (!person.account)
+    if (!person.account || (!person.room && person.sockets.size === 0))
       applyAccount(live, person, { account, camp, sockets: [] });
   }
 }
@@ -150,6 +158,8 @@ export async function refreshPeople(live, userIds) {
     if (people.byId.get(person.id) !== person) continue;
     const account = accounts.get(person.id);
     if (!account || account.isSuspended) {
+      if (isOurs(person))
+        live.shareChange({ kind: "account", userId: person.id });
       for (const socket of person.sockets)
         dismiss(socket, account ? "suspended" : "signed_out");
       people.forget(person);

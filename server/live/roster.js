@@ -141,9 +141,14 @@ export function createRoster({ rooms, now }) {
     });
   }
 
-  function presenceOf(campId, userId) {
-    const shown = rooms.byCampId.get(campId)?.shown.get(userId);
-    return shown ? presenceNow(shown) : NOT_PRESENT;
+  /** What a camp sees of a `member` just read from the database, whether or not it has a room here. */
+  function presenceOf(campId, member, { account, room, checkIn } = {}) {
+    if (account?.campId !== campId) return NOT_PRESENT;
+    const shown = room?.shown.get(member.id);
+    if (shown) return presenceNow(shown);
+    return !room && isShown(checkIn, member.appearMode, now())
+      ? presenceOfCheckIn(checkIn, member, now())
+      : NOT_PRESENT;
   }
 
   return { update, hide, admit, presenceOf };

@@ -3,23 +3,23 @@ import { dateAt } from "../../rules/time/calendar.js";
 import { chunksOf } from "../database/chunks.js";
 import { loadAccounts } from "./loadAccounts.js";
 
-/** The accounts that were seen working today in some camps. */
-export async function loadSeenAccounts({ db, now }, camps) {
-  const ids = [];
-  const at = now();
-  const todayIn = ({ timeZone }) => dateAt(at, timeZone);
-  for (const date of new Set(camps.map(todayIn))) {
-    const campIds = camps
-      .filter((camp) => todayIn(camp) === date)
-      .map(({ id }) => id);
-    const rows = await db
-      .selectFrom("memberships")
-      .select("userId")
-      .where("campId", "in", campIds)
-      .where("seenDate", "=", date)
-      .execute();
-    for (const { userId } of rows) ids.push(userId);
-  }
+/** The accounts that were seen working today in some camps, or have a check-in. */
+export async function loadSeenAccounts({ db, people, now }, camps) {
+  if (camps.length === 0) return [];
+  const todays = new Map(
+    camps.map(({ id, timeZone }) => [id, dateAt(now(), timeZone)]),
+  );
+  const members = await db
+    .selectFrom("memberships")
+    .select(["userId", "campId", "seenDate"])
+    .where("campId", "in", [...todays.keys()])
+    .execute();
+  const ids = members
+    .filter(
+      ({ userId, campId, seenDate }) =>
+        seenDate === todays.get(campId) || people.byId.get(userId)?.checkIn,
+    )
+    .map(({ userId }) => userId);
   const accounts = [];
   for (const chunk of chunksOf(ids))
     accounts.push(...(await loadAccounts(db, chunk)).values());

@@ -32,7 +32,8 @@ export async function startLive(services, { reviewEvery }) {
     onHoldChanged: (id) => changedHolds.add(id),
   });
   const inTurn = createTurns();
-  const live = { ...services, io, rooms, roster, people, inTurn };
+  const shareChange = (change) => peers.shareChange(change);
+  const live = { ...services, io, rooms, roster, people, inTurn, shareChange };
   const refresh = refreshInBatches(live);
   const checkIns = createCheckIns(live, {
     refresh,
@@ -48,7 +49,7 @@ export async function startLive(services, { reviewEvery }) {
   const peers = pool
     ? joinPeers(live, {
         listCheckIns: checkIns.list,
-        onCheckIns: checkIns.takeNewer,
+        onCheckIns: (pairs) => checkIns.takeNewer(pairs, true),
         onChange: (change) => applyPeerChange(live, change),
         onGap: () => closeGap(live, signal).catch(logError),
       })
@@ -60,12 +61,13 @@ export async function startLive(services, { reviewEvery }) {
     clock.notice();
     return tick(live);
   }
+  let reviewCount = 0;
   const chores = [
     repeat(noticeAndTick, tickEvery, signal),
     repeat(clock.repair, tickEvery, signal),
     repeat(saveHolds, SECOND, signal),
     repeat(saveSeen, Math.min(SAVE_SEEN_EVERY, reviewEvery), signal),
-    repeat(() => review(live, signal), reviewEvery, signal),
+    repeat(() => review(live, signal, reviewCount++), reviewEvery, signal),
   ];
 
   return {
@@ -75,7 +77,7 @@ export async function startLive(services, { reviewEvery }) {
       checkIns.update(userId, LEAVING, tokenHash),
     isHolding: checkIns.isHolding,
     noteSyncedSession: checkIns.noteSyncedSession,
-    presenceOf: roster.presenceOf,
+    presenceOf: (campId, member) => roster.presenceOf(campId, member, people.byId.get(member.id)),
 
     /** Tells every server of a change, of one of the kinds in changes.js. */
     announce(change) {
