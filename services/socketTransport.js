@@ -3,6 +3,7 @@ import { io } from "socket.io-client";
 import { SERVER_ADDRESS } from "../device/network";
 import { SOCKET_PATIENCE } from "../rules/api/connection";
 import { ACCOUNT_REFUSALS } from "../rules/api/refusals";
+import { lengthenList } from "../rules/presence/shortList";
 import { SECOND } from "../rules/time/units";
 import { dropWhenSilent, keepsPolling } from "./socketChecks";
 
@@ -21,7 +22,7 @@ export function openSocket(
     ...SOCKET_PATIENCE,
     transports: TRANSPORTS,
     tryAllTransports: true,
-    auth: { token },
+    auth: { token, shortLists: true },
     forceNew: true,
   });
   let retry;
@@ -38,7 +39,7 @@ export function openSocket(
     retry = setTimeout(() => socket.connect(), delay);
   }
 
-  socket.onAny(onMessage);
+  socket.onAny((event, message) => onMessage(event, lengthenList(message)));
   const stopWatching = dropWhenSilent(socket);
   socket.on("connect", async () => {
     refusalCount = 0;

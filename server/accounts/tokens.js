@@ -2,6 +2,7 @@ import { createHash, randomBytes } from "node:crypto";
 
 import { MOST_TOKENS_PER_ACCOUNT } from "../../rules/api/limits.js";
 import { toIsoTime } from "../../rules/time/units.js";
+import { compileOnce } from "../database/compileOnce.js";
 
 export function digest(secret) {
   return createHash("sha256").update(secret).digest("base64url");
@@ -28,15 +29,19 @@ export async function issueToken(trx, userId, now) {
   return token;
 }
 
-/** The account that a token signs in, with the token's `tokenHash`. */
-export function findUserByToken(db, token) {
-  return db
+const readUserByHash = compileOnce((db, hash) =>
+  db
     .selectFrom("tokens")
     .innerJoin("users", "users.id", "tokens.userId")
     .selectAll("users")
     .select("hash as tokenHash")
-    .where("hash", "=", digest(token))
-    .executeTakeFirst();
+    .where("hash", "=", hash),
+);
+
+/** The account that a token signs in, with the token's `tokenHash`. */
+export async function findUserByToken(db, token) {
+  const [user] = await readUserByHash(db, digest(token));
+  return user;
 }
 
 export function revokeToken(trx, tokenHash) {

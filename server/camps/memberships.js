@@ -1,5 +1,6 @@
 import { NEVER_SEEN } from "../../rules/presence/traces.js";
 import { toIsoTime } from "../../rules/time/units.js";
+import { compileOnce } from "../database/compileOnce.js";
 import { upsert } from "../database/queries.js";
 
 export function selectMemberships(db, campId, status) {
@@ -9,14 +10,17 @@ export function selectMemberships(db, campId, status) {
     .where("status", "=", status);
 }
 
-/** A member's standing in a camp: "active", "banned" or undefined. */
-export async function findStatus(db, campId, userId) {
-  const row = await db
+const readStatus = compileOnce((db, campId, userId) =>
+  db
     .selectFrom("memberships")
     .select("status")
     .where("campId", "=", campId)
-    .where("userId", "=", userId)
-    .executeTakeFirst();
+    .where("userId", "=", userId),
+);
+
+/** A member's standing in a camp: "active", "banned" or undefined. */
+export async function findStatus(db, campId, userId) {
+  const [row] = await readStatus(db, campId, userId);
   return row?.status;
 }
 

@@ -34,6 +34,7 @@ export function acceptSockets(live, { update, refresh }) {
       socket.data = {
         userId: id,
         tokenHash,
+        shortLists: socket.handshake.auth.shortLists === true,
         isAdmitted: false,
         windowEndsAt: 0,
         messageCount: 0,

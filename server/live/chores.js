@@ -40,7 +40,9 @@ export async function closeGap(live, signal) {
 /** Catches what no one announced: a moderator's SQL, or a message lost between servers. */
 export function review(live, signal, round) {
   const at = live.now();
-  return reviewWhere(live, signal, (person) => isDueForReview(person, round, at));
+  return reviewWhere(live, signal, (person) =>
+    isDueForReview(person, round, at),
+  );
 }
 
 async function reviewWhere(live, signal, isDue) {

@@ -34,7 +34,10 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
   }
 
   function setCheckIn(person, checkIn, isFromPeer = person.isFromPeer) {
-    if (!isFromPeer && [person.checkIn, checkIn].some((one) => one && isHeld(one)))
+    if (
+      !isFromPeer &&
+      [person.checkIn, checkIn].some((one) => one && isHeld(one))
+    )
       onHoldChanged(person.id);
     person.checkIn = checkIn;
     person.isFromPeer = isFromPeer;

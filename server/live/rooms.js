@@ -1,10 +1,23 @@
 import * as v from "valibot";
 
 import { SOCKET_MESSAGES } from "../../rules/api/replies.js";
+import { shortenList } from "../../rules/presence/shortList.js";
 
-/** Sends a checked message to a socket, or to a Socket.IO selection of them. */
+/** A room's name in Socket.IO, for its sockets that did or didn't ask for `shortLists`. */
+export function channelOf({ camp }, { shortLists }) {
+  return shortLists ? `${camp.id} short` : camp.id;
+}
+
+/**
+ * Sends a checked message to a socket, or to a Socket.IO selection of them. The roster's lists
+ * hold no database rows to strip, and checking them would cost more than sending them.
+ */
 export function send(audience, event, message) {
-  audience.emit(event, v.parse(SOCKET_MESSAGES[event], message));
+  const isList = event === "presence:list";
+  audience.emit(
+    event,
+    isList ? message : v.parse(SOCKET_MESSAGES[event], message),
+  );
 }
 
 /**
@@ -37,7 +50,8 @@ export function createRooms(io) {
     room.people.delete(person);
     room.unsavedIds.delete(person.id);
     if (room.people.size === 0) byCampId.delete(room.camp.id);
-    for (const socket of person.sockets) socket.leave(room.camp.id);
+    for (const socket of person.sockets)
+      socket.leave(channelOf(room, socket.data));
     person.room = null;
   }
 
@@ -53,16 +67,22 @@ export function createRooms(io) {
       const message = messageFor(blockedIds);
       for (const socket of sockets) {
         blockerSocketIds.push(socket.id);
-        if (message && socket.rooms.has(room.camp.id))
+        if (message && socket.rooms.has(channelOf(room, socket.data)))
           send(socket, event, message);
       }
     }
-    // Every server holds the whole picture, and tells only its own sockets.
-    send(
-      io.local.to(room.camp.id).except(blockerSocketIds),
-      event,
-      messageFor(new Set()),
-    );
+    const message = messageFor(new Set());
+    for (const shortLists of [false, true]) {
+      const channel = channelOf(room, { shortLists });
+      if (!io.sockets.adapter.rooms.has(channel)) continue;
+      const isShort = shortLists && event === "presence:list";
+      // Each server with a room knows the whole camp, and tells only its own sockets.
+      send(
+        io.local.to(channel).except(blockerSocketIds),
+        event,
+        isShort ? shortenList(message) : message,
+      );
+    }
   }
 
   return { byCampId, enter, leave, broadcast };

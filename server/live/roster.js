@@ -9,14 +9,13 @@ import {
 } from "../../rules/presence/presence.js";
 import { traceCardOf } from "../../rules/presence/traces.js";
 import { dateAt } from "../../rules/time/calendar.js";
-import { send } from "./rooms.js";
+import { createNews } from "./news.js";
+import { channelOf, send } from "./rooms.js";
 
-const GATHER_FOR = 150;
 const NOT_PRESENT = { state: null, todayMinutes: null };
 
 export function createRoster({ rooms, now }) {
-  const roomsWithNews = new Set();
-  let timer = null;
+  const news = createNews(sendChanges);
 
   function presenceNow(shown) {
     const countedTo = Math.min(now(), shown.focusEndsAt ?? Infinity);
@@ -42,7 +41,7 @@ export function createRoster({ rooms, now }) {
     const unsent = room.unsent;
     const userIds = [...unsent.keys()];
     room.unsent = new Map();
-    roomsWithNews.delete(room);
+    news.forget(room);
     if (room.people.size === 0) return;
     rooms.broadcast(room, "presence:list", userIds, (blockedIds) => {
       const message = {};
@@ -58,15 +57,9 @@ export function createRoster({ rooms, now }) {
     });
   }
 
-  function sendAllChanges() {
-    timer = null;
-    for (const room of roomsWithNews) sendChanges(room);
-  }
-
   function noteChange(room, userId, withCard) {
     room.unsent.set(userId, withCard || room.unsent.get(userId));
-    roomsWithNews.add(room);
-    timer ??= setTimeout(sendAllChanges, GATHER_FOR).unref();
+    news.note(room, { isArrival: withCard });
   }
 
   /** Takes a person's animal or trace away. */
@@ -125,7 +118,7 @@ export function createRoster({ rooms, now }) {
     // A newcomer mustn't learn that someone now hidden was here a moment ago.
     if ([...room.unsent.keys()].some((id) => !room.shown.has(id)))
       sendChanges(room);
-    socket.join(room.camp.id);
+    socket.join(channelOf(room, socket.data));
     const members = [...room.shown.keys()]
       .filter((id) => !blockedIds.has(id))
       .map((id) => entryOf(room, id, true));

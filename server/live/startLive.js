@@ -77,7 +77,8 @@ export async function startLive(services, { reviewEvery }) {
       checkIns.update(userId, LEAVING, tokenHash),
     isHolding: checkIns.isHolding,
     noteSyncedSession: checkIns.noteSyncedSession,
-    presenceOf: (campId, member) => roster.presenceOf(campId, member, people.byId.get(member.id)),
+    presenceOf: (campId, member) =>
+      roster.presenceOf(campId, member, people.byId.get(member.id)),
 
     /** Tells every server of a change, of one of the kinds in changes.js. */
     announce(change) {

@@ -2,11 +2,12 @@ import { requireMayBlock } from "../../rules/safety/blocks.js";
 import { requireSomeoneElse } from "../../rules/safety/targets.js";
 import { toIsoTime } from "../../rules/time/units.js";
 import { getMember, lockUser, publicName } from "../accounts/users.js";
+import { compileOnce } from "../database/compileOnce.js";
 import { countRows } from "../database/queries.js";
 import { isBlocking, selectBlocks } from "./blocks.js";
 
-async function listBlocks({ db, user }) {
-  const rows = await selectBlocks(db, user.id)
+const readBlocked = compileOnce((db, userId) =>
+  selectBlocks(db, userId)
     .innerJoin("users", "users.id", "blockedId")
     .selectAll("blocks")
     .select([
@@ -16,8 +17,11 @@ async function listBlocks({ db, user }) {
       "scarf",
       "isNameHidden",
     ])
-    .orderBy("blocks.createdAt", "desc")
-    .execute();
+    .orderBy("blocks.createdAt", "desc"),
+);
+
+async function listBlocks({ db, user }) {
+  const rows = await readBlocked(db, user.id);
   return {
     blocks: rows.map((row) => ({ ...row, displayName: publicName(row) })),
   };

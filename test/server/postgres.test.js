@@ -10,6 +10,7 @@ import { assertRefused, createApi } from "./support/api.js";
 import { startPostgres, WITHOUT_POSTGRES } from "./support/postgres.js";
 import { runCommand, startServerProcess } from "./support/serverProcess.js";
 import { createStorage } from "./support/storage.js";
+import { startTestServer } from "./support/testServer.js";
 import { waitUntil } from "./support/waitUntil.js";
 
 describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
@@ -126,6 +127,44 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
 
     const north = await storage.launch();
     await (await north.api.asMember(member).connect()).sees(owner);
+  });
+
+  test("a server with nobody in a camp still knows who is there, and shows them to the first to come", async (t) => {
+    const { storage, camp, owner, member, socket } = await campAcrossTwo(t);
+    const visitor = (await storage.launch()).api.asMember(owner);
+    await socket.checkIn("break", 7);
+    await waitUntil(async () => {
+      const reply = await visitor.ask(
+        `GET /camps/${camp.id}/members/${member.id}`,
+      );
+      return reply.member.state === "break";
+    });
+    assert.equal((await visitor.connect()).members[member.id].todayMinutes, 7);
+  });
+
+  test("a moderator's change reaches other servers from the one that the member is on", async (t) => {
+    const storage = await createStorage(postgres.url);
+    // The first never looks for itself.
+    const east = await startTestServer({ storage, reviewEvery: HOUR });
+    const west = await startTestServer({
+      storage: { ...storage, remove() {} },
+    });
+    t.after(() => west.close().then(east.close));
+    const {
+      owner,
+      members: [member],
+    } = await east.api.campOf(2);
+    const watcher = await owner.connect();
+    await (await west.api.asMember(member).connect()).checkIn("focus");
+    await watcher.sees(member);
+
+    const moderate = (flag) =>
+      storage.sql(`update users set ${flag} = 1 where id = '${member.id}'`);
+    const { displayName } = watcher.members[member.id];
+    await moderate("is_name_hidden");
+    await watcher.sees(member, (seen) => seen.displayName !== displayName);
+    await moderate("is_suspended");
+    await watcher.losesSightOf(member);
   });
 
   test("a spark sent to two servers at once is one spark, and reaches its author on either", async (t) => {
