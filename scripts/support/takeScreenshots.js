@@ -15,8 +15,8 @@ import { launchChromium } from "./chromium.js";
 import { ROOT } from "./run.js";
 
 const IMAGES = path.join(ROOT, "fastlane/metadata/android/en-US/images");
-const STATES = ["focus", "focus", "break", "focus", "focus", "idle", "focus"];
-const WALKING_IN = 9000;
+const STATES = [...Array(7).fill("focus"), "break", "idle"];
+const CEREMONIES_TAKE = 27_000;
 // Google Play takes pictures up to twice as tall as they are wide.
 const SCREEN = { viewport: { width: 390, height: 780 }, deviceScaleFactor: 2 };
 
@@ -30,7 +30,7 @@ function pastYear() {
   });
 }
 
-async function pitchCamp({ api }) {
+async function pitchCamp({ api, sql }) {
   const [me, ...others] = await Promise.all(
     NAMES.slice(0, STATES.length + 1).map((displayName, index) =>
       api.register({ displayName, animal: ANIMALS[index] }),
@@ -39,6 +39,7 @@ async function pitchCamp({ api }) {
   const { name, purpose, description } = SAMPLE_CAMPS[0];
   await me.buyRight();
   const camp = await me.createCamp({ name, purpose, description });
+  await sql("update camps set lit_nights = 400, total_logs = 2600");
   for (const other of others) await other.join(camp);
   const sockets = await Promise.all(others.map((other) => other.connect()));
   const checkIn = () =>
@@ -101,7 +102,6 @@ export async function takeScreenshots() {
     await phone.tap("Start");
     await pass(7);
     await checkIn();
-    await sleep(WALKING_IN);
     await everyoneIsSeated(phone.page);
     await photograph("1-day", 200);
     await pass(19);
@@ -109,7 +109,7 @@ export async function takeScreenshots() {
     await pass(26);
     for (const [index, other] of others.slice(0, 4).entries())
       await other.addLog(COMMENTS[index]);
-    await photograph("2-night", 3 * WALKING_IN);
+    await photograph("2-night", CEREMONIES_TAKE);
     await phone.page.getByTestId("fire").click();
     await phone.field("Comment").fill(COMMENTS[4]);
     await phone.field("Comment").blur();
