@@ -2,7 +2,8 @@ import { spellingsOfEmail } from "../../rules/account/email.js";
 import { animalName, cardOf } from "../../rules/account/profile.js";
 import { Refusal } from "../../rules/api/refusals.js";
 
-const selectUsers = (db) => db.selectFrom("users").selectAll();
+const selectUsers = (db) =>
+  db.selectFrom("users").selectAll().where("isDeleted", "=", 0);
 
 /** The account with this address, however its domain is spelt. */
 export async function findUserByEmail(db, email) {

@@ -1,9 +1,11 @@
 import { dateAt } from "../../rules/time/calendar.js";
-import { indexCamp, unindexCamp } from "./searchIndex.js";
+import { removeSome } from "../database/leftovers.js";
+import { indexCamp } from "./searchIndex.js";
 
 const HIDDEN_TEXT = { name: "Hidden camp", purpose: "", description: "" };
 
-const selectCamps = (db) => db.selectFrom("camps").selectAll("camps");
+const selectCamps = (db) =>
+  db.selectFrom("camps").selectAll("camps").where("camps.isDeleted", "=", 0);
 
 export function findCamps(db, ids) {
   return ids.length ? selectCamps(db).where("id", "in", ids).execute() : [];
@@ -63,9 +65,16 @@ export async function updateCamp(trx, camp, changes) {
   return changed;
 }
 
+/** Removes a locked camp for everyone at once. A long history follows in steps. */
 export async function removeCamp(trx, camp) {
-  await trx.deleteFrom("camps").where("id", "=", camp.id).execute();
-  await unindexCamp(trx, camp);
+  await updateCamp(trx, camp, {
+    isDeleted: 1,
+    isPublic: 0,
+    ownerId: null,
+    fireEndsAt: 0,
+  });
+  await trx.deleteFrom("memberships").where("campId", "=", camp.id).execute();
+  await removeSome(trx, "camps", camp.id);
 }
 
 /** A camp's fire at an instant. The stored one only lasts until the camp's midnight. */

@@ -2,7 +2,8 @@
 // one to three characters. An entry's key is its place in the results, which lets
 // the database read the first page and stop, however many camps match.
 // A lit camp has a second entry, for its place once the fire is out, so that
-// nothing has to be rewritten at midnight for search to be right.
+// nothing has to be rewritten at midnight for search to be right. The first entry
+// says when that is, so that search needn't read those that have burnt out.
 import isEqual from "fast-deep-equal";
 import { sql } from "kysely";
 
@@ -20,6 +21,14 @@ function placeOf({ memberCount, serial }, fireLevel) {
   const rank =
     (HIGHEST_FIRE_LEVEL - fireLevel) * SIZES + (SIZES - 1 - memberCount);
   return BigInt(rank * SERIALS + serial);
+}
+
+/** Every lit camp's place comes before this one, and every other camp's after it. */
+export const END_OF_LIT_PLACES = BigInt(HIGHEST_FIRE_LEVEL * SIZES * SERIALS);
+
+/** The mark of the entries that hold until an instant. It too is longer than any gram. */
+export function burnsUntil(fireEndsAt) {
+  return `until${fireEndsAt}`;
 }
 
 /** SQL for the serial of the camp that an entry's `place` belongs to. */
@@ -80,19 +89,24 @@ async function removeEntries(trx, places) {
 /** The index's rows for a camp. */
 export function entriesOf(camp) {
   const grams = gramsOfText(camp.searchText);
-  return placesOf(camp).map((rowid) => ({ rowid, grams }));
+  return placesOf(camp).map((rowid) => ({
+    rowid,
+    grams:
+      rowid < END_OF_LIT_PLACES
+        ? `${burnsUntil(camp.fireEndsAt)} ${grams}`
+        : grams,
+  }));
 }
 
 /** Brings a camp's entries up to date. `before` is the camp as it was last indexed. */
 export async function indexCamp(trx, camp, before) {
   const [places, oldPlaces] = [placesOf(camp), placesOf(before)];
-  if (camp.searchText === before?.searchText && isEqual(places, oldPlaces))
-    return;
+  const isSame =
+    camp.searchText === before?.searchText &&
+    camp.fireEndsAt === before.fireEndsAt &&
+    isEqual(places, oldPlaces);
+  if (isSame) return;
   await removeEntries(trx, oldPlaces);
   if (places.length)
     await trx.insertInto("campSearch").values(entriesOf(camp)).execute();
-}
-
-export function unindexCamp(trx, camp) {
-  return removeEntries(trx, placesOf(camp));
 }

@@ -6,6 +6,8 @@ import { addCampGrowth } from "./migrations/campGrowth.js";
 import { addCampRequests } from "./migrations/campRequests.js";
 import { renameCheckIns } from "./migrations/checkIns.js";
 import { addDayEnd } from "./migrations/dayEnd.js";
+import { addDeletionMarks } from "./migrations/deletionMarks.js";
+import { addFireEndsToSearch } from "./migrations/fireEndsInSearch.js";
 import { keepReportsOfDeletedAccounts } from "./migrations/lastingReports.js";
 import { createModerationAids } from "./migrations/moderationAids.js";
 import { addPastGoals } from "./migrations/pastGoals.js";
@@ -35,6 +37,8 @@ const MIGRATIONS = {
   "012-scarves": addScarves,
   "013-sparks": addSparks,
   "014-session-ledger": addSessionLedger,
+  "015-deletion-marks": addDeletionMarks,
+  "016-fire-ends-in-search": addFireEndsToSearch,
 };
 
 /** Whether an error means that the database is locked, full or away, and may be back soon. */

@@ -7,7 +7,7 @@ import { publicName } from "../accounts/users.js";
 import { publicCampName } from "../camps/camps.js";
 import { selectMemberships } from "../camps/memberships.js";
 import { selectBlocks } from "../safety/blocks.js";
-import { isSparkedBy, listSparksOn } from "./sparks.js";
+import { isInStandingCamp, isSparkedBy, listSparksOn } from "./sparks.js";
 
 // Members come and go, so one day can hold more footprints than the camp has seats.
 const MOST_FOOTPRINTS_A_DAY = 1000;
@@ -90,6 +90,7 @@ export async function listOwnFootprints(db, userId, cursor) {
     .selectAll("firewood")
     .select(["camps.name", "scarf", "camps.isHidden as isCampHidden"])
     .where("userId", "=", userId)
+    .where("camps.isDeleted", "=", 0)
     .orderBy("date", "desc")
     .limit(OWN_FOOTPRINTS_PER_PAGE + 1);
   const page = pageOfOwnFootprints(
@@ -113,6 +114,7 @@ export async function findOwnFootprint(db, userId, column, value) {
   const row = await db
     .selectFrom("firewood")
     .selectAll()
+    .where(isInStandingCamp)
     .where("userId", "=", userId)
     .where(column, "=", value)
     .executeTakeFirst();

@@ -5,6 +5,15 @@ import { sql } from "kysely";
 import { SPARKS_AT_ONCE } from "../../rules/firewood/sparks.js";
 import { publicName } from "../accounts/users.js";
 
+/** For a query of firewood: leaves out what is waiting to be removed with its camp. */
+export function isInStandingCamp(eb) {
+  const isDeleted = eb
+    .selectFrom("camps")
+    .select("camps.isDeleted")
+    .whereRef("camps.id", "=", "firewood.campId");
+  return eb(isDeleted, "=", 0);
+}
+
 function isBanned(eb, userColumn) {
   return eb.exists(
     eb
@@ -45,6 +54,7 @@ export function findSparkable(db, footprintId, senderId) {
       eitherBlocks(eb, senderId, eb.ref("firewood.userId")).as("isParted"),
     )
     .where("firewood.id", "=", footprintId)
+    .where(isInStandingCamp)
     .where("isHidden", "=", 0)
     .where("isSuspended", "=", 0)
     .where((eb) => eb.not(isBanned(eb, "firewood.userId")))
@@ -58,6 +68,7 @@ function selectReceived(db) {
     .innerJoin("users", "users.id", "senderId")
     .select(["footprintId", "senderId as userId"])
     .select(["users.displayName", "users.animal", "scarf", "isNameHidden"])
+    .where(isInStandingCamp)
     .where("isTakenBack", "=", 0)
     .where("isHidden", "=", 0)
     .where("isSuspended", "=", 0)

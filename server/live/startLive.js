@@ -1,5 +1,6 @@
 import { LEAVING } from "../../rules/presence/presence.js";
 import { SECOND } from "../../rules/time/units.js";
+import { removeLeftovers } from "../database/leftovers.js";
 import { logError } from "../http/toRefusal.js";
 import { acceptSockets } from "./acceptSockets.js";
 import { applyChange, applyPeerChange } from "./changes.js";
@@ -67,6 +68,7 @@ export async function startLive(services, { reviewEvery }) {
     repeat(clock.repair, tickEvery, signal),
     repeat(saveHolds, SECOND, signal),
     repeat(saveSeen, Math.min(SAVE_SEEN_EVERY, reviewEvery), signal),
+    repeat(() => removeLeftovers(services, signal), reviewEvery, signal),
     repeat(() => review(live, signal, reviewCount++), reviewEvery, signal),
   ];
 

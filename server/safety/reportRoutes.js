@@ -5,19 +5,37 @@ import { dateAt, startOfDate } from "../../rules/time/calendar.js";
 import { toIsoTime } from "../../rules/time/units.js";
 import { lockUser } from "../accounts/users.js";
 import { countRows } from "../database/queries.js";
+import { isInStandingCamp } from "../firewood/sparks.js";
 import { newId } from "../newId.js";
 
 const MOST_EARLIER_NAMES = 10;
 
+const isStanding = (eb) => eb("isDeleted", "=", 0);
+
+function isStandingFootprint(eb) {
+  const author = eb
+    .selectFrom("users")
+    .select("users.id")
+    .whereRef("users.id", "=", "userId")
+    .where(isStanding);
+  return eb.and([eb.exists(author), isInStandingCamp(eb)]);
+}
+
 // A camp outlives its owner's account, so a report of one is tied to no account.
 const TARGETS = {
-  profile: { table: "users", author: "id", missing: "member_not_found" },
+  profile: {
+    table: "users",
+    stands: isStanding,
+    author: "id",
+    missing: "member_not_found",
+  },
   firewood: {
     table: "firewood",
+    stands: isStandingFootprint,
     author: "userId",
     missing: "footprint_not_found",
   },
-  camp: { table: "camps", missing: "camp_not_found" },
+  camp: { table: "camps", stands: isStanding, missing: "camp_not_found" },
 };
 
 function countReportsToday(trx, { id, timeZone }, now) {
@@ -37,6 +55,7 @@ async function withEarlierNames(trx, user) {
     .select("displayName")
     .where("userId", "=", user.id)
     .where("displayName", "!=", user.displayName)
+    .where(isInStandingCamp)
     .groupBy("displayName")
     .orderBy(({ fn }) => fn.max("date"), "desc")
     .limit(MOST_EARLIER_NAMES)
@@ -46,7 +65,7 @@ async function withEarlierNames(trx, user) {
 }
 
 function sendReport({ user, body, write, now }) {
-  const { table, author, missing } = TARGETS[body.targetType];
+  const { table, stands, author, missing } = TARGETS[body.targetType];
   return write(async (trx) => {
     const reporter = await lockUser(trx, user.id);
     requireMayReport(await countReportsToday(trx, reporter, now()));
@@ -54,6 +73,7 @@ function sendReport({ user, body, write, now }) {
       .selectFrom(table)
       .selectAll()
       .where("id", "=", body.targetId)
+      .where(stands)
       .executeTakeFirstOrThrow(() => new Refusal(missing));
     const targetUserId = author ? target[author] : null;
     requireSomeoneElse(user.id, targetUserId);

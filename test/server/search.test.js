@@ -130,3 +130,21 @@ test("the pages of any search hold just the camps that contain its words, once e
     { seed: 7, numRuns: 150 },
   );
 });
+
+test("pages run on from the fires of every time zone to the camps whose midnight has passed", async () => {
+  server.clock.set("2027-02-01T23:00:00+09:00");
+  const zones = ["Asia/Tokyo", "Asia/Kolkata", "Europe/Paris"];
+  const names = Array.from({ length: 33 }, (_, index) => `zoned ${index}`);
+  for (const [index, name] of names.entries()) {
+    const timeZone = zones[index % zones.length];
+    const { owner } = await server.api.campOf(1, { name, timeZone });
+    await owner.addLog();
+  }
+  assert.deepEqual(await namesFor("zoned"), names);
+  server.clock.set("2027-02-02T00:00:00+09:00");
+  const inTokyo = names.filter((_, index) => index % zones.length === 0);
+  assert.deepEqual(await namesFor("zoned"), [
+    ...names.filter((name) => !inTokyo.includes(name)),
+    ...inTokyo,
+  ]);
+});
