@@ -69,6 +69,7 @@ function addRoute(api, services, name) {
     async handler(request) {
       const result = await HANDLERS[name]({
         ...services,
+        request,
         user: request.user,
         address: request.ip,
         params: readRequest(PathSchema, request.params),

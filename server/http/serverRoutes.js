@@ -1,3 +1,5 @@
+import { acceptsLocalReceipts } from "../rights/freeRights.js";
+
 async function checkHealth({ checkDatabase }) {
   await checkDatabase();
   return { status: "ok" };
@@ -5,5 +7,8 @@ async function checkHealth({ checkDatabase }) {
 
 export const serverRoutes = {
   "GET /health": checkHealth,
-  "GET /server-info": ({ settings }) => settings,
+  "GET /server-info": (call) => ({
+    ...call.settings,
+    acceptsLocalReceipts: acceptsLocalReceipts(call),
+  }),
 };
