@@ -5,8 +5,11 @@ import { statSync } from "node:fs";
 import { join } from "node:path";
 import { after, before, describe, test } from "node:test";
 
+import * as v from "valibot";
+
 import { HOUR } from "../../rules/time/units.js";
 import { noonZone } from "../../scripts/demo/sampleMember.js";
+import { logError } from "../../server/http/toRefusal.js";
 import { assertRefused } from "./support/api.js";
 import { startFaultyProxy } from "./support/faultyProxy.js";
 import { startPostgres, WITHOUT_POSTGRES } from "./support/postgres.js";
@@ -97,6 +100,15 @@ test("a logged error names its route, and nothing of the member's", async (t) =>
   assert.match(log, /In GET \/camps\/:\w+\/footprints: .*no such table/);
   for (const secret of [camp.id, owner.token, owner.email])
     assert.ok(!log.includes(secret));
+});
+
+test("a value that an error quotes stays out of the log", (t) => {
+  const log = t.mock.method(console, "error", () => {});
+  const { issues } = v.safeParse(v.number(), "mika@example.com");
+  logError(new v.ValiError(issues), "GET /me");
+  const [line] = log.mock.calls[0].arguments;
+  assert.match(line, /^In GET \/me: ValiError: .*Expected number/);
+  assert.doesNotMatch(line, /mika/);
 });
 
 describe("on a failing PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
