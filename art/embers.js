@@ -41,6 +41,6 @@ export function paintEmbers(canvas, frame) {
     const isTorn = Math.sin(wave + 1) > 1.7 - share * 1.7;
     if (isTorn) continue;
     canvas.put(x - 1, -4 - up, share < 0.6 ? "w" : "l");
-    if (Math.cos(wave) < 0.2) canvas.put(x, -4 - up, "S");
+    if (share < 0.75 || Math.cos(wave) < 0.2) canvas.put(x, -4 - up, "S");
   }
 }

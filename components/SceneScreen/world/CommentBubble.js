@@ -13,7 +13,9 @@ import { scarfOf } from "../../../rules/account/scarves";
 import AnimalPortrait from "../../shared/pictures/AnimalPortrait";
 import TouchSurface from "./TouchSurface";
 
-const HEIGHT = 72;
+const HEIGHT = 96;
+// The subject's chip hangs this far below the dial.
+const UNDER_DIAL = 28;
 const MOST_TEXT_SCALE = 1.3;
 
 const RISING = {
@@ -62,7 +64,7 @@ export default function CommentBubble({
   useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
 
   // It reaches below its foot only if it needs more room than the dial leaves.
-  const minHeight = Math.min(HEIGHT, (foot - stageTop) * pixel);
+  const minHeight = Math.min(HEIGHT, (foot - stageTop) * pixel - UNDER_DIAL);
   const paper = [styles.paper, isWarm && styles.warm];
   const bubble = ({ pressed }) => (
     <View

@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
-import { CLEARING } from "../../../constants/meadow";
+import { CLEARING, LANES } from "../../../constants/meadow";
 import CommentBubble from "./CommentBubble";
 
 // A live line keeps above the back row, which may be cheering. News stays nearer the fire.
@@ -22,11 +22,29 @@ function LogWords({ log, author, onHeard, ...bubble }) {
   );
 }
 
+function NewsWords({ news, myPlace, hasTail, onPress, ...bubble }) {
+  const isWarm = news.kind === "sparks";
+  // A spark's words would hide the animal that it flies to, if that is in the back row.
+  const [isInFront] = useState(isWarm && myPlace?.y < LANES.back);
+  return (
+    <CommentBubble
+      {...bubble}
+      {...news}
+      testID={`news-${news.kind}`}
+      foot={isInFront ? CLEARING.bottom : NEWS_FOOT}
+      hasTail={hasTail && !isInFront}
+      isWarm={isWarm}
+      onPress={() => onPress(news)}
+    />
+  );
+}
+
 /** The one bubble over the fire: the line of a `log` that has just landed, or the `news` being told. */
 export default function FireWords({
   log,
   people,
   news,
+  myPlace,
   onLogHeard,
   onPressNews,
   ...bubble
@@ -41,16 +59,15 @@ export default function FireWords({
         onHeard={onLogHeard}
       />
     );
-  if (!news) return null;
   return (
-    <CommentBubble
-      {...bubble}
-      {...news}
-      key={news.ids[0]}
-      testID={`news-${news.kind}`}
-      foot={NEWS_FOOT}
-      isWarm={news.kind === "sparks"}
-      onPress={() => onPressNews(news)}
-    />
+    news && (
+      <NewsWords
+        {...bubble}
+        key={news.ids[0]}
+        news={news}
+        myPlace={myPlace}
+        onPress={onPressNews}
+      />
+    )
   );
 }

@@ -4,32 +4,25 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
 
-import { HEARTH } from "../../../constants/meadow";
 import useCamera from "../../../hooks/SceneScreen/world/useCamera";
 import useCampLife from "../../../hooks/SceneScreen/world/useCampLife";
 import useDeskPanning from "../../../hooks/SceneScreen/world/useDeskPanning";
 import useMembers from "../../../hooks/SceneScreen/world/useMembers";
 import useTelling from "../../../hooks/SceneScreen/world/useTelling";
 import useTraces from "../../../hooks/SceneScreen/world/useTraces";
-import { animalLight } from "../../../utils/world/lights";
 import {
   cameraRange,
   countBeyond,
-  isInSight,
-  tracesInView,
   viewAround,
-  walkersInView,
 } from "../../../utils/world/view";
-import Animal from "./Animal";
+import Campers from "./Campers";
 import Campfire from "./Campfire";
 import EdgeButtons from "./EdgeButtons";
 import FireWords from "./FireWords";
 import Growth from "./Growth";
 import Land from "./Land";
 import PawPrints from "./PawPrints";
-import SparkLight from "./SparkLight";
 import Things from "./Things";
-import Trace from "./Trace";
 import { Air } from "./Weather";
 
 const NONE = [];
@@ -75,35 +68,35 @@ export default function Meadow({
   const members = useMembers(me, others);
   const traces = useTraces(givenTraces, members);
   const isNight = light === "night";
-  const { seats, walkers, ceremony, shownLevel, tracks, areTracksOld } =
-    useCampLife(
-      useMemo(
-        () => ({
-          members,
-          traces,
-          logs: newLogs,
-          footprints,
-          lastNight,
-          fireLevel,
-          isNight,
-          view,
-          isStill,
-          isPaused,
-        }),
-        [
-          members,
-          traces,
-          newLogs,
-          footprints,
-          lastNight,
-          fireLevel,
-          isNight,
-          view,
-          isStill,
-          isPaused,
-        ],
-      ),
-    );
+  const life = useCampLife(
+    useMemo(
+      () => ({
+        members,
+        traces,
+        logs: newLogs,
+        footprints,
+        lastNight,
+        fireLevel,
+        isNight,
+        view,
+        isStill,
+        isPaused,
+      }),
+      [
+        members,
+        traces,
+        newLogs,
+        footprints,
+        lastNight,
+        fireLevel,
+        isNight,
+        view,
+        isStill,
+        isPaused,
+      ],
+    ),
+  );
+  const { seats, walkers, ceremony, shownLevel, tracks, areTracksOld } = life;
   const camera = useCamera({
     ...cameraRange(seats, halfWidth),
     pixel,
@@ -181,36 +174,18 @@ export default function Meadow({
               light={light}
               onPress={pressFire}
             />
-            {tracesInView(traces, seats, view).map(({ trace, spot }) => (
-              <Trace
-                {...figure}
-                key={trace.key}
-                trace={trace}
-                spot={spot}
-                light={animalLight(spot, light, shownLevel)}
-                onPress={pressTrace}
-              />
-            ))}
-            {walkersInView(walkers, view).map((walker) => (
-              <Animal
-                {...figure}
-                key={walker.member.key}
-                walker={walker}
-                isInSight={isInSight(walker, view)}
-                isFaded={isOffline && walker.isLeaving}
-                light={animalLight(walker, light, shownLevel)}
-                onPress={pressAnimal}
-              />
-            ))}
-            {telling?.kind === "sparks" && myWalker && (
-              <SparkLight
-                key={telling.ids[0]}
-                from={walkers.get(telling.members[0].userId) ?? HEARTH}
-                to={myWalker}
-                pixel={pixel}
-                isStill={isStill}
-              />
-            )}
+            <Campers
+              {...figure}
+              life={life}
+              traces={traces}
+              view={view}
+              light={light}
+              sparks={telling?.kind === "sparks" && telling}
+              myWalker={myWalker}
+              isOffline={isOffline}
+              onPressAnimal={pressAnimal}
+              onPressTrace={pressTrace}
+            />
           </Animated.View>
         </View>
       </GestureDetector>
@@ -241,6 +216,7 @@ export default function Meadow({
         log={isLogHeard ? log : null}
         people={[...members, ...footprints]}
         news={telling}
+        myPlace={myWalker}
         hasTail={cameraX === 0}
         layout={layout}
         isStill={isStill}

@@ -15,7 +15,7 @@ const HALF = PRINT_SIZE >> 1;
 // Each row of the sheet ends with the small step.
 const STEP = ANIMALS.length;
 const STEP_OPACITIES = [1, 0.9, 0.7, 0.45];
-const OLD_OPACITY = 0.75;
+const OLD_OPACITY = 0.85;
 
 function Track({ track, isOld, pixel, isStill, onPress, onFocus }) {
   const { footprint, place } = track;
