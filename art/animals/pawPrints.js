@@ -51,7 +51,7 @@ function smallStep() {
  */
 export function trackSheet() {
   const warm = [...ANIMALS.map(pawPrint), smallStep()];
-  const cold = warm.map((rows) => recolored(rows, "YyOB", "cCCs"));
+  const cold = warm.map((rows) => recolored(rows, "YyOB", "wcls"));
   return sheetOf(
     [...warm, ...cold].map((rows) => develop(canvasOf(rows), litBy("noon"))),
     warm.length,
