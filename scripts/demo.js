@@ -18,7 +18,7 @@ await script(async () => {
   const settings = readSettings({
     PORT: process.env.PORT,
     DATA_DIR,
-    OWNER_RIGHTS: "local",
+    OWNER_RIGHTS: "this-machine",
   });
   const server = await startServer(settings);
   console.log("Inviting the sample campers…");

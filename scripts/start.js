@@ -1,7 +1,6 @@
-import path from "node:path";
-
+import { isLoopback } from "../server/rights/freeRights.js";
 import { ensureInstalled } from "./support/install.js";
-import { ROOT, script } from "./support/run.js";
+import { script } from "./support/run.js";
 import { ensureWebBuild } from "./support/webBuild.js";
 
 await script(async () => {
@@ -9,10 +8,8 @@ await script(async () => {
   await ensureWebBuild();
 });
 
-// Free owner rights are for your own machine only.
-const isOwnMachine = ["127.0.0.1", "localhost", "::1"].includes(
-  process.env.HOST || "127.0.0.1",
-);
-if (isOwnMachine) process.env.OWNER_RIGHTS ??= "local";
-process.env.DATA_DIR ??= path.join(ROOT, "data");
+const { CHECKOUT_DATA_DIR } = await import("../server/settings.js");
+if (isLoopback(process.env.HOST || "127.0.0.1"))
+  process.env.OWNER_RIGHTS ??= "this-machine";
+process.env.DATA_DIR ||= CHECKOUT_DATA_DIR;
 await import("../server/cli.js");

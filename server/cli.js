@@ -1,32 +1,35 @@
 #!/usr/bin/env node
+import { existsSync } from "node:fs";
 import { createRequire } from "node:module";
 
 import { Argument, program } from "commander";
 
 import { PRODUCT_IDS } from "../rules/account/ownerRight.js";
 import { moveToPostgres } from "./database/moveToPostgres.js";
+import { sqliteFile } from "./database/sqlite.js";
 import { backUp, grantOwnerRight, resetPassword } from "./operatorCommands.js";
 import { OperatorError } from "./OperatorError.js";
-import { readSettings } from "./settings.js";
+import { isLoopback } from "./rights/freeRights.js";
+import { CHECKOUT_DATA_DIR, readSettings } from "./settings.js";
 import { startServer } from "./startServer.js";
 
 const { version } = createRequire(import.meta.url)("../package.json");
 
-const LOOPBACK = /^(127\.|::1$|localhost$)/;
 const SETTINGS_HELP = `
 Settings, as environment variables:
   PORT              8080 by default; 0 picks a free one
   HOST              127.0.0.1 by default; 0.0.0.0 lets other machines in
   DATA_DIR          where the SQLite database lives; ~/.focus-camp by default
   DATABASE_URL      a PostgreSQL database to use instead
-  OWNER_RIGHTS      "local" gives owner rights to anyone who asks; off by default
+  OWNER_RIGHTS      "local" gives owner rights to anyone who asks, and
+                    "this-machine" only to requests made on it; off by default
   TRUST_PROXY       "true", or the addresses of the proxies in front
   OPERATOR_CONTACT  how members can reach you, shown in the app`;
 
 async function serve(settings) {
   const server = await startServer(settings);
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, server.close);
-  if (settings.acceptsLocalReceipts && !LOOPBACK.test(settings.host)) {
+  if (settings.ownerRights === "local" && !isLoopback(settings.host)) {
     console.error(
       "Warning: with OWNER_RIGHTS=local, anyone who can reach this server can own camps for free",
     );
@@ -38,10 +41,24 @@ async function move(settings) {
   return `Copied ${await moveToPostgres(settings)} rows to PostgreSQL`;
 }
 
+/** In a checkout, the operator's commands work on what `npm start` has stored, if anything. */
+function withCheckoutData(environment) {
+  if (
+    environment.DATA_DIR?.trim() ||
+    !existsSync(sqliteFile(CHECKOUT_DATA_DIR))
+  )
+    return environment;
+  console.error(`DATA_DIR is ${CHECKOUT_DATA_DIR}, as for npm start`);
+  return { ...environment, DATA_DIR: CHECKOUT_DATA_DIR };
+}
+
 /** An action that gives a command the settings and its arguments, and prints its result. */
 function printing(command) {
-  return async (...args) =>
-    console.log(await command(readSettings(process.env), ...args));
+  return async (...args) => {
+    const environment =
+      command === serve ? process.env : withCheckoutData(process.env);
+    console.log(await command(readSettings(environment), ...args));
+  };
 }
 
 program

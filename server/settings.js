@@ -87,7 +87,6 @@ export function readSettings(environment) {
     host: output.HOST,
     dataDir: resolve(output.DATA_DIR),
     databaseUrl: output.DATABASE_URL,
-    acceptsLocalReceipts: output.OWNER_RIGHTS === "local",
     ownerRights: output.OWNER_RIGHTS,
     trustedProxies: output.TRUST_PROXY,
     operatorContact: output.OPERATOR_CONTACT ?? null,

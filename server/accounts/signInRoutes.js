@@ -14,16 +14,17 @@ async function verifyCredentials(
   { email, password },
   refusal = "wrong_credentials",
 ) {
-  const mailbox = canonicalEmail(email);
-  const guesser = `${mailbox} ${address}`;
   await limits.passwordsPerAddress.spend(address);
-  await limits.guessesPerEmailAndAddress.spend(guesser, "too_many_guesses");
-  await limits.guessesPerEmail.spend(mailbox, "too_many_guesses");
   const user = await findUserByEmail(db, email);
+  // Guesses count against one password, so a new one ends a lockout on every server.
+  const secret = `${canonicalEmail(email)} ${user?.passwordHash}`;
+  const guesser = `${secret} ${address}`;
+  await limits.guessesPerEmailAndAddress.spend(guesser, "too_many_guesses");
+  await limits.guessesPerEmail.spend(secret, "too_many_guesses");
   if (!(await passwords.matches(password, user?.passwordHash)))
     throw new Refusal(refusal);
   await limits.guessesPerEmailAndAddress.forget(guesser);
-  await limits.guessesPerEmail.refund(mailbox);
+  await limits.guessesPerEmail.refund(secret);
   return user;
 }
 

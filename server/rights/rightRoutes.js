@@ -2,6 +2,7 @@ import { describeRight, isNewReceipt } from "../../rules/account/ownerRight.js";
 import { Refusal } from "../../rules/api/refusals.js";
 import { toIsoTime } from "../../rules/time/units.js";
 import { lockUser } from "../accounts/users.js";
+import { acceptsLocalReceipts } from "./freeRights.js";
 import { findRight, grantRight } from "./rights.js";
 
 /** Records a receipt and gives null, or gives the record of its earlier use. */
@@ -21,9 +22,9 @@ async function recordReceipt(trx, receipt) {
     .executeTakeFirst();
 }
 
-async function redeemReceipt({ user, body, settings, write, live, now }) {
-  if (!settings.acceptsLocalReceipts)
-    throw new Refusal("local_receipts_refused");
+async function redeemReceipt(call) {
+  const { user, body, write, live, now } = call;
+  if (!acceptsLocalReceipts(call)) throw new Refusal("local_receipts_refused");
   const userId = user.id;
   const right = await write(async (trx) => {
     await lockUser(trx, userId);
