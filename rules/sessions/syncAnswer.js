@@ -102,28 +102,41 @@ export function takePage(changes, { after, merged, limit }) {
   return { page, version: page.at(-1)?.version ?? after };
 }
 
-function toDownload(session, now) {
+/** The sessions of a reply, once each: the `merged` upload, then the `page`. */
+export function sessionsToSend({ merged, page }) {
+  return [...byId([...merged, ...page]).values()];
+}
+
+/** A held session as a reply carries it. */
+export function toDownload(session, now) {
   const sent = toExchangedSession(session);
   if (isFinished(session) || session.clockAhead === undefined) return sent;
   return { ...sent, clockTime: toIsoTime(now + session.clockAhead) };
 }
 
 /**
- * The reply to a sync. `account` is { id, sessionVersion } as before the upload,
+ * A reply but for its sessions. `account` is { id, sessionVersion } as before the upload,
  * and `nextGap` its first gap to end past the version `after`.
  */
-export function syncReply(
+export function syncSummary(
   account,
-  { after, nextGap, merged, rejected, page, version, remaining, now },
+  { after, nextGap, rejected, version, remaining },
 ) {
   return {
-    sessions: [...byId([...merged, ...page]).values()].map((session) =>
-      toDownload(session, now),
-    ),
     cursor: cursorAt(account.id, version),
     rejected,
     hasMore: remaining > 0,
     remaining,
     hasLostSessions: isLostVersion(after, { ...account, nextGap }),
+  };
+}
+
+/** The whole reply to a sync. */
+export function syncReply(account, answer) {
+  return {
+    sessions: sessionsToSend(answer).map((session) =>
+      toDownload(session, answer.now),
+    ),
+    ...syncSummary(account, answer),
   };
 }

@@ -66,7 +66,7 @@ function addRoute(api, services, name) {
         address: request.ip,
       });
     },
-    async handler(request) {
+    async handler(request, response) {
       const result = await HANDLERS[name]({
         ...services,
         request,
@@ -76,6 +76,9 @@ function addRoute(api, services, name) {
         query: query && readRequest(query, request.query),
         body: body && readRequest(body, request.body ?? undefined),
       });
+      // A reply too long to check and write in one go comes as finished JSON.
+      if (Buffer.isBuffer(result))
+        return response.type("application/json; charset=utf-8").send(result);
       return v.parse(reply, result);
     },
   });

@@ -17,6 +17,8 @@ export function findNextGap(db, userId, version) {
 
 /** Adds a gap to a locked account's, as `withGap` does. */
 export async function storeGap(trx, userId, gap) {
+  // An upload's later slices follow straight on from its first.
+  if (gap.beforeVersion === gap.afterVersion + 1) return;
   await trx
     .insertInto("sessionGaps")
     .values({ userId, ...gap })
