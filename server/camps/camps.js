@@ -1,4 +1,5 @@
 import { dateAt } from "../../rules/time/calendar.js";
+import { compileOnce } from "../database/compileOnce.js";
 import { removeSome } from "../database/leftovers.js";
 import { indexCamp } from "./searchIndex.js";
 
@@ -11,8 +12,10 @@ export function findCamps(db, ids) {
   return ids.length ? selectCamps(db).where("id", "in", ids).execute() : [];
 }
 
+const readCamp = compileOnce((db, id) => selectCamps(db).where("id", "=", id));
+
 export async function findCamp(db, id) {
-  const [camp] = await findCamps(db, [id]);
+  const [camp] = await readCamp(db, id);
   return camp;
 }
 
@@ -22,21 +25,22 @@ export function findCampByCode(db, inviteCode) {
     .executeTakeFirst();
 }
 
-/** The camp that a member is in. */
-export function findCampOf(db, userId) {
-  return selectCamps(db)
+const readCampOf = compileOnce((db, userId) =>
+  selectCamps(db)
     .innerJoin("memberships", "campId", "camps.id")
     .where("userId", "=", userId)
-    .where("status", "=", "active")
-    .executeTakeFirst();
+    .where("status", "=", "active"),
+);
+
+/** The camp that a member is in. */
+export async function findCampOf(db, userId) {
+  const [camp] = await readCampOf(db, userId);
+  return camp;
 }
 
-export function findOwnedCamps(db, ownerId) {
-  return selectCamps(db)
-    .where("ownerId", "=", ownerId)
-    .orderBy("serial")
-    .execute();
-}
+export const findOwnedCamps = compileOnce((db, ownerId) =>
+  selectCamps(db).where("ownerId", "=", ownerId).orderBy("serial"),
+);
 
 /** Locks camps, always in the same order so that two transactions can't deadlock. */
 export function lockCamps(trx, ids) {

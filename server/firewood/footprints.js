@@ -6,6 +6,7 @@ import {
 import { publicName } from "../accounts/users.js";
 import { publicCampName } from "../camps/camps.js";
 import { selectMemberships } from "../camps/memberships.js";
+import { compileOnce } from "../database/compileOnce.js";
 import { selectBlocks } from "../safety/blocks.js";
 import { isInStandingCamp, isSparkedBy, listSparksOn } from "./sparks.js";
 
@@ -31,16 +32,19 @@ function selectVisible(db, { campId, viewerId }) {
     );
 }
 
-/** The footprints that a viewer sees on one of a camp's dates, newest first. */
-export async function listFootprints(db, view, date) {
-  const rows = await selectVisible(db, view)
+const readDay = compileOnce((db, campId, viewerId, date) =>
+  selectVisible(db, { campId, viewerId })
     .selectAll("firewood")
     .select(["isNameHidden", "scarf"])
-    .select((eb) => isSparkedBy(eb, view.viewerId).as("isSparked"))
+    .select((eb) => isSparkedBy(eb, viewerId).as("isSparked"))
     .where("campDate", "=", date)
     .orderBy("firewood.createdAt", "desc")
-    .limit(MOST_FOOTPRINTS_A_DAY)
-    .execute();
+    .limit(MOST_FOOTPRINTS_A_DAY),
+);
+
+/** The footprints that a viewer sees on one of a camp's dates, newest first. */
+export async function listFootprints(db, { campId, viewerId }, date) {
+  const rows = await readDay(db, campId, viewerId, date);
   return rows.map(({ isSparked, ...row }) => ({
     ...row,
     displayName: publicName(row),
@@ -48,14 +52,27 @@ export async function listFootprints(db, view, date) {
   }));
 }
 
+const compileNeighbour = (side, order) =>
+  compileOnce((db, campId, viewerId, date) =>
+    selectVisible(db, { campId, viewerId })
+      .select("campDate")
+      .where("campDate", side, date)
+      .orderBy("campDate", order)
+      .limit(1),
+  );
+const READ_NEIGHBOUR = {
+  "<": compileNeighbour("<", "desc"),
+  ">": compileNeighbour(">", "asc"),
+};
+
 /** The nearest date before ("<") or after (">") a date on which a viewer sees footprints. */
-export async function findNeighbouringDate(db, view, side, date) {
-  const row = await selectVisible(db, view)
-    .select("campDate")
-    .where("campDate", side, date)
-    .orderBy("campDate", side === "<" ? "desc" : "asc")
-    .limit(1)
-    .executeTakeFirst();
+export async function findNeighbouringDate(
+  db,
+  { campId, viewerId },
+  side,
+  date,
+) {
+  const [row] = await READ_NEIGHBOUR[side](db, campId, viewerId, date);
   return row?.campDate ?? null;
 }
 
@@ -68,16 +85,19 @@ export async function hasFootprint(db, { userId, ...view }) {
   return Boolean(row);
 }
 
-export async function listOwnDates(db, { campId, viewerId }) {
-  const rows = await db
+const readOwnDates = compileOnce((db, campId, viewerId) =>
+  db
     .selectFrom("firewood")
     .select("campDate")
     .distinct()
     .where("userId", "=", viewerId)
     .where("campId", "=", campId)
     .orderBy("campDate", "desc")
-    .limit(MOST_OWN_DATES)
-    .execute();
+    .limit(MOST_OWN_DATES),
+);
+
+export async function listOwnDates(db, { campId, viewerId }) {
+  const rows = await readOwnDates(db, campId, viewerId);
   return rows.map(({ campDate }) => campDate);
 }
 

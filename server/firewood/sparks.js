@@ -1,9 +1,8 @@
 // Blocks, bans and a moderator's flags are applied as sparks are read, as for
 // footprints. So they hold at once on every server, and lifting one undoes it.
-import { sql } from "kysely";
-
 import { SPARKS_AT_ONCE } from "../../rules/firewood/sparks.js";
 import { publicName } from "../accounts/users.js";
+import { compileOnce } from "../database/compileOnce.js";
 
 /** For a query of firewood: leaves out what is waiting to be removed with its camp. */
 export function isInStandingCamp(eb) {
@@ -84,27 +83,29 @@ function selectReceived(db) {
     .orderBy("sparks.createdAt");
 }
 
-async function listNamed(query) {
-  const rows = await query.execute();
+function withPublicNames(rows) {
   return rows.map((row) => ({ ...row, displayName: publicName(row) }));
 }
 
 /** The sparks that an author may see on some of their footprints, oldest first. */
-export function listSparksOn(db, footprintIds) {
+export async function listSparksOn(db, footprintIds) {
   if (footprintIds.length === 0) return [];
-  return listNamed(selectReceived(db).where("footprintId", "in", footprintIds));
+  return withPublicNames(
+    await selectReceived(db).where("footprintId", "in", footprintIds).execute(),
+  );
 }
 
+const readUntold = compileOnce((db, authorId) =>
+  selectReceived(db)
+    .select(["sparks.id", "sparks.createdAt", "campId", "date", "comment"])
+    .where("authorId", "=", authorId)
+    .where("isTold", "=", 0)
+    .limit(SPARKS_AT_ONCE),
+);
+
 /** The sparks that an author hasn't been told of, oldest first. */
-export function listUntoldSparks(db, authorId) {
-  return listNamed(
-    selectReceived(db)
-      .select(["sparks.id", "sparks.createdAt", "campId", "date", "comment"])
-      .where("authorId", "=", authorId)
-      // A literal, so that the partial index applies.
-      .where("isTold", "=", sql.lit(0))
-      .limit(SPARKS_AT_ONCE),
-  );
+export async function listUntoldSparks(db, authorId) {
+  return withPublicNames(await readUntold(db, authorId));
 }
 
 /** For a query of firewood: whether the viewer has sparked each row. */
