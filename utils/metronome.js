@@ -3,6 +3,8 @@ export const BEAT_MS = 125;
 
 // A beat this near is struck early, to share a frame with something else.
 const NEARLY_DUE_MS = 25;
+// Aligned beats run this much behind, so that the next tick comes first and strikes its own.
+const BEHIND_TICK_MS = 10;
 
 const onBeats = new Set();
 const onHalfBeats = new Set();
@@ -53,10 +55,19 @@ export function onHalfBeat(listener) {
   return listen(onHalfBeats, listener);
 }
 
+/** Calls `listener` once, on the next beat, and gives the way to call it off. */
+export function onNextBeat(listener) {
+  const stop = onBeat(() => {
+    stop();
+    listener();
+  });
+  return stop;
+}
+
 /** Counts beats from this moment, so that what happens every second from now falls on one. */
 export function alignBeat() {
   const now = performance.now();
-  if (lastBeatAt + BEAT_MS - now < NEARLY_DUE_MS) return strikeBeat();
-  lastBeatAt = now;
+  if (lastBeatAt + BEAT_MS - now < NEARLY_DUE_MS) strikeBeat();
+  lastBeatAt = now + BEHIND_TICK_MS;
   schedule();
 }

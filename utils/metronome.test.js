@@ -1,4 +1,4 @@
-import { alignBeat, onBeat, onHalfBeat } from "./metronome";
+import { alignBeat, onBeat, onHalfBeat, onNextBeat } from "./metronome";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -32,6 +32,7 @@ test.each([10, 60, 110])(
       alignBeat();
       jest.advanceTimersByTime(1000);
     }
+    alignBeat();
     stop();
     expect(times).toEqual(
       expect.arrayContaining([1000, 2000, 3000].map((at) => at + offset)),
@@ -39,3 +40,19 @@ test.each([10, 60, 110])(
     expect(times.filter((at) => at > offset)).toHaveLength(24);
   },
 );
+
+test("a tick that is a little late still shares its beat", () => {
+  const { times, stop } = timesOf(onBeat);
+  alignBeat();
+  jest.advanceTimersByTime(1006);
+  alignBeat();
+  stop();
+  expect(times.slice(7)).toEqual([1006]);
+});
+
+test("the next beat is told once, and leaves no timer", () => {
+  const { times } = timesOf(onNextBeat);
+  jest.advanceTimersByTime(1000);
+  expect(times).toEqual([125]);
+  expect(jest.getTimerCount()).toBe(0);
+});

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { cardOf } from "../../rules/account/profile";
@@ -7,6 +7,7 @@ import { useActivityStore } from "../../stores/presence/activityStore";
 import { useCheerStore } from "../../stores/presence/cheerStore";
 import { usePresenceStore } from "../../stores/presence/presenceStore";
 import { useProfileStore } from "../../stores/settings/profileStore";
+import { onNextBeat } from "../../utils/metronome";
 import { useIsOffline } from "./useIsOffline";
 
 const NOBODY = [];
@@ -31,7 +32,26 @@ export function useIsCampLive() {
   return !useIsOffline() && heardId === campId;
 }
 
-function useCampmatesAmong(members) {
+// Comings and goings are drawn with the scene's next beat, not in frames of their own.
+function followOnBeat(redraw) {
+  let callOff;
+  const stop = usePresenceStore.subscribe(() => {
+    callOff ??= onNextBeat(() => {
+      callOff = null;
+      redraw();
+    });
+  });
+  return () => {
+    stop();
+    callOff?.();
+  };
+}
+
+function useCampmatesAmong(list) {
+  const members = useSyncExternalStore(
+    followOnBeat,
+    () => usePresenceStore.getState()[list],
+  );
   const { accountId, blocked } = useAccountStore();
   const isLive = useIsCampLive();
   return useMemo(() => {
@@ -43,10 +63,10 @@ function useCampmatesAmong(members) {
 
 /** The other members who are in the scene. */
 export function useOthers() {
-  return useCampmatesAmong(usePresenceStore(({ members }) => members));
+  return useCampmatesAmong("members");
 }
 
 /** The other members who worked here today and have gone. */
 export function useTraces() {
-  return useCampmatesAmong(usePresenceStore(({ traces }) => traces));
+  return useCampmatesAmong("traces");
 }

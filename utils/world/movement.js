@@ -3,11 +3,6 @@ import { clamp } from "./layout";
 
 const FRAMES_TO_A_BLINK = 12;
 
-export function shifted(x, y, pixel) {
-  "worklet";
-  return { transform: [{ translateX: x * pixel }, { translateY: y * pixel }] };
-}
-
 /** Which of its frames a sprite shows. */
 export function frameAt(
   beat,

@@ -2,7 +2,8 @@ import { PixelRatio, StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { BEAT_MS } from "../../../utils/metronome";
-import { alongPath, shifted } from "../../../utils/world/movement";
+import { alongPath } from "../../../utils/world/movement";
+import { shifted } from "../../../utils/world/shifted";
 import { useBeat } from "../../shared/pictures/Beat";
 import { MOVING } from "../../shared/pictures/pixelStyles";
 

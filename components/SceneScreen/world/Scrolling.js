@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { placedAt } from "../../../utils/world/layout";
-import { shifted } from "../../../utils/world/movement";
 import { scrollAt } from "../../../utils/world/scrolling";
+import { shifted } from "../../../utils/world/shifted";
 import { useBeat } from "../../shared/pictures/Beat";
 import PixelImage from "../../shared/pictures/PixelImage";
 import { MOVING } from "../../shared/pictures/pixelStyles";

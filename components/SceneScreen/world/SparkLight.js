@@ -4,7 +4,7 @@ import Animated from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/scene/sheets";
 import { depthAt, placedAt } from "../../../utils/world/layout";
-import { shifted } from "../../../utils/world/movement";
+import { shifted } from "../../../utils/world/shifted";
 import Sprite from "../../shared/pictures/Sprite";
 
 const CROSSING_MS = 1400;

@@ -4,7 +4,7 @@ import Animated from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/scene/sheets";
 import { placedAt } from "../../../utils/world/layout";
-import { shifted } from "../../../utils/world/movement";
+import { shifted } from "../../../utils/world/shifted";
 import { moonPlace, sunPlace } from "../../../utils/world/skyPath";
 import SheetFrames from "../../shared/pictures/SheetFrames";
 import { easing } from "./motion";

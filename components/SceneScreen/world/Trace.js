@@ -1,5 +1,4 @@
 import { memo } from "react";
-import Animated from "react-native-reanimated";
 
 import { SHEETS } from "../../../assets/life/sheets";
 import { drawnFor, scarfOf } from "../../../rules/account/scarves";
@@ -7,7 +6,8 @@ import { depthAt, placedAt } from "../../../utils/world/layout";
 import { ANIMAL_BOX, tagWidthAt } from "../../../utils/world/view";
 import Dye from "../../shared/pictures/Dye";
 import SheetFrames from "../../shared/pictures/SheetFrames";
-import { appearing, fadeMs } from "./motion";
+import FadingIn from "./FadingIn";
+import { fadeMs } from "./motion";
 import NameTag from "./NameTag";
 import Target from "./Target";
 
@@ -26,11 +26,11 @@ function Trace({ trace, spot, light, pixel, isStill, onPress, onFocus }) {
   const first = drawnFor(userId, "pitch", sheet.width / sheet.frameWidth);
   const frame = { sheet, first, pixel };
   return (
-    <Animated.View
+    <FadingIn
+      isStill={isStill}
       style={[
         placedAt(spot.x, spot.y, pixel),
         { zIndex: depthAt(spot.y + PITCH_BOX.y) },
-        appearing(900, isStill),
       ]}
     >
       <Target
@@ -63,7 +63,7 @@ function Trace({ trace, spot, light, pixel, isStill, onPress, onFocus }) {
           }
         />
       </Target>
-    </Animated.View>
+    </FadingIn>
   );
 }
 

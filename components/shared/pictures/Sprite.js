@@ -2,8 +2,9 @@ import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { frameAt, shifted } from "../../../utils/world/movement";
+import { frameAt } from "../../../utils/world/movement";
 import { frameGrid } from "../../../utils/world/sheetCuts";
+import { shifted } from "../../../utils/world/shifted";
 import { useBeat } from "./Beat";
 import PixelImage from "./PixelImage";
 import { MOVING } from "./pixelStyles";
@@ -34,8 +35,6 @@ function Sprite({
   const [firstBeat] = useState(playsOnce ? readBeat : 0);
   const followed = isHeld ? null : beat;
 
-  // This is written on every beat, changed or not. On a phone, Reanimated hands
-  // a style that has rested for a second back to React, which renders and commits it.
   const sliding = useAnimatedStyle(() => {
     const play = { frames, beatsPerFrame, lead, isBlink, playsOnce };
     const frame =
@@ -50,7 +49,7 @@ function Sprite({
   const size = { width: frameWidth * pixel, height: frameHeight * pixel };
   return (
     <View style={[styles.window, size, style]}>
-      <Animated.View style={[styles.sheet, sliding]}>
+      <Animated.View style={[!isHeld && styles.sheet, sliding]}>
         {behind}
         <PixelImage sheet={sheet} pixel={pixel} fadeMs={fadeMs} />
       </Animated.View>

@@ -1,4 +1,9 @@
-export const CRISP = { imageRendering: "pixelated", userSelect: "none" };
+/** A picture fills its box exactly, and a browser goes through every clip on every frame. */
+export const CRISP = {
+  imageRendering: "pixelated",
+  userSelect: "none",
+  overflow: "visible",
+};
 
 /** A browser scrolls a "hidden" box to show whatever takes the focus, but not a clipped one. */
 export const CLIPPED = { overflow: "clip" };

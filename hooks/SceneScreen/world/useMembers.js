@@ -1,26 +1,30 @@
 import { useMemo } from "react";
 
+import { keyed } from "../../../utils/world/keyed";
+
 /** You and the others as one list. Your key stays the same when you sign in or out. */
 export default function useMembers(
   { userId, displayName, animal, scarf, state, isCheering },
   others,
 ) {
+  const me = useMemo(
+    () => ({
+      key: "",
+      isMe: true,
+      userId,
+      displayName,
+      animal,
+      scarf,
+      state,
+      isCheering,
+    }),
+    [userId, displayName, animal, scarf, state, isCheering],
+  );
   return useMemo(
     () => [
-      {
-        key: "",
-        isMe: true,
-        userId,
-        displayName,
-        animal,
-        scarf,
-        state,
-        isCheering,
-      },
-      ...others
-        .filter((other) => other.userId !== userId)
-        .map((other) => ({ ...other, key: other.userId })),
+      me,
+      ...others.filter((other) => other.userId !== me.userId).map(keyed),
     ],
-    [userId, displayName, animal, scarf, state, isCheering, others],
+    [me, others],
   );
 }

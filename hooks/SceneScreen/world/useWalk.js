@@ -2,7 +2,8 @@ import { useEffect, useState } from "react";
 import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { onBeat, onHalfBeat } from "../../../utils/metronome";
-import { placeAt, shifted } from "../../../utils/world/movement";
+import { placeAt } from "../../../utils/world/movement";
+import { shifted } from "../../../utils/world/shifted";
 
 /** The style that puts a walker in its place, and moves it on the beat, or twice a beat if it carries a log. */
 export default function useWalk({ x, y, leg, pose }, { pixel, isStill }) {
