@@ -8,7 +8,6 @@ import { sql } from "kysely";
 import { eraseDeleted } from "./erasing.js";
 
 const ROWS_A_STEP = 100;
-const PAUSE_BETWEEN_STEPS = 2;
 
 async function countDeleted(deletion) {
   return Number((await deletion.executeTakeFirst()).numDeletedRows);
@@ -89,15 +88,20 @@ function findDeleted(db, table) {
     .execute();
 }
 
+// Resting as long as a step took lets a queue drain, however slow the disk is.
+async function removeInSteps({ write }, table, id, signal) {
+  while (!signal.aborted) {
+    const startedAt = performance.now();
+    if (await write((trx) => removeSome(trx, table, id))) return;
+    await sleep(performance.now() - startedAt);
+  }
+}
+
 /** Removes what is left of deleted accounts and camps, until the signal aborts. */
 export async function removeLeftovers(services, signal) {
-  const { db, write } = services;
   for (const table of Object.keys(LARGE_PARTS)) {
-    for (const { id } of await findDeleted(db, table)) {
-      while (!(await write((trx) => removeSome(trx, table, id)))) {
-        if (signal.aborted) return;
-        await sleep(PAUSE_BETWEEN_STEPS);
-      }
+    for (const { id } of await findDeleted(services.db, table)) {
+      await removeInSteps(services, table, id, signal);
       await eraseDeleted(services);
     }
   }

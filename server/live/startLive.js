@@ -68,7 +68,7 @@ export async function startLive(services, { reviewEvery }) {
     repeat(clock.repair, tickEvery, signal),
     repeat(saveHolds, SECOND, signal),
     repeat(saveSeen, Math.min(SAVE_SEEN_EVERY, reviewEvery), signal),
-    repeat(() => removeLeftovers(services, signal), reviewEvery, signal),
+    repeat(() => removeLeftovers(services, signal), reviewEvery / 4, signal),
     repeat(() => review(live, signal, reviewCount++), reviewEvery, signal),
   ];
 
