@@ -36,7 +36,7 @@ test("the running session can be given an end, or deleted and brought back", asy
   await app.deleteSession(app.currentSession());
   await settle();
   expect([app.currentSession(), app.today().minutes]).toEqual([null, 65]);
-  expect(phone.pendingAlerts()).toEqual({});
+  expect(phone.pendingAlerts()).toEqual({ "log-reminder": tokyo("23:30") });
   await app.undoChange();
   expect([app.currentSession(), app.today().minutes]).toEqual([null, 75]);
 });

@@ -48,7 +48,7 @@ test("a phone's CSSManager takes every style of the scene, and each animation so
       Object.values(newAnimationSettings),
   );
   expect(new Set(animations.map(({ duration }) => duration))).toEqual(
-    new Set([220, 300, 900, 3200]),
+    new Set([300, 450, 500, 900, 3200]),
   );
   expect(
     new Set(animations.map(({ iterationCount }) => iterationCount)),
