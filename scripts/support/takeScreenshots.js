@@ -15,7 +15,7 @@ import { launchChromium } from "./chromium.js";
 import { ROOT } from "./run.js";
 
 const IMAGES = path.join(ROOT, "fastlane/metadata/android/en-US/images");
-const STATES = [...Array(7).fill("focus"), "break", "idle"];
+const STATES = [...Array(5).fill("focus"), "break", "idle"];
 const CEREMONIES_TAKE = 27_000;
 // Google Play takes pictures up to twice as tall as they are wide.
 const SCREEN = { viewport: { width: 390, height: 780 }, deviceScaleFactor: 2 };
@@ -39,7 +39,7 @@ async function pitchCamp({ api, sql }) {
   const { name, purpose, description } = SAMPLE_CAMPS[0];
   await me.buyRight();
   const camp = await me.createCamp({ name, purpose, description });
-  await sql("update camps set lit_nights = 400, total_logs = 2600");
+  await sql("update camps set lit_nights = 120, total_logs = 700");
   for (const other of others) await other.join(camp);
   const sockets = await Promise.all(others.map((other) => other.connect()));
   const checkIn = () =>
@@ -100,14 +100,17 @@ export async function takeScreenshots() {
     }
 
     await phone.tap("Start");
+    await phone.sees("and night falls");
     await pass(7);
     await checkIn();
+    await phone.stopsSeeing("and night falls");
+    await phone.stopsSeeing("Syncing");
     await everyoneIsSeated(phone.page);
     await photograph("1-day", 200);
     await pass(19);
     await phone.tap("Start again");
     await pass(26);
-    for (const [index, other] of others.slice(0, 4).entries())
+    for (const [index, other] of others.slice(0, 3).entries())
       await other.addLog(COMMENTS[index]);
     await photograph("2-night", CEREMONIES_TAKE);
     await phone.page.getByTestId("fire").click();

@@ -36,6 +36,7 @@ test("an email and a password alone make an account with a generated profile", a
     appearMode: "always",
     dayEndHour: 0,
     subjectList: "[]",
+    scarf: null,
   });
   assert.deepEqual(await server.api.asMember(signedIn).ask("GET /me"), {
     profile: signedIn.profile,
