@@ -8,6 +8,7 @@ import {
   selectIsSceneCovered,
   useNavigationStore,
 } from "../../stores/navigation/navigationStore";
+import { useMeadowStore } from "../../stores/nights/meadowStore";
 import { useActivityStore } from "../../stores/presence/activityStore";
 import { useTodayStore } from "../../stores/sessions/todayStore";
 import { useProfileStore } from "../../stores/settings/profileStore";
@@ -28,8 +29,13 @@ function noteSeen(hint) {
 
 function useHintDue() {
   const createdAt = useProfileStore((profile) => profile.createdAt);
-  const hasNoLog = useMemberStore(
-    ({ isKnown, lastLogDate }) => isKnown && lastLogDate === null,
+  const isSignedIn = useAccountStore(({ accountId }) => accountId !== null);
+  const hasNoCampLog = useMemberStore(
+    ({ isKnown, lastLogDate }) =>
+      !isSignedIn || (isKnown && lastLogDate === null),
+  );
+  const hasNoSoloLog = useMeadowStore(
+    ({ recentLogs }) => recentLogs.length === 0,
   );
   const facts = {
     seen: useTimerStore(({ seenHints }) => seenHints),
@@ -37,8 +43,9 @@ function useHintDue() {
     isFocusing: useActivityStore(({ hasSession }) => hasSession),
     hasFinishedToday: useTodayStore(({ finishedCount }) => finishedCount > 0),
     isNight: useTodayStore(({ isNight }) => isNight),
-    isSignedIn: useAccountStore(({ accountId }) => accountId !== null),
-    canAddFirstLog: useFirewoodState() === "open" && hasNoLog,
+    isSignedIn,
+    canAddFirstLog:
+      useFirewoodState() === "open" && hasNoCampLog && hasNoSoloLog,
   };
   return useClockStore(({ now, isInForeground }) =>
     isInForeground ? hintDue({ ...facts, age: now - createdAt }) : null,

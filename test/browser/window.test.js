@@ -6,6 +6,7 @@ import { sessionOf, tokyo } from "../support/sessions.js";
 import { assertAccessible } from "./support/access.js";
 import { withServerAndPhones } from "./support/member.js";
 import { eventually } from "./support/phone.js";
+import { storing } from "./support/storage.js";
 
 const { server, open, openAs } = withServerAndPhones({ at: tokyo("18:00") });
 
@@ -66,6 +67,15 @@ test("a member's first night in a camp points to the fire", async () => {
   const phone = await openAs(owner, {
     time: end,
     contents: { sessions: [sessionOf({ start: end - 61 * MINUTE, end })] },
+  });
+  await phone.shows("hint", /add your log/);
+});
+
+test("so does a first night in the meadow", async () => {
+  const sessions = [sessionOf({ start: tokyo("09:00"), end: tokyo("10:01") })];
+  const phone = await open({
+    time: tokyo("12:00"),
+    prepare: storing(server.address, { sessions }),
   });
   await phone.shows("hint", /add your log/);
 });
