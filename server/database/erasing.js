@@ -10,10 +10,10 @@ import { sql } from "kysely";
 import { SECOND } from "../../rules/time/units.js";
 
 // Whether the file may hold such copies, kept as its `user_version`.
-const [HAS_LEFTOVERS, IS_CLEAN] = [0, 1];
+const [HAS_COPIES, IS_CLEAN] = [0, 1];
 
 /** Rewrites a file from which something was deleted, unless anyone else has it open. */
-export function removeLeftovers(file) {
+export function vacuumAfterDeletions(file) {
   const database = new Sqlite(file, { timeout: 0 });
   try {
     database.pragma("locking_mode = EXCLUSIVE");
@@ -33,7 +33,7 @@ export function removeLeftovers(file) {
 
 async function tryEmptyingLog(db) {
   try {
-    await sql`pragma user_version = ${sql.lit(HAS_LEFTOVERS)}`.execute(db);
+    await sql`pragma user_version = ${sql.lit(HAS_COPIES)}`.execute(db);
     const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
     return !rows[0].busy;
   } catch (error) {

@@ -6,7 +6,7 @@ import { SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
 
 import { OperatorError } from "../OperatorError.js";
-import { removeLeftovers } from "./erasing.js";
+import { vacuumAfterDeletions } from "./erasing.js";
 
 const MOST_CACHED_SQL = 200000;
 
@@ -56,7 +56,7 @@ export function requireSqliteFile(dataDir) {
 export function connectSqlite(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   refuseEmptyFile(sqliteFile(dataDir));
-  removeLeftovers(sqliteFile(dataDir));
+  vacuumAfterDeletions(sqliteFile(dataDir));
   const database = new Sqlite(sqliteFile(dataDir));
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
