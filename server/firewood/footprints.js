@@ -133,7 +133,9 @@ export async function findOwnFootprint(db, userId, column, value) {
   if (!value) return null;
   const row = await db
     .selectFrom("firewood")
-    .selectAll()
+    .innerJoin("users", "users.id", "userId")
+    .selectAll("firewood")
+    .select("scarf")
     .where(isInStandingCamp)
     .where("userId", "=", userId)
     .where(column, "=", value)
