@@ -35,6 +35,8 @@ async function openInOwnBrowser(t, launchOptions, address, options) {
 }
 
 async function startSession(phone) {
+  // Sounds come with the scenery, and a moved clock mustn't reach zero before them.
+  await phone.counts("sky", 1);
   await phone.tap("Start");
   await phone.button("Finish").waitFor();
 }
