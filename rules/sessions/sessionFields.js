@@ -15,6 +15,8 @@ import { SessionSubjectSchema } from "../subjects/subject.js";
 import { SetSchema } from "../timer/sets.js";
 import { BREAK_LIMITS, FOCUS_LIMITS, MODES, MOST_EVENTS } from "./session.js";
 
+const ORIGINS = ["added", "imported"];
+
 const orNull = (schema) => v.nullish(schema, null);
 const textOrNull = v.nullable(v.string());
 const numberOrNull = v.nullable(v.number());
@@ -100,6 +102,12 @@ export const SESSION_FIELDS = {
       v.nullish(InstantSchema),
       v.transform((instant) => instant ?? undefined),
     ),
+  },
+  // How a session that wasn't timed here came to be. A timed one has none.
+  origin: {
+    schema: v.nullish(v.picklist(ORIGINS, "Must be added or imported")),
+    isMark: true,
+    heading: "Origin",
   },
   updatedAt: timeMark(v.string()),
   deletedAt: timeMark(textOrNull),

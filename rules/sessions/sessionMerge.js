@@ -66,10 +66,11 @@ function clockMarks(first, second) {
   return seenAt ? { seenAt, clockSkew: Math.max(...skews) } : {};
 }
 
-// It never changes, but an older app's edit comes without it.
-function dayEndMark(first, second) {
+// They never change, but an older app's edit comes without them.
+function lastingMarks(first, second) {
   const dayEndHour = latest(first.dayEndHour, second.dayEndHour);
-  return dayEndHour ? { dayEndHour } : {};
+  const [origin] = [first.origin, second.origin].filter(Boolean).sort();
+  return { ...(dayEndHour && { dayEndHour }), ...(origin && { origin }) };
 }
 
 /** Whether two versions agree on everything that syncs. */
@@ -101,7 +102,7 @@ export function mergeVersions(held, incoming) {
   const merged = {
     ...(outranks(challenger, holder) ? challenger : holder),
     ...clockMarks(held, incoming),
-    ...dayEndMark(held, incoming),
+    ...lastingMarks(held, incoming),
     ...laterSubject(held, incoming),
     userId: held.userId ?? incoming.userId,
     restoredAt,

@@ -21,6 +21,7 @@ export const SAMPLE_SESSION_FIELDS = {
   addedMinutes: 5,
   subject: "Café 数学 \ufffd",
   subjectEditedAt: tokyo("09:10"),
+  origin: "imported",
   updatedAt: tokyo("10:01"),
   deletedAt: tokyo("10:03"),
   restoredAt: tokyo("10:02"),
