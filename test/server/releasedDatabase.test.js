@@ -26,11 +26,14 @@ function withoutNewFields(reply, released) {
   );
 }
 
-for (const engine of ["sqlite", "postgres"]) {
-  const isPostgres = engine === "postgres";
-  const name = `database-v1.${engine}`;
+const NAMES = ["v1", "v1.1"].flatMap((release) =>
+  ["sqlite", "postgres"].map((engine) => `database-${release}.${engine}`),
+);
+
+for (const name of NAMES) {
+  const isPostgres = name.endsWith("postgres");
   const released = JSON.parse(readFixture(`${name}.json`));
-  const { owner, locked } = released.members;
+  const { owner, locked, traced } = released.members;
 
   describe(
     `Today's server on ${name}`,
@@ -90,6 +93,14 @@ for (const engine of ["sqlite", "postgres"]) {
           ["focus", 4],
         );
       });
+
+      if (traced) {
+        it("still shows the trace of a member who has gone", async () => {
+          const watcher = await as(owner).connect();
+          await waitUntil(() => watcher.traces[traced.id]);
+          assert.equal(watcher.traces[traced.id].displayName, "traced");
+        });
+      }
 
       it("gives an old cursor only what is new", async () => {
         const added = finishedSession(server.clock.now(), 20);
