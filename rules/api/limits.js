@@ -5,6 +5,9 @@ export const RATE_LIMITS = {
   passwordsPerAddress: { count: 1000, seconds: 900 },
   guessesPerEmailAndAddress: { count: 10, seconds: 900 },
   guessesPerEmail: { count: 100, seconds: 3600 },
+  wrongCodesPerAccount: { count: 10, seconds: 900 },
+  wrongCodesPerAddress: { count: 60, seconds: 900 },
+  countsPerWrongCode: { count: 1, seconds: 900 },
 };
 export const SOCKET_RATE = { count: 30, seconds: 10 };
 export const MOST_BODY_BYTES = 32 * 1024;

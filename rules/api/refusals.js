@@ -14,6 +14,7 @@ export const REFUSALS = {
   owner_right_needed: [403, "This needs an active owner right"],
   too_many_camps: [403, "You can own at most 3 camps"],
   invite_needed: [403, "This camp is private, and needs its invite code"],
+  camp_hidden: [403, "A moderator has hidden this camp, so nobody can join it"],
   local_receipts_refused: [403, "This server doesn't accept local purchases"],
   not_found: [404, "There is nothing at this address"],
   camp_not_found: [404, "This camp no longer exists"],
@@ -31,6 +32,10 @@ export const REFUSALS = {
   not_json: [415, "Send the request as application/json"],
   too_many_requests: [429, "Too many requests. Please wait a moment"],
   too_many_guesses: [429, "Too many wrong passwords. Please try again later"],
+  too_many_codes: [
+    429,
+    "Too many wrong invite codes. Please try again in 15 minutes",
+  ],
   too_many_sockets: [429, "This account is open on too many devices"],
   too_many_reports: [
     429,

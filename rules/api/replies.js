@@ -127,6 +127,12 @@ export const REPLIES = {
   ownerRight: v.object({ ownerRight: OwnerRight }),
   camp: v.object({ camp: v.nullable(Camp) }),
   camps: v.object({ camps: v.array(Camp), nextCursor: textOrNull }),
+  inviteCode: v.object({ inviteCode: text }),
+  invite: v.object({
+    camp: v.object({ name: text, purpose: text, memberCount: number }),
+    campId: text,
+    isFull: flag,
+  }),
   members: v.object({
     members: v.array(Membership),
     banned: v.array(Membership),

@@ -14,6 +14,7 @@ import {
   InviteSchema,
   JoinSchema,
   NewCampSchema,
+  TypedCodeSchema,
 } from "../camps/camp.js";
 import { SearchSchema } from "../camps/campSearch.js";
 import { FirewoodSchema, FootprintsQuerySchema } from "../firewood/firewood.js";
@@ -30,7 +31,7 @@ import { MOST_PROFILE_BYTES } from "./limits.js";
 import { REPLIES } from "./replies.js";
 
 export const PathSchema = v.partial(
-  v.object({ id: IdSchema, userId: IdSchema }),
+  v.object({ id: IdSchema, userId: IdSchema, code: TypedCodeSchema }),
 );
 
 export const ROUTES = {
@@ -73,6 +74,7 @@ export const ROUTES = {
   "GET /camps/:id": { reply: REPLIES.camp },
   "PATCH /camps/:id": { body: CampChangeSchema, reply: REPLIES.camp },
   "DELETE /camps/:id": { reply: REPLIES.camp },
+  "GET /camps/:id/invite-code": { reply: REPLIES.inviteCode },
   "POST /camps/:id/invite-code": { reply: REPLIES.camp },
   "POST /camps/:id/join": { body: JoinSchema, reply: REPLIES.camp },
   "POST /camps/:id/leave": { reply: REPLIES.camp },
@@ -80,6 +82,7 @@ export const ROUTES = {
   "GET /camps/:id/members/:userId": { reply: REPLIES.member },
   "POST /camps/:id/ban": { body: MemberChoiceSchema, reply: REPLIES.camp },
   "POST /camps/:id/unban": { body: MemberChoiceSchema, reply: REPLIES.camp },
+  "GET /invites/:code": { access: "open", reply: REPLIES.invite },
   "POST /firewood": { body: FirewoodSchema, reply: REPLIES.firewood },
   "GET /camps/:id/footprints": {
     query: FootprintsQuerySchema,

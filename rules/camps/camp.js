@@ -57,7 +57,8 @@ const CODES_IN_TEXT = [
   `\\b(${HALF_CODE}${DASH}${HALF_CODE})\\b`,
 ].map((pattern) => new RegExp(pattern, "g"));
 
-function readCode(typed) {
+/** The code in typed or pasted text, as it is stored. */
+export function readCode(typed) {
   const text = withPlainDigits(typed).toUpperCase();
   // The last, because the camp's name comes first and can hold anything.
   const found = CODES_IN_TEXT.map((pattern) =>
@@ -67,7 +68,7 @@ function readCode(typed) {
 }
 
 /** Reads a code as people type it, in any case or width, or finds it in a pasted invitation or link. */
-const TypedCodeSchema = v.pipe(
+export const TypedCodeSchema = v.pipe(
   v.string("Invite code must be text"),
   v.maxLength(2000, TOO_LONG),
   v.transform(readCode),
@@ -92,9 +93,9 @@ export function formatInviteCode(inviteCode) {
   return `${inviteCode.slice(0, middle)}-${inviteCode.slice(middle)}`;
 }
 
-/** The message that an owner shares. */
-export function invitationTo({ name, inviteCode }) {
-  return `Join ${name} in Focus Camp with the invite code ${formatInviteCode(inviteCode)}`;
+/** Whether a change makes a camp private. It then needs a new code, as any member could have had the old one. */
+export function isTurningPrivate({ isPublic }, camp) {
+  return isPublic === false && Boolean(camp.isPublic);
 }
 
 /** Refuses unless this member may create one more camp. */

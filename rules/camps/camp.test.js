@@ -1,11 +1,11 @@
 import { readRequest } from "../api/request.js";
 import {
-  invitationTo,
   InviteSchema,
   NewCampSchema,
   newInviteCode,
   requireMayJoin,
 } from "./camp.js";
+import { invitationTo } from "./invitation.js";
 
 const open = {
   ownerId: "owner",

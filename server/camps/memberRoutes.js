@@ -4,6 +4,7 @@ import { getMember, lockUser, publicCard } from "../accounts/users.js";
 import { hasFootprint } from "../firewood/footprints.js";
 import { isBlocking } from "../safety/blocks.js";
 import { describeCamp, findCamp, findCampByCode, lockCamp } from "./camps.js";
+import { weighGuess } from "./codeGuesses.js";
 import { enterCamp } from "./enterCamp.js";
 import { clearStatus, findStatus } from "./memberships.js";
 import { recountCamp } from "./recount.js";
@@ -54,8 +55,19 @@ async function join({ user, params, body, write, live, now }) {
   return { camp: describeCamp(camp, userId, now()) };
 }
 
+async function joinById(call) {
+  const code = call.body.inviteCode;
+  const camp = code && (await findCamp(call.db, call.params.id));
+  // A public camp takes any code, and so tells nothing of its own.
+  if (camp && !camp.isPublic)
+    await weighGuess(call, { code, isRight: code === camp.inviteCode });
+  return join(call);
+}
+
 async function joinByCode(call) {
-  const camp = await findCampByCode(call.db, call.body.inviteCode);
+  const code = call.body.inviteCode;
+  const camp = await findCampByCode(call.db, code);
+  await weighGuess(call, { code, isRight: Boolean(camp) });
   if (!camp) throw new Refusal("unknown_invite_code", { field: "inviteCode" });
   return join({ ...call, params: { id: camp.id } });
 }
@@ -106,7 +118,7 @@ export const memberRoutes = {
   "GET /camps": search,
   "GET /camps/:id": readCamp,
   "POST /camps/join": joinByCode,
-  "POST /camps/:id/join": join,
+  "POST /camps/:id/join": joinById,
   "POST /camps/:id/leave": leave,
   "GET /camps/:id/members/:userId": readMember,
 };

@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
 
 import {
+  isTurningPrivate,
   newInviteCode,
   requireCapFits,
   requireMayCreate,
@@ -95,10 +96,11 @@ function managing(change) {
   };
 }
 
-function editCamp(trx, camp, { body }) {
+async function editCamp(trx, camp, { body }) {
   requireKindWords(body);
   requireCapFits(body, camp);
-  return updateCamp(trx, camp, toColumns({ ...camp, ...body }));
+  const edited = await updateCamp(trx, camp, toColumns({ ...camp, ...body }));
+  return isTurningPrivate(body, camp) ? replaceInviteCode(trx, edited) : edited;
 }
 
 function replaceInviteCode(trx, camp) {

@@ -25,20 +25,32 @@ function createLimiter(name, pool) {
   });
 }
 
+function refusalUntil({ msBeforeNext }, refusal) {
+  return new Refusal(refusal, { retryAfter: Math.ceil(msBeforeNext / SECOND) });
+}
+
 function createLimit(name, pool) {
   const limiter = createLimiter(name, pool);
   // Keys hold emails and addresses, which have no business in the database.
   const keyOf = pool ? digest : String;
+  const overdraftOf = (key) =>
+    limiter.consume(keyOf(key)).then(
+      () => null,
+      (outcome) => {
+        if (outcome instanceof RateLimiterRes) return outcome;
+        throw outcome;
+      },
+    );
   return {
     async spend(key, refusal = "too_many_requests") {
-      try {
-        await limiter.consume(keyOf(key));
-      } catch (outcome) {
-        if (!(outcome instanceof RateLimiterRes)) throw outcome;
-        throw new Refusal(refusal, {
-          retryAfter: Math.ceil(outcome.msBeforeNext / SECOND),
-        });
-      }
+      const overdraft = await overdraftOf(key);
+      if (overdraft) throw refusalUntil(overdraft, refusal);
+    },
+    tryToSpend: async (key) => !(await overdraftOf(key)),
+    /** Refuses as `spend` would, and spends nothing. */
+    async requireSome(key, refusal) {
+      const spent = await limiter.get(keyOf(key));
+      if (spent?.remainingPoints === 0) throw refusalUntil(spent, refusal);
     },
     refund: (key) => limiter.reward(keyOf(key)),
     forget: (key) => limiter.delete(keyOf(key)),

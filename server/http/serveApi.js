@@ -6,6 +6,7 @@ import { readRequest } from "../../rules/api/request.js";
 import { PathSchema, ROUTES } from "../../rules/api/routes.js";
 import { profileRoutes } from "../accounts/profileRoutes.js";
 import { signInRoutes } from "../accounts/signInRoutes.js";
+import { inviteRoutes } from "../camps/inviteRoutes.js";
 import { memberRoutes } from "../camps/memberRoutes.js";
 import { ownerRoutes } from "../camps/ownerRoutes.js";
 import { firewoodRoutes } from "../firewood/firewoodRoutes.js";
@@ -25,6 +26,7 @@ const HANDLERS = {
   ...rightRoutes,
   ...memberRoutes,
   ...ownerRoutes,
+  ...inviteRoutes,
   ...firewoodRoutes,
   ...sparkRoutes,
   ...blockRoutes,

@@ -47,6 +47,10 @@ export async function serveWebApp(app, { webDir }) {
     cacheControl: false,
     setHeaders: setCacheHeaders,
   });
+  // The app reads the code from its own address, so this answers alike for any.
+  app.get("/join/*", (request, reply) =>
+    reply.header("X-Robots-Tag", "noindex").sendFile("index.html"),
+  );
   for (const [url, file] of Object.entries(PAGES)) {
     app.get(url, (request, reply) => reply.sendFile(file, PAGES_DIR));
   }

@@ -1,5 +1,6 @@
 import { Refusal } from "../../rules/api/refusals.js";
 import {
+  isTurningPrivate,
   requireCapFits,
   requireMayCreate,
   requireMayJoin,
@@ -12,6 +13,10 @@ import {
   searchableText,
   searchWords,
 } from "../../rules/camps/campSearch.js";
+import {
+  describeInvite,
+  requireMayShare,
+} from "../../rules/camps/invitation.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
 import { requireSomeoneElse } from "../../rules/safety/targets.js";
 import { toIsoTime } from "../../rules/time/units.js";
@@ -64,10 +69,24 @@ function join(call, campId) {
   return { camp: viewCamp(call, standing.camp) };
 }
 
-function joinByCode(call) {
-  const camp = call.tables.camps.find(
-    ({ inviteCode }) => inviteCode === call.body.inviteCode,
+function findByCode(tables, code) {
+  return tables.camps.find(({ inviteCode }) => inviteCode === code);
+}
+
+function readInviteCode(call) {
+  const standing = standingIn(call, call.params.id);
+  requireMayShare(standing);
+  return { inviteCode: standing.camp.inviteCode };
+}
+
+function readInvite(call) {
+  return describeInvite(
+    viewCamp(call, findByCode(call.tables, call.params.code)),
   );
+}
+
+function joinByCode(call) {
+  const camp = findByCode(call.tables, call.body.inviteCode);
   if (!camp) throw new Refusal("unknown_invite_code", { field: "inviteCode" });
   return join(call, camp.id);
 }
@@ -111,6 +130,7 @@ function managing(change) {
 function edit(camp, call) {
   requireKindWords(call.body);
   requireCapFits(call.body, viewCamp(call, camp));
+  if (isTurningPrivate(call.body, camp)) replaceInviteCode(camp);
   Object.assign(camp, call.body);
 }
 
@@ -160,6 +180,8 @@ export const CAMP_ROUTES = {
   "GET /camps/:id": readCamp,
   "PATCH /camps/:id": managing(edit),
   "DELETE /camps/:id": managing(close),
+  "GET /invites/:code": readInvite,
+  "GET /camps/:id/invite-code": readInviteCode,
   "POST /camps/:id/invite-code": managing(replaceInviteCode),
   "POST /camps/:id/join": (call) => join(call, call.params.id),
   "POST /camps/:id/leave": leave,

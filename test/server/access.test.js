@@ -72,6 +72,8 @@ const EXPECTED = {
   "GET /camps/:id": NOT_BANNED,
   "PATCH /camps/:id": OWNER,
   "DELETE /camps/:id": OWNER,
+  "GET /invites/:code": OPEN,
+  "GET /camps/:id/invite-code": MEMBERS,
   "POST /camps/:id/invite-code": OWNER,
   "POST /camps/:id/join": NOT_BANNED,
   "POST /camps/:id/leave": SIGNED_IN,
@@ -107,10 +109,12 @@ async function outcomeFor(name, makeCaller) {
   const { body } = await caller.send(
     ...sampleRequest(name, { caller, camp, target, now: server.clock.now() }),
   );
+  const isSharing = name === "GET /camps/:id/invite-code" && !body.error;
   const secrets = [
     target.email,
     "$2b$",
-    ...(caller === owner ? [] : [owner.email, camp.inviteCode]),
+    ...(caller === owner ? [] : [owner.email]),
+    ...(caller === owner || isSharing ? [] : [camp.inviteCode]),
   ];
   for (const secret of secrets)
     assert.ok(!JSON.stringify(body).includes(secret));

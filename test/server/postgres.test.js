@@ -80,6 +80,17 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
     for (let round = 0; round < 5; round++)
       await Promise.all([east, west].map(guess));
     await assertRefused(guess(east), 429, "too_many_guesses");
+
+    const tryCode = (phone, inviteCode) =>
+      phone.send("POST /camps/join", { inviteCode });
+    for (let round = 0; round < 10; round++)
+      await tryCode(phones[round % 2], `WRONG${round}`);
+    for (const phone of phones)
+      await assertRefused(
+        tryCode(phone, camp.inviteCode),
+        429,
+        "too_many_codes",
+      );
   });
 
   test("a trace reaches both servers and a later one, is written once, and goes from all on Never", async (t) => {

@@ -44,6 +44,23 @@ test("the page and its service worker are revalidated, and API replies never kep
   }
 });
 
+test("an invitation's link gives the app, which search engines and other sites never learn of", async () => {
+  for (const path of [
+    "/join/AB2CDEF3GH",
+    "/join/ab2cd-ef3gh/?from=chat",
+    "/join/",
+  ]) {
+    const reply = await get(path);
+    assert.equal(await reply.text(), files["index.html"]);
+    assert.deepEqual(
+      ["referrer-policy", "x-robots-tag", "cache-control"].map((name) =>
+        reply.headers.get(name),
+      ),
+      ["no-referrer", "noindex", "no-cache"],
+    );
+  }
+});
+
 test("pages have security headers that work over plain HTTP", async () => {
   for (const path of ["/", "/delete-account", "/delete-account.js"]) {
     const { status, headers } = await get(path);

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { invitationTo } from "../../../rules/camps/camp.js";
+import { invitationTo } from "../../../rules/camps/invitation.js";
 import { PASSWORD } from "../support/api.js";
 import { pluck } from "../support/contractClient.js";
 

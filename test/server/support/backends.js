@@ -12,7 +12,9 @@ async function startRealServer(at) {
   const { api, address, clock, sql, close } = await startTestServer({ at });
 
   function send(route, { params, query = {}, body, token }) {
-    const path = route.replace(/:(\w+)/g, (_, name) => params[name]);
+    const path = route.replace(/:(\w+)/g, (_, name) =>
+      encodeURIComponent(params[name]),
+    );
     return api
       .callerWith(token)
       .send(`${path}?${new URLSearchParams(query)}`, body);

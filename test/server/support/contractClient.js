@@ -56,10 +56,10 @@ export function createContractClient(backend, covered = nothingCovered()) {
   }
 
   function callerWith(token) {
-    const send = (route, { id, userId, query, ...body } = {}) =>
+    const send = (route, { id, userId, code, query, ...body } = {}) =>
       backend.send(route, {
         token,
-        params: { id, userId },
+        params: { id, userId, code },
         query,
         body: ROUTES[route].body && { id, userId, ...body },
       });

@@ -67,7 +67,10 @@ export function sampleRequest(name, { caller, camp, target, now }) {
     },
   };
   return [
-    name.replace(":id", camp.id).replace(":userId", target.id),
+    name
+      .replace(":id", camp.id)
+      .replace(":userId", target.id)
+      .replace(":code", camp.inviteCode),
     bodies[name],
   ];
 }
