@@ -1,3 +1,8 @@
+import { formatHoursAndMinutes } from "../rules/time/durations";
+import { MINUTE, SECOND, wholeMinutes } from "../rules/time/units";
+
+export { formatHoursAndMinutes };
+
 const ORDINAL_ENDINGS = { 1: "st", 2: "nd", 3: "rd" };
 
 function twoDigits(number) {
@@ -11,17 +16,16 @@ export function formatDigits(seconds) {
   return hours ? `${hours}:${rest}` : rest;
 }
 
-/** 25 min, 2 h or 2 h 5 min. */
-export function formatHoursAndMinutes(minutes) {
-  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  if (!hours) return `${rest} min`;
-  return rest ? `${hours} h ${rest} min` : `${hours} h`;
+/** A session's length, which is 40 s for less than a minute. */
+export function formatSessionLength(milliseconds) {
+  return milliseconds < MINUTE
+    ? `${Math.floor(milliseconds / SECOND)} s`
+    : formatHoursAndMinutes(wholeMinutes(milliseconds));
 }
 
-/** A session's length: 25 min, or 40 s for less than a minute. */
-export function formatSessionLength(milliseconds) {
-  const seconds = Math.floor(milliseconds / 1000);
-  return seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min`;
+/** The count towards a day's goal, as under the dial: 42 / 60 min. */
+export function formatProgress(minutes, goalMinutes) {
+  return `${minutes} / ${goalMinutes} min`;
 }
 
 /** 1st, 2nd, 11th, 23rd. */

@@ -1,4 +1,4 @@
-import { formatCount } from "./format";
+import { formatCount, formatHoursAndMinutes } from "./format";
 
 const FIELD_WORDS = {
   displayName: "name",
@@ -36,7 +36,7 @@ export function restoreLines({ profile, preferences, ...result }) {
     result.otherAccountCount > 0 &&
       `Sign out to see ${sessions(result.otherAccountCount)} from another account.`,
     goal !== goalBefore &&
-      `Your daily goal changed from ${goalBefore} to ${goal} min. Days spent on this phone keep theirs.`,
+      `Your daily goal changed from ${formatHoursAndMinutes(goalBefore)} to ${formatHoursAndMinutes(goal)}. Days spent on this phone keep theirs.`,
     listLine(
       "Taken from the backup",
       [...taken.map(wordsFor), profile.tookPastGoals && "earlier goals"],

@@ -14,6 +14,7 @@ import EmptyState from "../../ui/EmptyState";
 import Pill from "../../ui/Pill";
 import Words from "../../ui/Words";
 import { ACTIVITIES } from "../../utils/describeCamp";
+import { formatHoursAndMinutes } from "../../utils/format";
 import Footprint from "../shared/footprints/Footprint";
 import GoalBar from "../shared/members/GoalBar";
 import PortraitTile from "../shared/pictures/PortraitTile";
@@ -29,11 +30,9 @@ function Figure({ label, minutes, color }) {
   return (
     <View accessible style={styles.figure}>
       <Words kind="small">{label}</Words>
-      <Words
-        kind="tag"
-        color={color}
-        style={styles.minutes}
-      >{`${minutes} min`}</Words>
+      <Words kind="tag" color={color} style={styles.minutes}>
+        {formatHoursAndMinutes(minutes)}
+      </Words>
     </View>
   );
 }

@@ -12,6 +12,7 @@ import EmptyState from "../../ui/EmptyState";
 import Input from "../../ui/Input";
 import SheetList from "../../ui/SheetList";
 import { ACTIVITIES } from "../../utils/describeCamp";
+import { formatHoursAndMinutes } from "../../utils/format";
 import PortraitTile from "../shared/pictures/PortraitTile";
 
 const PORTRAIT_SIZE = 48;
@@ -21,7 +22,10 @@ const CamperRow = memo(function CamperRow({ member }) {
   const { word, tone } = ACTIVITIES[state];
   const title = isMe ? `${displayName} (you)` : displayName;
   const minutes = useMemberMinutes(member);
-  const detail = minutes === null ? word : `${word} · ${minutes} min today`;
+  const detail =
+    minutes === null
+      ? word
+      : `${word} · ${formatHoursAndMinutes(minutes)} today`;
   return (
     <CardRow
       testID="camper-row"

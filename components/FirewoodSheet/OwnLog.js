@@ -14,6 +14,7 @@ import { useClockStore } from "../../stores/timer/clockStore";
 import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
 import { nameOfDay } from "../../utils/dayNames";
+import { formatHoursAndMinutes } from "../../utils/format";
 import GoalBar from "../shared/members/GoalBar";
 import CommentForm from "./CommentForm";
 
@@ -37,7 +38,7 @@ function Daytime({ isInCamp }) {
     <Reason
       icon="moon"
       color={COLORS.night}
-      title={`${goalMinutes - minutes} min until night`}
+      title={`${formatHoursAndMinutes(goalMinutes - minutes)} until night`}
       detail={
         isInCamp
           ? "Night is each member’s own. Yours falls when you reach today’s goal, and then you can add your log."

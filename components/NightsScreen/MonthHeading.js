@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { CORNERS } from "../../constants/corners";
 import { SPACING } from "../../constants/spacing";
-import { calendarDay } from "../../rules/time/calendar";
+import { formatDate } from "../../rules/time/dateWords";
 import Words from "../../ui/Words";
 import { formatCount, formatHoursAndMinutes } from "../../utils/format";
 import MonthSky from "./MonthSky";
@@ -15,7 +15,7 @@ export default function MonthHeading({ month, nights, minutes, isPlain }) {
       <View style={styles.top}>
         <View style={styles.words}>
           <Words kind="heading">
-            {calendarDay(`${month}-01`).format("MMMM YYYY")}
+            {formatDate(`${month}-01`, "monthWithYear")}
           </Words>
           {!isPlain && (
             <Words kind="small" color={COLORS.night}>

@@ -4,6 +4,7 @@ import { COLORS } from "../../constants/colors";
 import { CORNERS } from "../../constants/corners";
 import { SPACING } from "../../constants/spacing";
 import { calendarDay } from "../../rules/time/calendar";
+import { formatDate } from "../../rules/time/dateWords";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
 import { describeNight, describeSparks } from "../../utils/nights";
@@ -43,13 +44,12 @@ function Sparks({ sparks, isUnfolded, onUnfold }) {
 
 /** One line of the diary, with its date in the margin. */
 export default function NightRow({ log, isLast, ...folding }) {
-  const day = calendarDay(log.date);
   return (
     <View testID="night" style={[styles.row, isLast && styles.last]}>
       <View
         accessible
         role="img"
-        aria-label={day.format("dddd D MMMM")}
+        aria-label={formatDate(log.date, "longDay")}
         style={styles.date}
       >
         <Words
@@ -58,9 +58,9 @@ export default function NightRow({ log, isLast, ...folding }) {
           aria-level={undefined}
           color={COLORS.night}
         >
-          {day.date()}
+          {calendarDay(log.date).date()}
         </Words>
-        <Words kind="caption">{day.format("ddd")}</Words>
+        <Words kind="caption">{formatDate(log.date, "weekday")}</Words>
       </View>
       <View style={styles.words}>
         <Words selectable color={COLORS.brightText} style={styles.line}>

@@ -5,6 +5,7 @@ import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
 import { usePlot } from "../../hooks/RecordsScreen/usePlot";
 import { lastLivedIndex } from "../../rules/records/records";
 import { nameOfDay } from "../../utils/dayNames";
+import { formatHoursAndMinutes } from "../../utils/format";
 import { areaPath, linePath } from "../../utils/records/plot";
 import { dayLabels, describeDay } from "../../utils/records/words";
 import ChartCard from "./ChartCard";
@@ -28,12 +29,12 @@ export default function AverageLine({ days, today }) {
     most: Math.max(...goals, ...averages),
   });
   const point = (place) =>
-    `${averages[place]} min (${nameOfDay(days[place].date, today)})`;
+    `${formatHoursAndMinutes(averages[place])} (${nameOfDay(days[place].date, today)})`;
   return (
     <ChartCard
       title="7-day average"
       testID="line-chart"
-      summary={`From ${point(0)} to ${point(lastIndex)}, against a goal of ${goals[lastIndex]}.`}
+      summary={`From ${point(0)} to ${point(lastIndex)}, against a goal of ${formatHoursAndMinutes(goals[lastIndex])}.`}
       reading={describeDay(days[index], today)}
       legend={<Legend keys={KEYS} />}
       onPoint={(x) => choose(plot.indexAt(x))}

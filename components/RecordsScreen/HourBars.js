@@ -5,6 +5,7 @@ import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
 import { usePlot } from "../../hooks/RecordsScreen/usePlot";
 import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
 import { HOUR, MINUTE, wholeMinutes } from "../../rules/time/units";
+import { formatHoursAndMinutes } from "../../utils/format";
 import { barPath } from "../../utils/records/plot";
 import ChartCard from "./ChartCard";
 import Plot from "./Plot";
@@ -32,7 +33,7 @@ export default function HourBars({ hours: sinceMidnight }) {
   const clock = (hour) =>
     timeOfDay((firstHour + hour) * HOUR, "UTC").replace(":00 ", " ");
   const describe = (hour) =>
-    `${clock(hour)} – ${clock(hour + 1)}: ${wholeMinutes(hours[hour])} min`;
+    `${clock(hour)} – ${clock(hour + 1)}: ${formatHoursAndMinutes(wholeMinutes(hours[hour]))}`;
   return (
     <ChartCard
       title="Minutes per hour"

@@ -4,7 +4,7 @@ import { COLORS } from "../../constants/colors";
 import { useChartWidth } from "../../hooks/RecordsScreen/useChartWidth";
 import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
 import { lastLivedIndex, mossSteps } from "../../rules/records/records";
-import { calendarDay } from "../../rules/time/calendar";
+import { formatDate } from "../../rules/time/dateWords";
 import { nameOfDay } from "../../utils/dayNames";
 import {
   monthStarts,
@@ -23,27 +23,26 @@ const DEPTHS = [
     fillOpacity,
   })),
 ];
-const WEEKDAYS = { 0: "M", 2: "W", 4: "F", 6: "S" };
+const LABELLED_ROWS = [0, 2, 4, 6];
 
 function Labels({ grid, days }) {
   const months = monthStarts(days).map((index) => {
     const { x, y } = grid.cornerOf(index);
-    const monday = calendarDay(days[index].date);
     return (
       <AxisLabel key={index} x={x} y={y - 5}>
-        {monday.format("MMM")}
+        {formatDate(days[index].date, "month")}
       </AxisLabel>
     );
   });
   const weekdays = grid.bandStarts.flatMap((start) =>
-    Object.entries(WEEKDAYS).map(([row, letter]) => (
+    LABELLED_ROWS.map((row) => (
       <AxisLabel
         key={`${start} ${row}`}
         x={7}
-        y={grid.cornerOf(start + Number(row)).y + grid.size / 2 + 4}
+        y={grid.cornerOf(start + row).y + grid.size / 2 + 4}
         textAnchor="middle"
       >
-        {letter}
+        {formatDate(days[row].date, "weekdayLetter")}
       </AxisLabel>
     )),
   );

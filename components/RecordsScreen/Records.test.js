@@ -34,7 +34,7 @@ test("on a phone, a touch reads a bar, and a bare time is taken as the likely ha
   fireEvent(bars, "pressIn", { nativeEvent: { locationX: 40, locationY: 60 } });
   fireEvent.press(bars);
   expect(screen.getByTestId("bar-chart-reading")).toHaveTextContent(
-    "Wed 6 Jan: 0 / 60 min",
+    "Wed 6 Jan: 0 min, goal 1 h",
   );
 
   fireEvent.press(

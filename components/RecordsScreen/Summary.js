@@ -42,7 +42,7 @@ function Verdict({ range, summary }) {
         </Words>
         {range === "week" && (
           <Words kind="caption">
-            {`A week needs an average of ${averageGoal} min a day, whichever days you miss.`}
+            {`A week needs an average of ${formatHoursAndMinutes(averageGoal)} a day, whichever days you miss.`}
           </Words>
         )}
       </View>
@@ -61,7 +61,7 @@ export function SubjectSummary({ days, subjects: { only, listed, widen } }) {
         </Figure>
         {days.length > 1 && (
           <Figure label="Daily average" testID="period-average">
-            {`${Math.floor(only.minutes / dayCount)} min`}
+            {formatHoursAndMinutes(Math.floor(only.minutes / dayCount))}
           </Figure>
         )}
         <Figure label="Sessions">{listed.length}</Figure>
@@ -88,13 +88,15 @@ export default function Summary({ range, days, sessionCount }) {
         </Figure>
         {range === "day" ? (
           <>
-            <Figure label="Goal">{`${summary.goalMinutes} min`}</Figure>
+            <Figure label="Goal">
+              {formatHoursAndMinutes(summary.goalMinutes)}
+            </Figure>
             <Figure label="Sessions">{sessionCount}</Figure>
           </>
         ) : (
           <>
             <Figure label="Daily average" testID="period-average">
-              {`${summary.averageMinutes} min`}
+              {formatHoursAndMinutes(summary.averageMinutes)}
             </Figure>
             <Figure label="Days met">
               {`${summary.reachedCount} of ${summary.dayCount}`}

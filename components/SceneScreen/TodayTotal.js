@@ -6,13 +6,14 @@ import { useTodayStore } from "../../stores/sessions/todayStore";
 import { useProfileStore } from "../../stores/settings/profileStore";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
+import { formatProgress } from "../../utils/format";
 
 /** Today's minutes against the goal, in two lines of `lineStyle`. It opens the goal. */
 export default function TodayTotal({ lineStyle, style }) {
   const { isKnown, minutes, isNight } = useTodayStore();
   const goalMinutes = useProfileStore((profile) => profile.goalMinutes);
   if (!isKnown) return null;
-  const total = `${minutes} / ${goalMinutes} min`;
+  const total = formatProgress(minutes, goalMinutes);
   const line = {
     kind: "tag",
     color: isNight ? COLORS.paleGoal : COLORS.brightText,

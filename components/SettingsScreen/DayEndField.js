@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
-import { calendarDay } from "../../rules/time/calendar";
+import { formatDate } from "../../rules/time/dateWords";
 import { DAY_END_LIMITS } from "../../rules/time/memberDay";
 import { HOUR } from "../../rules/time/units";
 import {
@@ -57,7 +57,7 @@ export default function DayEndField() {
       </View>
       <Words kind="small">
         {hourInForce === chosenHour
-          ? `Focus counts for ${calendarDay(today).format("dddd")} until then. Past sessions keep their days.`
+          ? `Focus counts for ${formatDate(today, "longWeekday")} until then. Past sessions keep their days.`
           : `This begins after the running session, whose day still ends at ${nameOf(hourInForce)}.`}
       </Words>
     </View>

@@ -16,15 +16,16 @@ import GlyphButton from "../../ui/GlyphButton";
 import HeadedSection from "../../ui/HeadedSection";
 import IconTile from "../../ui/IconTile";
 import Words from "../../ui/Words";
+import { formatHoursAndMinutes } from "../../utils/format";
 import PresetNameDialog from "./PresetNameDialog";
 
 function lengthsOf({ focusMinutes, breakMinutes }) {
-  return `${focusMinutes} min, ${breakMinutes} min break`;
+  return `${formatHoursAndMinutes(focusMinutes)}, ${formatHoursAndMinutes(breakMinutes)} break`;
 }
 
 function setOf(preset) {
   const { setSize, longRestMinutes } = presetLengths(preset);
-  return `Sets of ${setSize}, then ${longRestMinutes} min of rest`;
+  return `Sets of ${setSize}, then ${formatHoursAndMinutes(longRestMinutes)} of rest`;
 }
 
 function PresetRow({ preset, others, isInUse }) {

@@ -1,7 +1,10 @@
 // The diary: the member's own logs, newest first, by month.
+import memoizeOne from "memoize-one";
+
 import { searchWords } from "../camps/campSearch.js";
 import { daysBetween } from "../records/periods.js";
 import { calendarDay } from "../time/calendar.js";
+import { formatDate } from "../time/dateWords.js";
 import { monthOfLog } from "./ownLogs.js";
 
 // People miss nights, so one from the same week will do.
@@ -61,13 +64,16 @@ export function memoryAmong(logs, today) {
 }
 
 const wordsByLog = new WeakMap();
+const nameOfMonth = memoizeOne((month) =>
+  formatDate(`${month}-01`, "monthWithYear"),
+);
 
 function wordsOf(log) {
   if (!wordsByLog.has(log)) {
     const text = [
       log.comment,
       log.campName ?? "meadow",
-      calendarDay(log.date).format("MMMM YYYY"),
+      nameOfMonth(monthOfLog(log)),
       ...(log.sparks ?? []).map(({ displayName }) => displayName),
     ];
     wordsByLog.set(log, searchWords(text.join(" ")).join(" "));

@@ -9,6 +9,7 @@ import {
   stateOf,
   zeroOf,
 } from "../sessions/session.js";
+import { formatHoursAndMinutes } from "../time/durations.js";
 import { endOfDayAt } from "../time/memberDay.js";
 import { MINUTE } from "../time/units.js";
 import { isComplete, SET_LIMITS } from "./sets.js";
@@ -67,7 +68,7 @@ function goalAlert({ tonight, next }, today) {
     id: "goal",
     setting: "goalReached",
     title: "Night has fallen",
-    text: `You reached today's goal of ${today.goalMinutes} min.`,
+    text: `You reached today's goal of ${formatHoursAndMinutes(today.goalMinutes)}.`,
     actions: [],
     isUrgent: false,
     ...(tonight ?? next),
@@ -110,7 +111,7 @@ function focusEndWords({ session }, rest) {
   const next = rest ? `Your ${kind} has begun.` : "Nicely done.";
   return {
     title: "Session complete",
-    text: `${plannedMinutes} min of focus. ${next}`,
+    text: `${formatHoursAndMinutes(plannedMinutes)} of focus. ${next}`,
     actions: ["startAgain"],
     sessionId: id,
   };

@@ -259,7 +259,7 @@ test("days lived here keep their goal through another phone's backup, which says
   expect(goalsOn("11", "12", "17", "18", "19")).toEqual([120, 60, 60, 60, 120]);
   expect(restoreLines(result).filter(Boolean)).toEqual([
     "Added 0 sessions",
-    "Your daily goal changed from 60 to 120 min. Days spent on this phone keep theirs.",
+    "Your daily goal changed from 1 h to 2 h. Days spent on this phone keep theirs.",
     "Taken from the backup: name, earlier goals, 1 setting.",
     "Skipped, to keep your newer ones: bio.",
   ]);

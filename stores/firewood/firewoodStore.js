@@ -2,6 +2,7 @@
 import { newId } from "../../device/ids";
 import { hasAddedLog } from "../../rules/firewood/firewood";
 import { cleanText } from "../../rules/input/text";
+import { formatHoursAndMinutes } from "../../rules/time/durations";
 import { toIsoTime } from "../../rules/time/units";
 import { changeAccount, useAccountStore } from "../account/accountStore";
 import {
@@ -48,7 +49,7 @@ function describe({ code, message, details }) {
   if (code === "offline")
     return "It couldn’t be sent. Your comment is kept, so try again when you are back online.";
   if (code !== "daytime") return message;
-  return `The camp counts ${details.minutesLeft} min more until your night. Check the phone’s clock, and try again soon.`;
+  return `The camp counts ${formatHoursAndMinutes(details.minutesLeft)} more until your night. Check the phone’s clock, and try again soon.`;
 }
 
 function addInMeadow(comment) {

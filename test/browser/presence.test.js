@@ -83,7 +83,7 @@ test("tapping an animal shows its member, whose minutes count on and whose profi
     "Лиса🦊勉強",
     "Owl",
     "<b>Tea</b> first",
-    "90 min",
+    "1 h 30 min",
     "41 min",
   ]) {
     await sheet.getByText(words, { exact: true }).waitFor();

@@ -67,7 +67,7 @@ test("with goals met on 4 of 7 days and an average at the goal, Week is reached;
   await setEnd(phone, "1059");
   await phone.shows("week-status", "Not reached: 1 min short");
   await phone.shows("period-average", "59 min");
-  await phone.shows("line-chart-reading", "Today: 59 / 60 min");
+  await phone.shows("line-chart-reading", "Today: 59 min, goal 1 h");
 });
 
 test("each chart gives a value on a tap or a key, and has a spoken summary", async () => {
@@ -77,16 +77,16 @@ test("each chart gives a value on a tap or a key, and has a spoken summary", asy
       "Minutes per day. Focus on 5 days, with the goal met on 4. Best was Today, with 2 h.",
     )
     .press("Enter");
-  await phone.shows("bar-chart-reading", "Yesterday: 30 / 60 min");
+  await phone.shows("bar-chart-reading", "Yesterday: 30 min, goal 1 h");
   await tapChart(phone, "bar-chart", () => ({ x: 50, y: 80 }));
-  await phone.shows("bar-chart-reading", "Wed 6 Jan: 70 / 60 min");
+  await phone.shows("bar-chart-reading", "Wed 6 Jan: 1 h 10 min, goal 1 h");
   await tapChart(phone, "line-chart", (width) => ({ x: width * 0.58, y: 80 }));
-  await phone.shows("line-chart-reading", "Wed 6 Jan: 10 / 60 min");
+  await phone.shows("line-chart-reading", "Wed 6 Jan: 10 min, goal 1 h");
   // The last week but one, in the fourth row of the lower band.
   await tapChart(phone, "moss-chart", (width) => ({ x: width - 19, y: 168 }));
-  await phone.shows("moss-chart-reading", "Thu 7 Jan: 90 / 60 min");
+  await phone.shows("moss-chart-reading", "Thu 7 Jan: 1 h 30 min, goal 1 h");
   await phone.tap("Open Thu 7 Jan from the moss");
-  await phone.shows("bar-chart-reading", "09:00 – 10:00: 60 min");
+  await phone.shows("bar-chart-reading", "09:00 – 10:00: 1 h");
   await phone.counts("session-row", 1);
   await assertAccessible(phone.page);
 });
@@ -128,7 +128,7 @@ test("a session across midnight is one row, and its days follow each new end", a
   ]) {
     await setEnd(phone, end, 1);
     await phone.shows("period-total", `${total} min`);
-    await phone.shows("bar-chart-reading", `Today: ${today} / 60 min`);
+    await phone.shows("bar-chart-reading", `Today: ${today} min, goal 1 h`);
   }
 
   await setEnd(phone, "23:45", 1);

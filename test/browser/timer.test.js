@@ -166,7 +166,7 @@ test("setup refuses lengths out of range, and keeps presets", async () => {
 
   await phone.page.reload();
   await phone.tap("Timer setup");
-  await phone.tap("Use 深い集中: 90 min, 15 min break");
+  await phone.tap("Use 深い集中: 1 h 30 min, 15 min break");
   await phone.shows("timer-digits", "1:30:00");
   await phone.tap("Delete 深い集中");
   await phone.tap("Delete");
@@ -210,7 +210,7 @@ for (const [width, height] of [
     assert.ok(textWidth < dialWidth - 20, `${textWidth} in ${dialWidth}`);
     await phone.tap("Break");
     await phone.tap("Finish");
-    await phone.sees("714 min · 1st today");
+    await phone.sees("11 h 54 min · 1st today");
   });
 }
 

@@ -14,3 +14,9 @@ jest.mock("expo-crypto", () => ({
 }));
 // It comes with no mock. Tests that play sounds use nativeAudio.js.
 jest.mock("expo-audio", () => ({}));
+
+// Dates follow the locale, so the pretend phone is British on every machine.
+Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+  construct: (Format, [locale = "en-GB", options]) =>
+    new Format(locale, options),
+});

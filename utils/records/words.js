@@ -1,6 +1,7 @@
 import { WEEK_DAYS } from "../../rules/records/periods";
 import { startOf } from "../../rules/sessions/session";
-import { calendarDay, wallClockAt } from "../../rules/time/calendar";
+import { wallClockAt } from "../../rules/time/calendar";
+import { formatDate } from "../../rules/time/dateWords";
 import { nameOfDay, withYear } from "../dayNames";
 import { formatCount, formatHoursAndMinutes } from "../format";
 
@@ -21,20 +22,22 @@ export function titleByTime(session) {
 /** 6 Jan – 12 Jan, with the years where they aren't this one. */
 export function formatSpan({ firstDate, lastDate }, today) {
   const isOneYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
-  const first = withYear("D MMM", firstDate, isOneYear ? firstDate : today);
-  return `${first} – ${withYear("D MMM", lastDate, isOneYear ? today : firstDate)}`;
+  const first = withYear("date", firstDate, isOneYear ? firstDate : today);
+  return `${first} – ${withYear("date", lastDate, isOneYear ? today : firstDate)}`;
 }
 
 export function formatPeriod(period, today) {
   if (period.range === "day") return nameOfDay(period.firstDate, today);
   if (period.range === "week") return formatSpan(period, today);
-  return calendarDay(period.firstDate).format("MMMM YYYY");
+  return formatDate(period.firstDate, "monthWithYear");
 }
 
-/** Yesterday: 42 / 60 min, or 42 min where there is no goal. */
+/** Yesterday: 42 min, goal 1 h. One subject's days have no goal. */
 export function describeDay({ date, focusMinutes, goalMinutes }, today) {
-  const goal = goalMinutes ? ` / ${goalMinutes}` : "";
-  return `${nameOfDay(date, today)}: ${focusMinutes}${goal} min`;
+  const goal = goalMinutes
+    ? `, goal ${formatHoursAndMinutes(goalMinutes)}`
+    : "";
+  return `${nameOfDay(date, today)}: ${formatHoursAndMinutes(focusMinutes)}${goal}`;
 }
 
 /** What a screen reader says in place of a chart of days. */
@@ -52,9 +55,9 @@ export function describeDays(days, today) {
 /** The words under a chart's days: each weekday of one week, and otherwise a few dates. */
 export function dayLabels(days) {
   return days.map(({ date }, index) => {
-    if (days.length === WEEK_DAYS) return calendarDay(date).format("ddd");
+    if (days.length === WEEK_DAYS) return formatDate(date, "weekday");
     const isMonth = days.length >= 4 * WEEK_DAYS;
     const isLabelled = isMonth ? index % WEEK_DAYS === 0 : index % 4 === 1;
-    return isLabelled ? calendarDay(date).format("D MMM") : null;
+    return isLabelled ? formatDate(date, "date") : null;
   });
 }

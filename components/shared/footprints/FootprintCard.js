@@ -8,6 +8,7 @@ import Card from "../../../ui/Card";
 import Icon from "../../../ui/Icon";
 import Touchable from "../../../ui/Touchable";
 import Words from "../../../ui/Words";
+import { formatProgress } from "../../../utils/format";
 import PortraitTile from "../pictures/PortraitTile";
 
 function Portrait({ footprint, onOpen }) {
@@ -63,7 +64,7 @@ export default function FootprintCard({
             >
               {look === "own" ? `${displayName} · you` : displayName}
             </Words>
-            <Words kind="caption">{`${minutesThatDay} / ${goalMinutes} min · ${time}`}</Words>
+            <Words kind="caption">{`${formatProgress(minutesThatDay, goalMinutes)} · ${time}`}</Words>
           </View>
         </View>
         {button}

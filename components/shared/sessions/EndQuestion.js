@@ -3,7 +3,8 @@ import { useState } from "react";
 import { useTimeOfDay } from "../../../hooks/shared/useTimeOfDay";
 import { focusTimeWithEnd, startOf } from "../../../rules/sessions/session";
 import { endChoices } from "../../../rules/sessions/sessionClock";
-import { wallClockAt } from "../../../rules/time/calendar";
+import { dateAt } from "../../../rules/time/calendar";
+import { formatDate } from "../../../rules/time/dateWords";
 import { dayAt } from "../../../rules/time/memberDay";
 import { MINUTE, wholeMinutes } from "../../../rules/time/units";
 import { finishAnywhere } from "../../../stores/sessions/openElsewhere";
@@ -65,7 +66,7 @@ export default function EndQuestion({
     const day =
       dayAt(instant, session) === today
         ? ""
-        : wallClockAt(instant, timeZone).format(" [on] ddd D MMM");
+        : ` on ${formatDate(dateAt(instant, timeZone), "day")}`;
     return timeOfDay(instant, timeZone) + day;
   }
 
