@@ -9,6 +9,7 @@ import {
 } from "../goals/goalSync.js";
 import { DateSchema, InstantSchema, TimeZoneSchema } from "../input/fields.js";
 import { fieldsWhere, mapFields } from "../input/fieldTables.js";
+import { mergedSubjectList } from "../subjects/subjectMerge.js";
 import { toIsoTime } from "../time/units.js";
 import { PROFILE_FIELDS, ProfileFieldsSchema } from "./profile.js";
 
@@ -28,6 +29,7 @@ export const ProfileChangeSchema = v.partial(
 /**
  * The fields to store after a `PATCH /me`, with `pastGoals` and `editedAt`.
  * The account's `editedAt` holds ISO times. An edit without a time is made now.
+ * A list of subjects with a time is merged, and one without replaces the account's.
  */
 export function accountAfterChange(account, change, now) {
   const { pastGoals, pastGoalsFrom, editedAt = {}, ...fields } = change;
@@ -45,6 +47,13 @@ export function accountAfterChange(account, change, now) {
     fields.goalMinutes && editedAt.goalMinutes && heldAt("goalMinutes");
   return {
     ...taken,
+    ...(fields.subjectList &&
+      editedAt.subjectList && {
+        subjectList: mergedSubjectList(
+          { text: account.subjectList, editedAt: heldAt("subjectList") },
+          { text: fields.subjectList, editedAt: sentAt("subjectList") },
+        ),
+      }),
     editedAt: { ...account.editedAt, ...fieldsWhere(takenAt, Boolean) },
     pastGoals: areGoalsDated
       ? goalsAfterRivalChange(account, change, {

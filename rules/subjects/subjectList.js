@@ -6,9 +6,9 @@ import * as v from "valibot";
 import { subjectKey, SubjectSchema } from "./subject.js";
 
 export const NO_SUBJECTS = "[]";
-// Some hundreds of subjects, and within one request in any script.
+// About two hundred subjects, and within one request in any script.
 const MOST_TEXT = 8000;
-const MOST_FORMER_NAMES = 5;
+export const MOST_FORMER_NAMES = 5;
 const NOT_SUBJECTS = "Must be a list of subjects, as JSON text";
 
 const EntriesSchema = v.pipe(
@@ -29,9 +29,9 @@ export const SubjectListSchema = v.pipe(
   v.check((text) => v.is(EntriesSchema, text), NOT_SUBJECTS),
 );
 
-/** The entries in a profile's text. */
+/** The entries in a profile's text, without the times that subjectMerge.js keeps there. */
 export function readSubjectList(text) {
-  return JSON.parse(text);
+  return JSON.parse(text).map(({ at, renamedAt, ...entry }) => entry);
 }
 
 /** Entries as a profile's text. A full list lets go of its oldest, whose sessions still name them. */

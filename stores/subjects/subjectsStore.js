@@ -6,8 +6,8 @@ import {
   withSubjectAdded,
   withSubjectPutAway,
   withSubjectRenamed,
-  writeSubjectList,
 } from "../../rules/subjects/subjectList";
+import { editedSubjectList } from "../../rules/subjects/subjectMerge";
 import { saveSessions } from "../sessions/historyStore";
 import { latestVersion } from "../sessions/recordsStore";
 import { storedPreferences } from "../settings/preferencesStore";
@@ -21,7 +21,9 @@ export function listedSubjects() {
 }
 
 function changeList(edit) {
-  return editProfile({ subjectList: writeSubjectList(edit(listedSubjects())) });
+  const held = useProfileStore.getState().subjectList;
+  const subjectList = editedSubjectList(held, edit, readClock().now);
+  return editProfile({ subjectList });
 }
 
 function remember(subject) {
