@@ -6,7 +6,12 @@ import { editTimeOf, withFieldsFrom } from "../storage/editTimes.js";
 import { OPEN_SHELF, shelve } from "../storage/sessionShelves.js";
 import { PREFERENCES } from "../storage/storedData.js";
 import { dayAt } from "../time/memberDay.js";
-import { endedBy, joinedPresets, restoredProfile } from "./restore.js";
+import {
+  endedBy,
+  presetsOfBoth,
+  restoredProfile,
+  subjectsOfBoth,
+} from "./restore.js";
 
 // A field that couldn't be read kept its time and lost its value, so a tie goes to the saved one.
 function withEditedFields(held, saved, paths) {
@@ -20,7 +25,7 @@ function withEditedFields(held, saved, paths) {
 export function recoveredPreferences(held, saved) {
   return {
     ...withEditedFields(held, saved, PREFERENCES.datedPaths),
-    presets: joinedPresets(held, saved),
+    ...presetsOfBoth(held, saved),
   };
 }
 
@@ -30,7 +35,10 @@ export function recoveredProfile(held, saved, place) {
   if (saved.createdAt < held.createdAt)
     return restoredProfile(held, { profile: saved, exportedAt: now }, place);
   if (isSignedIn) return held;
-  const merged = withEditedFields(held, saved, PROFILE_FIELD_NAMES);
+  const merged = {
+    ...withEditedFields(held, saved, PROFILE_FIELD_NAMES),
+    subjectList: subjectsOfBoth(held, saved),
+  };
   const isStopgap = saved.createdAt > held.createdAt;
   if (!isStopgap || merged.goalMinutes === held.goalMinutes) return merged;
   const changedOn = dayAt(editTimeOf(saved, "goalMinutes"), place);

@@ -16,9 +16,11 @@ import { CLOCK_TOLERANCE } from "../sessions/sessionSync.js";
 import { editTimeOf, withFieldsFrom } from "../storage/editTimes.js";
 import { PREFERENCES } from "../storage/storedData.js";
 import { hasSameSubject } from "../subjects/subject.js";
+import { mergedSubjectList } from "../subjects/subjectMerge.js";
 import { dayAt } from "../time/memberDay.js";
 import { DAY } from "../time/units.js";
 import { pastGoalsKeeping } from "./restoreGoals.js";
+import { joinedPresets } from "./restorePresets.js";
 
 /** The session, ended if it is open: at `instant`, or at its zero or 12 hours if that came first. */
 export function endedBy(session, instant, newId) {
@@ -87,6 +89,16 @@ function pastGoalsOf(
   return goalsJoinedAt(dayAt(until, calendar), saved, held);
 }
 
+/** The subjects of two profiles, as one list's text. */
+export function subjectsOfBoth(held, saved) {
+  const listOf = (profile) => ({
+    text: profile.subjectList ?? held.subjectList,
+    editedAt: editTimeOf(profile, "subjectList"),
+  });
+  // A tie goes to the second, so that restoring again changes nothing.
+  return mergedSubjectList(listOf(saved), listOf(held));
+}
+
 /** The profile to store. While signed in it is the account's, and takes only past goals. */
 export function restoredProfile(held, backup, place) {
   const { isSignedIn, lived } = place;
@@ -97,6 +109,7 @@ export function restoredProfile(held, backup, place) {
   const takesGoal = !isSignedIn && isTaken("goalMinutes", held, saved);
   return {
     ...withNewerFields(held, saved, names),
+    ...(!isSignedIn && { subjectList: subjectsOfBoth(held, saved) }),
     id,
     createdAt,
     pastGoals: takesGoal
@@ -107,14 +120,9 @@ export function restoredProfile(held, backup, place) {
   };
 }
 
-/** The presets of both. One that both have is as the later edit left it. */
-export function joinedPresets(held, saved) {
-  const takesPresets = isTaken("presets", held, saved);
-  const byId = new Map(held.presets.map((preset) => [preset.id, preset]));
-  for (const preset of saved.presets) {
-    if (takesPresets || !byId.has(preset.id)) byId.set(preset.id, preset);
-  }
-  return [...byId.values()];
+/** The { presets, suppliedPresets } of both. One that both have changed is as the later edit left it. */
+export function presetsOfBoth(held, saved) {
+  return joinedPresets(held, saved, (path) => isTaken(path, held, saved));
 }
 
 /** The preferences to store, with the presets of both. */
@@ -122,6 +130,6 @@ export function restoredPreferences(held, { settings, presets }) {
   const saved = { ...settings, presets };
   return {
     ...withNewerFields(held, saved, PREFERENCES.datedPaths),
-    presets: joinedPresets(held, saved),
+    ...presetsOfBoth(held, saved),
   };
 }

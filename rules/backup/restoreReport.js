@@ -6,6 +6,8 @@ import { changesOf, goalOn } from "../goals/goals.js";
 import { valueAt } from "../storage/fieldPaths.js";
 import { PREFERENCES } from "../storage/storedData.js";
 import { addDays } from "../time/calendar.js";
+import { isSamePreset } from "../timer/timerSetup.js";
+import { subjectsOfBoth } from "./restore.js";
 
 function differing(paths, one, other) {
   return paths.filter((path) => {
@@ -27,9 +29,13 @@ function havePastGoalsChanged(before, after, today) {
 
 /** The names of the profile fields that were `taken` from a backup, and of those `kept` in spite of it. */
 export function profileReport(before, after, backup, today) {
+  const saved = backup.profile && {
+    ...backup.profile,
+    subjectList: subjectsOfBoth(after, backup.profile),
+  };
   return {
     taken: differing(PROFILE_FIELD_NAMES, before, after),
-    kept: differing(PROFILE_FIELD_NAMES, after, backup.profile ?? {}),
+    kept: differing(PROFILE_FIELD_NAMES, after, saved ?? {}),
     goals: [before.goalMinutes, after.goalMinutes],
     tookPastGoals: havePastGoalsChanged(before, after, today),
   };
@@ -41,11 +47,16 @@ export function preferencesReport(before, after, backup) {
   const count = (one, other, presets) => ({
     settings: differing(paths, one, other).length,
     presets: presets.filter(
-      (preset) => !one.presets.some((held) => isEqual(held, preset)),
+      (preset) => !one.presets.some((held) => isSamePreset(held, preset)),
     ).length,
   });
+  // One that was added under a numbered name wasn't skipped.
+  const has = ({ presets }, id) => presets.some((held) => held.id === id);
+  const notAdded = backup.presets.filter(
+    ({ id }) => has(before, id) || !has(after, id),
+  );
   return {
     taken: count(before, after, after.presets),
-    kept: count(after, backup.settings, backup.presets),
+    kept: count(after, backup.settings, notAdded),
   };
 }

@@ -1,3 +1,4 @@
+import isEqual from "fast-deep-equal";
 import * as v from "valibot";
 
 import { IdSchema, wholeNumberSchema } from "../input/fields.js";
@@ -29,9 +30,10 @@ export const FocusMinutesSchema = wholeNumberSchema("Focus", FOCUS_LIMITS);
 export const BreakMinutesSchema = wholeNumberSchema("Break", BREAK_LIMITS);
 export const PresetLabelSchema = textSchema("Preset name", { min: 1, max: 40 });
 
+const fold = (label) => label.normalize("NFKC").toLowerCase();
+
 /** A name for a preset, which none of the `others` may have, in capitals or not. */
 export function freeLabelSchema(others) {
-  const fold = (label) => label.normalize("NFKC").toLowerCase();
   return v.pipe(
     PresetLabelSchema,
     v.check(
@@ -73,4 +75,12 @@ export function presetLengths({
     setSize: setSize ?? DEFAULT_SETUP.setSize,
     longRestMinutes: longRestMinutes ?? DEFAULT_SETUP.longRestMinutes,
   };
+}
+
+/** Whether two presets have the same name and lengths. */
+export function isSamePreset(one, other) {
+  return (
+    fold(one.label) === fold(other.label) &&
+    isEqual(presetLengths(one), presetLengths(other))
+  );
 }

@@ -171,3 +171,43 @@ test("in a camp, the subject is sent only with the member's own sessions and pro
     new Set(["PATCH /me", "POST /sessions/sync"]),
   );
 });
+
+test("two devices that change the list apart keep each other's changes", async () => {
+  const { phone, app } = await signedUp();
+  app.addSubjects(["Maths", "Latin"]);
+  await letSync();
+  const { tablet, other } = await secondDevice(phone);
+  tablet.network.setUp(false);
+  for (const change of [
+    () => app.putSubjectAway("Latin"),
+    () => other.addSubjects(["Art"]),
+    () => app.renameSubject("Maths", "Algebra"),
+  ]) {
+    change();
+    await letSync();
+  }
+  tablet.network.setUp(true);
+  await phone.runUntil(Date.now() + 5000);
+  for (const device of [app, other]) {
+    expect(device.listedSubjects()).toEqual([
+      { name: "Latin", isPutAway: true },
+      { name: "Art" },
+      { name: "Algebra", formerNames: ["Maths"] },
+    ]);
+  }
+});
+
+test("a restore joins the backup's subjects with the phone's", async () => {
+  const app = await open(createRecordsPhone({ at }));
+  await app.putSubjectAway("Latin");
+  const backup = await app.backUp();
+  await app.erase();
+  await letSync();
+  app.addSubjects(["Art"]);
+  const { result } = await app.restore(backup);
+  expect(app.listedSubjects()).toEqual([
+    { name: "Latin", isPutAway: true },
+    { name: "Art" },
+  ]);
+  expect(result.profile.kept).not.toContain("subjectList");
+});
