@@ -1,11 +1,14 @@
 // A clock that is set ahead can't be told from time passing, so fires go out and
 // check-ins run out. If it is then set back, this undoes what the false time did.
 import { dateAt } from "../../rules/time/calendar.js";
-import { SECOND } from "../../rules/time/units.js";
+import { MINUTE, SECOND } from "../../rules/time/units.js";
 import { markMistimedFires } from "../camps/recount.js";
+import { redateLogs } from "../firewood/redateLogs.js";
 import { closeGap } from "./chores.js";
 
 const SMALLEST_STEP = 5 * SECOND;
+// A clock that is put right by hand may end up this far from where it was.
+const SAME_CLOCK = 5 * MINUTE;
 
 function shifted(checkIn, step) {
   // A missing time stays missing, and a leaver's `expiresAt` stays 0.
@@ -67,6 +70,13 @@ export function watchClock(live, checkIns, signal) {
   /** What is still to be put right. The clock may have gone back while the server was stopped. */
   const repairs = [markMistimedFires];
 
+  /** The offsets that the clock has stepped ahead from. */
+  const leftOffsets = [];
+
+  // Any other step back may be the mistake, and the logs before it true.
+  const hasReturned = () =>
+    leftOffsets.some((left) => Math.abs(left - offset) < SAME_CLOCK);
+
   function keepCheckIns() {
     for (const [userId, checkIn] of checkIns.list()) {
       if (!kept.has(userId))
@@ -85,11 +95,15 @@ export function watchClock(live, checkIns, signal) {
   function notice() {
     const step = readOffset() - offset;
     dropOutdated();
-    if (step > SMALLEST_STEP) keepCheckIns();
+    if (step > SMALLEST_STEP) {
+      keepCheckIns();
+      leftOffsets.push(offset);
+    }
     offset += step;
     if (step > -SMALLEST_STEP) return;
     checkIns.takeNewer([...kept].map(([id, { checkIn }]) => [id, checkIn]));
     bringPeopleBack(live, step);
+    if (hasReturned()) repairs.push(() => redateLogs(live, step));
     repairs.push(markMistimedFires, bringSeenDatesBack, closeGap);
   }
 

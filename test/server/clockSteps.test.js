@@ -96,16 +96,49 @@ test("a check-in made meanwhile lasts as long as it asked, and leaves a trace to
   await waitUntil(() => !watcher.traces[member.id]);
 });
 
-test("a log added meanwhile costs no night and counts none twice", async (t) => {
-  const { server, members, readCamp } = await campAtNoon(t, 5);
-  const nightsAfter = async (member) => (await member.addLog()).litNights;
+async function whileADayAhead(server, action) {
   server.clock.advance(DAY);
-  assert.equal(await nightsAfter(members[0]), 1);
+  await action();
   await sleep(4 * REVIEW_EVERY);
   server.clock.advance(-DAY);
-  await waitUntil(async () => (await readCamp()).fireLevel === 0);
-  assert.equal(await nightsAfter(members[1]), 2);
-  assert.equal(await nightsAfter(members[2]), 2);
+}
+
+async function logDatesOf(member) {
+  const { footprints } = await member.ask("GET /me/footprints");
+  return footprints.map(({ date }) => date);
+}
+
+test("a log added meanwhile becomes today's, and leaves tomorrow's to be added", async (t) => {
+  const { server, owner, members, readCamp } = await campAtNoon(t, 2);
+  await whileADayAhead(server, owner.addLog);
+  await waitUntil(async () => (await logDatesOf(owner))[0] === "2027-01-12");
+  assert.equal((await readCamp()).logCount, 1);
+  assert.equal((await members[0].addLog()).litNights, 1);
   server.clock.advance(DAY);
-  assert.equal(await nightsAfter(members[3]), 2);
+  const { litNights, logCount } = await owner.addLog();
+  assert.deepEqual([litNights, logCount], [2, 1]);
+});
+
+test("a second log of the day stays tomorrow's, and no night counts twice", async (t) => {
+  const { server, owner, members, readCamp } = await campAtNoon(t, 2);
+  await owner.addLog();
+  await whileADayAhead(server, async () => {
+    await owner.addLog();
+    await members[0].addLog();
+  });
+  await waitUntil(
+    async () => (await logDatesOf(members[0]))[0] === "2027-01-12",
+  );
+  assert.deepEqual(await logDatesOf(owner), ["2027-01-13", "2027-01-12"]);
+  assert.equal((await readCamp()).litNights, 2);
+  server.clock.advance(DAY);
+  assert.equal((await members[0].addLog()).litNights, 2);
+});
+
+test("a clock that is wrongly set back moves no log", async (t) => {
+  const { server, owner, hasRow } = await campAtNoon(t, 1);
+  await owner.addLog();
+  server.clock.advance(-DAY);
+  await waitUntil(() => hasRow("select 1 from camps where fire_ends_at = 0"));
+  assert.deepEqual(await logDatesOf(owner), ["2027-01-12"]);
 });
