@@ -1,11 +1,5 @@
-import AppPage from "../components/shared/navigation/AppPage";
-import OfflineNotice from "../components/shared/notices/OfflineNotice";
-import SignInForm from "../components/SignInScreen/SignInForm";
+import AccountPage from "../components/SignInScreen/AccountPage";
 
 export default function SignInScreen({ route }) {
-  return (
-    <AppPage title="Sign in" notices={<OfflineNotice />}>
-      <SignInForm reason={route.params?.reason} />
-    </AppPage>
-  );
+  return <AccountPage {...route.params} />;
 }

@@ -1,12 +1,19 @@
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "../constants/spacing";
+import { SPACING, TOUCH_TARGET } from "../constants/spacing";
 import Input from "./Input";
 import Problem from "./Problem";
 import Words from "./Words";
 
-/** A labelled input with its `error` beneath, and a `counter` such as "12 / 40". */
-export default function TextField({ label, error, counter, ...props }) {
+/** A labelled input with its `error` beneath, a `counter` such as "12 / 40", and a `button` inside its end. */
+export default function TextField({
+  label,
+  error,
+  counter,
+  button,
+  style,
+  ...props
+}) {
   return (
     <View style={styles.field}>
       <View style={styles.labels}>
@@ -15,7 +22,15 @@ export default function TextField({ label, error, counter, ...props }) {
         </Words>
         {Boolean(counter) && <Words kind="small">{counter}</Words>}
       </View>
-      <Input label={label} isInvalid={Boolean(error)} {...props} />
+      <View style={styles.box}>
+        <Input
+          label={label}
+          isInvalid={Boolean(error)}
+          style={[button && styles.besideButton, style]}
+          {...props}
+        />
+        {button && <View style={styles.button}>{button}</View>}
+      </View>
       <Problem>{error}</Problem>
     </View>
   );
@@ -23,5 +38,13 @@ export default function TextField({ label, error, counter, ...props }) {
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.tight },
-  labels: { flexDirection: "row", justifyContent: "space-between" },
+  labels: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    flexWrap: "wrap",
+    columnGap: SPACING.small,
+  },
+  box: { justifyContent: "center" },
+  besideButton: { paddingRight: TOUCH_TARGET + SPACING.tight },
+  button: { position: "absolute", right: SPACING.hair },
 });

@@ -68,9 +68,7 @@ export default function Camps() {
   }
 
   function report(camp) {
-    whenSignedIn(`Sign in or create an account to report ${camp.name}.`, () =>
-      setReported(camp),
-    );
+    whenSignedIn(`report ${camp.name}`, () => setReported(camp));
   }
 
   function renderRow({ item }) {

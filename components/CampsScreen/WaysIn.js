@@ -17,15 +17,17 @@ export default function WaysIn() {
   const [isInviteOpen, setIsInviteOpen] = useState(false);
 
   function askForCode() {
-    whenSignedIn("Sign in or create an account to use an invite code.", () =>
-      setIsInviteOpen(true),
-    );
+    whenSignedIn("use an invite code", () => setIsInviteOpen(true));
   }
 
   function findOwnCamp() {
-    whenSignedIn("Sign in to bring your camp and records here.", () => {
-      if (useAccountStore.getState().camp) returnToScene();
-    });
+    whenSignedIn(
+      "bring your camp and records here",
+      () => {
+        if (useAccountStore.getState().camp) returnToScene();
+      },
+      { isNew: false },
+    );
   }
 
   return (

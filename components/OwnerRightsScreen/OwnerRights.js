@@ -32,7 +32,9 @@ function RestorePurchases({ isActive }) {
         look="link"
         isBusy={request.isBusy}
         onPress={() =>
-          whenSignedIn("Sign in to restore your owner right.", request.run)
+          whenSignedIn("restore your owner right", request.run, {
+            isNew: false,
+          })
         }
       />
       <Problem isCentered>{request.problem}</Problem>

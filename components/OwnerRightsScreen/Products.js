@@ -40,7 +40,7 @@ export default function Products() {
 
   function choose(product) {
     whenSignedIn(
-      "Sign in or create an account, which your owner right will belong to.",
+      "hold your owner right",
       // The offer stays as it was made, so that trying it again buys it once.
       () =>
         setChosen({

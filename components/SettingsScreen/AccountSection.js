@@ -26,9 +26,9 @@ export default function AccountSection() {
   const [asking, setAsking] = useState(null);
   const [farewell, setFarewell] = useState(null);
 
-  function askForSignIn() {
+  function askForAccount(isNew) {
     setFarewell(null);
-    navigation.navigate("SignIn");
+    navigation.navigate("SignIn", { isNew });
   }
 
   return (
@@ -65,7 +65,13 @@ export default function AccountSection() {
             />
           </ButtonRow>
         ) : (
-          <Button label="Sign in" onPress={askForSignIn} />
+          <ButtonRow>
+            <Button
+              label="Create account"
+              onPress={() => askForAccount(true)}
+            />
+            <Button label="Sign in" onPress={() => askForAccount(false)} />
+          </ButtonRow>
         )}
       </HeadedSection>
       {asking === "signOut" && (

@@ -18,8 +18,8 @@ import {
 import Choice from "../../ui/Choice";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";
+import PortraitChoice from "../shared/forms/PortraitChoice";
 import UnsavedGuard from "../shared/forms/UnsavedGuard";
-import PortraitChoice from "./PortraitChoice";
 import ProfileTextField from "./ProfileTextField";
 
 const APPEARANCES = [

@@ -22,7 +22,7 @@ export function useJoining() {
   });
 
   function join(camp) {
-    whenSignedIn(`Sign in or create an account to join ${camp.name}.`, () => {
+    whenSignedIn(`join ${camp.name}`, () => {
       const current = useAccountStore.getState().camp;
       if (!current || current.id === camp.id) request.run(camp);
       else setSwitching({ from: current, to: camp });

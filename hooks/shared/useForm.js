@@ -8,11 +8,19 @@ import { useRequest } from "./useRequest";
  * A form over `firstValues` that is checked by the server's own schema.
  * `submit(schema, send)` calls `send` with the cleaned values, or puts each
  * error beside its field. A refusal that names no field is the `problem`.
+ * `onFieldError` hears the name of the first field that stopped a submit.
  */
-export function useForm(firstValues) {
+export function useForm(firstValues, { onFieldError } = {}) {
   const [edits, setEdits] = useState({});
   const [issues, setIssues] = useState({});
-  const request = useRequest((send, output) => send(output));
+  const request = useRequest(async (send, output) => {
+    try {
+      await send(output);
+    } catch (error) {
+      if (error.details?.field) onFieldError?.(error.details.field);
+      throw error;
+    }
+  });
   const values = { ...firstValues, ...edits };
   const refusedField = request.error?.details?.field;
   const isFieldRefused = Object.hasOwn(values, refusedField);
@@ -26,8 +34,17 @@ export function useForm(firstValues) {
   function submit(schema, send) {
     const result = v.safeParse(schema, values);
     setIssues(result.issues ? v.flatten(result.issues).nested : {});
-    if (result.success) request.run(send, result.output);
-    else request.forgetError();
+    if (result.success) {
+      request.run(send, result.output);
+    } else {
+      request.forgetError();
+      onFieldError?.(v.getDotPath(result.issues[0]));
+    }
+  }
+
+  function forgetErrors() {
+    setIssues({});
+    request.forgetError();
   }
 
   /** The props of a TextField, with a counter when it has `limits`. */
@@ -45,6 +62,7 @@ export function useForm(firstValues) {
     change,
     field,
     submit,
+    forgetErrors,
     reset: () => setEdits({}),
     isEdited: Object.keys(edits).some(
       (name) => edits[name] !== firstValues[name],

@@ -4,8 +4,9 @@ import { useCallback, useRef } from "react";
 import { currentAccountId } from "../../stores/account/accountStore";
 
 /**
- * Gives `whenSignedIn(reason, action)`. Signed out, it opens Sign in with the
- * `reason`, and the action waits until this page is back with an account.
+ * Gives `whenSignedIn(purpose, action, { isNew })`. Signed out, it asks for an
+ * account for a `purpose` such as "join First Glen", and the action waits until
+ * this page is back with one. `isNew` is for a button that has said which it wants.
  */
 export function useWhenSignedIn() {
   const navigation = useNavigation();
@@ -19,9 +20,9 @@ export function useWhenSignedIn() {
     }, []),
   );
 
-  return function whenSignedIn(reason, action) {
+  return function whenSignedIn(purpose, action, { isNew } = {}) {
     if (currentAccountId()) return action();
     waiting.current = action;
-    navigation.navigate("SignIn", { reason });
+    navigation.navigate("SignIn", { purpose, isNew });
   };
 }

@@ -50,6 +50,21 @@ export const RegistrationSchema = v.object({
   timeZone: v.nullish(TimeZoneSchema, "UTC"),
 });
 
+/** What the app asks of someone who makes an account. A blank name means `defaultName`. */
+export function newAccountSchema(defaultName) {
+  const { displayName, animal } = ProfileFieldsSchema.entries;
+  return v.object({
+    displayName: v.pipe(
+      v.string(),
+      v.transform((typed) => cleanText(typed) || defaultName),
+      displayName,
+    ),
+    animal,
+    email: EmailSchema,
+    password: NewPasswordSchema,
+  });
+}
+
 export const PasswordChangeSchema = v.object({
   currentPassword: PasswordSchema,
   newPassword: NewPasswordSchema,

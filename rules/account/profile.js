@@ -111,6 +111,15 @@ function pick(choices, random) {
   return choices[Math.floor(random() * choices.length)];
 }
 
+/** A name that the app made up, such as "Misty Fox", made to suit `animal`. Null for any other name. */
+export function madeUpNameAs(displayName, animal) {
+  const [mood] = displayName.split(" ");
+  const nameAs = (kind) => `${mood} ${animalName(kind)}`;
+  const isMadeUp =
+    MOODS.includes(mood) && ANIMALS.map(nameAs).includes(displayName);
+  return isMadeUp ? nameAs(animal) : null;
+}
+
 /** A newcomer's profile fields. `random` gives numbers from 0 up to 1. */
 export function newcomerProfile(random, animal = pick(ANIMALS, random)) {
   return {

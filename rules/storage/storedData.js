@@ -96,6 +96,7 @@ export const ACCOUNT = fieldsDocument(
   {
     accountId: v.nullable(v.string()),
     email: v.nullable(v.string()),
+    wasSignedIn: v.boolean(),
     syncCursor: v.nullable(v.string()),
     camp: v.nullable(v.looseObject({ id: v.string(), name: v.string() })),
     blocked: v.array(v.looseObject({ userId: v.string() })),
@@ -121,6 +122,7 @@ export const ACCOUNT = fieldsDocument(
   {
     accountId: null,
     email: null,
+    wasSignedIn: false,
     syncCursor: null,
     camp: null,
     blocked: [],

@@ -29,7 +29,7 @@ function forgetNameAndBio() {
 /** Signs out on this phone. Records stay, and the name and bio leave with the account. */
 export async function forgetAccount() {
   if (currentAccountId()) forgetNameAndBio();
-  changeAccount(() => ACCOUNT.defaults);
+  changeAccount(() => ({ ...ACCOUNT.defaults, wasSignedIn: true }));
   await discardToken();
 }
 

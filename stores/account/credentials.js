@@ -3,7 +3,7 @@ import { callApi } from "../api/callApi";
 import { eraseLocalData } from "../backup/eraseLocalData";
 import { markAllUnsynced } from "../sessions/syncStore";
 import { forgetAccount } from "./accountAccess";
-import { currentAccountId } from "./accountStore";
+import { changeAccount, currentAccountId } from "./accountStore";
 import { dismissNotice } from "./noticeStore";
 import { createPerAccountStore } from "./perAccountStores";
 
@@ -64,6 +64,7 @@ export async function deleteAccount({ accountId, erasesLocalData }) {
     throw new Error(MAY_BE_DELETED);
   }
   await forgetAccount();
+  changeAccount(() => ({ wasSignedIn: false }));
   // The socket may have heard first, and taken it for an unasked sign-out.
   dismissNotice();
   if (erasesLocalData) await eraseLocalData();

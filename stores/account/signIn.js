@@ -1,12 +1,17 @@
 import { writeToken } from "../../device/token";
 import { scarfOf } from "../../rules/account/scarves";
+import { fieldsWhere } from "../../rules/input/fieldTables";
 import { CLOCK_TOLERANCE } from "../../rules/sessions/sessionSync";
 import { ACCOUNT } from "../../rules/storage/storedData";
 import { SECOND } from "../../rules/time/units";
 import { callApi } from "../api/callApi";
 import { ignoreApiError } from "../api/ignoreApiError";
 import { syncChanges, syncToday } from "../sessions/syncStore";
-import { takeAccountProfile, useProfileStore } from "../settings/profileStore";
+import {
+  editProfile,
+  takeAccountProfile,
+  useProfileStore,
+} from "../settings/profileStore";
 import { readClock } from "../timer/clockStore";
 import { stopWatching } from "../timer/otherDevices";
 import { currentSession, settleRunningSession } from "../timer/timerStore";
@@ -49,12 +54,12 @@ export async function signIn({ email, password }) {
 /** When each email's first unanswered registration was sent. It may have made the account. */
 const unansweredAt = new Map();
 
-async function register({ email, password }) {
+async function register({ email, password }, chosen) {
   const { now, timeZone } = readClock();
   const own = useProfileStore.getState();
   // The account has another id, from which another scarf would be drawn.
   const scarf = scarfOf({ ...own, userId: own.id });
-  const profile = { ...profileFieldsOf(own), scarf };
+  const profile = { ...profileFieldsOf(own), scarf, ...chosen };
   const body = { email, password, profile, timeZone };
   const triedAt = unansweredAt.get(email);
   try {
@@ -71,11 +76,20 @@ async function register({ email, password }) {
   }
 }
 
-/** Makes an account with this phone's profile and goal. Throws an ApiError if refused. */
-export async function createAccount({ email, password }) {
-  const { reply, isNew } = await register({ email, password });
+/**
+ * Makes an account with this phone's profile and goal, and the profile fields
+ * `chosen` for it. Throws an ApiError if refused, and then changes nothing here.
+ */
+export async function createAccount({ email, password, ...chosen }) {
+  const { reply, isNew } = await register({ email, password }, chosen);
   unansweredAt.delete(email);
   await enter(reply, { email, isNew });
+  // A try whose reply was lost made the account with what was chosen then.
+  const changed = fieldsWhere(
+    chosen,
+    (value, name) => value !== reply.profile[name],
+  );
+  if (isNew && Object.keys(changed).length > 0) editProfile(changed);
 }
 
 // A dead link or a long history mustn't keep anybody signed in.

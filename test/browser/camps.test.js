@@ -69,7 +69,7 @@ test("joining asks for an account, then finishes, and lasts through a restart", 
   await phone.tap("Camps");
   await search(phone, "first glen");
   await phone.tap("Join First Glen");
-  await phone.sees("Sign in or create an account to join First Glen.");
+  await phone.sees("Create an account to join First Glen.");
   await submitCredentials(phone, "Create account", {
     email: " New@Example.com ",
   });

@@ -3,12 +3,16 @@ import assert from "node:assert/strict";
 import { PASSWORD } from "../../server/support/api.js";
 import { eventually } from "./phone.js";
 
-/** Fills the Sign in page, and taps "Sign in" or "Create account". */
+/** Turns the account page to "Sign in" or "Create account", fills it in and sends it. */
 export async function submitCredentials(
   phone,
   button,
-  { email, password = PASSWORD },
+  { email, password = PASSWORD, name },
 ) {
+  await phone.field("Password").clear();
+  const title = phone.page.getByRole("heading", { name: button });
+  if (!(await title.isVisible())) await phone.tap(button);
+  if (name) await phone.field("Name").fill(name);
   await phone.field("Email").fill(email);
   await phone.field("Password").fill(password);
   await phone.tap(button);
