@@ -112,6 +112,11 @@ export function isShown(checkIn, appearMode, now) {
   );
 }
 
+/** Whether others see the member at work. `checkIn` may be missing. */
+export function isSeenWorking(checkIn, appearMode, now) {
+  return isShown(checkIn, appearMode, now) && stateAt(checkIn, now) === "focus";
+}
+
 /** Minutes as they travel: to two places, and never rounded up to a minute not yet done. */
 export function toHundredths(minutes) {
   return Math.floor(Math.round(minutes * MINUTE) / (MINUTE / 100)) / 100;

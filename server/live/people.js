@@ -1,4 +1,8 @@
-import { FRESH_FOR, isHeld } from "../../rules/presence/presence.js";
+import {
+  FRESH_FOR,
+  isHeld,
+  isSeenWorking,
+} from "../../rules/presence/presence.js";
 import { NEVER_SEEN } from "../../rules/presence/traces.js";
 
 const NO_ONE = new Set();
@@ -15,6 +19,8 @@ export function isOurs({ sockets, checkIn, isFromPeer }) {
  */
 export function createPeople({ rooms, roster, now, onHoldChanged }) {
   const byId = new Map();
+  // Unlike the rooms, this has the camps whose people are all on other servers.
+  const byCampId = new Map();
 
   function meet(id) {
     if (!byId.has(id)) {
@@ -44,10 +50,36 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
     roster.update(person);
   }
 
+  function takeOutOfCamp(person) {
+    const campId = person.account?.campId;
+    const campmates = byCampId.get(campId);
+    campmates?.delete(person);
+    if (campmates?.size === 0) byCampId.delete(campId);
+  }
+
+  function setAccount(person, account) {
+    const { campId } = account;
+    takeOutOfCamp(person);
+    person.account = account;
+    if (campId)
+      byCampId.set(campId, (byCampId.get(campId) ?? new Set()).add(person));
+  }
+
+  /** The same for everyone: leaving out the blocked would let a stranger block a member to learn when they work. */
+  function countWorking(campId) {
+    const at = now();
+    let count = 0;
+    for (const { checkIn, account } of byCampId.get(campId) ?? NO_ONE) {
+      if (isSeenWorking(checkIn, account.appearMode, at)) count++;
+    }
+    return count;
+  }
+
   function forget(person) {
     setCheckIn(person, null);
     roster.hide(person);
     rooms.leave(person);
+    takeOutOfCamp(person);
     byId.delete(person.id);
   }
 
@@ -79,6 +111,8 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
     byId,
     meet,
     setCheckIn,
+    setAccount,
+    countWorking,
     forget,
     expireCheckIns,
     forgetDesertedCamps,
