@@ -5,17 +5,21 @@ import { COLORS } from "../../constants/colors";
 import { SPACING, TOUCH_TARGET } from "../../constants/spacing";
 import {
   dismissOutcome,
+  selectPreview,
   useBackupStore,
 } from "../../stores/backup/backupStore";
 import Card from "../../ui/Card";
 import GlyphButton from "../../ui/GlyphButton";
 import Words from "../../ui/Words";
 import { formatCount } from "../../utils/format";
+import { importLines } from "../../utils/importLines";
 import { restoreLines } from "../../utils/restoreLines";
 
 // It stays above the page, which a long report in large text must leave room for.
 const MOST_SHARE_OF_SCREEN = 0.5;
 const FREE_SOME_SPACE = "Storage may be full. Free some space, then try again.";
+const SAFE_TO_RETRY =
+  "The file couldn’t be read, or storage is full. Nothing is lost, and it is safe to try again.";
 // The share sheet doesn't say whether it was cancelled.
 const ONLY_IF_SAVED = "The file is kept only where you saved or sent it.";
 const sessions = (count) => formatCount(count, "session");
@@ -37,11 +41,22 @@ const TASKS = {
   },
   restore: {
     doing: "Restoring",
-    failure: [
-      "Couldn’t restore",
-      "The file couldn’t be read, or storage is full. Nothing is lost, and it is safe to try again.",
-    ],
+    failure: ["Couldn’t restore", SAFE_TO_RETRY],
     done: restoreLines,
+  },
+  preview: {
+    doing: "Reading the file",
+    failure: ["Couldn’t import", SAFE_TO_RETRY],
+  },
+  import: {
+    doing: "Importing",
+    failure: ["Couldn’t import", FREE_SOME_SPACE],
+    done: importLines,
+  },
+  undoImport: {
+    doing: "Undoing",
+    failure: ["Couldn’t undo", FREE_SOME_SPACE],
+    done: ({ count }) => ["Import undone", `Removed ${sessions(count)}.`],
   },
   erase: {
     doing: "Erasing",
@@ -65,7 +80,7 @@ export default function BackupOutcome() {
   const state = useBackupStore();
   const { height } = useWindowDimensions();
   useEffect(() => dismissOutcome, []);
-  if (!state.task) return null;
+  if (!state.task || selectPreview(state)) return null;
   const [title, ...details] = linesOf(state).filter(Boolean);
   const isProblem = Boolean(state.refusal || state.hasFailed);
   const tone = isProblem ? "danger" : state.result ? "goal" : "focus";
@@ -75,6 +90,7 @@ export default function BackupOutcome() {
       role={isProblem ? "alert" : "status"}
       aria-live="polite"
       testID="backup-outcome"
+      isLine
       style={styles.card}
     >
       <ScrollView
@@ -99,14 +115,6 @@ export default function BackupOutcome() {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: "center",
-    flexDirection: "row",
-    gap: 0,
-    marginBottom: SPACING.tight,
-    minHeight: TOUCH_TARGET,
-    paddingRight: SPACING.tight,
-    paddingVertical: 0,
-  },
-  words: { gap: SPACING.small, paddingVertical: SPACING.small },
+  card: { marginBottom: SPACING.tight, minHeight: TOUCH_TARGET },
+  words: { gap: SPACING.small, padding: SPACING.small + SPACING.hair },
 });

@@ -1,35 +1,18 @@
 import { useState } from "react";
-import { Keyboard } from "react-native";
 
-import { useBackupStore } from "../../stores/backup/backupStore";
 import { restore } from "../../stores/backup/restoreBackup";
 import { backUp, exportCsv } from "../../stores/backup/shareRecords";
+import { previewImport } from "../../stores/import/importFile";
 import { readSoloLogs } from "../../stores/nights/soloLogs";
 import { countUnsyncedSessions } from "../../stores/sessions/wholeHistory";
-import Button from "../../ui/Button";
 import ButtonRow from "../../ui/ButtonRow";
 import HeadedSection from "../../ui/HeadedSection";
 import Words from "../../ui/Words";
 import BackupAdvice from "./BackupAdvice";
 import EraseDialog from "./EraseDialog";
-
-function TaskButton({ task, onPress, ...props }) {
-  const running = useBackupStore((backup) =>
-    backup.progress === null ? null : backup.task,
-  );
-  return (
-    <Button
-      isBusy={running === task}
-      isDisabled={running !== null}
-      onPress={() => {
-        // A goal that is still being typed is saved first.
-        Keyboard.dismiss();
-        onPress();
-      }}
-      {...props}
-    />
-  );
-}
+import ImportDialog from "./ImportDialog";
+import LatestImport from "./LatestImport";
+import TaskButton from "./TaskButton";
 
 export default function BackupSection() {
   const [question, setQuestion] = useState(null);
@@ -71,6 +54,18 @@ export default function BackupSection() {
           onPress={askToErase}
         />
       </ButtonRow>
+      <Words kind="small">
+        Bring your history from Forest, Goodtime, Toggl Track, Clockify or
+        Simple Time Tracker, or from a Focus Camp CSV.
+      </Words>
+      <TaskButton
+        task="preview"
+        label="Import"
+        icon="download-outline"
+        onPress={previewImport}
+      />
+      <LatestImport />
+      <ImportDialog />
       {question && (
         <EraseDialog {...question} onClose={() => setQuestion(null)} />
       )}

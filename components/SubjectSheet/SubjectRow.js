@@ -17,7 +17,7 @@ export default function SubjectRow({
   children,
 }) {
   return (
-    <Card tone={isChosen ? "goal" : "focus"} style={styles.card}>
+    <Card tone={isChosen ? "goal" : "focus"} isLine>
       <Touchable
         label={label}
         isChosen={isChosen}
@@ -38,12 +38,6 @@ export default function SubjectRow({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: "center",
-    flexDirection: "row",
-    gap: 0,
-    padding: SPACING.hair,
-  },
   choice: {
     alignItems: "center",
     flex: 1,

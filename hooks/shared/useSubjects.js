@@ -9,6 +9,7 @@ import {
 } from "../../rules/subjects/subjectList";
 import { addDays } from "../../rules/time/calendar";
 import { useAccountStore } from "../../stores/account/accountStore";
+import { useImportsStore } from "../../stores/import/importsStore";
 import {
   loadShelves,
   monthsForDates,
@@ -43,11 +44,12 @@ export function useShownSubject() {
     : find(running).name;
 }
 
-/** The member's subjects, with any that only recent sessions name, as those from another program do. */
+/** The member's subjects, with those that were imported and any that only recent sessions name. */
 export function useKnownSubjects() {
   const listText = useListText();
   const subject = usePreferencesStore((preferences) => preferences.subject);
   const shelves = useHistoryStore((history) => history.shelves);
+  const imported = useImportsStore((imports) => imports.subjects);
   const accountId = useAccountStore((account) => account.accountId);
   const today = useClockStore((clock) => clock.today);
   useEffect(() => {
@@ -55,9 +57,9 @@ export function useKnownSubjects() {
     loadShelves(recentMonths).catch(console.warn);
   }, [today]);
   return useMemo(() => {
-    const sessions = Object.values(shelves)
+    const naming = [imported, ...Object.values(shelves)]
       .flat()
       .filter((session) => countsFor(session, accountId));
-    return knownSubjects(readSubjectList(listText), [{ subject }, ...sessions]);
-  }, [listText, subject, shelves, accountId]);
+    return knownSubjects(readSubjectList(listText), [{ subject }, ...naming]);
+  }, [listText, subject, imported, shelves, accountId]);
 }

@@ -2,7 +2,8 @@
 import { latestMomentOf } from "../records/records.js";
 import { startOf } from "./session.js";
 
-function spansInOrder(sessions, now) {
+/** The { session, from, to } of each that has a length and isn't deleted, in order of their starts. */
+export function spansInOrder(sessions, now) {
   return sessions
     .map((session) => ({
       session,

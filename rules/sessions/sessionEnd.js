@@ -1,8 +1,8 @@
 // Which ends a member may give a session.
 import { latestMomentOf } from "../records/records.js";
-import { addDays, offsetAt } from "../time/calendar.js";
+import { addDays, withRepeat } from "../time/calendar.js";
 import { dayAt, instantOnDay } from "../time/memberDay.js";
-import { DAY, HOUR, MINUTE, wholeMinutes } from "../time/units.js";
+import { HOUR, MINUTE, wholeMinutes } from "../time/units.js";
 import {
   focusTimeWithEnd,
   LONGEST_SESSION,
@@ -36,12 +36,10 @@ export function findEndProblem(session, endAt, { nextStart, now }) {
 
 // When clocks go back, an hour's times happen twice.
 function instantsShowing(date, minutesOfDay, session) {
-  const { timeZone } = session;
-  const first = instantOnDay(date, minutesOfDay, session);
-  const laterOffset = offsetAt(first + DAY, timeZone);
-  const second = first + offsetAt(first, timeZone) - laterOffset;
-  const isRepeat = second > first && offsetAt(second, timeZone) === laterOffset;
-  return isRepeat ? [first, second] : [first];
+  return withRepeat(
+    instantOnDay(date, minutesOfDay, session),
+    session.timeZone,
+  );
 }
 
 // The readings of a time typed with no date, those on the present end's date first.

@@ -66,10 +66,15 @@ function clockMarks(first, second) {
   return seenAt ? { seenAt, clockSkew: Math.max(...skews) } : {};
 }
 
+// A copy imported from our own CSV has a presumed end, and mustn't mark its original.
+function lastingOrigin(session) {
+  return session.origin && rankOf(session) !== RANKS.presumed && session.origin;
+}
+
 // They never change, but an older app's edit comes without them.
 function lastingMarks(first, second) {
   const dayEndHour = latest(first.dayEndHour, second.dayEndHour);
-  const [origin] = [first.origin, second.origin].filter(Boolean).sort();
+  const [origin] = [first, second].map(lastingOrigin).filter(Boolean).sort();
   return { ...(dayEndHour && { dayEndHour }), ...(origin && { origin }) };
 }
 

@@ -1,5 +1,6 @@
 // Text that this version can't use is kept under "set-aside/<document>/<id>".
 import { GROWTH } from "./growthDocument.js";
+import { IMPORTS } from "./importsDocument.js";
 import { CAMP_LOGS_PREFIX } from "./logNames.js";
 import {
   ACCOUNT,
@@ -40,15 +41,22 @@ export function originOf(name) {
 export function documentNamed(name) {
   if (name.startsWith(SHELF_PREFIX))
     return shelfDocument(name.slice(SHELF_PREFIX.length));
-  return [PROFILE, PREFERENCES, TIMER, ACCOUNT, MEADOW, OUTBOX, GROWTH].find(
-    (document) => document.name === name,
-  );
+  return [
+    PROFILE,
+    PREFERENCES,
+    TIMER,
+    ACCOUNT,
+    MEADOW,
+    OUTBOX,
+    GROWTH,
+    IMPORTS,
+  ].find((document) => document.name === name);
 }
 
 /** Whether a set-aside text may travel in a backup. The account's holds an email address. */
 export function belongsInBackup({ name }) {
   if (originOf(name).startsWith(CAMP_LOGS_PREFIX)) return false;
-  return ![ACCOUNT, TIMER, MEADOW, OUTBOX, GROWTH].some(
+  return ![ACCOUNT, TIMER, MEADOW, OUTBOX, GROWTH, IMPORTS].some(
     (document) => document.name === originOf(name),
   );
 }

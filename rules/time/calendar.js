@@ -54,6 +54,14 @@ export function instantAt(date, minutesOfDay, timeZone) {
   return wallClock - (fitting ?? before);
 }
 
+/** An instant from `instantAt`, and the later one at which clocks that go back show its time again. */
+export function withRepeat(first, timeZone) {
+  const laterOffset = offsetAt(first + DAY, timeZone);
+  const second = first + offsetAt(first, timeZone) - laterOffset;
+  const isRepeat = second > first && offsetAt(second, timeZone) === laterOffset;
+  return isRepeat ? [first, second] : [first];
+}
+
 /** The first instant of a date in a zone. */
 export function startOfDate(date, timeZone) {
   return instantAt(date, 0, timeZone);

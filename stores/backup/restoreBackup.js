@@ -1,6 +1,5 @@
-import { pickFile } from "../../device/files";
 import { newId } from "../../device/ids";
-import { findOverfullShelf, updateShelves } from "../../device/sessionArchive";
+import { updateShelves } from "../../device/sessionArchive";
 import { addSetAside } from "../../device/setAside";
 import { mostTextLength } from "../../device/storage";
 import { BackupError, MOST_BACKUP_BYTES } from "../../rules/backup/format";
@@ -15,7 +14,7 @@ import {
   preferencesReport,
   profileReport,
 } from "../../rules/backup/restoreReport";
-import { countsFor, monthOf, shelve } from "../../rules/storage/sessionShelves";
+import { countsFor, monthOf } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { reviewOtherRecords } from "../account/otherRecords";
 import { recoverSoloLogs } from "../nights/recoverSoloLogs";
@@ -25,28 +24,21 @@ import { preferencesDocument } from "../settings/preferencesStore";
 import { profileDocument } from "../settings/profileStore";
 import { finishEarlierWrites } from "../storage/storageStore";
 import { readClock } from "../timer/clockStore";
-import { runTask, showProgress } from "./backupStore";
+import { drawProgress } from "./backupStore";
 import { recoverSetAside } from "./recoverSetAside";
 import { reloadEverything } from "./reloadEverything";
+import { runTaskOnFile, shelvesTaking } from "./takeInFile";
 
 // Checking the file is about this much of a restore; storing it is the rest.
 const SHARE_OF_CHECKING = 0.8;
 
 async function checkFile(file) {
-  try {
-    if (file.size > MOST_BACKUP_BYTES)
-      throw new BackupError("The file is over 500 MB, too large for a backup.");
-    return await readBackup(await file.readText(), {
-      timeZone: readClock().timeZone,
-      onProgress(fraction) {
-        showProgress(fraction * SHARE_OF_CHECKING);
-        // Lets the screen draw.
-        return new Promise((resolve) => setTimeout(resolve));
-      },
-    });
-  } finally {
-    file.release();
-  }
+  if (file.size > MOST_BACKUP_BYTES)
+    throw new BackupError("The file is over 500 MB, too large for a backup.");
+  return readBackup(await file.readText(), {
+    timeZone: readClock().timeZone,
+    onProgress: (fraction) => drawProgress(fraction * SHARE_OF_CHECKING),
+  });
 }
 
 async function findLivedDays(clock) {
@@ -56,15 +48,6 @@ async function findLivedDays(clock) {
     () => {},
   );
   return livedDays(months.flat(), clock);
-}
-
-function requireRoom(shelves) {
-  const month = findOverfullShelf(shelves);
-  if (month)
-    throw new BackupError(
-      `${month} has more sessions than Android can store for one month.`,
-    );
-  return shelves;
 }
 
 async function merge(backup, isSignedIn) {
@@ -77,7 +60,7 @@ async function merge(backup, isSignedIn) {
     const held = Object.values(shelves).flat();
     merged.sessions = restoredSessions(held, backup, { now, newId });
     const { added, updated } = merged.sessions;
-    return requireRoom(shelve(shelves, [...added, ...updated]).changed);
+    return shelvesTaking(shelves, [...added, ...updated]);
   }
 
   function mergeProfile(held) {
@@ -136,11 +119,8 @@ async function storeBackup(backup) {
 }
 
 /** Asks for a backup, checks all of it, and merges it in one step. */
-export async function restore() {
-  // A picker may never answer, so nothing counts as running until it has.
-  const picking = pickFile();
-  if ((await picking.catch(() => true)) === null) return;
-  await runTask("restore", async () =>
-    storeBackup(await checkFile(await picking)),
+export function restore() {
+  return runTaskOnFile("restore", async (file) =>
+    storeBackup(await checkFile(file)),
   );
 }

@@ -77,6 +77,14 @@ function withAccountsOf(stored, held) {
   );
 }
 
+// Nor does it remove one, as undoing an import that no account has does.
+function withoutUndone(stored, held) {
+  const ids = new Set(stored.map(({ id }) => id));
+  return held.filter(
+    ({ id, origin, userId }) => origin !== "imported" || userId || ids.has(id),
+  );
+}
+
 /** Reads shelves from storage, whether or not they were read before. */
 export async function reloadShelves(names) {
   if (names.length === 0) return;
@@ -84,7 +92,10 @@ export async function reloadShelves(names) {
   changeLocally((state) => {
     const shelves = { ...state.shelves };
     for (const name of names) {
-      shelves[name] &&= withAccountsOf(stored[name], shelves[name]);
+      shelves[name] &&= withAccountsOf(
+        stored[name],
+        withoutUndone(stored[name], shelves[name]),
+      );
       const { changed } = shelve(shelves, stored[name], {
         areOwn: name === OPEN_SHELF,
       });

@@ -1,5 +1,6 @@
 import { readDocuments } from "../../device/documents";
 import { storedAccount } from "../account/accountStore";
+import { storedImports } from "../import/importsStore";
 import { storedMeadow } from "../nights/meadowStore";
 import { storedPreferences } from "../settings/preferencesStore";
 import { storedProfile } from "../settings/profileStore";
@@ -11,6 +12,7 @@ const STORES = [
   storedProfile,
   storedTimer,
   storedMeadow,
+  storedImports,
 ];
 
 /** Reads the stores' documents: all, or the named ones. */

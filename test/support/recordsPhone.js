@@ -79,6 +79,7 @@ export function createRecordsPhone(options) {
       ...require("../../stores/backup/eraseLocalData"),
       ...require("../../stores/backup/restoreBackup"),
       ...require("../../stores/backup/shareRecords"),
+      ...require("../../stores/import/importFile"),
     };
 
     // It gives up on a task that a kill has stopped.
@@ -90,8 +91,14 @@ export function createRecordsPhone(options) {
       return backups.useBackupStore.getState();
     }
 
+    function previewImport(file) {
+      phone.picked = file;
+      return outcomeOf(backups.previewImport);
+    }
+
     return {
       ...app,
+      ...require("../../stores/import/importsStore"),
       ...require("../../stores/sessions/recordsStore"),
       ...require("../../stores/sessions/historyStore"),
       ...require("../../stores/account/accountStore"),
@@ -99,6 +106,12 @@ export function createRecordsPhone(options) {
       erase: () => outcomeOf(backups.erase),
       backUp: () => outcomeOf(backups.backUp).then(() => phone.shared),
       exportCsv: () => outcomeOf(backups.exportCsv).then(() => phone.shared),
+      previewImport,
+      async importFile(text) {
+        const { result } = await previewImport(text);
+        return outcomeOf(() => backups.confirmImport(result.file));
+      },
+      undoImport: () => outcomeOf(backups.undoImport),
       restore(file) {
         const isPlainObject = file?.constructor.name === "Object";
         phone.picked = isPlainObject ? JSON.stringify(file) : file;

@@ -11,11 +11,11 @@ export async function download(phone, button) {
   return { name: file.suggestedFilename(), text };
 }
 
-/** Taps Restore and chooses a file: { path }, or text, a Buffer or an object to write as JSON. */
-export async function restoreFrom(phone, contents) {
+/** Taps a button and chooses a file: { path }, or text, a Buffer or an object to write as JSON. */
+export async function upload(phone, button, contents) {
   const [chooser] = await Promise.all([
     phone.page.waitForEvent("filechooser"),
-    phone.tap("Restore"),
+    phone.tap(button),
   ]);
   const isRaw = typeof contents === "string" || Buffer.isBuffer(contents);
   await chooser.setFiles(
@@ -26,6 +26,9 @@ export async function restoreFrom(phone, contents) {
     },
   );
 }
+
+export const restoreFrom = (phone, contents) =>
+  upload(phone, "Restore", contents);
 
 /** Erases local data, through its question. */
 export async function eraseLocalData(phone) {
