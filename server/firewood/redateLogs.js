@@ -4,7 +4,7 @@ import { dayAt } from "../../rules/time/memberDay.js";
 import { toIsoTime } from "../../rules/time/units.js";
 import { lockUser, updateUser } from "../accounts/users.js";
 import { lockCamp, updateCamp } from "../camps/camps.js";
-import { countMembersWithLog, recountCamp } from "../camps/recount.js";
+import { recountCamp } from "../camps/recount.js";
 import { countRows, upsert } from "../database/queries.js";
 
 const logsWith = (trx, column, value) =>
@@ -22,7 +22,11 @@ async function lastDateOf(logs, column) {
 }
 
 async function recountFire(trx, { id: campId, memberCount }, date) {
-  const logCount = await countMembersWithLog(trx, campId, date);
+  const logCount = await countRows(
+    logsWith(trx, "campId", campId)
+      .where("campDate", "=", date)
+      .where("isHidden", "=", 0),
+  );
   const fire = { campId, date, logCount, memberCount };
   await upsert(trx, "fires", ["campId", "date"], fire);
 }
