@@ -1,10 +1,12 @@
-import { SECOND } from "../rules/time/units.js";
+import { MINUTE, SECOND } from "../rules/time/units.js";
 import { createPasswords } from "./accounts/passwords.js";
+import { keepRewriting } from "./database/erasing.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { buildApp } from "./http/buildApp.js";
 import { createRateLimits } from "./http/rateLimits.js";
 import { startLive } from "./live/startLive.js";
 import { OperatorError } from "./OperatorError.js";
+import { createUploads } from "./sessions/uploads.js";
 
 const LONGEST_DRAIN = 10 * SECOND;
 // Room for every member to connect at once after a restart.
@@ -30,12 +32,19 @@ async function drain(app) {
 
 /**
  * Starts a server, and gives its `address` and a `close` that drains it.
- * `reviewEvery` is how often it looks for changes made straight in the database, and
+ * `reviewEvery` is how often it looks for changes made straight in the database,
+ * `rewriteEvery` how often it tries to rid SQLite's file of deleted rows, and
  * `patience` how long PostgreSQL may be silent.
  */
 export async function startServer(
   settings,
-  { now = Date.now, reviewEvery = 20 * SECOND, passwordCost, patience } = {},
+  {
+    now = Date.now,
+    reviewEvery = 20 * SECOND,
+    rewriteEvery = 10 * MINUTE,
+    passwordCost,
+    patience,
+  } = {},
 ) {
   const database = await openDatabase(settings, { patience });
   database.pool?.watch();
@@ -45,16 +54,21 @@ export async function startServer(
     now,
     limits: createRateLimits(database.pool),
     passwords: createPasswords(passwordCost),
+    uploads: createUploads(),
   };
   const live = await startLive(services, { reviewEvery });
   const app = await buildApp({ ...services, live });
   live.attach(app.server);
+  const stopping = new AbortController();
+  if (database.wal) keepRewriting(services, rewriteEvery, stopping.signal);
 
   async function shutDown() {
+    stopping.abort();
     live.dropSockets();
     await drain(app);
     await live.close();
     await services.passwords.close();
+    await services.uploads.close();
     await database.db.destroy();
   }
   let closing;

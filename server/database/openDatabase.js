@@ -69,7 +69,8 @@ async function migratePostgres(databaseUrl) {
 /**
  * Opens and migrates the database. Read through `db`. Change through
  * `write(async (trx) => …)`, a transaction that may run more than once and that
- * locks an account's row before any camp's. `pool` is there on PostgreSQL only.
+ * locks an account's row before any camp's. `pool` is there on PostgreSQL only,
+ * and `wal` on SQLite only.
  */
 export async function openDatabase(
   { dataDir, databaseUrl },
@@ -77,13 +78,18 @@ export async function openDatabase(
 ) {
   let db;
   try {
-    const { dialect, pool } = databaseUrl
+    const { dialect, pool, wal } = databaseUrl
       ? connectPostgres(databaseUrl, { patience })
       : connectSqlite(dataDir);
     db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
     if (pool) await migratePostgres(databaseUrl);
     else await migrate(db.withoutPlugins(), false);
-    return { db, pool, ...createWrites(db, { isPostgres: Boolean(pool) }) };
+    return {
+      db,
+      pool,
+      wal,
+      ...createWrites(db, { isPostgres: Boolean(pool), wal }),
+    };
   } catch (error) {
     await db?.destroy();
     const place = databaseUrl ? "at DATABASE_URL" : `in ${dataDir}`;

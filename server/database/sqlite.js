@@ -2,11 +2,17 @@ import { existsSync, mkdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 
 import Sqlite from "better-sqlite3";
-import { SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from "kysely";
+import {
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  SqliteQueryCompiler,
+} from "kysely";
 import { LRUCache } from "lru-cache";
 
 import { OperatorError } from "../OperatorError.js";
-import { vacuumAfterDeletions } from "./erasing.js";
+import { vacuumAfterDeletions } from "./vacuum.js";
+import { keepWriteAheadLog } from "./writeAheadLog.js";
 
 const MOST_CACHED_SQL = 200000;
 
@@ -25,6 +31,21 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 class Dialect extends SqliteDialect {
+  #database;
+
+  constructor({ database }) {
+    super({ database });
+    this.#database = database;
+  }
+
+  // Kysely's own driver doesn't wait for the database to close.
+  createDriver() {
+    const database = this.#database;
+    return Object.assign(new SqliteDriver({ database }), {
+      destroy: database.close,
+    });
+  }
+
   createQueryCompiler() {
     return new LocklessCompiler();
   }
@@ -64,6 +85,7 @@ export function connectSqlite(dataDir) {
   // SQLite would wait for a lock by stalling the whole process. `write` waits instead.
   database.pragma("busy_timeout = 0");
   database.pragma("secure_delete = ON");
+  const wal = keepWriteAheadLog(database);
   // Kysely prepares each query anew, which costs more than running most of them.
   const statements = new LRUCache({
     maxSize: MOST_CACHED_SQL,
@@ -76,7 +98,7 @@ export function connectSqlite(dataDir) {
     get inTransaction() {
       return database.inTransaction;
     },
-    close: () => database.close(),
+    close: wal.close,
   };
-  return { dialect: new Dialect({ database: cached }) };
+  return { dialect: new Dialect({ database: cached }), wal };
 }

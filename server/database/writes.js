@@ -10,11 +10,12 @@ const RETRY_PAUSE = 40;
 // A full disk may still have room for a row or two.
 const ROOM_TO_RECOVER = 256 * 1024;
 
-async function transact(db, work) {
+async function transact({ db, wal }, work) {
+  const attempt = () => db.transaction().execute(work);
   const giveUpAt = performance.now() + WRITE_PATIENCE;
   for (;;) {
     try {
-      return await db.transaction().execute(work);
+      return await (wal ? wal.append(attempt) : attempt());
     } catch (error) {
       if (faultOf(error) !== FAULTS.contended || performance.now() > giveUpAt)
         throw error;
@@ -31,12 +32,12 @@ async function tryRoom(trx) {
 }
 
 /** Gives `write(work)`, and `checkDatabase()`, which throws unless reads and writes both work. */
-export function createWrites(db, { isPostgres }) {
+export function createWrites(db, { isPostgres, wal }) {
   let hasWriteFailed = false;
 
   async function write(work) {
     try {
-      return await transact(db, work);
+      return await transact({ db, wal }, work);
     } catch (error) {
       if ([FAULTS.full, FAULTS.readOnly].includes(faultOf(error)))
         hasWriteFailed = true;

@@ -1,6 +1,7 @@
 import compress from "@fastify/compress";
 import * as v from "valibot";
 
+import { MOST_BODY_BYTES } from "../../rules/api/limits.js";
 import { Refusal } from "../../rules/api/refusals.js";
 import { readRequest } from "../../rules/api/request.js";
 import { PathSchema, ROUTES } from "../../rules/api/routes.js";
@@ -17,6 +18,7 @@ import { blockRoutes } from "../safety/blockRoutes.js";
 import { reportRoutes } from "../safety/reportRoutes.js";
 import { syncRoutes } from "../sessions/syncRoutes.js";
 import { authenticate } from "./authenticate.js";
+import { parseJson } from "./parseJson.js";
 import { serverRoutes } from "./serverRoutes.js";
 
 const HANDLERS = {
@@ -34,21 +36,36 @@ const HANDLERS = {
   ...presenceRoutes,
   ...syncRoutes,
 };
+// These get a large body unparsed, and read it off the main thread.
+const TAKING_BYTES = ["POST /sessions/sync"];
 const SMALLEST_COMPRESSED_REPLY = 16 * 1024;
 
+function parseUnlessLarge(bytes, { routeOptions }) {
+  const isPassedOn =
+    bytes.length > MOST_BODY_BYTES && routeOptions.config.takesBytes;
+  return isPassedOn ? bytes : parseJson(bytes);
+}
+
+function refuseType() {
+  throw new Refusal("not_json");
+}
+
 function readJsonBodies(api) {
-  const parseJson = api.getDefaultJsonParser("error", "error");
   api.removeAllContentTypeParsers();
-  // Clients send an empty body under all sorts of types when a route takes nothing.
-  const orNothing = (parse) => (request, text, done) =>
-    text ? parse(request, text, done) : done(null);
-  const refuseType = (request, text, done) => done(new Refusal("not_json"));
-  api.addContentTypeParser(
-    "application/json",
-    { parseAs: "string" },
-    orNothing(parseJson),
-  );
-  api.addContentTypeParser("*", { parseAs: "string" }, orNothing(refuseType));
+  const parsers = { "application/json": parseUnlessLarge, "*": refuseType };
+  for (const [type, parse] of Object.entries(parsers)) {
+    // Clients send an empty body under all sorts of types when a route takes nothing.
+    api.addContentTypeParser(
+      type,
+      { parseAs: "buffer" },
+      async (request, bytes) =>
+        bytes.length > 0 ? parse(bytes, request) : undefined,
+    );
+  }
+}
+
+function readBody(schema, body) {
+  return Buffer.isBuffer(body) ? body : readRequest(schema, body ?? undefined);
 }
 
 function addRoute(api, services, name) {
@@ -58,6 +75,7 @@ function addRoute(api, services, name) {
     method,
     url,
     bodyLimit: mostBytes,
+    config: { takesBytes: TAKING_BYTES.includes(name) },
     // Before the body is read, so that a stranger can't make the server parse a large one.
     async onRequest(request, response) {
       response.header("Cache-Control", "no-store");
@@ -76,7 +94,7 @@ function addRoute(api, services, name) {
         address: request.ip,
         params: readRequest(PathSchema, request.params),
         query: query && readRequest(query, request.query),
-        body: body && readRequest(body, request.body ?? undefined),
+        body: body && readBody(body, request.body),
       });
       // A reply too long to check and write in one go comes as finished JSON.
       if (Buffer.isBuffer(result))

@@ -13,24 +13,31 @@ export function giveWay() {
   return inTurn(() => {});
 }
 
-// A session that was sent hasn't been checked yet, and may be anything.
-function weightOf(session) {
-  const lists = [session?.events, session?.trimmedBreaks].filter(Array.isArray);
-  return lists.reduce((sum, { length }) => sum + length, SESSION_OVERHEAD);
+function weightOf({ events, trimmedBreaks }) {
+  return SESSION_OVERHEAD + events.length + (trimmedBreaks?.length ?? 0);
 }
 
-/** Sessions in order, a slice at a time. A few make one slice, which doesn't wait. */
-export async function* inSlices(sessions) {
-  let slice = [];
-  let weight = 0;
+/** Sessions in order, as a list of slices. */
+export function slicesOf(sessions) {
+  const slices = [];
+  let weight = Infinity;
   for (const session of sessions) {
     if (weight >= EVENTS_A_SLICE) {
-      yield slice;
-      await giveWay();
-      [slice, weight] = [[], 0];
+      slices.push([]);
+      weight = 0;
     }
-    slice.push(session);
+    slices.at(-1).push(session);
     weight += weightOf(session);
   }
-  if (slice.length > 0) yield slice;
+  return slices;
+}
+
+/** Gives way between slices. A few sessions make one slice, which doesn't wait. */
+export async function* oneByOne(slices) {
+  let isFirst = true;
+  for (const slice of slices) {
+    if (!isFirst) await giveWay();
+    isFirst = false;
+    yield slice;
+  }
 }

@@ -1,8 +1,4 @@
-import {
-  cursorAt,
-  readUpload,
-  versionOfCursor,
-} from "../../rules/sessions/sessionSync.js";
+import { cursorAt, versionOfCursor } from "../../rules/sessions/sessionSync.js";
 import { mergeUpload, takePage } from "../../rules/sessions/syncAnswer.js";
 import { lockUser, updateUser } from "../accounts/users.js";
 import { findNextGap, storeGap } from "./gaps.js";
@@ -13,7 +9,7 @@ import {
   findSessions,
   storeSessions,
 } from "./sessions.js";
-import { giveWay, inSlices } from "./slices.js";
+import { giveWay, oneByOne } from "./slices.js";
 import { writeReply } from "./writeReply.js";
 
 // How long they are isn't known until they are read.
@@ -47,29 +43,22 @@ async function announceUpload({ db, user, live }, changed) {
 }
 
 // Each slice is stored by itself. After a failure the phone sends them all again, which changes nothing twice.
-async function upload(call) {
-  const { user, body, write } = call;
-  const [userId, now] = [user.id, call.now()];
-  const [merged, changed, rejected] = [[], [], []];
+async function upload(call, slices, { userId, now }) {
+  const { write } = call;
+  const [merged, changed, turnedAway] = [[], [], []];
   try {
-    for await (const slice of inSlices(body.sessions)) {
-      const { accepted, rejected: unreadable } = readUpload(slice, {
-        userId,
-        now,
-      });
-      rejected.push(...unreadable);
-      if (accepted.length === 0) continue;
+    for await (const accepted of oneByOne(slices)) {
       const stored = await write((trx) =>
         storeUpload(trx, userId, accepted, now),
       );
       merged.push(...stored.merged);
       changed.push(...stored.changed);
-      rejected.push(...stored.turnedAway);
+      turnedAway.push(...stored.turnedAway);
     }
   } finally {
     if (changed.length > 0) await announceUpload(call, changed);
   }
-  return { merged, rejected };
+  return { merged, turnedAway };
 }
 
 async function download(db, userId, { after, merged, limit }) {
@@ -97,15 +86,20 @@ async function download(db, userId, { after, merged, limit }) {
 }
 
 async function sync(call) {
-  const { db, user, body, now } = call;
-  const { merged, rejected } = await upload(call);
-  const after = versionOfCursor(user.id, body.cursor);
+  const { db, user, body, uploads, now } = call;
+  const uploader = { userId: user.id, now: now() };
+  const { slices, rejected, cursor, limit } = await uploads.read(
+    body,
+    uploader,
+  );
+  const { merged, turnedAway } = await upload(call, slices, uploader);
+  const after = versionOfCursor(user.id, cursor);
   return writeReply(user, {
     after,
     merged,
-    rejected,
+    rejected: [...rejected, ...turnedAway],
     nextGap: await findNextGap(db, user.id, after),
-    ...(await download(db, user.id, { after, merged, limit: body.limit })),
+    ...(await download(db, user.id, { after, merged, limit })),
     now: now(),
   });
 }

@@ -6,7 +6,7 @@ import {
   syncSummary,
   toDownload,
 } from "../../rules/sessions/syncAnswer.js";
-import { inSlices } from "./slices.js";
+import { oneByOne, slicesOf } from "./slices.js";
 
 const SessionsSchema = REPLIES.sync.entries.sessions;
 const SummarySchema = v.omit(REPLIES.sync, ["sessions"]);
@@ -19,7 +19,7 @@ function contentsOf(schema, value) {
 /** The JSON of `syncReply(account, answer)`, checked and written in slices. */
 export async function writeReply(account, answer) {
   const lists = [];
-  for await (const slice of inSlices(sessionsToSend(answer))) {
+  for await (const slice of oneByOne(slicesOf(sessionsToSend(answer)))) {
     const sent = slice.map((session) => toDownload(session, answer.now));
     const comma = lists.length > 0 ? "," : "";
     lists.push(Buffer.from(comma + contentsOf(SessionsSchema, sent)));

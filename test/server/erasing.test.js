@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
@@ -8,18 +10,20 @@ import { createStorage } from "./support/storage.js";
 import { startTestServer } from "./support/testServer.js";
 import { waitUntil } from "./support/waitUntil.js";
 
+// Read by another process, since closing a file here would drop the server's locks on it.
 function readable({ env }, words) {
   const files = readdirSync(env.DATA_DIR).map((name) =>
-    readFileSync(join(env.DATA_DIR, name)),
+    execFileSync("cat", [join(env.DATA_DIR, name)], { maxBuffer: Infinity }),
   );
   return words.filter((word) => files.some((file) => file.includes(word)));
 }
 
-async function onSqlite(t, storage) {
+async function onSqlite(t, { storage, rewriteEvery } = {}) {
   storage ??= await createStorage(null);
   const server = await startTestServer({
     at: "2027-01-12T12:00+09:00",
     storage,
+    rewriteEvery,
   });
   t.after(server.close);
   return server;
@@ -65,9 +69,8 @@ test("a deletion doesn't wait for a backup, and its words go once that is over",
   await waitUntil(() => readable(server.storage, words).length === 0);
 });
 
-test("the copies that split pages left go at the next start, and not at a command beside the server", async (t) => {
-  const server = await onSqlite(t);
-  const { camp } = await server.api.campOf(1);
+async function leaveCopies(server) {
+  const { camp, owner } = await server.api.campOf(1);
   const { leave } = await talker(server, camp, "fern");
   await server.storage.load(`pragma secure_delete = on;
     create table notes (words text unique);
@@ -75,6 +78,41 @@ test("the copies that split pages left go at the next start, and not at a comman
       insert into notes select (n * n * 7919 % 100003) || iif(n % 10, ' kept ', ' a secret ') || n from counted;
     delete from notes where words like '%a secret%'`);
   await leave();
+  return owner;
+}
+
+test("the copies that split pages left go while the server runs", async (t) => {
+  const server = await onSqlite(t, { rewriteEvery: 100 });
+  const owner = await leaveCopies(server);
+  await waitUntil(() => readable(server.storage, ["a secret"]).length === 0);
+  assert.deepEqual(readable(server.storage, ["kept"]), ["kept"]);
+  await owner.addLog();
+  assert.deepEqual(await server.sql("pragma integrity_check"), [
+    { integrity_check: "ok" },
+  ]);
+});
+
+test("a rewrite that takes long lets reads through, gives way to a write, and is tried again", async (t) => {
+  const server = await onSqlite(t, { rewriteEvery: 100 });
+  const member = await server.api.register();
+  const stalling = new Promise((resolve) => {
+    subscribe("child_process", function stall({ process: child }) {
+      unsubscribe("child_process", stall);
+      child.once("spawn", () => child.kill("SIGSTOP") && resolve(child));
+    });
+  });
+  await leaveCopies(server);
+  const rewriter = await stalling;
+  await member.ask("GET /me");
+  assert.equal(rewriter.signalCode, null);
+  await member.ask("PATCH /me", { bio: "Saved" });
+  assert.equal(rewriter.signalCode, "SIGKILL");
+  await waitUntil(() => readable(server.storage, ["a secret"]).length === 0);
+});
+
+test("any copies still there go at the next start, and not at a command beside the server", async (t) => {
+  const server = await onSqlite(t);
+  await leaveCopies(server);
   const { db } = await openDatabase({ dataDir: server.storage.env.DATA_DIR });
   await db.destroy();
   assert.deepEqual(readable(server.storage, ["a secret"]), ["a secret"]);
@@ -94,6 +132,6 @@ test("words deleted under the first release go with the upgrade", async (t) => {
   await storage.sql(`update firewood set comment = '${words[0].repeat(100)}'`);
   await storage.sql("delete from firewood");
   assert.deepEqual(readable(storage, words), words);
-  await onSqlite(t, storage);
+  await onSqlite(t, { storage });
   assert.deepEqual(readable(storage, words), []);
 });

@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
+import { statSync } from "node:fs";
 import { test } from "node:test";
 
 import { fullUpload } from "../../bench/server/fullUpload.js";
 import { MOST_EVENTS } from "../../rules/sessions/session.js";
+import { sqliteFile } from "../../server/database/sqlite.js";
+import { assertRefused } from "./support/api.js";
+import { createStorage } from "./support/storage.js";
 import { startTestServer } from "./support/testServer.js";
 
 const idsOf = (sessions) => sessions.map(({ id }) => id);
@@ -61,4 +65,33 @@ test("the longest sessions come down once each, and others are answered while th
     assert.equal(reply.remaining, sessions.length - downloaded.length);
   }
   assert.deepEqual(downloaded, idsOf(sessions));
+});
+
+test("a large body is refused as a small one is", async (t) => {
+  const { member } = await memberOn(t);
+  const refusalOf = (text) =>
+    assertRefused(member.send("POST /sessions/sync", text), 400, "invalid");
+  for (const text of [
+    "{",
+    "[]",
+    '{"__proto__":{"a":1}}',
+    '{"sessions":7}',
+    '{"cursor":"soon"}',
+  ])
+    assert.deepEqual(
+      await refusalOf(text.padEnd(100000)),
+      await refusalOf(text),
+    );
+});
+
+test("SQLite's log starts afresh while uploads go on", async (t) => {
+  const storage = await createStorage(null);
+  const server = await startTestServer({ storage });
+  t.after(server.close);
+  const member = await server.api.register();
+  for (let round = 0; round < 3; round++)
+    await member.sync(fullUpload(MOST_EVENTS));
+  const file = sqliteFile(storage.env.DATA_DIR);
+  const [{ log }] = await server.sql("pragma wal_checkpoint(noop)");
+  assert.ok(log * 4096 < statSync(file).size);
 });

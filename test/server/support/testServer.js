@@ -29,6 +29,7 @@ export async function startTestServer({
   webDir,
   storage,
   reviewEvery = 250,
+  rewriteEvery,
   patience,
 } = {}) {
   storage ??= await createStorage();
@@ -47,6 +48,7 @@ export async function startTestServer({
     running = await startServer(settings, {
       now: clock.now,
       reviewEvery,
+      rewriteEvery,
       passwordCost: 4,
       patience,
     });
