@@ -27,7 +27,7 @@ export default function CloseCamp({ camp, isReadOnly }) {
           icon="trash"
           label="Close camp"
           title={`Close ${camp.name}?`}
-          message="Its members return to their meadows, and its footprints are gone for good."
+          message="Its members return to their meadows, and it is gone for good. Each keeps their own lines in Your nights."
           isDangerous
           onConfirm={close}
           onClose={() => setIsAsking(false)}

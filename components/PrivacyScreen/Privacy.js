@@ -18,6 +18,7 @@ const SECTIONS = {
   ],
   Deleting: [
     "Delete account, in Settings, removes your account and all of its data from the server. Reports that you sent stay with the moderator, without your name. Camps that you created run on without an owner. Without the app, use the page /delete-account on the server.",
+    "When a camp closes, your own lines stay in Your nights, with its name and their sparks. No other member sees them any more.",
     "Erase local data removes everything from this phone.",
   ],
 };

@@ -59,7 +59,7 @@ export async function deleteAccount(call, userId) {
     const touchedIds = await findTouchedCampIds(trx, userId);
     const camps = await lockCamps(trx, touchedIds);
     await markDeleted(trx, userId);
-    await removeSome(trx, "users", userId);
+    await removeSome(trx, userId);
     for (const camp of camps) {
       const ownerId = camp.ownerId === userId ? null : camp.ownerId;
       await recountCamp(trx, { ...camp, ownerId }, now(), {

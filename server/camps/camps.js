@@ -1,6 +1,6 @@
 import { dateAt } from "../../rules/time/calendar.js";
 import { compileOnce } from "../database/compileOnce.js";
-import { removeSome } from "../database/leftovers.js";
+import { forgetClosedCamps } from "./closedCamps.js";
 import { indexCamp } from "./searchIndex.js";
 
 const HIDDEN_TEXT = { name: "Hidden camp", purpose: "", description: "" };
@@ -17,6 +17,15 @@ const readCamp = compileOnce((db, id) => selectCamps(db).where("id", "=", id));
 export async function findCamp(db, id) {
   const [camp] = await readCamp(db, id);
   return camp;
+}
+
+/** The camp in which a footprint was left, even if it has closed since. */
+export function findCampOfLog(db, { campId }) {
+  return db
+    .selectFrom("camps")
+    .selectAll()
+    .where("id", "=", campId)
+    .executeTakeFirst();
 }
 
 export function findCampByCode(db, inviteCode) {
@@ -69,16 +78,25 @@ export async function updateCamp(trx, camp, changes) {
   return changed;
 }
 
-/** Removes a locked camp for everyone at once. A long history follows in steps. */
+/** Closes a locked camp. All that stays is what its members' diaries need. */
 export async function removeCamp(trx, camp) {
   await updateCamp(trx, camp, {
     isDeleted: 1,
     isPublic: 0,
     ownerId: null,
+    purpose: "",
+    description: "",
+    searchText: "",
+    memberCount: 0,
     fireEndsAt: 0,
   });
-  await trx.deleteFrom("memberships").where("campId", "=", camp.id).execute();
-  await removeSome(trx, "camps", camp.id);
+  await trx
+    .deleteFrom("memberships")
+    .where("campId", "=", camp.id)
+    .where("status", "=", "active")
+    .execute();
+  await trx.deleteFrom("fires").where("campId", "=", camp.id).execute();
+  await forgetClosedCamps(trx, [camp.id]);
 }
 
 /** A camp's fire at an instant. The stored one only lasts until the camp's midnight. */

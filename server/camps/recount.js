@@ -11,7 +11,7 @@ import { selectMemberships } from "./memberships.js";
 
 const MOST_RECOUNTS_AT_ONCE = 500;
 
-function countMembersWithLog(trx, campId, date) {
+export function countMembersWithLog(trx, campId, date) {
   const logged = trx
     .selectFrom("firewood")
     .innerJoin("users", "users.id", "firewood.userId")
@@ -61,7 +61,10 @@ export async function recountCamp(
 export async function findCampIdsToRecount(db, now) {
   const ids = db.selectFrom("camps").select("id");
   // Literals, so that the partial indexes apply.
-  const marked = await ids.where("needsRecount", "=", sql.lit(1)).execute();
+  const marked = await ids
+    .where("needsRecount", "=", sql.lit(1))
+    .where("isDeleted", "=", 0)
+    .execute();
   const burntOut = await ids
     .where("fireEndsAt", ">", sql.lit(0))
     .where("fireEndsAt", "<=", now)

@@ -1,10 +1,11 @@
 // Removing years of rows in one transaction would hold everyone else up. So an account
-// or a camp is marked as deleted, which hides it and all that is its own, and is then
-// removed in steps. The mark is the only record of the work, so any server can go on with it.
+// is marked as deleted, which hides it and all that is its own, and is then removed in
+// steps. The mark is the only record of the work, so any server can go on with it.
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { sql } from "kysely";
 
+import { forgetClosedCamps } from "../camps/closedCamps.js";
 import { eraseDeleted } from "./erasing.js";
 
 const ROWS_A_STEP = 100;
@@ -25,11 +26,11 @@ const rowsOf = (table, key, ownerColumn) => (trx, id, most) => {
 };
 
 // Their sparks go first, since each footprint would take up to a campful along.
-const footprintsOf = (ownerColumn) => async (trx, id, most) => {
+async function removeFootprints(trx, id, most) {
   const rows = await trx
     .selectFrom("firewood")
-    .select("id")
-    .where(ownerColumn, "=", id)
+    .select(["id", "campId"])
+    .where("userId", "=", id)
     .limit(most)
     .execute();
   const ids = rows.map((row) => row.id);
@@ -45,64 +46,57 @@ const footprintsOf = (ownerColumn) => async (trx, id, most) => {
   if (sparkCount === most) return most;
   const bare = ids.slice(0, most - sparkCount);
   await trx.deleteFrom("firewood").where("id", "in", bare).execute();
+  await forgetClosedCamps(trx, [...new Set(rows.map((row) => row.campId))]);
   return sparkCount + bare.length;
-};
+}
 
 // What there can be much of. The foreign keys take the rest along with the last row.
-const LARGE_PARTS = {
-  users: [
-    footprintsOf("userId"),
-    rowsOf("sparks", ["id"], "senderId"),
-    rowsOf("sessions", ["userId", "version"], "userId"),
-  ],
-  camps: [
-    footprintsOf("campId"),
-    rowsOf("fires", ["campId", "date"], "campId"),
-  ],
-};
+const LARGE_PARTS = [
+  removeFootprints,
+  rowsOf("sparks", ["id"], "senderId"),
+  rowsOf("sessions", ["userId", "version"], "userId"),
+];
 
-/** Takes a step in removing a deleted row of "users" or "camps", and says whether it is all gone. */
-export async function removeSome(trx, table, id) {
+/** Takes a step in removing a deleted account, and says whether it is all gone. */
+export async function removeSome(trx, id) {
   // Servers that remove the same row take turns.
   await trx
-    .selectFrom(table)
+    .selectFrom("users")
     .select("id")
     .where("id", "=", id)
     .forNoKeyUpdate()
     .execute();
   let room = ROWS_A_STEP;
-  for (const removePart of LARGE_PARTS[table]) {
+  for (const removePart of LARGE_PARTS) {
     room -= await removePart(trx, id, room);
     if (room === 0) return false;
   }
-  await trx.deleteFrom(table).where("id", "=", id).execute();
+  await trx.deleteFrom("users").where("id", "=", id).execute();
   return true;
 }
 
-function findDeleted(db, table) {
+function findDeleted(db) {
   // A literal, so that the partial index applies.
   return db
-    .selectFrom(table)
+    .selectFrom("users")
     .select("id")
     .where("isDeleted", "=", sql.lit(1))
     .execute();
 }
 
 // Resting as long as a step took lets a queue drain, however slow the disk is.
-async function removeInSteps({ write }, table, id, signal) {
+async function removeInSteps({ write }, id, signal) {
   while (!signal.aborted) {
     const startedAt = performance.now();
-    if (await write((trx) => removeSome(trx, table, id))) return;
+    if (await write((trx) => removeSome(trx, id))) return;
     await sleep(performance.now() - startedAt);
   }
 }
 
-/** Removes what is left of deleted accounts and camps, until the signal aborts. */
+/** Removes what is left of deleted accounts, until the signal aborts. */
 export async function removeLeftovers(services, signal) {
-  for (const table of Object.keys(LARGE_PARTS)) {
-    for (const { id } of await findDeleted(services.db, table)) {
-      await removeInSteps(services, table, id, signal);
-      await eraseDeleted(services);
-    }
+  for (const { id } of await findDeleted(services.db)) {
+    await removeInSteps(services, id, signal);
+    await eraseDeleted(services);
   }
 }

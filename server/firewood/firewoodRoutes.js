@@ -10,8 +10,8 @@ import { toIsoTime } from "../../rules/time/units.js";
 import { lockUser, publicName, updateUser } from "../accounts/users.js";
 import {
   describeFire,
-  findCamp,
   findCampOf,
+  findCampOfLog,
   lockCamp,
   updateCamp,
 } from "../camps/camps.js";
@@ -100,7 +100,7 @@ async function addFirewood({ user: { id: userId }, body, write, live, now }) {
     const user = await lockUser(trx, userId);
     const earlier = await findOwnFootprint(trx, userId, "requestId", body.id);
     const log = earlier
-      ? { footprint: earlier, camp: await findCamp(trx, earlier.campId) }
+      ? { footprint: earlier, camp: await findCampOfLog(trx, earlier) }
       : await storeLog(trx, user, body, now);
     return { ...log, footprint: { ...log.footprint, scarf: user.scarf } };
   });

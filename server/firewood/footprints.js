@@ -8,7 +8,7 @@ import { publicCampName } from "../camps/camps.js";
 import { selectMemberships } from "../camps/memberships.js";
 import { compileOnce } from "../database/compileOnce.js";
 import { selectBlocks } from "../safety/blocks.js";
-import { isInStandingCamp, isSparkedBy, listSparksOn } from "./sparks.js";
+import { isSparkedBy, listSparksOn } from "./sparks.js";
 
 // Members come and go, so one day can hold more footprints than the camp has seats.
 const MOST_FOOTPRINTS_A_DAY = 1000;
@@ -110,7 +110,6 @@ export async function listOwnFootprints(db, userId, cursor) {
     .selectAll("firewood")
     .select(["camps.name", "scarf", "camps.isHidden as isCampHidden"])
     .where("userId", "=", userId)
-    .where("camps.isDeleted", "=", 0)
     .orderBy("date", "desc")
     .limit(OWN_FOOTPRINTS_PER_PAGE + 1);
   const page = pageOfOwnFootprints(
@@ -136,7 +135,6 @@ export async function findOwnFootprint(db, userId, column, value) {
     .innerJoin("users", "users.id", "userId")
     .selectAll("firewood")
     .select("scarf")
-    .where(isInStandingCamp)
     .where("userId", "=", userId)
     .where(column, "=", value)
     .executeTakeFirst();

@@ -4,7 +4,7 @@ import { SPARKS_AT_ONCE } from "../../rules/firewood/sparks.js";
 import { publicName } from "../accounts/users.js";
 import { compileOnce } from "../database/compileOnce.js";
 
-/** For a query of firewood: leaves out what is waiting to be removed with its camp. */
+/** For a query of firewood: leaves out a closed camp's, which only its author sees. */
 export function isInStandingCamp(eb) {
   const isDeleted = eb
     .selectFrom("camps")
@@ -67,7 +67,6 @@ function selectReceived(db) {
     .innerJoin("users", "users.id", "senderId")
     .select(["footprintId", "senderId as userId"])
     .select(["users.displayName", "users.animal", "scarf", "isNameHidden"])
-    .where(isInStandingCamp)
     .where("isTakenBack", "=", 0)
     .where("isHidden", "=", 0)
     .where("isSuspended", "=", 0)

@@ -13,7 +13,7 @@ import { addDays } from "../../rules/time/calendar.js";
 import { withOwnSpark } from "./sparkRoutes.js";
 import {
   addFootprint,
-  findCamp,
+  findCampOfLog,
   fireOf,
   getAccount,
   names,
@@ -81,7 +81,7 @@ function addFirewood(call) {
       ({ userId, requestId }) =>
         userId === account.id && requestId && requestId === body.id,
     ) ?? addLog(call);
-  const camp = findCamp(tables, footprint.campId);
+  const camp = findCampOfLog(tables, footprint);
   return { footprint, ...fireOf(tables, camp, now) };
 }
 

@@ -4,7 +4,13 @@ import { requireMayReport } from "../../rules/safety/reports.js";
 import { requireSomeoneElse } from "../../rules/safety/targets.js";
 import { dateAt } from "../../rules/time/calendar.js";
 import { toIsoTime } from "../../rules/time/units.js";
-import { findCamp, getAccount, names, nextId } from "./tables.js";
+import {
+  findCamp,
+  findFootprint,
+  getAccount,
+  names,
+  nextId,
+} from "./tables.js";
 
 function listBlocks({ tables, account }) {
   return {
@@ -42,7 +48,7 @@ function findReportedMember(tables, { targetType, targetId }) {
     if (!findCamp(tables, targetId)) throw new Refusal("camp_not_found");
     return null;
   }
-  const footprint = tables.footprints.find(({ id }) => id === targetId);
+  const footprint = findFootprint(tables, targetId);
   if (!footprint) throw new Refusal("footprint_not_found");
   return footprint.userId;
 }

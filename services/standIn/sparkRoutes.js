@@ -5,7 +5,13 @@ import {
   SPARKS_AT_ONCE,
 } from "../../rules/firewood/sparks.js";
 import { toIsoTime } from "../../rules/time/units.js";
-import { findCamp, getAccount, names, standingIn } from "./tables.js";
+import {
+  findCampOfLog,
+  findFootprint,
+  getAccount,
+  names,
+  standingIn,
+} from "./tables.js";
 
 const sparksOn = (footprint) => footprint.sparks ?? [];
 
@@ -13,8 +19,8 @@ function areParted(one, other) {
   return names(one.blocks, other.id) || names(other.blocks, one.id);
 }
 
-function isBannedFrom(tables, { campId }, userId) {
-  return names(findCamp(tables, campId).bans, userId);
+function isBannedFrom(tables, footprint, userId) {
+  return names(findCampOfLog(tables, footprint).bans, userId);
 }
 
 function ownFootprints({ tables, account }) {
@@ -74,9 +80,8 @@ export function untoldSparks(call) {
 
 function changeSpark(call, isTakenBack) {
   const { tables, account, params, now } = call;
-  const footprint = tables.footprints.find(
-    (log) => log.id === params.id && !isBannedFrom(tables, log, log.userId),
-  );
+  const log = findFootprint(tables, params.id);
+  const footprint = log && !isBannedFrom(tables, log, log.userId) ? log : null;
   requireMaySpark({ ...standingIn(call, footprint?.campId), footprint });
   const spark = findSpark(footprint, account.id);
   if (spark) spark.isTakenBack = isTakenBack;
@@ -98,7 +103,7 @@ function readOwnFootprints(call) {
   const footprints = page.footprints.map((footprint) => ({
     ...footprint,
     scarf: call.account.scarf,
-    campName: findCamp(call.tables, footprint.campId).name,
+    campName: findCampOfLog(call.tables, footprint).name,
     sparks: receivedOn(call, footprint),
   }));
   return { ...page, footprints };

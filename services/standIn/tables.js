@@ -112,14 +112,31 @@ export function names(list, id) {
   return list.some(({ userId }) => userId === id);
 }
 
-/** Removes the camps that `shouldGo`, with their footprints, and sends their members home. */
+/** The camp in which a footprint was left, even if it has closed since. */
+export function findCampOfLog(tables, { campId }) {
+  return (
+    findCamp(tables, campId) ??
+    tables.closedCamps.find(({ id }) => id === campId)
+  );
+}
+
+/** Closes the camps that `shouldGo`, and sends their members home. Their diaries keep their footprints. */
 export function removeCamps(tables, shouldGo) {
+  tables.closedCamps = [
+    ...(tables.closedCamps ?? []),
+    ...tables.camps.filter(shouldGo),
+  ].filter(({ id }) => tables.footprints.some(({ campId }) => campId === id));
   tables.camps = tables.camps.filter((camp) => !shouldGo(camp));
-  const isLeft = ({ campId }) => Boolean(findCamp(tables, campId));
-  tables.footprints = tables.footprints.filter(isLeft);
   for (const account of tables.accounts) {
-    if (!isLeft(account)) account.campId = null;
+    if (!findCamp(tables, account.campId)) account.campId = null;
   }
+}
+
+/** The footprint with this id, unless its camp has closed. */
+export function findFootprint(tables, id) {
+  return tables.footprints.find(
+    (log) => log.id === id && findCamp(tables, log.campId),
+  );
 }
 
 /** Puts an account in a camp, or in none. An ownerless camp ends with its last member. */

@@ -109,17 +109,24 @@ test("a large account is gone at once, and its rows follow even if the server st
   });
 });
 
-test("an old camp is gone at once, and its rows follow even if the server stops", async (t) => {
-  const { camp, owner, friend, oldLog, counts, finishOnAnotherServer } =
+test("a closed camp is gone at once but for its diaries, and its name goes with the last of them", async (t) => {
+  const { server, camp, owner, friend, oldLog, counts, finishOnAnotherServer } =
     await oldCamp(t);
+  await owner.ask(`PATCH /camps/${camp.id}`, {
+    purpose: "ferns",
+    description: "ferns",
+  });
   await owner.ask(`DELETE /camps/${camp.id}`);
-  assert.equal((await counts()).camps, 1, "the work is only begun");
+  assert.doesNotMatch(
+    JSON.stringify(await server.sql("select * from camps")),
+    /ferns/,
+  );
 
   const { camp: home, ownedCamps } = await owner.ask("GET /me");
   assert.deepEqual([home, ownedCamps], [null, []]);
   assert.deepEqual((await friend.ask("GET /camps")).camps, []);
-  assert.deepEqual((await friend.ask("GET /me/footprints")).footprints, []);
-  assert.deepEqual(await friend.ask("GET /me/sparks"), { sparks: [] });
+  const { footprints } = await friend.ask("GET /me/footprints");
+  assert.equal(footprints[0].campName, camp.name);
   const { inviteCode } = camp;
   assert.deepEqual(
     [
@@ -138,11 +145,12 @@ test("an old camp is gone at once, and its rows follow even if the server stops"
     ],
   );
 
-  await finishOnAnotherServer(({ camps }) => camps === 0);
+  for (const member of [owner, friend]) await member.ask("DELETE /me");
+  await finishOnAnotherServer(({ users }) => users === 0);
   assert.deepEqual(await counts(), {
-    users: 2,
+    users: 0,
     camps: 0,
-    sessions: 2 * SESSIONS,
+    sessions: 0,
     firewood: 0,
     sparks: 0,
   });

@@ -198,6 +198,44 @@ export const CASES = {
     });
   },
 
+  async "keeps a closed camp's lines for their authors alone"({ campOf }) {
+    const {
+      id,
+      owner,
+      members: [author, banned],
+    } = await campOf(3);
+    const sent = { id: "first-try", comment: "Awful day but did it" };
+    await author.focusFor(61);
+    const { footprint: log } = await author.ask("POST /firewood", sent);
+    for (const sender of [owner, banned]) await sender.ask(SEND, log);
+    await owner.ask("POST /camps/:id/ban", { id, userId: banned.id });
+    const diary = await author.ask("GET /me/footprints");
+    await owner.ask("DELETE /camps/:id", { id });
+
+    assert.deepEqual(await author.ask("GET /me/footprints"), diary);
+    assert.deepEqual(await sendersKnownTo(author), [[owner.id], [owner.id]]);
+    const again = await author.ask("POST /firewood", sent);
+    assert.deepEqual([again.footprint, again.fireLevel], [log, 0]);
+    await owner.isRefused("camp_not_found", "GET /camps/:id/footprints", {
+      id,
+    });
+    await owner.isRefused("footprint_not_found", SEND, log);
+    await owner.isRefused("footprint_not_found", "POST /reports", {
+      targetType: "firewood",
+      targetId: log.id,
+      reason: "spam",
+    });
+  },
+
+  async "keeps the lines of the last to leave an ownerless camp"({ campOf }) {
+    const { id, owner, author } = await campWithLog(campOf, 2);
+    const diary = await author.ask("GET /me/footprints");
+    await owner.ask("DELETE /me");
+    await author.ask("POST /camps/:id/leave", { id });
+    await author.isRefused("camp_not_found", "POST /camps/:id/join", { id });
+    assert.deepEqual(await author.ask("GET /me/footprints"), diary);
+  },
+
   async "gives last night with today, when asked"({ campOf, clock }) {
     const { id, owner, log } = await campWithLog(campOf, 2);
     const query = { include: "lastNight" };
