@@ -14,6 +14,7 @@ import { OWN_PAGES } from "./screens/ownPages";
 import { SHEETS } from "./screens/sheets";
 import { goOnline } from "./stores/managers/goOnline";
 import { followGrowth } from "./stores/managers/growth";
+import { followLinks } from "./stores/managers/links";
 import { followRewards } from "./stores/managers/rewards";
 import { followUpgrades } from "./stores/managers/upgrade";
 
@@ -35,6 +36,7 @@ export function OverScene() {
   useEffect(() => followUpgrades(), []);
   useEffect(() => followRewards(), []);
   useEffect(() => followGrowth(), []);
+  useEffect(() => followLinks(), []);
   useDesk();
   return <Overlays pages={PAGES} sheets={SHEETS} />;
 }

@@ -4,9 +4,9 @@ import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/spacing";
 import { useFreshMember } from "../../hooks/shared/useFreshMember";
+import { useKnownCamp } from "../../hooks/shared/useKnownCamp";
 import { useLiveCamp } from "../../hooks/shared/useLiveCamp";
 import { useServerData } from "../../hooks/shared/useServerData";
-import { useAccountStore } from "../../stores/account/accountStore";
 import { useMemberStore } from "../../stores/account/memberStore";
 import { selectHasActiveRight } from "../../stores/account/ownerRights";
 import {
@@ -125,13 +125,9 @@ function OwnedCamp({ camp }) {
 }
 
 export default function CampSettings({ campId }) {
-  const owned = useMemberStore(({ ownedCamps }) =>
-    ownedCamps.find(({ id }) => id === campId),
-  );
-  // After a launch offline, only the camp that the member is in is known.
-  const current = useAccountStore(({ camp }) => camp?.id === campId && camp);
+  const camp = useKnownCamp(campId);
   useFreshMember();
-  if (owned || current) return <OwnedCamp camp={owned || current} />;
+  if (camp) return <OwnedCamp camp={camp} />;
   return (
     <EmptyState
       icon="bonfire"

@@ -12,6 +12,7 @@ import GlyphButton from "../../ui/GlyphButton";
 import Problem from "../../ui/Problem";
 import Words from "../../ui/Words";
 import FirePicture from "../shared/pictures/FirePicture";
+import ShareCampButton from "../shared/ShareCampButton";
 
 const FIRE_SIZE = 48;
 const MOST_LINES = 4;
@@ -97,6 +98,7 @@ export default function CampCard({ camp: listed, joining, onLeave, onReport }) {
         )}
       </View>
       {isTarget && <Problem>{joining.problem}</Problem>}
+      <ShareCampButton camp={camp} />
     </CardRow>
   );
 }

@@ -1,22 +1,52 @@
 import { useForm } from "../../hooks/shared/useForm";
 import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
-import { InviteSchema } from "../../rules/camps/camp";
-import { useAccountStore } from "../../stores/account/accountStore";
+import { formatInviteCode, InviteSchema } from "../../rules/camps/camp";
+import { serverNamedIn } from "../../rules/camps/invitation";
+import {
+  currentAccountId,
+  useAccountStore,
+} from "../../stores/account/accountStore";
 import { joinByInvite } from "../../stores/camps/camps";
+import {
+  describeOtherServer,
+  lookUpInvite,
+} from "../../stores/camps/invitations";
+import { openPage } from "../../stores/navigation/navigationStore";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import Problem from "../../ui/Problem";
 import TextField from "../../ui/TextField";
+
+function requireOwnServer(typed, inviteCode) {
+  const otherServer = describeOtherServer(serverNamedIn(typed));
+  if (otherServer) {
+    throw new Error(
+      `${otherServer} If both are the same server, enter only ${formatInviteCode(inviteCode)}.`,
+    );
+  }
+}
 
 export default function InviteDialog({ onClose }) {
   const returnToScene = useReturnToScene();
   const currentName = useAccountStore(({ camp }) => camp?.name);
   const form = useForm({ inviteCode: "" });
 
+  async function join(invite) {
+    await joinByInvite(invite);
+    onClose();
+    returnToScene();
+  }
+
+  // A newcomer sees the camp before being asked for an account.
+  async function showCamp(invite) {
+    await lookUpInvite(invite.inviteCode);
+    onClose();
+    openPage("Invitation", invite);
+  }
+
   function submit() {
     form.submit(InviteSchema, async (invite) => {
-      await joinByInvite(invite);
-      onClose();
-      returnToScene();
+      requireOwnServer(form.values.inviteCode, invite.inviteCode);
+      await (currentAccountId() ? join(invite) : showCamp(invite));
     });
   }
 
@@ -28,7 +58,7 @@ export default function InviteDialog({ onClose }) {
       message={
         currentName
           ? `You will leave ${currentName}.`
-          : "A camp’s owner can give you its code."
+          : "Type the code that you were given, or paste its link."
       }
       isBusy={form.isBusy}
       onConfirm={submit}

@@ -48,6 +48,8 @@ export async function writeServiceWorker(folder) {
     globPatterns: ["**/*.{js,html,css,png,ttf,ico,wav}", "seasons.json"],
     // The default leaves out node_modules, which is where Expo puts the fonts.
     globIgnores: [`**/{${SEASONS}}-*.png`, "**/ambience/**"],
+    navigateFallback: "/index.html",
+    navigateFallbackAllowlist: [/^\/join\//],
     runtimeCaching: [
       {
         urlPattern: new RegExp(`/(${SEASONS.join("|")})-[^/]+\\.png$`),

@@ -1,6 +1,6 @@
 import { createPerAccountStore } from "./perAccountStores";
 
-/** A word about the account for the Scene to show: { message, asksForSignIn? }. */
+/** A word about the account for the Scene to show: { message, asksForSignIn?, newCampId? }. */
 export const useNoticeStore = createPerAccountStore(() => ({
   notice: null,
   isSuspended: false,

@@ -2,7 +2,7 @@
 import { newId } from "../../device/ids";
 import { useAccountStore } from "../account/accountStore";
 import { refreshMember, setCamp, useMemberStore } from "../account/memberStore";
-import { dismissNotice } from "../account/noticeStore";
+import { dismissNotice, showNotice } from "../account/noticeStore";
 import { callApi } from "../api/callApi";
 import { ignoreApiError } from "../api/ignoreApiError";
 import { readClock } from "../timer/clockStore";
@@ -76,6 +76,7 @@ async function createCamp(id, fields) {
   enter(camp);
   // The form may have been edited since a try whose reply was lost.
   if (changesTo(camp, fields).length > 0) await editCamp(camp, fields);
+  showNotice({ message: "Your camp is ready.", newCampId: camp.id });
 }
 
 /** Sends only what differs, so text that a moderator has masked isn't saved over the real one. */

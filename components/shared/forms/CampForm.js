@@ -8,6 +8,7 @@ import {
   CampFieldsSchema,
   CAP_LIMITS,
   DESCRIPTION_LIMITS,
+  isTurningPrivate,
   PURPOSE_LIMITS,
 } from "../../../rules/camps/camp";
 import { readTypedNumber } from "../../../rules/input/fields";
@@ -27,6 +28,14 @@ const TypedCampSchema = v.object({
     CampFieldsSchema.entries.memberCap,
   ),
 });
+
+function describeAccess(values, camp) {
+  if (values.isPublic) return "Anyone can find it in search and join.";
+  const rule = "Private: out of search, and joined by invitation.";
+  return camp.id && isTurningPrivate(values, camp)
+    ? `${rule} Saving replaces its code, so links shared so far stop working.`
+    : rule;
+}
 
 /** A camp's settings, with a button named `label` that hands them to `onSubmit`. */
 export default function CampForm({ camp, label, isReadOnly, onSubmit }) {
@@ -70,11 +79,7 @@ export default function CampForm({ camp, label, isReadOnly, onSubmit }) {
       />
       <SwitchRow
         label="Public"
-        detail={
-          form.values.isPublic
-            ? "Anyone can find it in search and join."
-            : "Private: out of search, and joined by invite code."
-        }
+        detail={describeAccess(form.values, camp)}
         value={form.values.isPublic}
         isDisabled={readOnly}
         onChange={(isPublic) => form.change("isPublic", isPublic)}

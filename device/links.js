@@ -1,0 +1,34 @@
+import { Linking } from "react-native";
+
+import { isOldAppLink } from "../rules/camps/invitation";
+
+/** Whether a link can be handed on to the phone app. This is that app. */
+export const CAN_OPEN_PHONE_APP = false;
+
+let lastOpeningLink = null;
+
+// Android keeps the link that began an activity, and gives it again whenever the
+// activity is made anew: after a change of font size, or days later from Recents.
+function isRepeat(link) {
+  const wasHeard = link === lastOpeningLink;
+  lastOpeningLink = link;
+  return wasHeard || isOldAppLink(link, Date.now());
+}
+
+/** Calls `listener(link)` with the link that opened the app, and each later one. Returns a function that stops it. */
+export function onLink(listener) {
+  Linking.getInitialURL().then(
+    (link) => link && !isRepeat(link) && listener(link),
+    console.warn,
+  );
+  const subscription = Linking.addEventListener("url", ({ url }) =>
+    listener(url),
+  );
+  return () => subscription.remove();
+}
+
+/** Keeps the link from opening again. Only a browser has one to drop. */
+export function forgetLink() {}
+
+/** Opens a link in the app that it belongs to. Only a browser has cause to. */
+export function openInPhoneApp() {}

@@ -1,0 +1,56 @@
+// Giving and reading invitations. Joining by one is in camps.js.
+import { openInPhoneApp } from "../../device/links";
+import { SERVER_ADDRESS } from "../../device/network";
+import { copyText, shareText } from "../../device/shareText";
+import {
+  appLink,
+  hostOf,
+  invitationTo,
+  inviteLink,
+  isOtherServer,
+} from "../../rules/camps/invitation";
+import { callApi } from "../api/callApi";
+
+export { CAN_OPEN_PHONE_APP } from "../../device/links";
+export { HAS_SHARE_SHEET } from "../../device/shareText";
+
+const server = SERVER_ADDRESS;
+
+/** A camp's present `inviteCode` and its `link`, which a phone's demo lacks. */
+export async function fetchInvitation(id) {
+  const { inviteCode } = await callApi("GET /camps/:id/invite-code", {
+    params: { id },
+  });
+  return { inviteCode, link: server && inviteLink({ server, inviteCode }) };
+}
+
+/** The camp that a code invites to. */
+export function lookUpInvite(code) {
+  return callApi("GET /invites/:code", { params: { code } });
+}
+
+/** Why an invitation that names this server can't be used here, or null if it can. */
+export function describeOtherServer(named) {
+  if (!isOtherServer(named, server)) return null;
+  const own = server ? `uses ${hostOf(server)}` : "has no server";
+  return `This invitation is for ${hostOf(named) ?? "another server"}, and this app ${own}. Open its link in a browser to join there.`;
+}
+
+/** Puts a link on the clipboard, or throws words fit to show. */
+export async function copyLink(link) {
+  if (!(await copyText(link).catch(console.warn)))
+    throw new Error(
+      "The link couldn’t be copied. Select it to copy it yourself.",
+    );
+}
+
+/** Opens the share sheet with an invitation, or throws words fit to show. */
+export async function sendInvitation({ name, inviteCode }) {
+  await shareText(invitationTo({ name, inviteCode, server })).catch(() => {
+    throw new Error("The share sheet didn’t open. Copy the link instead.");
+  });
+}
+
+export function handToPhoneApp(inviteCode) {
+  openInPhoneApp(appLink({ server, inviteCode }, Date.now()));
+}
