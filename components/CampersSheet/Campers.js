@@ -14,6 +14,7 @@ import SheetList from "../../ui/SheetList";
 import { ACTIVITIES } from "../../utils/describeCamp";
 import { formatHoursAndMinutes } from "../../utils/format";
 import PortraitTile from "../shared/pictures/PortraitTile";
+import ShareCampButton from "../shared/ShareCampButton";
 
 const PORTRAIT_SIZE = 48;
 
@@ -107,7 +108,14 @@ export default function Campers() {
           item.isVacant ? <VacantRow /> : <CamperRow member={item} />
         }
         ListEmptyComponent={NoMatch}
-        ListFooterComponent={!isSearching && rows.length === 1 ? Alone : null}
+        ListFooterComponent={
+          isSearching ? null : (
+            <>
+              {rows.length === 1 && <Alone />}
+              <ShareCampButton style={styles.share} />
+            </>
+          )
+        }
       />
     </>
   );
@@ -115,5 +123,6 @@ export default function Campers() {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.tight },
+  share: { marginTop: SPACING.small },
   noPortrait: { height: PORTRAIT_SIZE, width: PORTRAIT_SIZE },
 });

@@ -59,7 +59,9 @@ export function appLink({ server, inviteCode }, now) {
 /** The message for the share sheet. Without a `server` it has no link. */
 export function invitationTo({ name, inviteCode, server }) {
   const words = `Join ${name} in Focus Camp with the invite code ${formatInviteCode(inviteCode)}`;
-  return server ? `${words}\n${inviteLink({ server, inviteCode })}` : words;
+  return server
+    ? `${words}, or at ${inviteLink({ server, inviteCode })}`
+    : words;
 }
 
 function parseUrl(text) {

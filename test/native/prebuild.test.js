@@ -13,6 +13,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, before, test } from "node:test";
 
+import { APP_SCHEME } from "../../rules/camps/invitation.js";
 import { prebuild } from "../../scripts/support/prebuild.js";
 import { ROOT } from "../../scripts/support/run.js";
 
@@ -64,6 +65,26 @@ test("iOS starts React Native from a scene", () => {
   const delegate = read("ios/FocusCamp/AppDelegate.swift");
   assert.match(delegate, /ExpoReactNativeFactoryProvider/);
   assert.doesNotMatch(delegate, /startReactNative/);
+});
+
+test("an app link opens the one running app, and reaches React Native's Linking", () => {
+  const manifest = read("android/app/src/main/AndroidManifest.xml");
+  const [activity] = manifest.match(
+    /<activity [^>]*MainActivity.*?<\/activity>/s,
+  );
+  assert.match(activity, /launchMode="singleTask"/);
+  assert.match(
+    activity,
+    new RegExp(`BROWSABLE"/>\\s*<data android:scheme="${APP_SCHEME}"`),
+  );
+  assert.match(
+    read("ios/FocusCamp/Info.plist"),
+    new RegExp(`CFBundleURLSchemes</key>\\s*<array>\\s*<string>${APP_SCHEME}<`),
+  );
+  assert.match(
+    read("ios/FocusCamp/AppDelegate.swift"),
+    /RCTLinkingManager\.application\(app, open: url/,
+  );
 });
 
 test("phones stay upright, and tablets may turn", () => {
