@@ -16,10 +16,6 @@ export default function WaysIn() {
   const isSignedIn = useAccountStore(({ accountId }) => accountId !== null);
   const [isInviteOpen, setIsInviteOpen] = useState(false);
 
-  function askForCode() {
-    whenSignedIn("use an invite code", () => setIsInviteOpen(true));
-  }
-
   function findOwnCamp() {
     whenSignedIn(
       "bring your camp and records here",
@@ -34,7 +30,7 @@ export default function WaysIn() {
     <Stack gap="tight">
       <ButtonRow>
         <CreateCampButton />
-        <Button label="Use a code" onPress={askForCode} />
+        <Button label="Use a code" onPress={() => setIsInviteOpen(true)} />
       </ButtonRow>
       {!isSignedIn && (
         <Button

@@ -9,15 +9,16 @@ import { useWhenSignedIn } from "../shared/useWhenSignedIn";
 /**
  * Joining a camp, through Sign in if need be. `switching` is set while a
  * SwitchCampDialog should ask, and `isBusy` and `problem` are about `campId`.
+ * `enter(camp)` makes the request.
  */
-export function useJoining() {
+export function useJoining(enter = ({ id }) => joinCamp(id)) {
   const whenSignedIn = useWhenSignedIn();
   const returnToScene = useReturnToScene();
   const [campId, setCampId] = useState(null);
   const [switching, setSwitching] = useState(null);
   const request = useRequest(async (camp) => {
     setCampId(camp.id);
-    await joinCamp(camp.id);
+    await enter(camp);
     returnToScene();
   });
 

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 
 import { invitationTo, readOpenedLink } from "../../rules/camps/invitation.js";
+import { startTestServer } from "../server/support/testServer.js";
 import { assertAccessible } from "./support/access.js";
 import {
   loseNextReply,
@@ -11,7 +12,6 @@ import {
 } from "./support/camps.js";
 import { signedInAs } from "./support/member.js";
 import { withPhones } from "./support/suite.js";
-import { startTestServer } from "../server/support/testServer.js";
 
 const open = withPhones();
 let server;
