@@ -55,12 +55,15 @@ export function leftOutLines({ leftOut }) {
 
 /** The sessions, their focus, their dates and their subjects. */
 export function foundLines({ count, focusTime, dates, subjectCount }) {
+  const focus = formatHoursAndMinutes(wholeMinutes(focusTime));
   return [
-    `${formatCount(count, "session")}, ${formatHoursAndMinutes(wholeMinutes(focusTime))}`,
+    formatCount(count, "session"),
+    subjectCount > 0
+      ? `${focus}, ${formatCount(subjectCount, "subject")}`
+      : focus,
     [...new Set(dates)]
       .map((date) => formatDate(date, "dateWithYear"))
       .join(" – "),
-    subjectCount > 0 && formatCount(subjectCount, "subject"),
   ];
 }
 

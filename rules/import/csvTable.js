@@ -79,7 +79,8 @@ function withNotesMended(rows, { places, cells: headings }) {
   for (const row of rows) {
     const last = whole.at(-1);
     const continues = last && stopsInNote(last, place) && !beginsWithStamp(row);
-    if (continues) last.cells = last.cells.concat(row.cells.slice(1));
+    if (continues)
+      last.cells = last.cells.slice(0, place + 1).concat(row.cells.slice(1));
     else whole.push(row);
   }
   for (const { cells } of whole)

@@ -30,7 +30,7 @@ test("a file is previewed, imported once by a double tap, and undone after a res
   await phone.sees("Import from Toggl Track?");
   await phone.shows(
     "import-found",
-    /^1,204 sessions, 526 h 30 min29 Oct 2026 – 12 Jan 20276 subjects/,
+    /^1,204 sessions526 h 30 min, 6 subjects29 Oct 2026 – 12 Jan 2027/,
   );
   await assertAccessible(phone.page);
   await phone.tap("Cancel");
@@ -69,7 +69,7 @@ test("a doubtful date is asked about, UTF-16 is read, and Windows-1252 is refuse
   await phone.sees("What date is 02/03/2026?");
   await assertAccessible(phone.page);
   await phone.press("Month first: 3 Feb 2026");
-  await phone.shows("import-found", /^1 session, 1 h3 Feb 2026/);
+  await phone.shows("import-found", /^1 session1 h, 1 subject3 Feb 2026/);
   await phone.press("Import");
   await phone.sees("Added 1 session");
   const [{ subject, events }] = await storedSessions(phone.page);
