@@ -7,11 +7,11 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 import Words from "./Words";
 
-function StripButton(props) {
+function StripButton({ kind, style, ...props }) {
   return (
-    <Touchable {...props} style={styles.action}>
+    <Touchable {...props} style={[styles.action, style]}>
       <Words
-        kind="strong"
+        kind={kind}
         color={COLORS.textOnBright}
         maxFontSizeMultiplier={1.4}
       >
@@ -34,8 +34,10 @@ export default function Strip({ icon, action, dismissal, children }) {
       >
         {children}
       </Words>
-      {action && <StripButton {...action} />}
-      {dismissal && <StripButton {...dismissal} />}
+      {action && <StripButton kind="strong" {...action} />}
+      {dismissal && (
+        <StripButton kind="small" style={styles.dismissal} {...dismissal} />
+      )}
     </View>
   );
 }
@@ -50,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.medium,
   },
   text: { flex: 1, paddingVertical: SPACING.tight },
+  dismissal: { marginLeft: SPACING.tight },
   action: { alignItems: "center", justifyContent: "center" },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
 
 import { useServerData } from "../../hooks/shared/useServerData";
 import {
@@ -13,12 +14,13 @@ import InvitedCamp from "./InvitedCamp";
 function Unusable(words) {
   const navigation = useNavigation();
   return (
-    <EmptyState icon="unlink" {...words}>
+    <View>
+      <EmptyState icon="unlink" {...words} />
       <Button
         label="See other camps"
         onPress={() => navigation.popTo("Camps")}
       />
-    </EmptyState>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/spacing";
+import { PIXEL_SIZES } from "../../constants/typography";
 import { useJoining } from "../../hooks/CampsScreen/useJoining";
 import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
 import { useAccountStore } from "../../stores/account/accountStore";
@@ -16,7 +17,7 @@ import FirePicture from "../shared/pictures/FirePicture";
 import PhoneAppLink from "./PhoneAppLink";
 
 // An invitation says nothing of the real fire.
-const WELCOMING_FIRE = { level: 2, size: 96 };
+const WELCOMING_FIRE = { level: 3, size: 96 };
 
 function describeCompany({ camp, isFull }, isMember) {
   const members = formatCount(camp.memberCount, "member");
@@ -41,7 +42,7 @@ export default function InvitedCamp({ invite, inviteCode, onRefused }) {
       <Card style={styles.card}>
         <FirePicture {...WELCOMING_FIRE} />
         <Words kind="small">You are invited to</Words>
-        <Words kind="heading" isCentered>
+        <Words kind="heading" isCentered style={styles.name}>
           {name}
         </Words>
         {Boolean(purpose) && <Words isCentered>{purpose}</Words>}
@@ -76,6 +77,7 @@ export default function InvitedCamp({ invite, inviteCode, onRefused }) {
 }
 
 const styles = StyleSheet.create({
+  name: { fontSize: PIXEL_SIZES.title },
   card: {
     alignItems: "center",
     gap: SPACING.tight,

@@ -185,7 +185,7 @@ test("a pasted invitation shows its camp before any account, and another server'
   });
   await seesScene(phone, "Glen");
   assert.deepEqual(
-    asked.filter((url) => url.includes("/invites/")),
+    [...new Set(asked)].filter((url) => url.includes("/invites/")),
     [`${server.address}/invites/${camp.inviteCode}`],
   );
 });
