@@ -1,117 +1,72 @@
 import isEqual from "fast-deep-equal";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { SPACING } from "../../constants/spacing";
 import { MOST_PRESETS, presetLengths } from "../../rules/timer/timerSetup";
 import {
-  changeSetup,
-  deletePreset,
-  renamePreset,
   savePreset,
   usePreferencesStore,
 } from "../../stores/settings/preferencesStore";
-import Button from "../../ui/Button";
-import CardRow from "../../ui/CardRow";
-import ConfirmDialog from "../../ui/ConfirmDialog";
 import GlyphButton from "../../ui/GlyphButton";
-import HeadedSection from "../../ui/HeadedSection";
-import IconTile from "../../ui/IconTile";
 import Words from "../../ui/Words";
-import { formatHoursAndMinutes } from "../../utils/format";
+import { lengthsOf, setOf } from "../../utils/presetWords";
 import PresetNameDialog from "./PresetNameDialog";
-
-function lengthsOf({ focusMinutes, breakMinutes }) {
-  return `${formatHoursAndMinutes(focusMinutes)}, ${formatHoursAndMinutes(breakMinutes)} break`;
-}
-
-function setOf(preset) {
-  const { setSize, longRestMinutes } = presetLengths(preset);
-  return `Sets of ${setSize}, then ${formatHoursAndMinutes(longRestMinutes)} of rest`;
-}
-
-function PresetRow({ preset, others, isInUse }) {
-  const [asking, setAsking] = useState(null);
-  const { id, label } = preset;
-  const stopAsking = () => setAsking(null);
-  const tone = isInUse ? "goal" : "focus";
-  return (
-    <CardRow
-      tone={tone}
-      picture={
-        <IconTile icon={isInUse ? "checkmark" : "timer-outline"} tone={tone} />
-      }
-      title={label}
-      detail={lengthsOf(preset)}
-      label={`Use ${label}: ${lengthsOf(preset)}`}
-      onPress={() =>
-        changeSetup({ mode: "remaining", ...presetLengths(preset) })
-      }
-      actions={
-        <>
-          <GlyphButton
-            label={`Rename ${label}`}
-            icon="pencil"
-            onPress={() => setAsking("rename")}
-          />
-          <GlyphButton
-            label={`Delete ${label}`}
-            icon="trash-outline"
-            onPress={() => setAsking("delete")}
-          />
-        </>
-      }
-    >
-      <Words kind="small">{setOf(preset)}</Words>
-      {asking === "rename" && (
-        <PresetNameDialog
-          title="Rename this preset"
-          label="Rename"
-          firstName={label}
-          others={others}
-          onName={(name) => renamePreset(id, name)}
-          onClose={stopAsking}
-        />
-      )}
-      {asking === "delete" && (
-        <ConfirmDialog
-          icon="trash"
-          title="Delete this preset?"
-          message={`“${label}” will be removed. Your sessions stay.`}
-          label="Delete"
-          isDangerous
-          onConfirm={() => deletePreset(id)}
-          onClose={stopAsking}
-        />
-      )}
-    </CardRow>
-  );
-}
+import PresetRow from "./PresetRow";
+import PresetTile from "./PresetTile";
 
 export default function Presets() {
   const { presets: own, suppliedPresets, setup } = usePreferencesStore();
   const presets = [...own, ...suppliedPresets];
   const [isNaming, setIsNaming] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
   const isCountdown = setup.mode === "remaining";
   const isFull = own.length >= MOST_PRESETS;
   if (!isCountdown && presets.length === 0) return null;
   return (
-    <HeadedSection title="Presets">
-      {presets.map((preset) => (
-        <PresetRow
-          key={preset.id}
-          preset={preset}
-          others={presets.filter((other) => other !== preset)}
-          isInUse={
-            isCountdown && isEqual(presetLengths(preset), presetLengths(setup))
-          }
-        />
-      ))}
-      {isCountdown && (
-        <Button
-          label="Save preset"
-          icon="bookmark-outline"
-          isDisabled={isFull}
-          onPress={() => setIsNaming(true)}
-        />
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <Words kind="heading" style={styles.title}>
+          Presets
+        </Words>
+        {isCountdown && (
+          <GlyphButton
+            label="Save preset"
+            icon="add"
+            isDisabled={isFull}
+            onPress={() => setIsNaming(true)}
+          />
+        )}
+        {presets.length > 0 && (
+          <GlyphButton
+            label="Edit presets"
+            icon={isEditing ? "checkmark" : "pencil"}
+            isChosen={isEditing}
+            onPress={() => setIsEditing(!isEditing)}
+          />
+        )}
+      </View>
+      {isEditing ? (
+        presets.map((preset) => (
+          <PresetRow
+            key={preset.id}
+            preset={preset}
+            others={presets.filter((other) => other !== preset)}
+          />
+        ))
+      ) : (
+        <View style={styles.tiles}>
+          {presets.map((preset) => (
+            <PresetTile
+              key={preset.id}
+              preset={preset}
+              isInUse={
+                isCountdown &&
+                isEqual(presetLengths(preset), presetLengths(setup))
+              }
+            />
+          ))}
+        </View>
       )}
       {isFull && (
         <Words kind="small">{`You can keep ${MOST_PRESETS} presets. Delete one to save another.`}</Words>
@@ -127,6 +82,13 @@ export default function Presets() {
           onClose={() => setIsNaming(false)}
         />
       )}
-    </HeadedSection>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.small },
+  header: { alignItems: "center", flexDirection: "row" },
+  title: { flex: 1 },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.small },
+});

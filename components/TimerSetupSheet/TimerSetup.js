@@ -33,6 +33,7 @@ export default function TimerSetup() {
           New lengths apply from the next session that you start.
         </Strip>
       )}
+      <Presets />
       <Choice
         label="Timer mode"
         options={MODE_OPTIONS}
@@ -58,7 +59,6 @@ export default function TimerSetup() {
         onChange={(minutes) => changeSetup({ breakMinutes: minutes })}
       />
       <SetSection />
-      <Presets />
     </>
   );
 }

@@ -158,6 +158,7 @@ test("setup refuses lengths out of range, and keeps presets", async () => {
   await phone.tap("Save preset");
   await phone.tap("Shorten focus");
   await phone.shows("timer-digits", "1:29:00");
+  await phone.tap("Edit presets");
   await phone.tap("Rename Deep work");
   await phone.field("Preset name").fill("深い集中");
   await phone.tap("Rename");
@@ -168,9 +169,20 @@ test("setup refuses lengths out of range, and keeps presets", async () => {
   await phone.tap("Timer setup");
   await phone.tap("Use 深い集中: 1 h 30 min, 15 min break");
   await phone.shows("timer-digits", "1:30:00");
+  await phone.tap("Edit presets");
   await phone.tap("Delete 深い集中");
   await phone.tap("Delete");
   await phone.stopsSeeing("深い集中");
+});
+
+test("presets are in view as Timer setup opens, on a small phone too", async () => {
+  const phone = await open({ viewport: { width: 320, height: 568 } });
+  await phone.tap("Timer setup");
+  const last = phone.page.getByRole("button", { name: /^Use 90\/20/ });
+  await eventually(async () => {
+    const { y, height } = await last.boundingBox();
+    assert.ok(y + height < 568);
+  });
 });
 
 test("the keyboard alone works the timer and its sheet", async () => {

@@ -66,6 +66,7 @@ test("a sheet swiped shut from a slider changes nothing, and a drag or a tap doe
 test("a long sheet scrolls down and back up by finger", async () => {
   const { phone, page, finger } = await openWithFinger();
   await openSetup(phone);
+  await phone.tap("Edit presets");
   const slider = page.getByTestId("slider").first();
   const { y } = await middleOf(slider);
   const isNear = async () => Math.abs((await slider.boundingBox()).y - y) < 40;
