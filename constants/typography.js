@@ -1,7 +1,10 @@
+import { FONT_FALLBACK } from "./fontFallback";
+
 export const TEXT_SIZES = { caption: 12, small: 14, body: 16 };
 
 export const ICON_FONT = "Ionicons";
-export const PIXEL_FONT = "Jersey10_400Regular";
+export const PIXEL_FACE = "Jersey10_400Regular";
+export const PIXEL_FONT = PIXEL_FACE + FONT_FALLBACK;
 // The pixel font's em is 18⅔ of its own pixels, so these land on whole or half points.
 export const PIXEL_SIZES = {
   small: 15.56,
