@@ -11,6 +11,7 @@ import {
   SCARVES,
 } from "../../rules/account/profile";
 import { scarfOf } from "../../rules/account/scarves";
+import { discardProfileDrafts } from "../../stores/settings/profileDrafts";
 import {
   editProfile,
   useProfileStore,
@@ -97,7 +98,10 @@ export default function ProfileSection() {
           {APPEARANCES.find(({ value }) => value === appearMode).detail}
         </Words>
       </View>
-      <UnsavedGuard isEdited={isNameUnsaved || isBioUnsaved} />
+      <UnsavedGuard
+        isEdited={isNameUnsaved || isBioUnsaved}
+        onDiscard={discardProfileDrafts}
+      />
     </HeadedSection>
   );
 }

@@ -5,10 +5,18 @@ import { ProfileFieldsSchema } from "../../rules/account/profile";
 import { visibleLength } from "../../rules/input/text";
 import { useMemberStore } from "../../stores/account/memberStore";
 import {
+  keepProfileDraft,
+  keptProfileDraft,
+} from "../../stores/settings/profileDrafts";
+import {
   editProfile,
   useProfileStore,
 } from "../../stores/settings/profileStore";
 import TextField from "../../ui/TextField";
+
+function wouldLoseWords(draft) {
+  return Boolean(draft?.problem) && visibleLength(draft.text) > 0;
+}
 
 /**
  * A field of the profile, saved as it is typed. While the text isn't allowed,
@@ -22,11 +30,11 @@ export default function ProfileTextField({
 }) {
   const value = useProfileStore((profile) => profile[name]);
   const refusal = useMemberStore(({ refusedFields }) => refusedFields[name]);
-  const [typed, setTyped] = useState(null);
+  const [typed, setTyped] = useState(() => keptProfileDraft(name));
   // A change from elsewhere, such as a restore, replaces what was typed.
   const draft = typed?.valueAfter === value ? typed : null;
   const text = draft?.text ?? value;
-  const isUnsaved = Boolean(draft?.problem) && visibleLength(text) > 0;
+  const isUnsaved = wouldLoseWords(draft);
   useEffect(() => onUnsaved(isUnsaved), [onUnsaved, isUnsaved]);
 
   function type(newText) {
@@ -37,7 +45,9 @@ export default function ProfileTextField({
     const valueBefore = draft?.valueBefore ?? value;
     const valueAfter = issues ? valueBefore : output;
     const problem = issues?.[0].message;
-    setTyped({ text: newText, problem, valueBefore, valueAfter });
+    const newDraft = { text: newText, problem, valueBefore, valueAfter };
+    setTyped(newDraft);
+    keepProfileDraft(name, wouldLoseWords(newDraft) ? newDraft : null);
     if (valueAfter !== value) editProfile({ [name]: valueAfter });
   }
 

@@ -36,12 +36,14 @@ export const PROFILE = datedDocument(
     ),
     unsentFields: v.array(v.picklist(PROFILE_FIELD_NAMES)),
     appliedRenamings: v.string(),
+    signedOutAt: v.number(),
   },
   {
     pastGoals: [],
     goalsUnsentFrom: null,
     unsentFields: [],
     appliedRenamings: "",
+    signedOutAt: 0,
   },
 );
 
@@ -101,6 +103,18 @@ export const ACCOUNT = fieldsDocument(
     camp: v.nullable(v.looseObject({ id: v.string(), name: v.string() })),
     blocked: v.array(v.looseObject({ userId: v.string() })),
     draftComment: v.string(),
+    profileDrafts: v.record(
+      v.string(),
+      v.nullable(
+        v.object({
+          text: v.string(),
+          problem: v.string(),
+          valueBefore: v.string(),
+          valueAfter: v.string(),
+        }),
+      ),
+    ),
+    isPasswordInDoubt: v.boolean(),
     logAttempt: v.nullable(v.object({ id: v.string(), date: DateSchema })),
     lastLogDate: v.nullable(DateSchema),
     unsentSparks: v.record(v.string(), v.boolean()),
@@ -127,6 +141,8 @@ export const ACCOUNT = fieldsDocument(
     camp: null,
     blocked: [],
     draftComment: "",
+    profileDrafts: {},
+    isPasswordInDoubt: false,
     logAttempt: null,
     lastLogDate: null,
     unsentSparks: {},

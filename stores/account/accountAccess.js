@@ -4,6 +4,7 @@ import { ACCOUNT } from "../../rules/storage/storedData";
 import { request } from "../../services/api";
 import { ignoreApiError } from "../api/ignoreApiError";
 import { changeStoredProfile, useProfileStore } from "../settings/profileStore";
+import { readClock } from "../timer/clockStore";
 import { changeAccount, currentAccountId } from "./accountStore";
 import { noteSuspension, showNotice, useNoticeStore } from "./noticeStore";
 import { retireToken, revokeRetiredTokens } from "./retiredTokens";
@@ -22,6 +23,7 @@ function forgetNameAndBio() {
   const fields = { displayName, bio };
   changeStoredProfile(({ unsentFields }) => ({
     ...fields,
+    signedOutAt: readClock().now,
     unsentFields: unsentFields.filter((name) => !(name in fields)),
   }));
 }

@@ -3,12 +3,18 @@ import { callApi } from "../api/callApi";
 import { eraseLocalData } from "../backup/eraseLocalData";
 import { markAllUnsynced } from "../sessions/syncStore";
 import { forgetAccount } from "./accountAccess";
-import { changeAccount, currentAccountId } from "./accountStore";
+import {
+  changeAccount,
+  currentAccountId,
+  useAccountStore,
+} from "./accountStore";
 import { dismissNotice } from "./noticeStore";
 import { createPerAccountStore } from "./perAccountStores";
 
 const MAY_BE_DELETED =
   "You are signed out, so the account may be deleted already. Try signing in to check. Your records are still on this phone.";
+const MAY_BE_CHANGED =
+  "That isn’t your current password. An earlier change got no answer, so try the new password that you chose then.";
 
 /** The changes of password that got no answer, and so may have been made. */
 const useUnansweredStore = createPerAccountStore(() => ({ changes: [] }));
@@ -26,22 +32,33 @@ async function tryChange(currentPassword, newPassword) {
   }
 }
 
-/** Also signs the account's other devices out. Trying again after a lost reply succeeds. */
+const noteDoubt = (isPasswordInDoubt) =>
+  changeAccount(() => ({ isPasswordInDoubt }));
+
+/** Also signs the account's other devices out. Trying again after a lost reply succeeds, after a restart too. */
 export async function changePassword(body) {
   const { changes } = useUnansweredStore.getState();
+  const wasInDoubt = useAccountStore.getState().isPasswordInDoubt;
+  // Beforehand, since the app may be closed while it waits.
+  noteDoubt(true);
   try {
     await callApi("POST /me/password", { body });
   } catch (error) {
     if (error.code === "offline")
       useUnansweredStore.setState({ changes: [...changes, body] });
-    if (error.code !== "wrong_password") throw error;
-    if (!(await finishUnanswered(changes, body))) throw error;
+    else noteDoubt(wasInDoubt);
+    if (error.code !== "wrong_password" || !wasInDoubt) throw error;
+    if (!(await finishUnanswered(changes, body)))
+      throw Object.assign(error, { message: MAY_BE_CHANGED });
   }
   useUnansweredStore.setState({ changes: [] });
+  noteDoubt(false);
 }
 
 // The password is wrong now if an unanswered change from it was made after all.
+// Passwords are never stored, so after a restart only the same change can be recognised.
 async function finishUnanswered(changes, { currentPassword, newPassword }) {
+  if (changes.length === 0) return tryChange(newPassword, newPassword);
   const candidates = changes
     .filter((change) => change.currentPassword === currentPassword)
     .map((change) => change.newPassword);

@@ -63,3 +63,26 @@ test.each(["a brighter fire", "on second thoughts"])(
     expect(kept.password).toBe(newPassword);
   },
 );
+
+test("a lost reply is remembered through a restart, with no password stored", async () => {
+  const { phone, app } = await fernsPhone();
+  const change = {
+    currentPassword: "the old password",
+    newPassword: "a brighter fire",
+  };
+  keepPassword(phone.server, change.currentPassword);
+  phone.network.loseReply(CHANGE);
+  await expect(app.changePassword(change)).rejects.toMatchObject({
+    code: "offline",
+  });
+  const again = await phone.open();
+  expect([...phone.disk, ...phone.keychain].join()).not.toMatch(
+    /old password|brighter/,
+  );
+  const other = { ...change, newPassword: "on second thoughts" };
+  await expect(again.changePassword(other)).rejects.toThrow("earlier change");
+  await again.changePassword(change);
+  await expect(again.changePassword(other)).rejects.not.toThrow(
+    "earlier change",
+  );
+});

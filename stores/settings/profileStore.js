@@ -8,6 +8,10 @@ import { fieldsWhere, mapFields } from "../../rules/input/fieldTables";
 import { startOf } from "../../rules/sessions/session";
 import { editTimeOf } from "../../rules/storage/editTimes";
 import { PROFILE } from "../../rules/storage/storedData";
+import {
+  mergedSubjectList,
+  subjectsChangedSince,
+} from "../../rules/subjects/subjectMerge";
 import { startOfDay } from "../../rules/time/memberDay";
 import { useHistoryStore } from "../sessions/historyStore";
 import { createStoredStore } from "../storage/createStoredStore";
@@ -102,6 +106,18 @@ export function takeServerProfile({ pastGoals, editedAt, ...fields }, sent) {
   });
 }
 
+// Those from before the last sign-out may be another account's.
+function subjectsOnSigningIn(profile, account) {
+  if (!account.subjectList) return {};
+  const own = subjectsChangedSince(profile.subjectList, profile.signedOutAt);
+  const subjectList = mergedSubjectList(
+    { text: own, editedAt: 0 },
+    { text: account.subjectList, editedAt: 0 },
+  );
+  if (subjectList === account.subjectList) return {};
+  return { subjectList, unsentFields: ["subjectList"] };
+}
+
 /** Takes an account's fields in place of the phone's. A new account gets the phone's past goals. */
 export function takeAccountProfile(account, { createdAt, isNew }) {
   const clock = readClock();
@@ -112,5 +128,6 @@ export function takeAccountProfile(account, { createdAt, isNew }) {
       : goalsOnSigningIn(profile, account, clock)),
     createdAt: Math.min(createdAt, profile.createdAt),
     unsentFields: [],
+    ...subjectsOnSigningIn(profile, account),
   }));
 }

@@ -211,3 +211,23 @@ test("a restore joins the backup's subjects with the phone's", async () => {
   ]);
   expect(result.profile.kept).not.toContain("subjectList");
 });
+
+test("signing in keeps the subjects made on this phone, but not an earlier account's", async () => {
+  const { phone, app } = await signedUp();
+  app.addSubjects(["Maths"]);
+  await letSync();
+  const other = await open(phone.anotherPhone());
+  await other.signUpAs("moss@example.com");
+  other.addSubjects(["Divorce papers"]);
+  await letSync();
+  await other.signOut();
+  await letSync();
+  other.addSubjects(["Art"]);
+  await other.signInAs(EMAIL);
+  await letSync();
+  for (const device of [app, other])
+    expect(device.listedSubjects()).toEqual([
+      { name: "Maths" },
+      { name: "Art" },
+    ]);
+});

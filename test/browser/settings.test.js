@@ -81,6 +81,32 @@ test("leaving with an over-long bio asks first, and the words stay to be shorten
   assert.equal(await phone.field("Bio").inputValue(), "b".repeat(60));
 });
 
+test("an over-long bio outlasts the app, until it is shortened", async () => {
+  const phone = await open();
+  await phone.tap("Settings");
+  for (const bio of ["b".repeat(61), "b".repeat(60), ""]) {
+    await phone.field("Bio").fill(bio);
+    // Storing has no sign on the screen.
+    await phone.page.waitForTimeout(500);
+    await phone.page.goto(server.address);
+    await phone.tap("Settings");
+    assert.equal(await phone.field("Bio").inputValue(), bio);
+  }
+});
+
+test("letters that the pixel font lacks come from the text's face", async () => {
+  const phone = await open();
+  await phone.tap("Settings");
+  const fontOf = (words) =>
+    phone.page
+      .getByText(words, { exact: true })
+      .evaluate((node) => getComputedStyle(node).fontFamily);
+  assert.equal(
+    await fontOf("Profile"),
+    `Jersey10_400Regular, ${await fontOf("When you appear")}`,
+  );
+});
+
 test("a goal counts once it is typed, even if the page or the app is left without a blur", async () => {
   const sessions = [sessionOf({ start: tokyo("09:00"), end: tokyo("09:25") })];
   const phone = await open({

@@ -1,15 +1,17 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 
+import { useAskBeforeClosing } from "../../../hooks/shared/useAskBeforeClosing";
 import ConfirmDialog from "../../../ui/ConfirmDialog";
 
 const WAYS_BACK = ["GO_BACK", "POP"];
 
-/** Asks before going back loses what was typed. */
-export default function UnsavedGuard({ isEdited }) {
+/** Asks before going back or closing the page loses what was typed. A form with `onDiscard` stores it, so closing loses nothing. */
+export default function UnsavedGuard({ isEdited, onDiscard }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
 
+  useAskBeforeClosing(isEdited && !onDiscard);
   usePreventRemove(isEdited, ({ data: { action } }) => {
     if (WAYS_BACK.includes(action.type)) setLeaving(action);
     else navigation.dispatch(action);
@@ -17,6 +19,7 @@ export default function UnsavedGuard({ isEdited }) {
 
   function discard() {
     setLeaving(null);
+    onDiscard?.();
     navigation.dispatch(leaving);
   }
 
