@@ -1,5 +1,9 @@
 // Stored sessions: the shelves of rules/storage/sessionShelves, and the outbox that lists the unsynced.
-import { monthOf, OPEN_SHELF, shelve } from "../rules/storage/sessionShelves";
+import {
+  monthsHolding,
+  OPEN_SHELF,
+  shelve,
+} from "../rules/storage/sessionShelves";
 import {
   OUTBOX,
   SHELF_PREFIX,
@@ -92,7 +96,7 @@ export async function updateShelves(months, change, alongside = []) {
 /** Merges sessions into storage with the `options` of `shelve`, all or none, and resolves with the merged versions. */
 export async function storeSessions(sessions, options) {
   let stored;
-  await updateShelves([...new Set(sessions.map(monthOf))], (shelves) => {
+  await updateShelves(monthsHolding(sessions), (shelves) => {
     const { changed, merged } = shelve(shelves, sessions, options);
     stored = merged;
     return changed;

@@ -2,11 +2,14 @@ import { trendSpan } from "../../rules/records/periods";
 import {
   dailyTotals,
   focusByHour,
+  monthlyTotals,
   rollingAverages,
 } from "../../rules/records/records";
 import AverageLine from "./AverageLine";
 import DayBars from "./DayBars";
 import HourBars from "./HourBars";
+import Lifetime from "./Lifetime";
+import MonthBars from "./MonthBars";
 import MossChart from "./MossChart";
 import SubjectTotals from "./SubjectTotals";
 import Summary, { SubjectSummary } from "./Summary";
@@ -19,43 +22,70 @@ function daysWithoutGoals(period, ledger) {
   }));
 }
 
-/** The period's figures, its subjects and its bars. Narrowed to a subject, they leave the goal out. */
-export function PeriodCharts({ period, records, subjects, onShowDay }) {
+function Bars({ period, days, records, subjects, onShow }) {
   const { ledger, listed, now } = records;
-  const { only, isShown } = subjects;
+  if (period.range === "day") {
+    const sessions = listed.map(({ session }) => session);
+    return (
+      <HourBars
+        hours={focusByHour(sessions, period.firstDate, now, subjects.isShown)}
+      />
+    );
+  }
+  if (period.range === "year")
+    return (
+      <MonthBars
+        months={monthlyTotals(days)}
+        onShowMonth={(date) => onShow("month", date)}
+      />
+    );
+  return (
+    <DayBars
+      days={days}
+      today={ledger.today}
+      onShowDay={(date) => onShow("day", date)}
+    />
+  );
+}
+
+/** The period's figures, its subjects and its bars. Narrowed to a subject, they leave the goal out. */
+export function PeriodCharts({ period, records, subjects, onShow }) {
+  const { ledger, listed, began, now } = records;
+  const { only } = subjects;
   const days = only
     ? daysWithoutGoals(period, { ...ledger, totals: only.totals })
     : dailyTotals(period, ledger);
-  const sessions = listed.map(({ session }) => session);
   return (
     <>
       {only ? (
-        <SubjectSummary days={days} subjects={subjects} />
+        <SubjectSummary days={days} began={began} subjects={subjects} />
       ) : (
         <Summary
           range={period.range}
           days={days}
+          began={began}
           sessionCount={listed.length}
         />
       )}
+      {period.range === "year" && !only && <Lifetime now={now} />}
       <SubjectTotals subjects={subjects} />
-      {period.range === "day" ? (
-        <HourBars
-          hours={focusByHour(sessions, period.firstDate, now, isShown)}
-        />
-      ) : (
-        <DayBars days={days} today={ledger.today} onShowDay={onShowDay} />
-      )}
+      <Bars
+        period={period}
+        days={days}
+        records={records}
+        subjects={subjects}
+        onShow={onShow}
+      />
     </>
   );
 }
 
 /** The longer view around the period: its trend and its year. */
-export function LongCharts({ period, records, onShowDay }) {
+export function LongCharts({ period, records, onShow }) {
   const { ledger, moss, isEmpty } = records;
   return (
     <>
-      {!isEmpty && (
+      {!isEmpty && period.range !== "year" && (
         <AverageLine
           days={rollingAverages(trendSpan(period), ledger)}
           today={ledger.today}
@@ -66,7 +96,7 @@ export function LongCharts({ period, records, onShowDay }) {
         today={ledger.today}
         goalMinutes={ledger.profile.goalMinutes}
         firstChoice={period.lastDate}
-        onShowDay={isEmpty ? undefined : onShowDay}
+        onShowDay={isEmpty ? undefined : (date) => onShow("day", date)}
       />
     </>
   );

@@ -1,3 +1,6 @@
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "../../constants/spacing";
 import { openPage } from "../../stores/navigation/navigationStore";
 import Button from "../../ui/Button";
 
@@ -7,7 +10,12 @@ export default function NightsLink() {
       label="Your nights"
       icon="moon"
       look="link"
+      style={styles.link}
       onPress={() => openPage("Nights")}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  link: { paddingHorizontal: SPACING.small },
+});

@@ -10,6 +10,7 @@ const RANGES = [
   { value: "day", label: "Day" },
   { value: "week", label: "Week" },
   { value: "month", label: "Month" },
+  { value: "year", label: "Year" },
 ];
 
 /** `paging` is what usePeriod gives. */

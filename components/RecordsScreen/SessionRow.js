@@ -29,6 +29,8 @@ const STATUSES = {
   complete: { word: "Complete", icon: "checkmark", tone: "goal" },
   stopped: { word: "Ended early", icon: "hourglass-outline", tone: "focus" },
   counted: { word: "Finished", icon: "stopwatch-outline", tone: "focus" },
+  added: { word: "Added", icon: "pencil", tone: "focus" },
+  imported: { word: "Imported", icon: "download-outline", tone: "focus" },
 };
 
 function statusOf(session, now) {
@@ -38,6 +40,7 @@ function statusOf(session, now) {
     const limit = zeroOf(session) ?? startOf(session) + LONGEST_OPEN;
     return now > limit ? STATUSES.unfinished : STATUSES[state];
   }
+  if (session.origin) return STATUSES[session.origin];
   if (session.mode === "countUp") return STATUSES.counted;
   const isComplete = focusTime(session, now) >= session.plannedMinutes * MINUTE;
   return isComplete ? STATUSES.complete : STATUSES.stopped;
@@ -49,7 +52,7 @@ function describeBreaks({ events }) {
 }
 
 /** A session's card, under the `heading` of its day if it is that day's first. */
-function SessionRow({ session, subject, heading, onEdit }) {
+function SessionRow({ session, subject, heading, isOverlapping, onEdit }) {
   const { width, fontScale } = useWindowDimensions();
   const { word, icon, tone } = useClockStore(({ now }) =>
     statusOf(session, now),
@@ -58,7 +61,9 @@ function SessionRow({ session, subject, heading, onEdit }) {
     formatSessionLength(focusTime(session, now)),
   );
   const times =
-    useSessionTimes(session).range(endOf(session)) + describeBreaks(session);
+    useSessionTimes(session).range(startOf(session), endOf(session)) +
+    describeBreaks(session) +
+    (isOverlapping ? " · overlaps another" : "");
   const title = subject ?? titleByTime(session);
   const room = width / fontScale;
   const isStacked = room < ROOM_FOR.twoColumns;

@@ -2,33 +2,16 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
-import { summaryOf } from "../../rules/records/records";
+import { daysSince, summaryOf } from "../../rules/records/records";
 import Card from "../../ui/Card";
 import GlyphButton from "../../ui/GlyphButton";
 import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
 import { formatHoursAndMinutes } from "../../utils/format";
+import { verdictOn } from "../../utils/records/verdict";
+import Figures, { Figure } from "./Figures";
 
-// It has a heading's look, but not its role.
-function Figure({ label, testID, children }) {
-  return (
-    <View style={styles.figure}>
-      <Words kind="caption">{label}</Words>
-      <Words
-        kind="heading"
-        role={undefined}
-        aria-level={undefined}
-        testID={testID}
-      >
-        {children}
-      </Words>
-    </View>
-  );
-}
-
-function Verdict({ range, summary }) {
-  const { reached, focusMinutes, goalMinutes, averageGoal } = summary;
-  const shortfall = formatHoursAndMinutes(goalMinutes - focusMinutes);
+function Verdict({ range, verdict: { reached, words, note } }) {
   const color = reached ? COLORS.goal : COLORS.text;
   return (
     <View style={styles.verdict}>
@@ -38,24 +21,24 @@ function Verdict({ range, summary }) {
       />
       <View style={styles.words}>
         <Words kind="strong" color={color} testID={`${range}-status`}>
-          {reached ? "Reached" : `Not reached: ${shortfall} short`}
+          {words}
         </Words>
-        {range === "week" && (
-          <Words kind="caption">
-            {`A week needs an average of ${formatHoursAndMinutes(averageGoal)} a day, whichever days you miss.`}
-          </Words>
-        )}
+        {note && <Words kind="caption">{note}</Words>}
       </View>
     </View>
   );
 }
 
 /** The figures of the one subject that Records is narrowed to, and the way back to all. */
-export function SubjectSummary({ days, subjects: { only, listed, widen } }) {
-  const { dayCount } = summaryOf(days);
+export function SubjectSummary({
+  days,
+  began,
+  subjects: { only, listed, widen },
+}) {
+  const { dayCount } = summaryOf(daysSince(began, days));
   return (
     <Card>
-      <View style={styles.figures}>
+      <Figures>
         <Figure label="Focus" testID="period-total">
           {formatHoursAndMinutes(only.minutes)}
         </Figure>
@@ -65,7 +48,7 @@ export function SubjectSummary({ days, subjects: { only, listed, widen } }) {
           </Figure>
         )}
         <Figure label="Sessions">{listed.length}</Figure>
-      </View>
+      </Figures>
       <View style={styles.verdict}>
         <Icon name="funnel" color={COLORS.focus} />
         <Words kind="strong" aria-live="polite" style={styles.words}>
@@ -77,12 +60,12 @@ export function SubjectSummary({ days, subjects: { only, listed, widen } }) {
   );
 }
 
-export default function Summary({ range, days, sessionCount }) {
-  const summary = summaryOf(days);
-  const hasVerdict = range !== "month";
+export default function Summary({ range, days, began, sessionCount }) {
+  const summary = summaryOf(daysSince(began, days));
+  const verdict = verdictOn(range, days, began);
   return (
-    <Card tone={hasVerdict && summary.reached ? "goal" : "focus"}>
-      <View style={styles.figures}>
+    <Card tone={verdict?.reached ? "goal" : "focus"}>
+      <Figures>
         <Figure label="Focus" testID="period-total">
           {formatHoursAndMinutes(summary.focusMinutes)}
         </Figure>
@@ -103,20 +86,13 @@ export default function Summary({ range, days, sessionCount }) {
             </Figure>
           </>
         )}
-      </View>
-      {hasVerdict && <Verdict range={range} summary={summary} />}
+      </Figures>
+      {verdict && <Verdict range={range} verdict={verdict} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    columnGap: SPACING.medium,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    rowGap: SPACING.small,
-  },
-  figure: { flexGrow: 1 },
   verdict: {
     alignItems: "center",
     borderTopColor: COLORS.veil,

@@ -8,11 +8,12 @@ import {
 import Strip from "../../ui/Strip";
 
 const KINDS = {
+  addition: { icon: "add", one: "Session added", many: "sessions added" },
   deletion: { icon: "trash", one: "Session deleted", many: "sessions deleted" },
   edit: { icon: "pencil", one: "Session edited", many: "edits saved" },
 };
 
-/** Offers to take edits and deletions back, one by one, for as long as Records is open. */
+/** Offers to take changes back, one by one, for as long as Records is open. */
 export default function UndoNotice() {
   const changes = useRecordsStore((records) => records.changes);
   useEffect(() => forgetChanges, []);

@@ -27,8 +27,9 @@ export function usePeriod() {
     showEarlier: () => showAround(addDays(period.firstDate, -1)),
     showLater: () => showAround(addDays(period.lastDate, 1)),
     showToday: () => setPastDate(null),
-    showDay(day) {
-      setRange("day");
+    showAround,
+    show(otherRange, day) {
+      setRange(otherRange);
       setPastDate(day < today ? day : null);
     },
   };

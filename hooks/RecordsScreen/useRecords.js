@@ -10,15 +10,11 @@ import {
 import { sessionsIn } from "../../rules/records/records";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
 import { addDays } from "../../rules/time/calendar";
-import { useAccountStore } from "../../stores/account/accountStore";
-import {
-  monthsForDates,
-  useHistoryStore,
-} from "../../stores/sessions/historyStore";
-import { loadRecords, recordsOn } from "../../stores/sessions/recordsStore";
+import { useHistoryStore } from "../../stores/sessions/historyStore";
 import { useTodayStore } from "../../stores/sessions/todayStore";
 import { useProfileStore } from "../../stores/settings/profileStore";
 import { useClockStore } from "../../stores/timer/clockStore";
+import { useStoredMonths } from "./useStoredMonths";
 
 // The charts count in minutes, so they needn't follow every tick.
 function useTimeOfLastChange() {
@@ -32,53 +28,25 @@ function useTimeOfLastChange() {
   return now;
 }
 
-function useStoredMonths(months) {
-  const isInMemory = useHistoryStore(({ loadedShelves }) =>
-    months.every((month) => loadedShelves.has(month)),
-  );
-  const [listing, setListing] = useState(null);
-  const isLoaded = isInMemory && Boolean(listing?.months);
-  const hasFailed = !isLoaded && Boolean(listing?.hasFailed);
-  useEffect(() => {
-    if (isLoaded || hasFailed) return;
-    loadRecords(months).then(
-      (stored) => setListing({ months: stored }),
-      () => setListing({ hasFailed: true }),
-    );
-  }, [months, isLoaded, hasFailed]);
-  const retry = () => setListing(null);
-  return { isLoaded, hasFailed, retry, storedMonths: listing?.months ?? [] };
-}
-
 /** What Records shows of a period. Only the months that its charts reach are read. */
 export function useRecords(period, today) {
   const shelves = useHistoryStore((history) => history.shelves);
-  const accountId = useAccountStore((account) => account.accountId);
   const profile = useProfileStore();
   const now = useTimeOfLastChange();
 
-  const moss = mossSpan(
-    period.lastDate < today ? period.lastDate : today,
-    today,
-  );
-  // The average looks back a week, and an end can be moved on by one.
+  const lastLived = period.lastDate < today ? period.lastDate : today;
+  const moss = mossSpan(lastLived, period.range === "year" ? lastLived : today);
+  // The average looks back a week.
   const { firstDate, lastDate } = spanCovering([
     moss,
     {
       firstDate: addDays(trendSpan(period).firstDate, -WEEK_DAYS),
-      lastDate: addDays(period.lastDate, WEEK_DAYS),
+      lastDate: period.lastDate,
     },
   ]);
-  const months = useMemo(
-    () => monthsForDates(firstDate, lastDate),
-    [firstDate, lastDate],
-  );
-  const { storedMonths, ...loading } = useStoredMonths(months);
-  const { isLoaded } = loading;
-
-  const sessions = useMemo(
-    () => (isLoaded ? recordsOn(shelves, months, accountId) : []),
-    [isLoaded, shelves, months, accountId],
+  const { months, sessions, storedMonths, ...loading } = useStoredMonths(
+    firstDate,
+    lastDate,
   );
   const totals = useMemo(() => focusByDate(sessions, now), [sessions, now]);
   const listed = useMemo(
@@ -89,8 +57,11 @@ export function useRecords(period, today) {
   const heldMonths = [...storedMonths, ...Object.keys(shelves)]
     .filter((name) => name !== OPEN_SHELF)
     .sort();
+  const hasUnreadPast = heldMonths[0] < months[0];
   return {
     ...loading,
+    // The first date with focus, or null if that is before the months that were read.
+    began: hasUnreadPast ? null : ([...totals.keys()].sort()[0] ?? today),
     now,
     moss,
     sessions,

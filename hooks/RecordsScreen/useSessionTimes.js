@@ -7,24 +7,24 @@ import { useClockStore } from "../../stores/timer/clockStore";
 import { useTimeOfDay } from "../shared/useTimeOfDay";
 
 /**
- * A session's times on the clock where it began: `clock(instant)`, its `place`
- * if the phone's clock differs, and `range(end)`, such as 23:30 – 00:40 (+1).
+ * A session's times on the clock where it began: `clock(instant)`, and
+ * `range(start, end)`, such as 23:30 – 00:40 (+1), with the place if the phone's clock differs.
  */
 export function useSessionTimes(session) {
   const timeOfDay = useTimeOfDay();
   const phoneZone = useClockStore((clock) => clock.timeZone);
   const { timeZone } = session;
-  const start = startOf(session);
+  const began = startOf(session);
   const clock = (instant) => timeOfDay(instant, timeZone);
-  const isAway = offsetAt(start, timeZone) !== offsetAt(start, phoneZone);
+  const isAway = offsetAt(began, timeZone) !== offsetAt(began, phoneZone);
   const place = isAway ? `, ${nameOfZone(timeZone)} time` : "";
 
-  function range(end) {
+  function range(start, end) {
     if (end === null) return `Since ${clock(start)}${place}`;
     const days = daysBetween(dayAt(start, session), dayAt(end, session));
     const laterDay = days > 0 ? ` (+${days})` : "";
     return `${clock(start)} – ${clock(end)}${laterDay}${place}`;
   }
 
-  return { clock, place, range };
+  return { clock, range };
 }

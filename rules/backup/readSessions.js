@@ -4,6 +4,7 @@ import * as v from "valibot";
 import { describeIssues, InstantSchema } from "../input/fields.js";
 import { EVENT_KINDS, isFinished } from "../sessions/session.js";
 import { ExchangedSessionSchema } from "../sessions/sessionExchange.js";
+import { mergeVersions } from "../sessions/sessionMerge.js";
 import { BackupError } from "./format.js";
 
 const SESSIONS_PER_STEP = 1000;
@@ -57,6 +58,24 @@ function inOrder(events) {
   ];
 }
 
+// An older app lists a session twice if another device has moved its start
+// into the next month or the last. Each version's events follow its start.
+function eventsOfVersion(record, events) {
+  const starts = events.filter(({ kind }) => kind === "start");
+  const own = starts.findIndex(({ at }) => at === record.startedAt);
+  if (starts.length !== 2 || starts[0].at === starts[1].at || own < 0)
+    return events;
+  const second = events.indexOf(starts[1]);
+  return own === 0 ? events.slice(0, second) : events.slice(second);
+}
+
+function repeatedIds(records) {
+  const [seen, repeated] = [new Set(), new Set()];
+  for (const record of records)
+    (seen.has(record?.id) ? repeated : seen).add(record?.id);
+  return repeated;
+}
+
 function readSession(record, place, ownEvents, allEvents) {
   const summary = v.safeParse(SummarySchema, record);
   if (summary.issues) throw refusal(place, summary.issues[0]);
@@ -83,17 +102,25 @@ export async function readSessions(
   { timeZone, onProgress },
 ) {
   const groups = groupedBySession(events);
+  const repeated = repeatedIds(sessions);
   const read = new Map();
   for (const [index, record] of sessions.entries()) {
     const place = `sessions.${index}`;
-    if (read.has(record?.id))
+    const group = groups.get(record?.id) ?? [];
+    const ownEvents = repeated.has(record?.id)
+      ? eventsOfVersion(record, group)
+      : group;
+    const twin = read.get(record?.id);
+    if (twin && ownEvents === group)
       throw new BackupError(`${place}.id: An earlier session has the same id`);
-    const ownEvents = groups.get(record?.id) ?? [];
     const session = readSession(record, place, ownEvents, events);
-    read.set(session.id, {
-      ...session,
-      timeZone: session.timeZone ?? timeZone,
-    });
+    read.set(
+      session.id,
+      mergeVersions(twin, {
+        ...session,
+        timeZone: session.timeZone ?? timeZone,
+      }),
+    );
     if (read.size % SESSIONS_PER_STEP === 0)
       await onProgress?.(read.size / sessions.length);
   }

@@ -3,7 +3,8 @@
 import { goalOn } from "../goals/goals.js";
 import { focusByDate } from "../records/days.js";
 import { MOSS_WEEKS, WEEK_DAYS } from "../records/periods.js";
-import { isFinished } from "../sessions/session.js";
+import { isFinished, startOf } from "../sessions/session.js";
+import { dayAt } from "../time/memberDay.js";
 import { DAY, wholeMinutes } from "../time/units.js";
 
 const MOSS_YEAR = MOSS_WEEKS * WEEK_DAYS * DAY;
@@ -16,6 +17,18 @@ export function withDates(days, dates) {
   for (const date of dates)
     joined[date.slice(0, 7)] |= bitOf(Number(date.slice(8)));
   return joined;
+}
+
+/** The `goalDays` and `focusDays` without the dates that some sessions were moved away from, to be counted afresh. */
+export function withoutDaysLeft({ goalDays, focusDays }, sessions) {
+  const left = { goalDays: { ...goalDays }, focusDays: { ...focusDays } };
+  for (const session of sessions.filter((one) => one.firstStartedAt)) {
+    const date = dayAt(session.firstStartedAt, session);
+    if (date === dayAt(startOf(session), session)) continue;
+    for (const days of Object.values(left))
+      days[date.slice(0, 7)] &= ~bitOf(Number(date.slice(8)));
+  }
+  return left;
 }
 
 function instantsOf(days) {

@@ -26,12 +26,16 @@ export function weekEnding(lastDate) {
   return { firstDate: addDays(lastDate, 1 - WEEK_DAYS), lastDate };
 }
 
-/** The "day", "week" or "month" that holds a date. Weeks are counted back from today. */
+/** The "day", "week", "month" or "year" that holds a date. Weeks are counted back from today. */
 export function periodAround(range, date, today) {
   if (range === "day") return { range, firstDate: date, lastDate: date };
   if (range === "week") {
     const daysLeft = daysBetween(date, today) % WEEK_DAYS;
     return { range, ...weekEnding(addDays(date, daysLeft)) };
+  }
+  if (range === "year") {
+    const year = date.slice(0, 4);
+    return { range, firstDate: `${year}-01-01`, lastDate: `${year}-12-31` };
   }
   const firstDate = `${date.slice(0, 7)}-01`;
   const lastDate = addDays(firstDate, calendarDay(date).daysInMonth() - 1);

@@ -52,6 +52,29 @@ export function summaryOf(allDays) {
   };
 }
 
+/** The days from the date when the member `began`, or all of them if that isn't among them. */
+export function daysSince(began, days) {
+  return days.slice(
+    Math.max(
+      0,
+      days.findIndex(({ date }) => date === began),
+    ),
+  );
+}
+
+/** { date, focusMinutes, isAhead } for each month of some days, dated by its first. */
+export function monthlyTotals(days) {
+  const months = new Set(days.map(({ date }) => date.slice(0, 7)));
+  return [...months].map((month) => {
+    const own = days.filter(({ date }) => date.startsWith(month));
+    return {
+      date: own[0].date,
+      focusMinutes: wholeMinutes(sumOf(own, "focusTime")),
+      isAhead: own.every((day) => day.isAhead),
+    };
+  });
+}
+
 /** For each date of a span, as `dailyTotals` gives, but averaged over the week that ends on it. */
 export function rollingAverages({ firstDate, lastDate }, ledger) {
   const days = dailyTotals({ ...weekEnding(firstDate), lastDate }, ledger);

@@ -10,6 +10,8 @@ export const BREAK_LIMITS = { min: 1, max: 60 };
 export const LONGEST_OPEN = 12 * HOUR;
 /** Bounds how far back a day's sessions can have started. */
 export const LONGEST_SESSION = 7 * DAY;
+/** How far edits may take a start from where it first was. It bounds where other versions can be stored. */
+export const LONGEST_MOVE = 7 * DAY;
 export const MOST_EVENTS = 500;
 // Released apps date a finish up to a few milliseconds after its end.
 const FINISH_DATING_SLACK = SECOND;
@@ -49,6 +51,11 @@ export function isFinished(session) {
 /** When it began. */
 export function startOf(session) {
   return session.events[0].at;
+}
+
+/** When it began, before any edit moved that. */
+export function firstStartOf(session) {
+  return session.firstStartedAt ?? startOf(session);
 }
 
 /** When it ended, or null while it is open. */

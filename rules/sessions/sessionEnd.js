@@ -34,8 +34,8 @@ export function findEndProblem(session, endAt, { nextStart, now }) {
   return endAt - startOf(session) > LONGEST_SESSION ? "tooLong" : null;
 }
 
-// When clocks go back, an hour's times happen twice.
-function instantsShowing(date, minutesOfDay, session) {
+/** The instants at a time of day on a session's date. When clocks go back, an hour's times happen twice. */
+export function instantsShowing(date, minutesOfDay, session) {
   return withRepeat(
     instantOnDay(date, minutesOfDay, session),
     session.timeZone,

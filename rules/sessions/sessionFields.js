@@ -26,6 +26,14 @@ function timeMark(reply) {
   return { schema, reply, isTime: true, isMark: true, heading: null };
 }
 
+const optionalTimeMark = {
+  ...timeMark(),
+  schema: v.pipe(
+    v.nullish(InstantSchema),
+    v.transform((instant) => instant ?? undefined),
+  ),
+};
+
 /**
  * - `schema` reads the field from an upload or a backup. A new one is
  *   `v.nullish(…)`, since older sessions and older apps don't have it.
@@ -96,19 +104,15 @@ export const SESSION_FIELDS = {
     isMark: true,
     heading: "Subject",
   },
-  subjectEditedAt: {
-    ...timeMark(),
-    schema: v.pipe(
-      v.nullish(InstantSchema),
-      v.transform((instant) => instant ?? undefined),
-    ),
-  },
+  subjectEditedAt: optionalTimeMark,
   // How a session that wasn't timed here came to be. A timed one has none.
   origin: {
     schema: v.nullish(v.picklist(ORIGINS, "Must be added or imported")),
     isMark: true,
     heading: "Origin",
   },
+  // Where its start was before the first edit that moved it.
+  firstStartedAt: optionalTimeMark,
   updatedAt: timeMark(v.string()),
   deletedAt: timeMark(textOrNull),
   restoredAt: timeMark(textOrNull),

@@ -11,6 +11,10 @@ function latest(first, second) {
   return Math.max(first ?? 0, second ?? 0) || null;
 }
 
+function least(first, second) {
+  return !first || (second && second < first) ? second : first;
+}
+
 // Empty fields at the end are left off, so a copy that an older app has
 // stripped of new fields sorts before the whole one, and loses a tie.
 function fingerprint(session) {
@@ -74,8 +78,13 @@ function lastingOrigin(session) {
 // They never change, but an older app's edit comes without them.
 function lastingMarks(first, second) {
   const dayEndHour = latest(first.dayEndHour, second.dayEndHour);
-  const [origin] = [first, second].map(lastingOrigin).filter(Boolean).sort();
-  return { ...(dayEndHour && { dayEndHour }), ...(origin && { origin }) };
+  const origin = least(lastingOrigin(first), lastingOrigin(second));
+  const firstStartedAt = least(first.firstStartedAt, second.firstStartedAt);
+  return {
+    ...(dayEndHour && { dayEndHour }),
+    ...(origin && { origin }),
+    ...(firstStartedAt && { firstStartedAt }),
+  };
 }
 
 /** Whether two versions agree on everything that syncs. */

@@ -61,7 +61,9 @@ export function mergeUpload(uploaded, { held, tally, now }) {
       before,
       withEchoedSubjectRedated(before, incoming),
     );
-    if (before && isSameVersion(before, winner)) continue;
+    // A restored database may get a session back from an older app first.
+    const gainsOrigin = winner.origin && !before?.origin;
+    if (before && isSameVersion(before, winner) && !gainsOrigin) continue;
     const version = total.sessionVersion + 1;
     const session = { ...winner, syncedAt: now, version };
     const next = {

@@ -1,6 +1,12 @@
 // Sessions are kept on shelves: "open" for the ones on this phone's dial, and
 // one per UTC month of starting ("2027-01") for all others.
-import { isFinished, lastTap, startOf } from "../sessions/session.js";
+import {
+  firstStartOf,
+  isFinished,
+  lastTap,
+  LONGEST_MOVE,
+  startOf,
+} from "../sessions/session.js";
 import { mergeVersions } from "../sessions/sessionMerge.js";
 import { withHeardMark } from "../sessions/watching.js";
 import { dateAt } from "../time/calendar.js";
@@ -15,6 +21,18 @@ export function monthAt(instant) {
 /** The month that a session is filed under. */
 export function monthOf(session) {
   return monthAt(startOf(session));
+}
+
+/** The months that may hold some version of these sessions, since an edit can move a start. */
+export function monthsHolding(sessions) {
+  const months = new Set();
+  for (const session of sessions) {
+    const first = firstStartOf(session);
+    months.add(monthOf(session));
+    months.add(monthAt(first - LONGEST_MOVE));
+    months.add(monthAt(first + LONGEST_MOVE));
+  }
+  return [...months];
 }
 
 /** Every month from one instant to another. */
@@ -45,7 +63,8 @@ function withoutClock({ seenAt, clockSkew, ...session }) {
 }
 
 /**
- * Merges sessions into shelves. Gives the shelves that `changed` and the
+ * Merges sessions into shelves, which must include the `monthsHolding` them.
+ * Gives the shelves that `changed` and the
  * `merged` sessions. Unfinished ones come onto the dial if they `areOwn`, or
  * `areHeard` from the account, and leave it if they `areLeft` to another device.
  * A heard tap with the id `ownTapId` counts as made here.
@@ -70,8 +89,11 @@ export function shelve(
 
   const merged = sessions.map((incoming) => {
     const { id } = incoming;
-    const month = monthOf(incoming);
-    const [running, filed] = [shelf(OPEN_SHELF).get(id), shelf(month).get(id)];
+    const months = monthsHolding([incoming]);
+    const running = shelf(OPEN_SHELF).get(id);
+    const filed = months
+      .flatMap((name) => shelf(name).get(id) ?? [])
+      .reduce((one, other) => mergeVersions(one, other), undefined);
     const taken = areHeard && running ? withoutClock(incoming) : incoming;
     const version = mergeVersions(running, mergeVersions(filed, taken));
     const tapId = lastTap(version).id;
@@ -82,10 +104,15 @@ export function shelve(
     );
     const isOnDial = (areOwn || areHeard || running) && !areLeft;
     const isOpen = isOnDial && !isFinished(session) && !session.deletedAt;
-    const [home, other] = isOpen ? [OPEN_SHELF, month] : [month, OPEN_SHELF];
+    // Filing it under a month that wasn't read would overwrite that month.
+    const month = monthOf(
+      months.includes(monthOf(session)) ? session : incoming,
+    );
+    const home = isOpen ? OPEN_SHELF : month;
     shelf(home).set(id, session);
     changedNames.add(home);
-    if (shelf(other).delete(id)) changedNames.add(other);
+    for (const name of [OPEN_SHELF, ...months])
+      if (name !== home && shelf(name).delete(id)) changedNames.add(name);
     return session;
   });
 

@@ -126,7 +126,7 @@ test("a restore keeps edits made since, even back to a default, and brings back 
   const backup = await app.backUp();
 
   phone.jumpTo(tokyo("13:00"));
-  await app.changeEnd(session, tokyo("09:20"));
+  await app.changeTimes(session, { end: tokyo("09:20") });
   await app.deleteSession(other);
   await app.editProfile({ displayName: "New", goalMinutes: 60 });
   await app.keepScreenAwake(true);
@@ -149,7 +149,7 @@ test("a newer backup updates what an older one restored", async () => {
   await app.editProfile({ bio: "Old" });
   const older = await app.backUp();
   phone.jumpTo(tokyo("13:00"));
-  await app.changeEnd(session, tokyo("09:20"));
+  await app.changeTimes(session, { end: tokyo("09:20") });
   await app.editProfile({ bio: "New" });
   const newer = await app.backUp();
   await app.erase();

@@ -12,7 +12,7 @@ import {
   recoveredProfile,
   recoveredShelves,
 } from "../../rules/backup/recover";
-import { monthOf, OPEN_SHELF } from "../../rules/storage/sessionShelves";
+import { monthsHolding, OPEN_SHELF } from "../../rules/storage/sessionShelves";
 import {
   documentNamed,
   isStandby,
@@ -27,8 +27,7 @@ import { readClock } from "../timer/clockStore";
 import { reloadEverything } from "./reloadEverything";
 
 function recoverSessions(shelf, { value, isDamaged }) {
-  const months = [...new Set(value.sessions.map(monthOf))];
-  return updateShelves(months, (shelves) => {
+  return updateShelves(monthsHolding(value.sessions), (shelves) => {
     const held = Object.values(shelves).flat();
     const heldIds = new Set(held.map(({ id }) => id));
     // Damaged text stays, and is read at every launch, so it may only add.

@@ -14,7 +14,7 @@ import {
   preferencesReport,
   profileReport,
 } from "../../rules/backup/restoreReport";
-import { countsFor, monthOf } from "../../rules/storage/sessionShelves";
+import { countsFor, monthsHolding } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { reviewOtherRecords } from "../account/otherRecords";
 import { recoverSoloLogs } from "../nights/recoverSoloLogs";
@@ -76,15 +76,11 @@ async function merge(backup, isSignedIn) {
     return preferences;
   }
 
-  await updateShelves(
-    [...new Set(backup.sessions.map(monthOf))],
-    mergeSessions,
-    [
-      [profileDocument, mergeProfile],
-      [preferencesDocument, mergePreferences],
-      ...soloLogEdits(backup.soloLogs, (count) => (merged.logCount += count)),
-    ],
-  );
+  await updateShelves(monthsHolding(backup.sessions), mergeSessions, [
+    [profileDocument, mergeProfile],
+    [preferencesDocument, mergePreferences],
+    ...soloLogEdits(backup.soloLogs, (count) => (merged.logCount += count)),
+  ]);
   return merged;
 }
 

@@ -6,10 +6,15 @@ import { listMonths } from "../../device/sessionArchive";
 import {
   meadowCounts,
   withDates,
+  withoutDaysLeft,
   withSessionsCounted,
 } from "../../rules/growth/meadowDays";
 import { GROWTH } from "../../rules/storage/growthDocument";
-import { countsFor, monthsBetween } from "../../rules/storage/sessionShelves";
+import {
+  countsFor,
+  monthOf,
+  monthsBetween,
+} from "../../rules/storage/sessionShelves";
 import { OUTBOX, shelfDocument } from "../../rules/storage/storedData";
 import { DAY } from "../../rules/time/units";
 import { useAccountStore } from "../account/accountStore";
@@ -51,9 +56,13 @@ function countMonths(months, { accountId, ...ledger }) {
       const uncounted = outbox.uncounted?.filter(
         (month) => !months.includes(month),
       );
+      const days = withoutDaysLeft(
+        growth,
+        sessions.filter((session) => months.includes(monthOf(session))),
+      );
       return [
         { ...outbox, uncounted },
-        { ...growth, ...withSessionsCounted(growth, sessions, ledger) },
+        { ...growth, ...withSessionsCounted(days, sessions, ledger) },
       ];
     },
   );
@@ -66,7 +75,13 @@ function withTotals(growth, today) {
     goalDays: withDates(growth.goalDays, dates),
     focusDays: withDates(growth.focusDays, dates),
   };
-  return { ...growth, ...days, ...meadowCounts(days) };
+  const { nights, mossDays } = meadowCounts(days);
+  return {
+    ...growth,
+    ...days,
+    nights: Math.max(nights, growth.nights),
+    mossDays: Math.max(mossDays, growth.mossDays),
+  };
 }
 
 /**

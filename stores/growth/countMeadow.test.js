@@ -1,3 +1,4 @@
+import { timesOf } from "../../rules/sessions/sessionTimes";
 import { DAY, MINUTE } from "../../rules/time/units";
 import { createOnlinePhone } from "../../test/support/onlinePhone";
 import { createRecordsPhone } from "../../test/support/recordsPhone";
@@ -40,6 +41,17 @@ test("the meadow counts the days at the goal, and neither a deletion nor a highe
   expect(await app.counts()).toEqual([3, 3]);
   app = await open(phone);
   expect(await app.counts()).toEqual([3, 3]);
+});
+
+test("a session moved to another day earns one night, not two", async () => {
+  const app = await open(createRecordsPhone({ at: NOON }));
+  const session = worked(2, 60);
+  await app.saveSessions([session]);
+  expect(await app.counts()).toEqual([1, 1]);
+  await app.changeTimes(session, timesOf(worked(3, 60)));
+  expect(await app.counts()).toEqual([1, 1]);
+  await app.addSession(timesOf(worked(2, 60)), null);
+  expect(await app.counts()).toEqual([2, 2]);
 });
 
 test("a day counts as night falls, while the session still runs", async () => {

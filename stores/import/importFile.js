@@ -17,7 +17,7 @@ import { MOST_IMPORT_BYTES, TOO_LARGE } from "../../rules/import/limits";
 import { planImport } from "../../rules/import/plan";
 import { NOT_TEXT, readImportFile } from "../../rules/import/readFile";
 import { progressBetween } from "../../rules/import/steps";
-import { monthOf, OPEN_SHELF } from "../../rules/storage/sessionShelves";
+import { monthsHolding, OPEN_SHELF } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { drawProgress, runTask } from "../backup/backupStore";
 import { reloadEverything } from "../backup/reloadEverything";
@@ -85,7 +85,7 @@ export function confirmImport(file) {
     const { count, source } = summary;
     const latest = { importId, userId: accountId, at: now, count, source };
     await updateShelves(
-      [...new Set(sessions.map(monthOf))],
+      monthsHolding(sessions),
       (shelves) => shelvesTaking(shelves, sessions),
       [
         [

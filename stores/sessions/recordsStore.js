@@ -4,23 +4,17 @@ import { create } from "zustand";
 import { newId } from "../../device/ids";
 import { listMonths } from "../../device/sessionArchive";
 import { latestMomentOf } from "../../rules/records/records";
-import {
-  asDeleted,
-  asRestored,
-  LONGEST_SESSION,
-  startOf,
-  withEnd,
-} from "../../rules/sessions/session";
-import { nextStartAfter } from "../../rules/sessions/sessionEnd";
+import { asDeleted, asRestored } from "../../rules/sessions/session";
+import { timesOf, withTimes } from "../../rules/sessions/sessionTimes";
+import { untimedSession } from "../../rules/sessions/untimedSession";
 import {
   countsFor,
-  monthOf,
-  monthsBetween,
+  monthsHolding,
   OPEN_SHELF,
 } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { readClock } from "../timer/clockStore";
-import { currentSession, editRunningEnd, finishAt } from "../timer/timerStore";
+import { currentSession, finishAt, finishByEdit } from "../timer/timerStore";
 import { loadShelves, saveSessions, useHistoryStore } from "./historyStore";
 
 /** `changes` holds what Undo can take back, the latest last: { kind, before, at }. */
@@ -28,9 +22,10 @@ export const useRecordsStore = create(() => ({ changes: [] }));
 
 // What takes back each kind of change. A session that was running comes back finished.
 const UNDOINGS = {
+  addition: (session, change, now) => asDeleted(session, now),
   deletion: (session, change, now) => asRestored(session, now),
   edit: (session, { before, at }, now) =>
-    withEnd(session, latestMomentOf(before, at), { now, newId }),
+    withTimes(session, timesOf(before, at), { now, newId }),
 };
 
 /** The sessions on some months' shelves, and the running one, that are among an account's records. */
@@ -42,12 +37,11 @@ export function recordsOn(shelves, months, accountId) {
 
 /** The newest version of a session, which sync or the timer may have changed. */
 export function selectLatestVersion({ shelves }, session) {
-  const isSame = ({ id }) => id === session.id;
-  return (
-    shelves[OPEN_SHELF].find(isSame) ??
-    shelves[monthOf(session)]?.find(isSame) ??
-    session
-  );
+  for (const name of [OPEN_SHELF, ...monthsHolding([session])]) {
+    const held = shelves[name]?.find(({ id }) => id === session.id);
+    if (held) return held;
+  }
+  return session;
 }
 
 export function latestVersion(session) {
@@ -60,15 +54,6 @@ export async function loadRecords(months) {
   return stored;
 }
 
-/** When the session after this one began, among those in memory. */
-export function findNextStart(session) {
-  const from = startOf(session);
-  const months = monthsBetween({ from, to: from + LONGEST_SESSION });
-  const { shelves } = useHistoryStore.getState();
-  const { accountId } = useAccountStore.getState();
-  return nextStartAfter(session, recordsOn(shelves, months, accountId));
-}
-
 function rememberForUndo(kind, session, at) {
   const change = { kind, before: latestVersion(session), at };
   useRecordsStore.setState(({ changes }) => ({
@@ -76,12 +61,30 @@ function rememberForUndo(kind, session, at) {
   }));
 }
 
-/** Gives a session an end that rules/sessions/sessionEnd allows. A running one finishes. */
-export function changeEnd(session, endAt) {
+/** Records work that wasn't timed, at `times` that rules/sessions/sessionDraft allows. */
+export function addSession(times, subject) {
+  const { now, timeZone, dayEndHour } = readClock();
+  const session = untimedSession({
+    ...times,
+    origin: "added",
+    subject,
+    userId: useAccountStore.getState().accountId,
+    timeZone,
+    dayEndHour,
+    newId,
+  });
+  rememberForUndo("addition", session, now);
+  return saveSessions([session]);
+}
+
+/** Changes some of a session's `times`, as rules/sessions/sessionDraft allows. A running one finishes. */
+export function changeTimes(session, times) {
   const { now } = readClock();
+  const edit = (held) =>
+    withTimes(held, { ...timesOf(held, now), ...times }, { now, newId });
   rememberForUndo("edit", session, now);
-  if (session.id === currentSession()?.id) return editRunningEnd(endAt);
-  return saveSessions([withEnd(latestVersion(session), endAt, { now, newId })]);
+  if (session.id === currentSession()?.id) return finishByEdit(edit);
+  return saveSessions([edit(latestVersion(session))]);
 }
 
 /** Deletes a session, with no Undo. */

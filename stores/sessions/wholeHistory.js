@@ -18,6 +18,14 @@ async function readMonth(month, inMemory) {
   return [...byId.values()];
 }
 
+// An older app keeps a session under both months when its start is moved between them.
+function withoutTwins(earlier, later) {
+  const left = new Map(earlier.map((session) => [session.id, session]));
+  const merged = later.map((one) => mergeVersions(left.get(one.id), one));
+  later.forEach(({ id }) => left.delete(id));
+  return [[...left.values()], merged];
+}
+
 /** What `convert` makes of each month's sessions that count for an account, oldest first. */
 export async function mapHistory(accountId, convert, onProgress) {
   const { shelves } = useHistoryStore.getState();
@@ -32,12 +40,15 @@ export async function mapHistory(accountId, convert, onProgress) {
           .sort((a, b) => startOf(a) - startOf(b)),
       ),
     );
+  let waiting = [];
   for (const month of [...months].sort()) {
     const filed = await readMonth(month, inMemory);
-    add(filed.filter(({ id }) => !running.some((open) => open.id === id)));
+    const [earlier, later] = withoutTwins(waiting, filed);
+    add(earlier);
+    waiting = later.filter(({ id }) => !running.some((open) => open.id === id));
     onProgress(results.length / (months.size + 1));
   }
-  add(running);
+  add([...waiting, ...running]);
   return results;
 }
 

@@ -28,9 +28,10 @@ export function isWatching() {
   return Boolean(session) && isWatched(session);
 }
 
+// One that was added or imported was never on the timer.
 function lastToEnd(sessions) {
   return sessions
-    .filter(isFinished)
+    .filter((session) => isFinished(session) && !session.origin)
     .reduce(
       (last, one) => (last && endOf(last) > endOf(one) ? last : one),
       null,

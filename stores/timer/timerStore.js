@@ -6,7 +6,6 @@ import {
   beginSession,
   isFinished,
   withChanges,
-  withEnd,
   withEvent,
   withFinish,
   withPresumedEnd,
@@ -133,9 +132,9 @@ export function finishAt(endAt) {
   editCurrentSession((session) => withFinish(session, endAt, newId));
 }
 
-/** Finishes the running session as an edit, which outranks another device's finish. */
-export function editRunningEnd(endAt) {
-  editCurrentSession((session, moment) => withEnd(session, endAt, moment));
+/** Finishes the running session by `edit(session, moment)`, which outranks another device's finish. */
+export function finishByEdit(edit) {
+  editCurrentSession(edit);
 }
 
 /** Finishes the running session, if any, without a question: now, or where a forgotten one likely ended. */

@@ -115,7 +115,7 @@ test("a session across midnight is one row, and its days follow each new end", a
         breaks: [[tokyo("23:50"), next("00:10")]],
         end: next("00:40"),
       }),
-      sessionOf({ start: next("08:00"), end: next("08:00") }),
+      sessionOf({ start: next("08:00"), end: next("08:00:20") }),
     ],
     { time: next("12:00") },
   );

@@ -117,7 +117,7 @@ test("a past day keeps its goal on a new phone", async () => {
   await second.shows("today-minutes", "0 / 90 min");
   await second.tap("Records");
   await second.tap("Week");
-  await second.shows("week-status", "Not reached: 6 h 20 min short");
+  await second.shows("period-total", "40 min");
 });
 
 test("a refused session holds up nothing, and another account's is never sent or counted", async () => {

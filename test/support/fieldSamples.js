@@ -22,6 +22,7 @@ export const SAMPLE_SESSION_FIELDS = {
   subject: "Café 数学 \ufffd",
   subjectEditedAt: tokyo("09:10"),
   origin: "imported",
+  firstStartedAt: tokyo("09:05"),
   updatedAt: tokyo("10:01"),
   deletedAt: tokyo("10:03"),
   restoredAt: tokyo("10:02"),

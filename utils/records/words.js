@@ -29,6 +29,7 @@ export function formatSpan({ firstDate, lastDate }, today) {
 export function formatPeriod(period, today) {
   if (period.range === "day") return nameOfDay(period.firstDate, today);
   if (period.range === "week") return formatSpan(period, today);
+  if (period.range === "year") return period.firstDate.slice(0, 4);
   return formatDate(period.firstDate, "monthWithYear");
 }
 

@@ -1,0 +1,131 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { HOUR } from "../../rules/time/units.js";
+import { sessionOf, tokyo } from "../support/sessions.js";
+import { assertAccessible } from "./support/access.js";
+import { withServerAndPhones } from "./support/member.js";
+import { eventually } from "./support/phone.js";
+import { storing } from "./support/storage.js";
+
+const { server, open, openAs } = withServerAndPhones({ at: tokyo("12:00") });
+
+const hourFrom = (time) =>
+  sessionOf({ start: tokyo(time), end: tokyo(time) + HOUR });
+
+async function recordsOf(sessions, options) {
+  const phone = await open({
+    time: tokyo("12:00"),
+    prepare: storing(server.address, { sessions }),
+    ...options,
+  });
+  await phone.tap("Records");
+  return phone;
+}
+
+async function fill(phone, fields) {
+  for (const [name, text] of Object.entries(fields))
+    await phone.field(name).fill(text);
+}
+
+test("an untimed session is added once on a double tap, never over another or in the future, and can be undone", async () => {
+  const phone = await recordsOf([hourFrom("09:00")]);
+  await phone.tap("Add session");
+  await fill(phone, {
+    Subject: "Maths",
+    "Start time": "9:30",
+    "End time": "11",
+  });
+  await phone.tap("Add session");
+  await phone.sees("That overlaps the session from 09:00 to 10:00");
+  await assertAccessible(phone.page);
+  await fill(phone, { "Start time": "23:30", "End time": "0:40" });
+  await phone.sees("The start can’t be in the future");
+  await phone.tap("Previous date");
+  await phone.shows(
+    "session-preview",
+    "23:30 – 00:40 (+1): 1 h 10 min of focus",
+  );
+  await phone.button("Add session").last().dblclick();
+  await phone.sees(/Maths.*1 h 10 minAdded/);
+  await phone.counts("session-row", 2);
+  await phone.shows("bar-chart-reading", "Today: 1 h 40 min, goal 1 h");
+  await phone.tap("Undo");
+  await phone.shows("period-total", "1 h");
+});
+
+test("a start and breaks are edited, reach the server, and are undone one by one", async () => {
+  const member = await server.api.register();
+  const phone = await openAs(member, {
+    time: server.clock.now(),
+    contents: { sessions: [hourFrom("09:00")] },
+  });
+  async function edit(change, total) {
+    await phone.page.getByTestId("session-row").click();
+    await change();
+    await phone.tap("Save");
+    await phone.shows("period-total", total);
+  }
+  await phone.tap("Records");
+  await edit(async () => {
+    await phone.tap("Add a break");
+    await fill(phone, {
+      "Start time": "8:30",
+      "Break 1 from": "9",
+      "Break 1 until": "9:10",
+    });
+    await assertAccessible(phone.page);
+  }, "1 h 20 min");
+  await edit(() => fill(phone, { "Break 1 until": "9:20" }), "1 h 10 min");
+  await eventually(async () => {
+    const [{ events }] = (await member.sync([])).sessions;
+    assert.deepEqual(
+      events.map(({ at }) => Date.parse(at)),
+      ["08:30", "09:00", "09:20", "10:00"].map(tokyo),
+    );
+  });
+  await edit(() => phone.tap("Remove break 1"), "1 h 30 min");
+  for (const total of ["1 h 10 min", "1 h 20 min", "1 h"]) {
+    await phone.tap("Undo");
+    await phone.shows("period-total", total);
+  }
+});
+
+test("sessions that two devices made at once say that they overlap", async () => {
+  const phone = await recordsOf([hourFrom("09:00"), hourFrom("09:30")]);
+  await phone.sees("09:00 – 10:00 · overlaps another");
+  await phone.shows("period-total", "1 h 30 min");
+});
+
+test("a first week names no shortfall, and counts from the first session", async () => {
+  const phone = await recordsOf([hourFrom("2027-01-11T09:00")]);
+  await phone.shows("week-status", "Not reached yet: your first week");
+  await phone.shows("period-average", "30 min");
+  await phone.sees("1 of 2");
+});
+
+test("a year shows its months and all time, and opens a month", async () => {
+  const dates = ["2019-05-01", "2026-03-10", "2026-12-31", "2027-01-04"];
+  const phone = await recordsOf(dates.map((date) => hourFrom(`${date}T23:30`)));
+  await phone.shows("week-status", "Not reached: 7 h short");
+  await phone.tap("Year");
+  await phone.shows("period-total", "1 h 30 min");
+  await phone.shows("lifetime-total", "4 h");
+  await phone.sees("1 May 2019");
+  await assertAccessible(phone.page);
+  await phone.tap("Previous year");
+  await phone.shows("bar-chart-reading", "December 2026: 30 min");
+  await phone.tap("Open December 2026");
+  await phone.shows("period", "December 2026");
+});
+
+for (const [locale, week, times] of [
+  ["en-US", "Jan 6 – Jan 12", "9:00 am – 10:00 am"],
+  ["de-DE", "6. Jan. – 12. Jan.", "09:00 – 10:00"],
+  ["ja-JP", "1月6日 – 1月12日", "09:00 – 10:00"],
+])
+  test(`dates and times follow ${locale}`, async () => {
+    const phone = await recordsOf([hourFrom("09:00")], { locale });
+    await phone.shows("period", week);
+    await phone.sees(times);
+  });
