@@ -14,7 +14,7 @@ const inlineConstants = {
 };
 
 /**
- * For a read that every phone makes as it connects, since building a query costs more than
+ * For a query that crowds make at once, since building a query costs more than
  * running it. `build(db, ...values)` gets placeholders, so it may only put them in the query.
  * Gives a function of the same arguments, which gives the rows.
  */
@@ -23,11 +23,13 @@ export function compileOnce(build) {
   const compiledByDb = new WeakMap();
 
   return async function readRows(db, ...values) {
-    if (!compiledByDb.has(db)) {
+    // All of a database's transactions share it.
+    const { adapter } = db.getExecutor();
+    if (!compiledByDb.has(adapter)) {
       const query = build(db, ...placeholders).withPlugin(inlineConstants);
-      compiledByDb.set(db, query.compile());
+      compiledByDb.set(adapter, query.compile());
     }
-    const compiled = compiledByDb.get(db);
+    const compiled = compiledByDb.get(adapter);
     const parameters = compiled.parameters.map((parameter) =>
       typeof parameter === "symbol"
         ? values[placeholders.indexOf(parameter)]

@@ -38,9 +38,8 @@ function eitherBlocks(eb, one, other) {
   return eb.or([blocks(eb, one, other), blocks(eb, other, one)]);
 }
 
-/** The footprint if its camp sees it, with the sender's `status` there and whether a block `isParted` the two. */
-export function findSparkable(db, footprintId, senderId) {
-  return db
+const readSparkable = compileOnce((db, footprintId, senderId) =>
+  db
     .selectFrom("firewood")
     .innerJoin("users", "users.id", "firewood.userId")
     .leftJoin("memberships", (join) =>
@@ -56,8 +55,13 @@ export function findSparkable(db, footprintId, senderId) {
     .where(isInStandingCamp)
     .where("isHidden", "=", 0)
     .where("isSuspended", "=", 0)
-    .where((eb) => eb.not(isBanned(eb, "firewood.userId")))
-    .executeTakeFirst();
+    .where((eb) => eb.not(isBanned(eb, "firewood.userId"))),
+);
+
+/** The footprint if its camp sees it, with the sender's `status` there and whether a block `isParted` the two. */
+export async function findSparkable(db, footprintId, senderId) {
+  const [footprint] = await readSparkable(db, footprintId, senderId);
+  return footprint;
 }
 
 function selectReceived(db) {

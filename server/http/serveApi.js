@@ -1,3 +1,5 @@
+import { Readable } from "node:stream";
+
 import compress from "@fastify/compress";
 import * as v from "valibot";
 
@@ -97,7 +99,7 @@ function addRoute(api, services, name) {
         body: body && readBody(body, request.body),
       });
       // A reply too long to check and write in one go comes as finished JSON.
-      if (Buffer.isBuffer(result))
+      if (Buffer.isBuffer(result) || result instanceof Readable)
         return response.type("application/json; charset=utf-8").send(result);
       return v.parse(reply, result);
     },

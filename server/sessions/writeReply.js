@@ -1,3 +1,5 @@
+import { Readable } from "node:stream";
+
 import * as v from "valibot";
 
 import { REPLIES } from "../../rules/api/replies.js";
@@ -25,9 +27,11 @@ export async function writeReply(account, answer) {
     lists.push(Buffer.from(comma + contentsOf(SessionsSchema, sent)));
   }
   const summary = contentsOf(SummarySchema, syncSummary(account, answer));
-  return Buffer.concat([
+  const pieces = [
     Buffer.from('{"sessions":['),
     ...lists,
     Buffer.from(`],${summary}}`),
-  ]);
+  ];
+  // Joining megabytes would hold others up, and a stream is compressed however short it is.
+  return lists.length > 1 ? Readable.from(pieces) : Buffer.concat(pieces);
 }
