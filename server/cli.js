@@ -7,6 +7,7 @@ import { Argument, program } from "commander";
 import { PRODUCT_IDS } from "../rules/account/ownerRight.js";
 import { moveToPostgres } from "./database/moveToPostgres.js";
 import { sqliteFile } from "./database/sqlite.js";
+import { describeFirstSteps, hasAccounts } from "./firstSteps.js";
 import { backUp, grantOwnerRight, resetPassword } from "./operatorCommands.js";
 import { OperatorError } from "./OperatorError.js";
 import { isLoopback } from "./rights/freeRights.js";
@@ -34,7 +35,9 @@ async function serve(settings) {
       "Warning: with OWNER_RIGHTS=local, anyone who can reach this server can own camps for free",
     );
   }
-  return `Focus Camp is running at ${server.address}`;
+  const running = `Focus Camp is running at ${server.address}`;
+  if (await hasAccounts(server.db)) return running;
+  return `${running}\n\n${describeFirstSteps(settings, server.address)}`;
 }
 
 async function move(settings) {

@@ -13,6 +13,7 @@ const WEB_DIR = fileURLToPath(new URL("../dist", import.meta.url));
 export const CHECKOUT_DATA_DIR = fileURLToPath(
   new URL("../data", import.meta.url),
 );
+export const HOME_DATA_DIR = join(homedir(), ".focus-camp");
 const NOT_A_PORT = "Must be a whole number from 0 to 65535";
 const NEARBY = ["loopback", "uniquelocal"];
 const PROXY_SHORTHANDS = new Map([
@@ -36,7 +37,7 @@ const EnvironmentSchema = v.object({
     v.maxValue(65535, NOT_A_PORT),
   ),
   HOST: v.optional(v.string(), "127.0.0.1"),
-  DATA_DIR: v.optional(v.string(), join(homedir(), ".focus-camp")),
+  DATA_DIR: v.optional(v.string(), HOME_DATA_DIR),
   DATABASE_URL: v.optional(
     v.pipe(
       v.string(),

@@ -31,7 +31,7 @@ async function drain(app) {
 }
 
 /**
- * Starts a server, and gives its `address` and a `close` that drains it.
+ * Starts a server, and gives its `address`, its `db` and a `close` that drains it.
  * `reviewEvery` is how often it looks for changes made straight in the database,
  * `rewriteEvery` how often it tries to rid SQLite's file of deleted rows, and
  * `patience` how long PostgreSQL may be silent.
@@ -84,5 +84,5 @@ export async function startServer(
     await close();
     throw new OperatorError(listenProblem(error, settings));
   }
-  return { address: app.listeningOrigin, close };
+  return { address: app.listeningOrigin, db: database.db, close };
 }

@@ -1,3 +1,4 @@
+import { OPERATOR_PROGRAM } from "../operatorProgram.js";
 import { acceptsLocalReceipts } from "../rights/freeRights.js";
 
 async function checkHealth({ checkDatabase }) {
@@ -9,6 +10,7 @@ export const serverRoutes = {
   "GET /health": checkHealth,
   "GET /server-info": (call) => ({
     ...call.settings,
+    operatorCommand: OPERATOR_PROGRAM,
     acceptsLocalReceipts: acceptsLocalReceipts(call),
   }),
 };

@@ -33,7 +33,7 @@ async function launch(t, postgresUrl) {
   async function stop() {
     const { code, output } = await server.kill("SIGTERM");
     assert.equal(code, 0);
-    return output.trim().split("\n").slice(1);
+    return output.slice(server.greeting.length).split("\n").filter(Boolean);
   }
   return { ...server, storage, stop };
 }

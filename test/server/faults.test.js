@@ -170,7 +170,7 @@ test("SIGTERM finishes the request in hand, lets sockets come back, and logs not
   assert.equal(response.resume().statusCode, 200);
   assert.deepEqual(await ended, {
     code: 0,
-    output: `Focus Camp is running at ${server.address}\n`,
+    output: server.greeting,
   });
   assert.equal((await storage.sql("select id from sessions")).length, 1);
 });

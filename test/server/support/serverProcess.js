@@ -1,9 +1,11 @@
-import { fork } from "node:child_process";
+import { exec, fork } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
 
 import { createApi } from "./api.js";
 
+const ROOT = new URL("../../..", import.meta.url);
 const CLI = fileURLToPath(new URL("../../../server/cli.js", import.meta.url));
 
 function launch(args, env, { script = CLI, execArgv = [] } = {}) {
@@ -27,18 +29,25 @@ export function runCommand(args, env) {
   return launch(args, env).ended;
 }
 
-/** The `focus-camp` server as a process of its own. `kill(signal)` gives { code, output }. */
+/** Runs a line as an operator who pastes it into a terminal in the checkout. Rejects if it fails. */
+export function runInShell(line, env) {
+  return promisify(exec)(line, {
+    cwd: ROOT,
+    env: { PATH: process.env.PATH, ...env },
+  });
+}
+
+/** The `focus-camp` server as a process of its own. It printed its `greeting` on starting, and `kill(signal)` gives { code, output }. */
 export async function startServerProcess(env, options) {
   const run = launch([], { OWNER_RIGHTS: "local", ...env }, options);
-  const address = await new Promise((resolve, reject) => {
-    run.child.stdout.on("data", () =>
-      resolve(run.output.match(/running at (\S+)/)[1]),
-    );
+  const greeting = await new Promise((resolve, reject) => {
+    run.child.stdout.once("data", () => resolve(run.output));
     run.ended.then(({ output }) => reject(new Error(output)));
   });
+  const [, address] = greeting.match(/running at (\S+)/);
   function kill(signal = "SIGKILL") {
     run.child.kill(signal);
     return run.ended;
   }
-  return { address, api: createApi(address), child: run.child, kill };
+  return { address, greeting, api: createApi(address), child: run.child, kill };
 }

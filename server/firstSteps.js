@@ -1,0 +1,53 @@
+// What a server with no accounts prints: the way to a first camp, for its own settings.
+import { quote } from "shlex";
+
+import { grantCommand } from "../rules/account/grantCommand.js";
+import { IS_CHECKOUT, OPERATOR_PROGRAM } from "./operatorProgram.js";
+import { isLoopback } from "./rights/freeRights.js";
+import { CHECKOUT_DATA_DIR, HOME_DATA_DIR } from "./settings.js";
+
+const EVERY_ADDRESS = /\/\/(0\.0\.0\.0|\[::\])/;
+
+export async function hasAccounts(db) {
+  const some = db.selectFrom("users").select("id").limit(1);
+  return Boolean(await some.executeTakeFirst());
+}
+
+function stepsToRight({ ownerRights, dataDir, databaseUrl }) {
+  if (ownerRights !== "off")
+    return [
+      "Tap Buy beside 1 year, create your account, and confirm. Nothing is charged.",
+    ];
+  const usualDir = IS_CHECKOUT ? CHECKOUT_DATA_DIR : HOME_DATA_DIR;
+  const setting =
+    databaseUrl || dataDir === usualDir ? "" : `DATA_DIR=${quote(dataDir)} `;
+  // The URL holds a password, which must stay out of logs.
+  const needs = databaseUrl ? " and this server's DATABASE_URL" : "";
+  return [
+    "Tap Create account, and fill it in.",
+    `In a second terminal in this folder, run this with your email${needs}:
+     ${setting}${grantCommand("you@example.com", OPERATOR_PROGRAM)}`,
+  ];
+}
+
+function stepToFriends({ host, trustedProxies }) {
+  const share =
+    "Sign in at the address that your friends will use, and tap Share camp.";
+  if (!isLoopback(host) || trustedProxies.length > 0) return share;
+  return `So far only this machine can reach the server. Start it with HOST=0.0.0.0
+   for your own network, or behind a TLS proxy for the internet.
+   ${share}`;
+}
+
+export function describeFirstSteps(settings, address) {
+  const steps = [
+    `Open ${address.replace(EVERY_ADDRESS, "//localhost")}, and tap Camps (the tent), then Create camp.`,
+    ...stepsToRight(settings),
+    "Tap Create camp, and give it a name.",
+    stepToFriends(settings),
+  ];
+  return [
+    "There are no accounts yet. To make the first camp:",
+    ...steps.map((step, index) => `${index + 1}. ${step}`),
+  ].join("\n");
+}
