@@ -1,10 +1,12 @@
 import { useState } from "react";
 
 import { useRequest } from "../../hooks/shared/useRequest";
+import { useServerData } from "../../hooks/shared/useServerData";
 import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
 import { MOST_OWNED_CAMPS } from "../../rules/camps/camp";
 import { useMemberStore } from "../../stores/account/memberStore";
 import {
+  listProducts,
   restoreRight,
   selectHasActiveRight,
 } from "../../stores/account/ownerRights";
@@ -14,6 +16,7 @@ import Stack from "../../ui/Stack";
 import Words from "../../ui/Words";
 import CreateCampButton from "../shared/CreateCampButton";
 import Confirmation from "../shared/notices/Confirmation";
+import AskOperator from "./AskOperator";
 import Products from "./Products";
 import RightStatus from "./RightStatus";
 
@@ -51,6 +54,8 @@ function RestorePurchases({ isActive }) {
 
 export default function OwnerRights() {
   const isActive = useMemberStore(selectHasActiveRight);
+  const products = useServerData(["products"], listProducts);
+  const isUnsold = products.data?.length === 0;
   return (
     <>
       <Stack>
@@ -58,14 +63,20 @@ export default function OwnerRights() {
           An owner right lets you create up to {MOST_OWNED_CAMPS} camps, change
           their settings and ban members.
         </Words>
-        <RightStatus />
+        <RightStatus awaitsGrant={isUnsold && !isActive} />
         {isActive && <CreateCampButton look="main" />}
       </Stack>
-      <Stack gap="small">
-        <Words kind="heading">{isActive ? "Add time" : "Choose a term"}</Words>
-        <Products />
-        <RestorePurchases isActive={isActive} />
-      </Stack>
+      {isUnsold ? (
+        <AskOperator isActive={isActive} />
+      ) : (
+        <Stack gap="small">
+          <Words kind="heading">
+            {isActive ? "Add time" : "Choose a term"}
+          </Words>
+          <Products query={products} />
+          <RestorePurchases isActive={isActive} />
+        </Stack>
+      )}
     </>
   );
 }

@@ -1,21 +1,16 @@
 import { useState } from "react";
 
-import { useServerData } from "../../hooks/shared/useServerData";
 import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
 import { useMemberStore } from "../../stores/account/memberStore";
 import {
   buyRight,
-  listProducts,
   selectHasActiveRight,
 } from "../../stores/account/ownerRights";
 import Button from "../../ui/Button";
-import Card from "../../ui/Card";
 import CardRow from "../../ui/CardRow";
 import Stack from "../../ui/Stack";
-import Words from "../../ui/Words";
 import RequestDialog from "../shared/forms/RequestDialog";
 import QueryState from "../shared/notices/QueryState";
-import OperatorContact from "../shared/OperatorContact";
 
 const TERMS = { owner_1m: "1 month", owner_1y: "1 year" };
 
@@ -23,17 +18,8 @@ function describePrice({ price }) {
   return price ?? "Nothing is charged";
 }
 
-function NotSold() {
-  return (
-    <Card tone="fire">
-      <Words kind="strong">Owner rights aren’t sold on this server</Words>
-      <OperatorContact lead="They are granted by hand." />
-    </Card>
-  );
-}
-
-export default function Products() {
-  const query = useServerData(["products"], listProducts);
+/** What is on sale, from the `query` that lists it. */
+export default function Products({ query }) {
   const whenSignedIn = useWhenSignedIn();
   const isActive = useMemberStore(selectHasActiveRight);
   const [chosen, setChosen] = useState(null);
@@ -53,7 +39,6 @@ export default function Products() {
   return (
     <Stack gap="small">
       <QueryState what="Purchases" query={query}>
-        {query.data?.length === 0 && <NotSold />}
         {query.data?.map((product) => (
           <CardRow
             key={product.id}

@@ -1,5 +1,7 @@
 import { useServerData } from "../../hooks/shared/useServerData";
-import { wallClockAt } from "../../rules/time/calendar";
+import { dateAt } from "../../rules/time/calendar";
+import { formatDate } from "../../rules/time/dateWords";
+import { SECOND } from "../../rules/time/units";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { useMemberStore } from "../../stores/account/memberStore";
 import { checkRight } from "../../stores/account/ownerRights";
@@ -7,6 +9,8 @@ import { useClockStore } from "../../stores/timer/clockStore";
 import CardRow from "../../ui/CardRow";
 import IconTile from "../../ui/IconTile";
 
+// The socket tells of an operator's grant too, but up to 20 seconds later.
+const LOOK_FOR_GRANT_EVERY = 3 * SECOND;
 const READ_ONLY = "Your camps run on, and their settings are read-only.";
 const NO_RIGHT = {
   title: "No owner right",
@@ -18,7 +22,10 @@ const UNKNOWN = {
 };
 
 function describeStatus({ status, expiresAt }, timeZone) {
-  const end = wallClockAt(Date.parse(expiresAt), timeZone).format("D MMM YYYY");
+  const end = formatDate(
+    dateAt(Date.parse(expiresAt), timeZone),
+    "dateWithYear",
+  );
   if (status === "active")
     return {
       tone: "goal",
@@ -32,12 +39,13 @@ function describeStatus({ status, expiresAt }, timeZone) {
   };
 }
 
-export default function RightStatus() {
+export default function RightStatus({ awaitsGrant }) {
   const accountId = useAccountStore((account) => account.accountId);
   const { ownerRight, isKnown } = useMemberStore();
   const timeZone = useClockStore((clock) => clock.timeZone);
   useServerData(["ownerRight", accountId], checkRight, {
     isWanted: accountId !== null,
+    every: awaitsGrant && LOOK_FOR_GRANT_EVERY,
   });
   const withoutRight = accountId && !isKnown ? UNKNOWN : NO_RIGHT;
   const status = ownerRight

@@ -2,10 +2,10 @@ import { useState } from "react";
 
 import { useRequest } from "../../hooks/shared/useRequest";
 import {
-  copyLink,
   HAS_SHARE_SHEET,
   sendInvitation,
 } from "../../stores/camps/invitations";
+import { copy } from "../../stores/clipboard/copy";
 import Button from "../../ui/Button";
 import ButtonRow from "../../ui/ButtonRow";
 import Card from "../../ui/Card";
@@ -21,7 +21,7 @@ export default function WaysToShare({ camp, inviteCode, link }) {
   const [copiedLink, setCopiedLink] = useState(null);
   const copying = useRequest(async () => {
     setCopiedLink(null);
-    await copyLink(link);
+    await copy(link, "link");
     setCopiedLink(link);
   });
   const sending = useRequest(() =>

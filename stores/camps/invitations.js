@@ -1,7 +1,7 @@
 // Giving and reading invitations. Joining by one is in camps.js.
 import { openInPhoneApp } from "../../device/links";
 import { SERVER_ADDRESS } from "../../device/network";
-import { copyText, shareText } from "../../device/shareText";
+import { shareText } from "../../device/shareText";
 import {
   appLink,
   hostOf,
@@ -34,14 +34,6 @@ export function describeOtherServer(named) {
   if (!isOtherServer(named, server)) return null;
   const own = server ? `uses ${hostOf(server)}` : "has no server";
   return `This invitation is for ${hostOf(named) ?? "another server"}, and this app ${own}. Open its link in a browser to join there.`;
-}
-
-/** Puts a link on the clipboard, or throws words fit to show. */
-export async function copyLink(link) {
-  if (!(await copyText(link).catch(console.warn)))
-    throw new Error(
-      "The link couldn’t be copied. Select it to copy it yourself.",
-    );
 }
 
 /** Opens the share sheet with an invitation, or throws words fit to show. */
