@@ -1,6 +1,8 @@
 import { nextFireStep } from "../rules/firewood/fire";
 import { formatCount } from "./format";
 
+const MOST_LINES = 4;
+
 export const FIRE_NAMES = [
   "Cold stones",
   "A small flame",
@@ -23,4 +25,10 @@ export function describeNextStep(fire) {
   if (fire.logCount === 0) return "The first log lights it.";
   const logs = formatCount(step.logs, "more log");
   return `${logs} ${step.logs === 1 ? "raises" : "raise"} it to level ${step.level}.`;
+}
+
+/** Many short lines run on as a paragraph, so every word shows in little room. */
+export function compactDescription(description) {
+  const lines = description.split("\n").filter((line) => line.trim());
+  return lines.join(lines.length > MOST_LINES ? " " : "\n");
 }

@@ -45,7 +45,7 @@ export default function BlockAndReport({ member, footprint, onBlocked }) {
         <Button label="Block" icon="ban" onPress={() => setAsking("block")} />
         <Button
           label="Report"
-          icon="flag"
+          icon="warning"
           onPress={() => setAsking("report")}
         />
       </ButtonRow>

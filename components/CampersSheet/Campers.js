@@ -15,6 +15,7 @@ import { ACTIVITIES } from "../../utils/describeCamp";
 import { formatHoursAndMinutes } from "../../utils/format";
 import PortraitTile from "../shared/pictures/PortraitTile";
 import ShareCampButton from "../shared/ShareCampButton";
+import AboutCamp from "./AboutCamp";
 
 const PORTRAIT_SIZE = 48;
 
@@ -107,6 +108,7 @@ export default function Campers() {
         renderItem={({ item }) =>
           item.isVacant ? <VacantRow /> : <CamperRow member={item} />
         }
+        ListHeaderComponent={isSearching ? null : AboutCamp}
         ListEmptyComponent={NoMatch}
         ListFooterComponent={
           isSearching ? null : (

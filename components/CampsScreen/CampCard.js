@@ -10,12 +10,14 @@ import Button from "../../ui/Button";
 import CardRow from "../../ui/CardRow";
 import GlyphButton from "../../ui/GlyphButton";
 import Problem from "../../ui/Problem";
+import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
+import { compactDescription } from "../../utils/describeCamp";
 import FirePicture from "../shared/pictures/FirePicture";
 import ShareCampButton from "../shared/ShareCampButton";
+import WorkingNow from "./WorkingNow";
 
 const FIRE_SIZE = 48;
-const MOST_LINES = 4;
 
 function describeCompany({ memberCount, memberCap, isPublic, isHidden }) {
   // An owner gets into a full camp too.
@@ -26,12 +28,6 @@ function describeCompany({ memberCount, memberCap, isPublic, isHidden }) {
   if (isHidden) return `${seats} · Hidden by a moderator`;
   if (memberCount >= memberCap) return `${seats} · Full`;
   return isPublic ? seats : `${seats} · Private`;
-}
-
-// Many short lines run on as a paragraph, so every word shows and the card stays short.
-function fitToCard(description) {
-  const lines = description.split("\n").filter((line) => line.trim());
-  return lines.join(lines.length > MOST_LINES ? " " : "\n");
 }
 
 /** `joining` is that of useJoining. */
@@ -69,22 +65,26 @@ export default function CampCard({ camp: listed, joining, onLeave, onReport }) {
             }
           />
         ) : (
-          <GlyphButton
+          <Touchable
             label={`Report ${camp.name}`}
-            icon="flag-outline"
-            color={COLORS.hintText}
             onPress={() => onReport(camp)}
-          />
+            style={styles.report}
+          >
+            <Words kind="caption" color={COLORS.hintText}>
+              Report
+            </Words>
+          </Touchable>
         )
       }
     >
       {Boolean(camp.description) && (
-        <Words kind="small">{fitToCard(camp.description)}</Words>
+        <Words kind="small">{compactDescription(camp.description)}</Words>
       )}
       <View style={styles.lastLine}>
-        <Words kind="small" style={styles.company}>
-          {describeCompany(camp)}
-        </Words>
+        <View style={styles.company}>
+          <WorkingNow camp={camp} isCurrent={isCurrent} isOwned={isOwned} />
+          <Words kind="small">{describeCompany(camp)}</Words>
+        </View>
         {isCurrent ? (
           <Button label="Leave" onPress={() => onLeave(camp)} />
         ) : (
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
     padding: SPACING.tight,
   },
   lastLine: { alignItems: "center", flexDirection: "row", gap: SPACING.small },
+  report: { alignItems: "center", justifyContent: "center" },
   company: { flex: 1 },
 });

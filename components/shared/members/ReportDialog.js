@@ -47,7 +47,7 @@ export default function ReportDialog({ label, title, targets, onClose }) {
   }
   return (
     <Dialog
-      icon="flag"
+      icon="warning"
       tone="danger"
       title={title}
       message="A moderator gets a copy of the text. Nobody else learns who reported it."
