@@ -136,3 +136,23 @@ test.each(["before", "after"])(
     expect(eventsOf(await recordsOf(other))).toEqual(eventsOf(sessions));
   },
 );
+
+test("a session whose start was moved into another month is still known to its import", async () => {
+  const { app } = await signedUpPhone(EMAIL, ONLINE);
+  const [from, to] = [tokyo("2027-01-01T09:10"), tokyo("2027-01-01T10:00")];
+  const file = togglCsv([{ from, to }]);
+  await app.importFile(file);
+  const [session] = await recordsOf(app);
+  await app.changeTimes(session, { start: tokyo("2027-01-01T08:00") });
+  expect((await app.importFile(file)).result.count).toBe(0);
+  expect((await app.undoImport()).result.count).toBe(1);
+  await letSync();
+  await app.importFile(file);
+  await letSync();
+  expect(
+    (await app.storedSessions()).map(({ events, deletedAt }) => [
+      events[0].at,
+      deletedAt,
+    ]),
+  ).toEqual([[from, null]]);
+});

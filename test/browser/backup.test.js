@@ -102,7 +102,7 @@ test("the CSV has a row for each session that isn't deleted", async () => {
   );
   assert.equal(name, "focus-camp-sessions-2027-01-12.csv");
   assert.deepEqual(text.split("\r\n").slice(1), [
-    `2027-01-12,2027-01-12 09:00:00,2027-01-12 09:25:00,25,1500,0,countUp,,finished,Asia/Tokyo,${session.id},`,
+    `2027-01-12,2027-01-12 09:00:00,2027-01-12 09:25:00,25,1500,0,countUp,,finished,Asia/Tokyo,${session.id},,`,
   ]);
 });
 
