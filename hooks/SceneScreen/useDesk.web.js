@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import { pause } from "../../device/pause";
 import { showTimeInTab } from "../../device/tabTitle";
+import { SECOND } from "../../rules/time/units";
 import {
   selectIsSceneCovered,
   useNavigationStore,
@@ -16,6 +17,7 @@ import {
   takeBreak,
 } from "../../stores/timer/timerStore";
 import { formatDigits } from "../../utils/format";
+import { ranOutAt } from "../shared/useRanOutAt";
 
 const PHASE_WORDS = { focus: "Focusing", break: "Break", rest: "Rest" };
 const SPACE_ACTIONS = { focus: takeBreak, break: resume, breakOver: resume };
@@ -38,16 +40,32 @@ async function tickWhileHidden(signal) {
   }
 }
 
+function isSceneCovered() {
+  return (
+    document.querySelector("[aria-modal]") ||
+    selectIsSceneCovered(useNavigationStore.getState())
+  );
+}
+
+// At zero Break turns into Start again by itself, and a hand on its way can't stop in time.
+function hasJustRunOut() {
+  const zero = ranOutAt();
+  return zero !== null && Math.abs(Date.now() - zero) < SECOND;
+}
+
+// A button with the focus is pressed as Enter goes down, or as Space comes up.
+function guardButtons(event) {
+  const isPress = event.key === (event.type === "keyup" ? " " : "Enter");
+  if (isPress && hasJustRunOut() && !isSceneCovered()) event.preventDefault();
+}
+
 function pressMainControl(event) {
   const { key, ctrlKey, metaKey, altKey, shiftKey, repeat, target } = event;
   if (key !== " " || ctrlKey || metaKey || altKey || shiftKey) return;
-  const isTaken =
-    target.closest(USES_SPACE) ||
-    document.querySelector("[aria-modal]") ||
-    selectIsSceneCovered(useNavigationStore.getState());
-  if (isTaken) return;
+  if (target.closest(USES_SPACE) || isSceneCovered()) return;
   event.preventDefault();
-  if (!repeat) (SPACE_ACTIONS[currentDial().phase] ?? start)();
+  if (repeat || hasJustRunOut()) return;
+  (SPACE_ACTIONS[currentDial().phase] ?? start)();
 }
 
 /** Keeps the time in the tab's title, and lets Space start, break and resume. */
@@ -58,6 +76,8 @@ export function useDesk() {
     for (const store of [useClockStore, useActivityStore])
       signal.addEventListener("abort", store.subscribe(showTime));
     addEventListener("keydown", pressMainControl, { signal });
+    for (const type of ["keydown", "keyup"])
+      addEventListener(type, guardButtons, { signal, capture: true });
     showTime();
     tickWhileHidden(signal);
     return () => watching.abort();

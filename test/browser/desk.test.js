@@ -45,6 +45,22 @@ test("Space starts, breaks and resumes, and the title follows", async () => {
   await isTitled(/^Focus Camp$/);
 });
 
+for (const hasFocus of [false, true]) {
+  test(`Space just after zero starts nothing, ${hasFocus ? "with" : "without"} the focus on Break`, async () => {
+    const { page, space, button } = await openDesk({ time });
+    await page.clock.pauseAt(Date.parse(time) + MINUTE);
+    await space();
+    if (hasFocus) await button("Break").focus();
+    await page.clock.fastForward(25 * MINUTE + 100);
+    await button("Start again").waitFor();
+    await space();
+    await page.clock.runFor(SECOND);
+    assert.equal(await button("Start again").count(), 1);
+    await space();
+    await button("Break").waitFor();
+  });
+}
+
 // Playwright turns Chromium's throttling off, so this holds back long chains of timers as it would.
 function throttleChainedTimers(page) {
   return page.addInitScript(() => {
