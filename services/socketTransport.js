@@ -1,7 +1,7 @@
 import { io } from "socket.io-client";
 
 import { SERVER_ADDRESS } from "../device/network";
-import { SOCKET_PATIENCE } from "../rules/api/connection";
+import { SOCKET_PATIENCE, SOCKET_WISHES } from "../rules/api/connection";
 import { ACCOUNT_REFUSALS } from "../rules/api/refusals";
 import { lengthenList } from "../rules/presence/shortList";
 import { SECOND } from "../rules/time/units";
@@ -22,7 +22,7 @@ export function openSocket(
     ...SOCKET_PATIENCE,
     transports: TRANSPORTS,
     tryAllTransports: true,
-    auth: { token, shortLists: true },
+    auth: { token, ...SOCKET_WISHES },
     forceNew: true,
   });
   let retry;

@@ -1,6 +1,8 @@
-// How patient the app is with the server. The benchmarks' phones are the same.
+// How the app connects, and how patient it is. The benchmarks' phones are the same.
 import { SECOND } from "../time/units.js";
 
+/** What the app asks of its socket, beside its token. */
+export const SOCKET_WISHES = { shortLists: true, marks: true };
 export const REQUEST_TIMEOUT = 15 * SECOND;
 export const SOCKET_PATIENCE = {
   timeout: 8 * SECOND,
@@ -11,3 +13,11 @@ export const SOCKET_PATIENCE = {
 export const QUIET_FOR = 12 * SECOND;
 /** It drops the socket unless the answer comes this soon. */
 export const ANSWER_WITHIN = 6 * SECOND;
+/** A dropped socket has this long to come back, before the app catches up without it. */
+export const SOCKET_GRACE = 30 * SECOND;
+
+/** The wait before a catch-up is tried again, after so many earlier failures. `chance` is from 0 to 1. */
+export function retryWait(failureCount, chance) {
+  const longest = Math.min(30 * SECOND, 2 * SECOND * 2 ** failureCount);
+  return longest * (0.5 + chance / 2);
+}

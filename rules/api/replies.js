@@ -36,6 +36,7 @@ const fire = {
   litNights: v.optional(number),
   totalLogs: v.optional(number),
 };
+export const FIRE_FIELD_NAMES = Object.keys(fire);
 
 const Profile = v.object({
   id: text,
@@ -57,6 +58,7 @@ const Camp = v.object({
   memberCap: number,
   timeZone: text,
   ...fire,
+  workingCount: v.optional(number),
   inviteCode: v.optional(text),
   isHidden: v.optional(flag),
 });
@@ -107,6 +109,7 @@ export const REPLIES = {
   serverInfo: v.object({
     acceptsLocalReceipts: flag,
     operatorContact: textOrNull,
+    operatorCommand: v.optional(text),
   }),
   signedIn: v.object({ token: text, profile: Profile, pastGoals }),
   profile: v.object({ profile: Profile }),
@@ -188,6 +191,7 @@ export const REPLIES = {
 };
 
 export const SOCKET_MESSAGES = {
+  "connection:marks": v.record(text, v.nullable(v.union([text, number]))),
   "presence:list": v.partial(
     v.object({
       isFull: flag,

@@ -15,22 +15,36 @@ import {
   updateUser,
 } from "./users.js";
 
-async function readAccount({ db, user, now }) {
+/** The reply to `GET /me`, from an account's rows. */
+export function describeAccount(
+  user,
+  { camp, right, ownedCamps, lastFootprint },
+  now,
+) {
   const { id, email, timeZone, lastLogDate } = user;
-  const camp = await findCampOf(db, id);
-  const ownedCamps = await findOwnedCamps(db, id);
   return {
     profile: user,
     pastGoals: pastGoalsOf(user),
     editedAt: editTimesOf(user),
     email,
     timeZone,
-    camp: describeCamp(camp, id, now()),
-    ownerRight: describeRight(await findRight(db, id), now()),
-    ownedCamps: ownedCamps.map((owned) => describeCamp(owned, id, now())),
+    camp: describeCamp(camp, id, now),
+    ownerRight: describeRight(right, now),
+    ownedCamps: ownedCamps.map((owned) => describeCamp(owned, id, now)),
     lastLogDate,
+    lastFootprint,
+  };
+}
+
+async function readAccount({ db, user, now }) {
+  const { id, lastLogDate } = user;
+  const rows = {
+    camp: await findCampOf(db, id),
+    right: await findRight(db, id),
+    ownedCamps: await findOwnedCamps(db, id),
     lastFootprint: await findOwnFootprint(db, id, "date", lastLogDate),
   };
+  return describeAccount(user, rows, now());
 }
 
 async function changeProfile({ user: { id }, body, write, live, now }) {

@@ -35,6 +35,7 @@ export function acceptSockets(live, { update, refresh }) {
         userId: id,
         tokenHash,
         shortLists: socket.handshake.auth.shortLists === true,
+        wantsMarks: socket.handshake.auth.marks === true,
         isAdmitted: false,
         windowEndsAt: 0,
         messageCount: 0,

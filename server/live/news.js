@@ -2,16 +2,15 @@
 // whole camps of each handful would hold up those still to come. So the more
 // arrivals there lately were, the longer the next ones are gathered.
 import { SECOND } from "../../rules/time/units.js";
+import { watchRush } from "./rush.js";
 
 const GATHER_FOR = 150;
-const WAIT_PER_ARRIVAL = 15;
-const LONGEST_WAIT = 4 * SECOND;
 
 /** Calls `tell(room)` a moment after `note(room)`, unless `forget(room)` comes first. */
 export function createNews(tell) {
   const changes = { rooms: new Set(), timer: null };
   const arrivals = { rooms: new Set(), timer: null };
-  let calmAt = 0;
+  const noteArrival = watchRush({ each: 15, longest: 4 * SECOND });
 
   function gather(pile, room, wait) {
     pile.rooms.add(room);
@@ -23,13 +22,7 @@ export function createNews(tell) {
 
   function note(room, { isArrival }) {
     if (!isArrival) return gather(changes, room, GATHER_FOR);
-    const at = performance.now();
-    const wait = Math.min(
-      LONGEST_WAIT,
-      Math.max(0, calmAt - at) + WAIT_PER_ARRIVAL,
-    );
-    calmAt = at + wait;
-    gather(arrivals, room, Math.max(GATHER_FOR, wait));
+    gather(arrivals, room, Math.max(GATHER_FOR, noteArrival()));
   }
 
   function forget(room) {

@@ -24,6 +24,9 @@ const CARD_COLUMNS = [
 ];
 const RIGHT_FIELDS = ["expiresAt", "isRefunded"];
 
+const isNew = ({ data }) => !data.isAdmitted;
+const awaitsMarks = (socket) => isNew(socket) && socket.data.wantsMarks;
+
 export function differ(before, after, fields) {
   return fields.some((field) => before?.[field] !== after[field]);
 }
@@ -43,10 +46,11 @@ async function findCampChange(db, { id, account: before }, after) {
   return accountChange(isBanned ? "banned" : "left", campId);
 }
 
+/** Gives the sockets that now need their camp's whole list. */
 function applyAccount(
-  { rooms, roster, now, shareChange },
+  { people, rooms, roster, now, shareChange },
   person,
-  { account, camp, campChange, sockets },
+  { account, camp, campChange, sockets, marks },
 ) {
   const before = person.account;
   const haveBlocksChanged = !isEqual(before?.blockedIds, account.blockedIds);
@@ -71,7 +75,7 @@ function applyAccount(
       shareChange({ kind: "account", userId: person.id });
     if (differ(before, account, CARD_COLUMNS))
       person.card = publicCard(account);
-    person.account = account;
+    people.setAccount(person, account);
     person.blockedIds = new Set(account.blockedIds);
   }
   if (hasMoved) {
@@ -85,14 +89,24 @@ function applyAccount(
     person.seenDate = account.seenDate;
   roster.update(person);
 
+  const needingList = sockets.filter(
+    (socket) => isNew(socket) || hasMoved || haveBlocksChanged,
+  );
   for (const socket of sockets) {
-    const { isAdmitted } = socket.data;
-    if (isAdmitted)
+    if (!isNew(socket))
       notices.forEach((notice) => send(socket, "account:changed", notice));
-    if (!isAdmitted || hasMoved || haveBlocksChanged)
-      roster.admit(socket, person);
+    else if (awaitsMarks(socket) && marks)
+      send(socket, "connection:marks", marks);
     socket.data.isAdmitted = true;
   }
+  return needingList;
+}
+
+function loadNewcomersMarks({ loadMarks }, entries, { accounts, camps }) {
+  const pairs = entries
+    .filter(({ sockets }) => sockets.some(awaitsMarks))
+    .map(({ person: { id } }) => [id, camps.get(accounts.get(id)?.campId)]);
+  return loadMarks(new Map(pairs));
 }
 
 /** The accounts' camps that have a room here or need one, as a Map by id. */
@@ -152,8 +166,10 @@ export async function refreshPeople(live, userIds) {
   const newCamps = [...camps.values()].filter(
     ({ id }) => !rooms.byCampId.has(id),
   );
+  const marks = await loadNewcomersMarks(live, entries, { accounts, camps });
   await refreshTraces(live, newCamps);
 
+  const newcomers = [];
   for (const { person, sockets, campChange } of entries) {
     if (people.byId.get(person.id) !== person) continue;
     const account = accounts.get(person.id);
@@ -169,11 +185,14 @@ export async function refreshPeople(live, userIds) {
       if (!validTokens.has(socket.data.tokenHash))
         dismiss(socket, "signed_out");
     }
-    applyAccount(live, person, {
+    const needingList = applyAccount(live, person, {
       account,
       campChange,
+      marks: marks.get(person.id),
       camp: camps.get(account.campId),
       sockets: sockets.filter(({ connected }) => connected),
     });
+    for (const socket of needingList) newcomers.push({ socket, person });
   }
+  live.roster.admit(newcomers);
 }

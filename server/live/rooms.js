@@ -85,5 +85,12 @@ export function createRooms(io) {
     }
   }
 
-  return { byCampId, enter, leave, broadcast };
+  /** Sends some sockets the same message, which is written out only once. */
+  function sendToEach(sockets, event, message) {
+    // To Socket.IO, an empty list means everyone.
+    if (sockets.length > 0)
+      send(io.local.to(sockets.map(({ id }) => id)), event, message);
+  }
+
+  return { byCampId, enter, leave, broadcast, sendToEach };
 }

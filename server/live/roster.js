@@ -10,7 +10,7 @@ import {
 import { traceCardOf } from "../../rules/presence/traces.js";
 import { dateAt } from "../../rules/time/calendar.js";
 import { createNews } from "./news.js";
-import { channelOf, send } from "./rooms.js";
+import { channelOf } from "./rooms.js";
 
 const NOT_PRESENT = { state: null, todayMinutes: null };
 
@@ -105,33 +105,44 @@ export function createRoster({ rooms, now }) {
     noteChange(room, id, withCard);
   }
 
-  /** Puts a socket in its person's room, if any, and sends it everyone there. */
-  function admit(socket, { room, blockedIds }) {
-    if (!room) {
-      return send(socket, "presence:list", {
-        isFull: true,
-        campId: null,
-        fire: null,
-        members: [],
-      });
-    }
-    // A newcomer mustn't learn that someone now hidden was here a moment ago.
-    if ([...room.unsent.keys()].some((id) => !room.shown.has(id)))
-      sendChanges(room);
-    socket.join(channelOf(room, socket.data));
+  function fullListFor({ room, blockedIds }) {
+    if (!room) return { isFull: true, campId: null, fire: null, members: [] };
     const members = [...room.shown.keys()]
       .filter((id) => !blockedIds.has(id))
       .map((id) => entryOf(room, id, true));
     const traces = [...room.traces.keys()]
       .filter((id) => !blockedIds.has(id))
       .map((id) => traceOf(room, id, true));
-    send(socket, "presence:list", {
+    return {
       isFull: true,
       campId: room.camp.id,
       fire: room.fire,
       members,
       ...(traces.length > 0 && { traces }),
-    });
+    };
+  }
+
+  function admitAlike({ person, sockets }) {
+    const { room } = person;
+    if (room) {
+      // A newcomer mustn't learn that someone now hidden was here a moment ago.
+      if ([...room.unsent.keys()].some((id) => !room.shown.has(id)))
+        sendChanges(room);
+      for (const socket of sockets) socket.join(channelOf(room, socket.data));
+    }
+    rooms.sendToEach(sockets, "presence:list", fullListFor(person));
+  }
+
+  /** Puts each { socket, person } in its room, if any, and sends it everyone there. */
+  function admit(newcomers) {
+    // Campmates who block nobody get the same list.
+    const groups = new Map();
+    for (const { socket, person } of newcomers) {
+      const key = person.blockedIds.size > 0 ? person : person.room;
+      if (!groups.has(key)) groups.set(key, { person, sockets: [] });
+      groups.get(key).sockets.push(socket);
+    }
+    groups.forEach(admitAlike);
   }
 
   /** What a camp sees of a `member` just read from the database, whether or not it has a room here. */

@@ -8,6 +8,7 @@ import { createCheckIns } from "./checkIns.js";
 import { closeGap, review, tick } from "./chores.js";
 import { watchClock } from "./clockSteps.js";
 import { loadHeldCheckIns, saveHeldCheckIns } from "./heldCheckIns.js";
+import { createMarks } from "./marks.js";
 import { joinPeers, NO_PEERS } from "./peers.js";
 import { createPeople } from "./people.js";
 import { refreshInBatches } from "./refreshInBatches.js";
@@ -34,14 +35,24 @@ export async function startLive(services, { reviewEvery }) {
   });
   const inTurn = createTurns();
   const shareChange = (change) => peers.shareChange(change);
-  const live = { ...services, io, rooms, roster, people, inTurn, shareChange };
-  const refresh = refreshInBatches(live);
+  const loadMarks = createMarks(services);
+  const live = {
+    ...services,
+    io,
+    rooms,
+    roster,
+    people,
+    inTurn,
+    shareChange,
+    loadMarks,
+  };
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const refresh = refreshInBatches(live, signal);
   const checkIns = createCheckIns(live, {
     refresh,
     share: (...checkIn) => peers.shareCheckIn(...checkIn),
   });
-  const stopping = new AbortController();
-  const { signal } = stopping;
   const saveHolds = () => saveHeldCheckIns(live, changedHolds);
   const saveSeen = () => saveSeenDates(live);
 
@@ -77,6 +88,7 @@ export async function startLive(services, { reviewEvery }) {
     update: checkIns.update,
     leaveRoster: (userId, tokenHash) =>
       checkIns.update(userId, LEAVING, tokenHash),
+    countWorking: people.countWorking,
     isHolding: checkIns.isHolding,
     noteSyncedSession: checkIns.noteSyncedSession,
     presenceOf: (campId, member) =>

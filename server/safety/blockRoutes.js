@@ -20,11 +20,14 @@ const readBlocked = compileOnce((db, userId) =>
     .orderBy("blocks.createdAt", "desc"),
 );
 
+/** Those whom a member has blocked, newest first. */
+export async function listBlocked(db, userId) {
+  const rows = await readBlocked(db, userId);
+  return rows.map((row) => ({ ...row, displayName: publicName(row) }));
+}
+
 async function listBlocks({ db, user }) {
-  const rows = await readBlocked(db, user.id);
-  return {
-    blocks: rows.map((row) => ({ ...row, displayName: publicName(row) })),
-  };
+  return { blocks: await listBlocked(db, user.id) };
 }
 
 async function block(call) {

@@ -1,10 +1,12 @@
 import * as v from "valibot";
 
 import { accountChange } from "../../rules/account/account.js";
+import { marksOf } from "../../rules/api/marks.js";
 import { Refusal } from "../../rules/api/refusals.js";
 import { SOCKET_MESSAGES } from "../../rules/api/replies.js";
 import { readRequest } from "../../rules/api/request.js";
 import { PathSchema, ROUTES } from "../../rules/api/routes.js";
+import { cursorAt } from "../../rules/sessions/sessionSync.js";
 import { SECOND } from "../../rules/time/units.js";
 import { ACCOUNT_ROUTES } from "./accountRoutes.js";
 import { ACTIVITY_ROUTES } from "./activityRoutes.js";
@@ -44,6 +46,21 @@ function answer(route, { params, query, body, token }, { tables, now }) {
     body: schemas.body && readRequest(schemas.body, body),
   });
   return v.parse(schemas.reply, reply);
+}
+
+function marksFor({
+  account: { id, token, campId, sessionVersion },
+  ...state
+}) {
+  const read = (route, options) => answer(route, { token, ...options }, state);
+  const nights = { params: { id: campId }, query: { include: "lastNight" } };
+  return marksOf({
+    ...read("GET /me"),
+    ...read("GET /blocks"),
+    ...read("GET /me/sparks"),
+    ...(campId && read("GET /camps/:id/footprints", nights)),
+    cursor: cursorAt(id, sessionVersion),
+  });
 }
 
 /**
@@ -102,7 +119,10 @@ export function createStandIn({
       const [before, view] = [last, lookAround(viewer)];
       const messages = messagesBetween(viewer, before, view);
       last = view;
-      if (!before) onConnect();
+      if (!before) {
+        messages.unshift(["connection:marks", marksFor(viewer)]);
+        onConnect();
+      }
       for (const [event, message] of messages)
         onMessage(event, v.parse(SOCKET_MESSAGES[event], message));
     }

@@ -18,6 +18,7 @@ import { createPerAccountStore } from "./perAccountStores";
 /** `refusedFields` maps a profile field that the server wouldn't take to { value, message }. */
 export const useMemberStore = createPerAccountStore(() => ({
   isKnown: false,
+  editedAt: {},
   timeZone: null,
   ownerRight: null,
   ownedCamps: [],
@@ -108,7 +109,7 @@ export const refreshMember = oneAtATime(async function refresh() {
   ) {
     return refresh();
   }
-  const { profile, pastGoals, editedAt, email, camp, ...rest } = me;
+  const { profile, pastGoals, email, camp, ...rest } = me;
   useMemberStore.setState({ ...rest, isKnown: true });
   changeAccount(() => ({ email, camp, blocked: blocks }));
   if (profileBefore === useProfileStore.getState())

@@ -7,6 +7,7 @@ export { OFFLINE_MESSAGE } from "../../services/api";
 /**
  * `socket` is the live connection while it is up. Nothing counts as offline until it
  * has failed. Requests and the socket fail apart, as a network may let only one through.
+ * A new socket may be sent `marks`. Its first list follows, and settles what was `missed`.
  */
 export const useConnectionStore = create(() => ({
   isDemo: IS_DEMO,
@@ -15,6 +16,8 @@ export const useConnectionStore = create(() => ({
   isServerReachable: true,
   hasSocketFailed: false,
   socket: null,
+  marks: null,
+  missed: null,
 }));
 
 export function selectIsOffline({

@@ -2,6 +2,7 @@
 import isEqual from "fast-deep-equal";
 
 import { showNow } from "../../device/notifier";
+import { footprintsIn } from "../../rules/api/marks";
 import { changeAccount, useAccountStore } from "../account/accountStore";
 import { createPerAccountStore } from "../account/perAccountStores";
 import { callApi } from "../api/callApi";
@@ -17,6 +18,7 @@ const MOST_NEW_LOGS = 20;
  * `fire` is { fireLevel, fireDate, logCount, memberCount } for the camp
  * `campId`. `footprints` are today's, newest first, and null until fetched.
  * `lastNight` is { date, wasLit, footprints }, and comes with them.
+ * `hasFetchFailed` leaves them to the next catch-up.
  * `newLogs` are the last that arrived live, oldest first.
  */
 export const useFireStore = createPerAccountStore(() => ({
@@ -25,6 +27,7 @@ export const useFireStore = createPerAccountStore(() => ({
   footprints: null,
   lastNight: null,
   earlierDate: null,
+  hasFetchFailed: false,
   newLogs: [],
 }));
 
@@ -35,7 +38,7 @@ export async function fetchFootprints(campId, date) {
     params: { id: campId },
     query: date ? { date } : { include: "lastNight" },
   });
-  takeSparked([...reply.footprints, ...(reply.lastNight?.footprints ?? [])]);
+  takeSparked(footprintsIn(reply));
   return reply;
 }
 
@@ -47,11 +50,15 @@ function withFootprints(footprints, more) {
 export const refreshFootprints = oneAtATime(async () => {
   const { campId, newLogs: logsBefore } = useFireStore.getState();
   if (!campId) return;
+  useFireStore.setState({ hasFetchFailed: false });
   const {
     footprints,
     lastNight = null,
     earlierDate,
-  } = await fetchFootprints(campId);
+  } = await fetchFootprints(campId).catch((error) => {
+    useFireStore.setState({ hasFetchFailed: true });
+    throw error;
+  });
   useFireStore.setState((state) => {
     if (state.campId !== campId) return state;
     const arrivedMeanwhile = state.newLogs
@@ -75,7 +82,7 @@ function keepFire(campId, fire) {
 }
 
 /** Takes the fire as it is on entering a camp, or a null `campId` outside one. */
-export function enterFire(campId, fire) {
+export function enterFire(campId, fire, { isListStale = true } = {}) {
   const last = useFireStore.getState();
   const isSameFire =
     last.campId === campId && last.fire?.fireDate === fire?.fireDate;
@@ -85,7 +92,7 @@ export function enterFire(campId, fire) {
     fire,
   });
   keepFire(campId, fire);
-  refreshFootprints().catch(ignoreApiError);
+  if (isListStale || !isSameFire) refreshFootprints().catch(ignoreApiError);
 }
 
 function announceLighting({ displayName, comment }) {

@@ -1,5 +1,7 @@
 // Every way back online ends here: connecting, returning to the app, the
 // network coming up, and a retry.
+import { SOCKET_GRACE } from "../../rules/api/connection";
+import { MISSED_ALL } from "../../rules/api/marks";
 import { ApiError } from "../../services/api";
 import { currentAccountId } from "../account/accountStore";
 import {
@@ -9,28 +11,37 @@ import {
 } from "../account/memberStore";
 import { callApi } from "../api/callApi";
 import { useConnectionStore } from "../api/connectionStore";
+import { refreshFootprints, useFireStore } from "../firewood/fireStore";
 import { refreshSparks, sendToldSparks } from "../firewood/receivedSparks";
 import { sendSparks } from "../firewood/sparkStore";
 import { checkIn } from "../presence/presenceStore";
-import { syncSessions } from "../sessions/syncStore";
+import { syncChanges, syncSessions } from "../sessions/syncStore";
 import { useClockStore } from "../timer/clockStore";
 import { currentSession } from "../timer/timerStore";
 import { cancelRetry, forgetFailures, retryLater, retryWith } from "./retry";
 import { connectIfClosed } from "./socket";
 
-async function catchUp() {
+function exchangeWithServer(missed) {
+  const sync = missed.sessions ? syncSessions : syncChanges;
+  return Promise.all([
+    sendProfile()
+      .then(() => missed.member && refreshMember())
+      .then(sendTimeZone),
+    // An idle phone first learns whether another one is running a session.
+    sync().finally(() => currentSession() || checkIn()),
+    sendSparks(),
+    sendToldSparks().then(() => missed.sparks && refreshSparks()),
+    useFireStore.getState().hasFetchFailed && refreshFootprints(),
+  ]);
+}
+
+async function catchUp(missed = MISSED_ALL) {
   cancelRetry();
   if (!useConnectionStore.getState().isNetworkUp) return;
   try {
     if (currentAccountId()) {
       connectIfClosed();
-      await Promise.all([
-        sendProfile().then(refreshMember).then(sendTimeZone),
-        // An idle phone first learns whether another one is running a session.
-        syncSessions().finally(() => currentSession() || checkIn()),
-        sendSparks(),
-        sendToldSparks().then(refreshSparks),
-      ]);
+      await exchangeWithServer(missed);
     } else if (!useConnectionStore.getState().isServerReachable) {
       await callApi("GET /health");
     }
@@ -40,20 +51,44 @@ async function catchUp() {
   }
 }
 
+let grace = null;
+
+function endGrace() {
+  clearTimeout(grace);
+  grace = null;
+}
+
+// Sessions can sync without a socket. But one that has dropped is given time
+// to come back with its marks, or a restarted server would be asked everything by everyone.
+function followSocketLoss({ socket, hasSocketFailed }, last) {
+  if (socket) endGrace();
+  else if (last.socket) {
+    grace = setTimeout(() => {
+      endGrace();
+      catchUp();
+    }, SOCKET_GRACE);
+  }
+  if (hasSocketFailed && !last.hasSocketFailed && !grace)
+    retryLater(new ApiError());
+}
+
+function followConnection(
+  { isNetworkUp, isServerReachable, socket, missed },
+  last,
+) {
+  if (isNetworkUp && !last.isNetworkUp) catchUp();
+  if (socket && missed && !last.missed) catchUp(missed);
+  // A polling socket counts only once it has been tested, when its marks are old.
+  else if (socket && missed && !last.socket) catchUp();
+  if (!isServerReachable && last.isServerReachable) retryLater(new ApiError());
+}
+
 export function followCatchUp() {
   return [
     retryWith(catchUp),
-    useConnectionStore.subscribe(
-      ({ isNetworkUp, isServerReachable, hasSocketFailed, socket }, last) => {
-        if (isNetworkUp && !last.isNetworkUp) catchUp();
-        if (socket && !last.socket) catchUp();
-        if (!isServerReachable && last.isServerReachable)
-          retryLater(new ApiError());
-        // Sessions can sync without a socket.
-        if (hasSocketFailed && !last.hasSocketFailed)
-          retryLater(new ApiError());
-      },
-    ),
+    endGrace,
+    useConnectionStore.subscribe(followSocketLoss),
+    useConnectionStore.subscribe(followConnection),
     useClockStore.subscribe(({ isInForeground }, last) => {
       if (isInForeground && !last.isInForeground) catchUp();
     }),

@@ -1,9 +1,7 @@
 // The one retry that all failed background work shares, with a growing wait.
+import { retryWait } from "../../rules/api/connection";
 import { ACCOUNT_REFUSALS } from "../../rules/api/refusals";
-import { SECOND } from "../../rules/time/units";
 import { ignoreApiError } from "../api/ignoreApiError";
-
-const LONGEST_WAIT = 30 * SECOND;
 
 let retry = null;
 let timeout = null;
@@ -21,9 +19,7 @@ export function retryWith(job) {
 export function retryLater(error) {
   ignoreApiError(error);
   if (timeout || ACCOUNT_REFUSALS.includes(error.code)) return;
-  const delay =
-    Math.min(LONGEST_WAIT, 2 * SECOND * 2 ** failureCount++) *
-    (0.5 + Math.random() / 2);
+  const delay = retryWait(failureCount++, Math.random());
   timeout = setTimeout(() => {
     timeout = null;
     retry?.();

@@ -16,7 +16,7 @@ let connection = null;
 let generation = 0;
 
 function noteDrop() {
-  useConnectionStore.setState({ socket: null });
+  useConnectionStore.setState({ socket: null, marks: null, missed: null });
   clearPresence();
 }
 

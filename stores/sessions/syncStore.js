@@ -181,7 +181,9 @@ const runSync = oneAtATime(async () => {
   if (!accountId) return;
   try {
     const unsynced = await collectUnsynced(accountId);
-    if (!mustAsk && unsynced.length === 0) return;
+    // Only a sync that works takes the notice of failed ones away.
+    const hasFailed = useSyncStore.getState().failureCount > 0;
+    if (!mustAsk && !hasFailed && unsynced.length === 0) return;
     useSyncStore.setState({ progress: { done: 0, total: unsynced.length } });
     useSyncStore.setState({ rejected: await exchange(accountId, unsynced) });
   } catch (error) {

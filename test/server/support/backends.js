@@ -21,7 +21,9 @@ async function startRealServer(at) {
   }
 
   function openSocket({ token, onConnect, onRefused, onMessage }) {
-    const { socket, entered } = createSocket(address, token);
+    const { socket, entered } = createSocket(address, token, {
+      auth: { token, marks: true },
+    });
     socket.on("connect", onConnect).onAny(onMessage);
     entered.catch(({ data }) => onRefused(data));
     return {
