@@ -116,8 +116,9 @@ test("a past day keeps its goal on a new phone", async () => {
   await second.tap("Go back");
   await second.shows("today-minutes", "0 / 90 min");
   await second.tap("Records");
-  await second.tap("Week");
-  await second.shows("period-total", "40 min");
+  await second.tap("Day");
+  await second.tap("Previous day");
+  await second.shows("moss-chart-reading", "Yesterday: 1 h 10 min, goal 1 h");
 });
 
 test("a refused session holds up nothing, and another account's is never sent or counted", async () => {
