@@ -1,7 +1,7 @@
 // Sessions that are made whole, by adding or importing, instead of tap by tap.
 
 /** The events from a `start` to an `end`, around `breaks` that are each { from, to } and in order. */
-export function eventsOfTimes({ start, end, breaks = [] }, newId) {
+function eventsOfTimes({ start, end, breaks = [] }, newId) {
   return [
     ["start", start],
     ...breaks.flatMap(({ from, to }) => [
