@@ -54,6 +54,7 @@ export default function InviteDialog({ onClose }) {
     <ConfirmDialog
       icon="key"
       label="Use a code"
+      text="Use"
       title="Join by invite code"
       message={
         currentName

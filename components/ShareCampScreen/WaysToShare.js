@@ -44,7 +44,7 @@ export default function WaysToShare({ camp, inviteCode, link }) {
       {link && (
         <>
           <Card>
-            <Words testID="invite-link" selectable isCentered>
+            <Words testID="invite-link" kind="small" selectable isCentered>
               {link}
             </Words>
             <ButtonRow>
