@@ -19,7 +19,13 @@ export async function findStanding({ db, user, params }) {
   };
 }
 
-async function search({ db, pool, user, query, now }) {
+function withWorkingCount(live, described) {
+  return Object.assign(described, {
+    workingCount: live.countWorking(described.id),
+  });
+}
+
+async function search({ db, pool, user, query, live, now }) {
   const at = now();
   const viewerId = user?.id;
   const page = await searchCamps(db, {
@@ -30,14 +36,17 @@ async function search({ db, pool, user, query, now }) {
   });
   return {
     ...page,
-    camps: page.camps.map((camp) => describeCamp(camp, viewerId, at)),
+    camps: page.camps.map((camp) =>
+      withWorkingCount(live, describeCamp(camp, viewerId, at)),
+    ),
   };
 }
 
 async function readCamp(call) {
   const standing = await findStanding(call);
   requireMaySee(standing);
-  return { camp: describeCamp(standing.camp, call.user.id, call.now()) };
+  const camp = describeCamp(standing.camp, call.user.id, call.now());
+  return { camp: withWorkingCount(call.live, camp) };
 }
 
 async function join({ user, params, body, write, live, now }) {

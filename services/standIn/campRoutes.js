@@ -18,6 +18,7 @@ import {
   requireMayShare,
 } from "../../rules/camps/invitation.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
+import { isSeenWorking } from "../../rules/presence/presence.js";
 import { requireSomeoneElse } from "../../rules/safety/targets.js";
 import { toIsoTime } from "../../rules/time/units.js";
 import {
@@ -33,6 +34,13 @@ import {
   viewCamp,
 } from "./tables.js";
 
+function viewWithWorkingCount(call, camp) {
+  const working = membersOf(call.tables, camp).filter(
+    ({ checkIn, appearMode }) => isSeenWorking(checkIn, appearMode, call.now),
+  );
+  return { ...viewCamp(call, camp), workingCount: working.length };
+}
+
 function search(call) {
   const { tables, account, query } = call;
   const words = searchWords(query.q);
@@ -41,7 +49,7 @@ function search(call) {
     .filter((camp) =>
       words.every((word) => searchableText(camp).includes(word)),
     )
-    .map((camp, age) => ({ ...viewCamp(call, camp), age }))
+    .map((camp, age) => ({ ...viewWithWorkingCount(call, camp), age }))
     .sort(
       (a, b) =>
         b.fireLevel - a.fireLevel ||
@@ -58,7 +66,7 @@ function search(call) {
 function readCamp(call) {
   const standing = standingIn(call, call.params.id);
   requireMaySee(standing);
-  return { camp: viewCamp(call, standing.camp) };
+  return { camp: viewWithWorkingCount(call, standing.camp) };
 }
 
 function join(call, campId) {

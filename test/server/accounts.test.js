@@ -230,9 +230,10 @@ test("an account can be deleted with its email and password alone", async () => 
   await assertRefused(send("GET /me"), 401, "signed_out");
 });
 
-test("the server tells anyone its contact, and nothing else of its settings", async () => {
+test("the server tells anyone its contact and its command, and nothing else of its settings", async () => {
   assert.deepEqual(await server.api.ask("GET /server-info"), {
     acceptsLocalReceipts: true,
     operatorContact: "keeper@example.com",
+    operatorCommand: "node server/cli.js",
   });
 });

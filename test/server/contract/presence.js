@@ -6,6 +6,53 @@ import { finishedSession, sentSession } from "../support/sessions.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 export const CASES = {
+  async "counts a camp's workers alike for everyone, without the hidden"({
+    campOf,
+    stranger,
+    clock,
+  }) {
+    const { id, owner, members } = await campOf(5, { name: "Counted" });
+    const [mover, shy, hidden, resting] = members;
+    const other = await campOf(1, { name: "Counted too" });
+    async function countsFor(viewer) {
+      const { camps } = await viewer.ask("GET /camps", {
+        query: { q: "counted" },
+      });
+      return camps.map(({ workingCount }) => workingCount);
+    }
+    assert.deepEqual(await countsFor(stranger), [0, 0]);
+
+    await shy.ask("PATCH /me", { appearMode: "focus" });
+    await hidden.ask("PATCH /me", { appearMode: "never" });
+    const working = { state: "focus", todayMinutes: 1 };
+    for (const member of [mover, shy, hidden])
+      await member.ask("PUT /presence", working);
+    await resting.ask("PUT /presence", { ...working, state: "break" });
+    await owner.ask("PUT /presence", {
+      ...working,
+      until: toIsoTime(clock.now() + 10 * MINUTE),
+    });
+    await owner.ask("POST /blocks", { userId: shy.id });
+    for (const viewer of [stranger, owner, hidden])
+      assert.deepEqual(await countsFor(viewer), [3, 0]);
+    assert.equal(
+      (await owner.ask("GET /camps/:id", { id })).camp.workingCount,
+      3,
+    );
+
+    await shy.ask("PATCH /me", { appearMode: "never" });
+    assert.deepEqual(await countsFor(stranger), [2, 0]);
+    await mover.ask("POST /camps/:id/join", { id: other.id });
+    assert.deepEqual(await countsFor(stranger), [1, 1]);
+    await mover.ask("DELETE /me");
+    await resting.ask("PUT /presence", working);
+    assert.deepEqual(await countsFor(stranger), [2, 0]);
+    clock.advance(3 * MINUTE);
+    assert.deepEqual(await countsFor(stranger), [1, 0]);
+    clock.advance(8 * MINUTE);
+    assert.deepEqual(await countsFor(stranger), [0, 0]);
+  },
+
   async "shows a member's scarf wherever their animal is named"({ campOf }) {
     const {
       id,
