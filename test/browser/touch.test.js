@@ -64,9 +64,10 @@ test("a sheet swiped shut from a slider changes nothing, and a drag or a tap doe
 });
 
 test("a long sheet scrolls down and back up by finger", async () => {
-  const { phone, page, finger } = await openWithFinger();
+  const { phone, page, finger } = await openWithFinger(null, {
+    viewport: { width: 390, height: 720 },
+  });
   await openSetup(phone);
-  await phone.tap("Edit presets");
   const slider = page.getByTestId("slider").first();
   const { y } = await middleOf(slider);
   const isNear = async () => Math.abs((await slider.boundingBox()).y - y) < 40;
