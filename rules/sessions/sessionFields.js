@@ -113,6 +113,23 @@ export const SESSION_FIELDS = {
   },
   // Where its start was before the first edit that moved it.
   firstStartedAt: optionalTimeMark,
+  // The last tap on Rest or Skip after it, as in sessionRest.js.
+  rest: {
+    schema: v.nullish(
+      v.object(
+        {
+          at: wholeNumberSchema("A rest's time", {
+            min: 0,
+            max: LATEST_INSTANT,
+          }),
+          minutes: wholeNumberSchema("Rest", { ...BREAK_LIMITS, min: 0 }),
+        },
+        "Must be a rest",
+      ),
+    ),
+    isMark: true,
+    heading: null,
+  },
   updatedAt: timeMark(v.string()),
   deletedAt: timeMark(textOrNull),
   restoredAt: timeMark(textOrNull),

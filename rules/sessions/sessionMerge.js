@@ -2,6 +2,7 @@ import { hasSameSubject, laterSubject } from "../subjects/subject.js";
 import { hasRunOut, withMinutesAddedIn } from "./addedMinutes.js";
 import { endOf, isFinished, lastTap, originOfEnd } from "./session.js";
 import { SESSION_FIELDS } from "./sessionFields.js";
+import { hasSameRest, laterRest } from "./sessionRest.js";
 
 const CONTENT_NAMES = Object.keys(SESSION_FIELDS).filter(
   (name) => !SESSION_FIELDS[name].isMark,
@@ -94,6 +95,7 @@ export function isSameVersion(first, second) {
     first.deletedAt === second.deletedAt &&
     first.restoredAt === second.restoredAt &&
     hasSameSubject(first, second) &&
+    hasSameRest(first, second) &&
     fingerprint(first) === fingerprint(second)
   );
 }
@@ -118,6 +120,7 @@ export function mergeVersions(held, incoming) {
     ...clockMarks(held, incoming),
     ...lastingMarks(held, incoming),
     ...laterSubject(held, incoming),
+    ...laterRest(held, incoming),
     userId: held.userId ?? incoming.userId,
     restoredAt,
     deletedAt: deletedAt > restoredAt ? deletedAt : null,

@@ -50,6 +50,7 @@ function planAfter(session, place) {
     set: { ...session.set, place },
     addedMinutes: undefined,
     trimmedBreaks: undefined,
+    rest: undefined,
     events: undefined,
   };
 }

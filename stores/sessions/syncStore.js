@@ -8,6 +8,7 @@ import {
   ExchangedSessionSchema,
   toExchangedSession,
 } from "../../rules/sessions/sessionExchange";
+import { withSentRests } from "../../rules/sessions/sessionRest";
 import {
   BATCH_SIZES,
   nextBatchSize,
@@ -108,7 +109,10 @@ async function send(sessions, limit) {
       limit,
     },
   });
-  const heard = readDownload(reply.sessions, Date.now() - sentAt);
+  const heard = withSentRests(
+    readDownload(reply.sessions, Date.now() - sentAt),
+    sessions,
+  );
   if (accountId === currentAccountId()) await takeHeardSessions(heard);
   else await saveSyncedSessions(heard);
   return reply;

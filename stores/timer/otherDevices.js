@@ -5,6 +5,8 @@ import {
   lastTap,
   originOfEnd,
 } from "../../rules/sessions/session";
+import { hasSameRest } from "../../rules/sessions/sessionRest";
+import { CLOCK_TOLERANCE } from "../../rules/sessions/sessionSync";
 import { asWatched, isWatched } from "../../rules/sessions/watching";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
 import { NO_REST, sessionAfterRest } from "../../rules/timer/turns";
@@ -14,7 +16,8 @@ import {
   useHistoryStore,
 } from "../sessions/historyStore";
 import { sessionsNearToday } from "../sessions/todayStore";
-import { noteEnded } from "./setStore";
+import { readClock } from "./clockStore";
+import { noteEnded, showRest } from "./setStore";
 import { changeTimer, useTimerStore } from "./storedTimer";
 import { currentSession, lookAtClock } from "./timerStore";
 
@@ -44,6 +47,16 @@ function isNewEnd(session, before) {
   return endOf(before) !== endOf(session) && originOfEnd(session) !== "edit";
 }
 
+function followRest(session) {
+  const { rest } = session;
+  // It may follow a zero that the session turned out to run past.
+  if (!rest || rest.at < endOf(session) - CLOCK_TOLERANCE) return;
+  // Whatever the clocks say, the rest has begun.
+  const at = Math.min(rest.at, readClock().now);
+  if (rest.minutes > 0) showRest({ ...rest, at }, { isOwn: false });
+  else changeTimer(() => NO_REST);
+}
+
 function moveTimerOn(heard, before) {
   const { restEndsAt, upNext } = useTimerStore.getState();
   const isCalledOff = heard.some(
@@ -53,8 +66,15 @@ function moveTimerOn(heard, before) {
     changeTimer(() => NO_REST);
   const ended = !currentSession() && lastToEnd(sessionsNearToday());
   const isSame = ({ id }) => id === ended.id;
-  if (ended && heard.some(isSame) && isNewEnd(ended, before.find(isSame)))
-    noteEnded(asWatched(ended));
+  if (!ended || !heard.some(isSame)) return;
+  const known = before.find(isSame);
+  const isRestHeard = hasSameRest(ended, heard.find(isSame));
+  // A rest that waited here for its session's true end can be sent now.
+  if (!isRestHeard) saveSessions([ended]);
+  const isNewRest = isRestHeard && known && !hasSameRest(ended, known);
+  if (!isNewEnd(ended, known) && !isNewRest) return;
+  noteEnded(asWatched(ended));
+  followRest(ended);
 }
 
 /** Stores sessions that the account has sent, and brings the dial, the rest and the set in line with them. */

@@ -250,3 +250,65 @@ test("campmates see each turn of a locked phone's set, which a watcher leaves al
   ]);
   expect([seen[1][1], seen[2][1], seen[4][1]]).toEqual([25, 35, 100]);
 });
+
+describe("a rest started by hand", () => {
+  beforeEach(async () => {
+    await at("09:00", laptop.app.start);
+  });
+
+  test("shows and alerts on both devices, and either can skip it", async () => {
+    await at("09:20", laptop.app.finish);
+    await at("09:21", tablet.app.startRest);
+    expectDials("rest", 299);
+    expect(Object.values(laptop.phone.pendingAlerts())).toEqual([
+      tokyo("09:26"),
+    ]);
+    await at("09:22", laptop.app.stopRest);
+    expectEach((app) => app.dial().phase, "ready");
+    await at("09:23", laptop.app.startRest);
+    expectDials("rest", 299);
+  });
+
+  test("reaches a device that was away at its session's zero", async () => {
+    await at("09:10", setUp(laptop, false));
+    await at("09:26", tablet.app.startRest);
+    expect(
+      laptop.phone.server.accountOf(EMAIL).sessions[0].events,
+    ).toHaveLength(1);
+    await at("09:27", setUp(laptop, true));
+    await at("09:28");
+    expectDials("rest", 179);
+  });
+
+  test("leads to one next session, which has no rest of its own yet", async () => {
+    await at("09:01", () =>
+      laptop.app.switchAutomatic({ startsSessions: true }),
+    );
+    await at("09:26");
+    await at("09:27", tablet.app.startRest);
+    await at("09:33");
+    expectDials("focus", 1439);
+    expectEach((app) => app.currentSession().rest, undefined);
+    expect(laptop.phone.server.sessionIdsOf(EMAIL)).toHaveLength(2);
+  });
+
+  test("isn't sent again and again to a server that keeps no rests", async () => {
+    const { server } = laptop.phone;
+    const { send } = server;
+    server.send = (route, request) => {
+      const sessions = request.body?.sessions?.map(({ rest, ...sent }) => sent);
+      return send(
+        route,
+        sessions
+          ? { ...request, body: { ...request.body, sessions } }
+          : request,
+      );
+    };
+    await at("09:20", laptop.app.finish);
+    await at("09:21", laptop.app.startRest);
+    expect(onEach((app) => app.dial().phase)).toEqual(["rest", "ready"]);
+    expect(await laptop.app.storedSessions()).toMatchObject([
+      { syncedAt: expect.any(Number) },
+    ]);
+  });
+});

@@ -6,6 +6,8 @@ import {
   isFinished,
   lastFocusOf,
 } from "../../rules/sessions/session";
+import { withRest } from "../../rules/sessions/sessionRest";
+import { isWatched } from "../../rules/sessions/watching";
 import { monthAt } from "../../rules/storage/sessionShelves";
 import { endOfDayAt } from "../../rules/time/memberDay";
 import { SECOND } from "../../rules/time/units";
@@ -80,25 +82,43 @@ export function beginDueSession() {
   return true;
 }
 
+/** Puts a rest on the dial. If it `isOwn`, this device works the session that it leads to. */
+export function showRest({ at, minutes }, { isOwn }) {
+  changeTimer(({ setSoFar, upNext }) => ({
+    ...restFrom(at, minutes),
+    upNext:
+      liveSet(setSoFar, at) &&
+      upNext &&
+      (isOwn ? { ...upNext, heardTapId: undefined } : upNext),
+  }));
+}
+
+// The account's other devices hear of it with the session that it follows.
+function shareRest(minutes, now) {
+  const [session] = heldSessions([newestSessionId()]);
+  if (!session || !useAccountStore.getState().accountId) return;
+  // A guessed end is never sent, so its rest waits for the true one.
+  const syncedAt = isWatched(session) ? session.syncedAt : null;
+  saveSessions([{ ...withRest(session, minutes, now), syncedAt }]);
+}
+
 export function startRest() {
   const { setup } = usePreferencesStore.getState();
   const { now } = updateClock();
-  changeTimer(({ setSoFar, upNext }) => {
-    const live = liveSet(setSoFar, now);
-    const isLong = isComplete(live);
-    const rest = restFrom(
-      now,
-      isLong ? setup.longRestMinutes : setup.breakMinutes,
-    );
-    return {
-      ...rest,
-      upNext: live && upNext && { ...upNext, heardTapId: undefined },
-    };
-  });
+  const isLong = isComplete(liveSet(useTimerStore.getState().setSoFar, now));
+  const minutes = isLong ? setup.longRestMinutes : setup.breakMinutes;
+  showRest({ at: now, minutes }, { isOwn: true });
+  shareRest(minutes, now);
 }
 
-/** Ends the rest, and with it an automatic run. */
+/** Skips the rest, on every device. */
 export function stopRest() {
+  endRun();
+  shareRest(0, updateClock().now);
+}
+
+/** Ends an automatic run, and takes its rest off this device's dial. */
+export function endRun() {
   const timer = useTimerStore.getState();
   // Stored as deleted, so that the account's other devices don't begin it either.
   if (sessionAfterRest(timer) && useAccountStore.getState().accountId) {
@@ -126,7 +146,7 @@ export async function discardUnattended() {
   saveSessions(heldSessions(ids).map((session) => asDeleted(session, now)));
   forgetUnattended();
   if (!endsTheRun) return;
-  stopRest();
+  endRun();
   const done = unattended[0].place - 1;
   changeTimer(({ setSoFar }) => ({
     setSoFar: setSoFar && { ...setSoFar, done },

@@ -35,9 +35,9 @@ import { takeClockLag } from "./clockLag";
 import { updateClock, useClockStore } from "./clockStore";
 import {
   beginDueSession,
+  endRun,
   newestSessionId,
   noteEnded,
-  stopRest,
 } from "./setStore";
 import { changeTimer, useTimerStore } from "./storedTimer";
 
@@ -148,7 +148,7 @@ export function settleRunningSession() {
         )
       : withEvent(session, "finish", moment),
   );
-  if (useTimerStore.getState().upNext) stopRest();
+  if (useTimerStore.getState().upNext) endRun();
 }
 
 export function carryOn() {

@@ -23,6 +23,7 @@ export const SAMPLE_SESSION_FIELDS = {
   subjectEditedAt: tokyo("09:10"),
   origin: "imported",
   firstStartedAt: tokyo("09:05"),
+  rest: { at: tokyo("10:00"), minutes: 7 },
   updatedAt: tokyo("10:01"),
   deletedAt: tokyo("10:03"),
   restoredAt: tokyo("10:02"),
