@@ -102,11 +102,12 @@ export function useSessionDraft(session, blank) {
     setIsChecked(true);
     if (around.hasFailed) around.retry();
     const { start, end, breaks } = read;
-    return problem || !around.isLoaded ? null : { start, end, breaks };
+    return problem || !around.isInMemory ? null : { start, end, breaks };
   }
 
   function preview() {
-    if (around.hasFailed) return UNREAD;
+    if (!around.isInMemory)
+      return around.hasFailed ? UNREAD : "Reading that day’s sessions…";
     if (problem) return !isChecked && problem;
     return `${range(read.start, read.end)}: ${formatSessionLength(read.focus)} of focus`;
   }

@@ -22,7 +22,13 @@ function useLoading(months) {
     );
   }, [months, isLoaded, hasFailed]);
   const retry = () => setListing(null);
-  return { isLoaded, hasFailed, retry, storedMonths: listing?.months ?? [] };
+  return {
+    isInMemory,
+    isLoaded,
+    hasFailed,
+    retry,
+    storedMonths: listing?.months ?? [],
+  };
 }
 
 /** Reads the `months` that some dates reach, and gives the member's `sessions` in them. */
@@ -34,10 +40,10 @@ export function useStoredMonths(firstDate, lastDate) {
     [firstDate, lastDate],
   );
   const loading = useLoading(months);
-  const { isLoaded } = loading;
+  const { isInMemory } = loading;
   const sessions = useMemo(
-    () => (isLoaded ? recordsOn(shelves, months, accountId) : []),
-    [isLoaded, shelves, months, accountId],
+    () => (isInMemory ? recordsOn(shelves, months, accountId) : []),
+    [isInMemory, shelves, months, accountId],
   );
   return { ...loading, months, sessions };
 }
