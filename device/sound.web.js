@@ -9,14 +9,18 @@ export function canPlaySound() {
 
 /** Fetches a sound of art/sounds ahead of its use, so that it plays without the network. */
 export function prepareSound(name) {
-  if (!players.has(name) || players.get(name).error)
-    players.set(name, new Audio(SOUNDS[name]));
+  if (players.has(name) && !players.get(name).error) return;
+  const player = new Audio(SOUNDS[name]);
+  // Chromium wakes the speaker for a player that has only loaded, unless it is muted.
+  player.muted = true;
+  players.set(name, player);
 }
 
 /** Plays a sound of art/sounds from its beginning. */
 export function playSound(name) {
   prepareSound(name);
   const player = players.get(name);
+  player.muted = false;
   player.currentTime = 0;
   player.play().catch((error) => console.warn("No sound", error));
 }
