@@ -24,11 +24,21 @@ const SPACE_ACTIONS = { focus: takeBreak, break: resume, breakOver: resume };
 const USES_SPACE =
   "input, textarea, select, button, [role=button], [role=switch], [role=radio], [role=slider]";
 
+function isDialInSight() {
+  return (
+    useClockStore.getState().isInForeground &&
+    document.hasFocus() &&
+    !useNavigationStore.getState().isPageOpen
+  );
+}
+
+// Each new title makes the browser redraw its own window, so it counts only in the dial's stead.
 function showTime() {
   const { phase, seconds } = currentDial();
   if (phase === "breakOver") return showTimeInTab("Break is over");
   const word = PHASE_WORDS[phase];
-  showTimeInTab(word ? `${formatDigits(seconds)} ${word}` : null);
+  if (!word) return showTimeInTab(null);
+  showTimeInTab(isDialInSight() ? word : `${formatDigits(seconds)} ${word}`);
 }
 
 // The ticker's own timers slow to one a minute in a hidden tab.

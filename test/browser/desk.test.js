@@ -24,18 +24,19 @@ test("Space starts, breaks and resumes, and the title follows", async () => {
   const { page, space, isTitled, tap, button } = await openDesk({ time });
   await isTitled(/^Focus Camp$/);
   await space();
-  await isTitled(/^24:5\d Focusing · Focus Camp$/);
+  await isTitled(/^Focusing · Focus Camp$/);
   await page.keyboard.down("Space");
   await page.keyboard.down("Space");
   await page.keyboard.up("Space");
-  await isTitled(/^04:5\d Break · Focus Camp$/);
+  await isTitled(/^Break · Focus Camp$/);
   await space();
   await isTitled(/Focusing/);
 
   await button("Break").focus();
   await space();
-  await isTitled(/^04:5\d Break/);
+  await isTitled(/^Break/);
   await tap("Settings");
+  await isTitled(/^04:\d\d Break · Focus Camp$/);
   await page.getByRole("switch", { name: "Chime" }).waitFor();
   await page.evaluate(() => document.activeElement.blur());
   await space();
