@@ -54,7 +54,10 @@ async function openWorld(props, options) {
         });
         await new Promise((resolve) => setTimeout(resolve, 1000));
         observer.disconnect();
-        return { changes, animations: document.getAnimations().length };
+        const playing = document
+          .getAnimations()
+          .filter(({ playState }) => playState !== "paused");
+        return { changes, animations: playing.length };
       }),
   };
 }

@@ -31,6 +31,7 @@ function livingFirst(seats, members, traces) {
   const isHome = ({ key }) => seats.get(key) < HOME_SPOTS;
   const outwards = (one, other) => seats.get(one.key) - seats.get(other.key);
   const yielding = traces.filter(isHome).sort(outwards);
+  if (yielding.length === 0) return seats;
   return members
     .filter((member) => seats.has(member.key) && !isHome(member))
     .sort(outwards)
@@ -44,9 +45,10 @@ function livingFirst(seats, members, traces) {
 
 /** Members and traces keep their spots, and new ones take those free nearest the fire, the living first. */
 export function seatEveryone(earlierSeats, { members, traces, isNight }) {
-  const kept = [...members, ...traces].filter(({ key }) =>
-    earlierSeats.has(key),
-  );
+  const everyone = [...members, ...traces];
+  const kept = everyone.filter(({ key }) => earlierSeats.has(key));
+  if (kept.length === everyone.length && kept.length === earlierSeats.size)
+    return livingFirst(earlierSeats, members, traces);
   const seats = new Map(kept.map(({ key }) => [key, earlierSeats.get(key)]));
   // The first screen is for you, then for those working by day and those resting by night.
   const turn = (member) =>

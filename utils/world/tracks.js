@@ -1,5 +1,5 @@
 // Each footprint is a track: a print near the fire, and the small steps that led to it.
-import { PRINT_PLACES, PRINT_SIZE } from "../../constants/meadow";
+import { PRINT_PLACES, PRINT_SIZE, TILE } from "../../constants/meadow";
 import { SPOTS } from "./spots";
 import { ANIMAL_BOX, TAG_HEIGHT, tagWidthAt } from "./view";
 
@@ -22,7 +22,9 @@ function isCoveredFrom(spot, place) {
  * `{ footprint, place }`. One stays where it lay `earlier`, unless it is sat on.
  */
 export function layTracks(earlier, footprints, seats) {
-  const taken = [...seats.values()].map((spot) => SPOTS[spot]);
+  const taken = [...seats.values()]
+    .map((spot) => SPOTS[spot])
+    .filter(({ x }) => Math.abs(x) < TILE.width / 2);
   const room = PRINT_PLACES.filter(
     (place) => !taken.some((spot) => isCoveredFrom(spot, place)),
   );

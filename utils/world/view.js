@@ -49,11 +49,13 @@ export function walkersInView(walkers, view) {
     .sort((one, other) => (one.member.key < other.member.key ? -1 : 1));
 }
 
-/** The traces worth mounting, each as `{ trace, spot }`. */
+/** The traces worth mounting, as a Map from each to its spot. */
 export function tracesInView(traces, seats, view) {
-  return traces
-    .map((trace) => ({ trace, spot: SPOTS[seats.get(trace.key)] }))
-    .filter(({ spot }) => spot && isWithin(OFFSTAGE, view, spot));
+  return new Map(
+    traces
+      .map((trace) => [trace, SPOTS[seats.get(trace.key)]])
+      .filter(([, spot]) => spot && isWithin(OFFSTAGE, view, spot)),
+  );
 }
 
 /** How many members and traces have their spot beyond each edge. */

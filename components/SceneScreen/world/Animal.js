@@ -8,7 +8,7 @@ import { scarfOf } from "../../../rules/account/scarves";
 import { depthAt, placedAt } from "../../../utils/world/layout";
 import { ANIMAL_BOX, tagWidthAt } from "../../../utils/world/view";
 import Dye from "../../shared/pictures/Dye";
-import { MOVING } from "../../shared/pictures/pixelStyles";
+import Moving from "../../shared/pictures/Moving";
 import Sprite from "../../shared/pictures/Sprite";
 import { fadeMs } from "./motion";
 import NameTag from "./NameTag";
@@ -74,7 +74,7 @@ function Animal({
     />
   );
   return (
-    <Animated.View style={[styles.feet, { zIndex }, walking]}>
+    <Moving isHeld={!walker.leg} style={[styles.feet, { zIndex }, walking]}>
       {isLeaving ? (
         <Animated.View
           style={[
@@ -107,13 +107,13 @@ function Animal({
         </Target>
       )}
       {remark && <Remark remark={remark} facing={facing} pixel={pixel} />}
-    </Animated.View>
+    </Moving>
   );
 }
 
 export default memo(Animal);
 
 const styles = StyleSheet.create({
-  feet: { position: "absolute", ...MOVING },
+  feet: { position: "absolute" },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -1,22 +1,18 @@
 import { HEARTH } from "../../../constants/meadow";
 import { animalLight } from "../../../utils/world/lights";
-import {
-  isInSight,
-  tracesInView,
-  walkersInView,
-} from "../../../utils/world/view";
+import { isInSight } from "../../../utils/world/view";
 import Animal from "./Animal";
 import SparkLight from "./SparkLight";
 import Trace from "./Trace";
 
-/** The traces and animals in view, and the light of any `sparks` on their way to `myWalker`. */
+/** The traces and animals in view, and the light of any `spark` on its way. */
 export default function Campers({
-  life: { seats, walkers, shownLevel },
+  walkers,
+  shownLevel,
   traces,
   view,
   light,
-  sparks,
-  myWalker,
+  spark,
   isOffline,
   onPressAnimal,
   onPressTrace,
@@ -24,7 +20,7 @@ export default function Campers({
 }) {
   return (
     <>
-      {tracesInView(traces, seats, view).map(({ trace, spot }) => (
+      {[...traces].map(([trace, spot]) => (
         <Trace
           {...figure}
           key={trace.key}
@@ -34,7 +30,7 @@ export default function Campers({
           onPress={onPressTrace}
         />
       ))}
-      {walkersInView(walkers, view).map((walker) => (
+      {walkers.map((walker) => (
         <Animal
           {...figure}
           key={walker.member.key}
@@ -45,12 +41,12 @@ export default function Campers({
           onPress={onPressAnimal}
         />
       ))}
-      {sparks && myWalker && (
+      {spark && (
         <SparkLight
           {...figure}
-          key={sparks.ids[0]}
-          from={walkers.get(sparks.members[0].userId) ?? HEARTH}
-          to={myWalker}
+          key={spark.id}
+          from={spark.from ?? HEARTH}
+          to={spark.to}
         />
       )}
     </>

@@ -21,6 +21,7 @@ function Halo({ level, pixel }) {
   return (
     <Looping
       path={FLICKER}
+      isQuick
       ms={2100}
       pixel={pixel}
       style={[styles.untouched, placedAt(-radius, -radius - level * 4, pixel)]}

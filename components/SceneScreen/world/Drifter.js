@@ -1,4 +1,6 @@
+import { BEAT_MS } from "../../../utils/metronome";
 import { placedAt } from "../../../utils/world/layout";
+import { isQuickAt } from "../../../utils/world/movement";
 import Looping from "./Looping";
 
 /** Carries something `width` art pixels wide across the screen at `y`, and `gap` further, again and again. */
@@ -17,6 +19,7 @@ export default function Drifter({
       path={[{ x: 0 }, { x: journey }]}
       ms={journey * msPerPixel}
       lead={lead}
+      isQuick={isQuickAt(BEAT_MS / msPerPixel)}
       pixel={pixel}
       style={placedAt(-halfWidth - width, y, pixel)}
     >

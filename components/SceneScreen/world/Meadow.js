@@ -1,107 +1,60 @@
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { memo, useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
 
 import useCamera from "../../../hooks/SceneScreen/world/useCamera";
-import useCampLife from "../../../hooks/SceneScreen/world/useCampLife";
 import useDeskPanning from "../../../hooks/SceneScreen/world/useDeskPanning";
-import useMembers from "../../../hooks/SceneScreen/world/useMembers";
-import useTelling from "../../../hooks/SceneScreen/world/useTelling";
-import useTraces from "../../../hooks/SceneScreen/world/useTraces";
-import {
-  cameraRange,
-  countBeyond,
-  viewAround,
-} from "../../../utils/world/view";
 import Campers from "./Campers";
 import Campfire from "./Campfire";
 import EdgeButtons from "./EdgeButtons";
-import FireWords from "./FireWords";
 import Growth from "./Growth";
 import Land from "./Land";
 import PawPrints from "./PawPrints";
 import Things from "./Things";
 import { Air } from "./Weather";
 
-const NONE = [];
-
-/** All that pans: the land, the fire, the paw prints and the animals. Others' words wait while it `isHushed`. */
-export default function Meadow({
+/** All that pans: the land, the fire, the paw prints and the animals. Its children lie over it. */
+function Meadow({
   layout,
   light,
   campSeed,
   campName,
   season,
   weather,
-  me,
-  others,
-  traces: givenTraces,
+  cameraX,
+  range,
+  view,
+  beyond,
+  walkers,
+  traces,
+  spark,
   growth,
   fireLevel,
   isFireInviting,
-  footprints,
-  lastNight = NONE,
+  shownLevel,
+  tracks,
+  areTracksOld,
   wasLit,
-  newLogs,
-  news,
-  isHushed,
+  myLogId,
+  burningLogId,
   isOffline,
-  isPaused,
   isStill,
   onPressAnimal,
   onPressFire,
   onPressFootprint,
   onPressTrace,
   onPressGrowth,
-  onPressNews,
-  onNewsTold,
-  onLogHeard,
+  onPan,
+  children,
 }) {
   const { pixel, origin, halfWidth } = layout;
-  const [cameraX, setCameraX] = useState(0);
-  const view = useMemo(
-    () => viewAround(cameraX, halfWidth),
-    [cameraX, halfWidth],
-  );
-  const members = useMembers(me, others);
-  const traces = useTraces(givenTraces, members);
-  const isNight = light === "night";
-  const life = useCampLife(
-    useMemo(
-      () => ({
-        members,
-        traces,
-        logs: newLogs,
-        footprints,
-        lastNight,
-        fireLevel,
-        isNight,
-        view,
-        isStill,
-        isPaused,
-      }),
-      [
-        members,
-        traces,
-        newLogs,
-        footprints,
-        lastNight,
-        fireLevel,
-        isNight,
-        view,
-        isStill,
-        isPaused,
-      ],
-    ),
-  );
-  const { seats, walkers, ceremony, shownLevel, tracks, areTracksOld } = life;
   const camera = useCamera({
-    ...cameraRange(seats, halfWidth),
+    ...range,
     pixel,
     isStill,
-    onMove: setCameraX,
+    onMove: onPan,
   });
   const deskRef = useDeskPanning(camera);
 
@@ -114,22 +67,12 @@ export default function Meadow({
     (x) => (x < view.left || x > view.right) && camera.glideTo(x),
   );
 
-  const { log, phase } = ceremony.current ?? {};
-  const myLogId = log?.userId === me.userId ? log?.id : undefined;
   const returnToFire = useEffectEvent(() => camera.glideTo(0));
   useEffect(() => {
     if (myLogId) returnToFire();
   }, [myLogId]);
 
-  const telling = useTelling(news, {
-    isOpen: !isHushed && !isPaused && !log,
-    onTold: onNewsTold,
-  });
-  const myWalker = walkers.get(members[0].key);
-  const isLogHeard = phase === "burning" && (!isHushed || myLogId);
-
   const atOrigin = { left: origin.x, top: origin.y };
-  const beyond = countBeyond(seats, view);
   const figure = { pixel, isStill, onFocus: reveal };
 
   return (
@@ -169,19 +112,19 @@ export default function Meadow({
               level={fireLevel}
               shownLevel={shownLevel}
               wasLit={wasLit}
-              burningLogId={phase === "burning" ? log.id : null}
-              isInviting={isFireInviting && !log}
+              burningLogId={burningLogId}
+              isInviting={isFireInviting}
               light={light}
               onPress={pressFire}
             />
             <Campers
               {...figure}
-              life={life}
+              walkers={walkers}
+              shownLevel={shownLevel}
               traces={traces}
               view={view}
               light={light}
-              sparks={telling?.kind === "sparks" && telling}
-              myWalker={myWalker}
+              spark={spark}
               isOffline={isOffline}
               onPressAnimal={pressAnimal}
               onPressTrace={pressTrace}
@@ -212,20 +155,12 @@ export default function Meadow({
           glideTo={camera.glideTo}
         />
       ))}
-      <FireWords
-        log={isLogHeard ? log : null}
-        people={[...members, ...footprints]}
-        news={telling}
-        myPlace={myWalker}
-        hasTail={cameraX === 0}
-        layout={layout}
-        isStill={isStill}
-        onLogHeard={onLogHeard}
-        onPressNews={onPressNews}
-      />
+      {children}
     </View>
   );
 }
+
+export default memo(Meadow);
 
 const styles = StyleSheet.create({
   origin: { position: "absolute" },

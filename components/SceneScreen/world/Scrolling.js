@@ -1,12 +1,12 @@
-import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useAnimatedStyle } from "react-native-reanimated";
 
 import { placedAt } from "../../../utils/world/layout";
+import { isQuickAt } from "../../../utils/world/movement";
 import { scrollAt } from "../../../utils/world/scrolling";
 import { shifted } from "../../../utils/world/shifted";
 import { useBeat } from "../../shared/pictures/Beat";
+import Moving from "../../shared/pictures/Moving";
 import PixelImage from "../../shared/pictures/PixelImage";
-import { MOVING } from "../../shared/pictures/pixelStyles";
 
 /**
  * A sheet repeated across the screen at `y`, or all over it without one, and
@@ -15,7 +15,7 @@ import { MOVING } from "../../shared/pictures/pixelStyles";
 export default function Scrolling({ sheet, layout, y, pace }) {
   const { pixel, halfWidth, top, bottom } = layout;
   const { width, height } = sheet;
-  const { beat } = useBeat();
+  const beat = useBeat()[isQuickAt(pace.y ?? pace.x) ? "beat" : "evenBeat"];
   const moving = useAnimatedStyle(() => {
     const place = scrollAt(beat.get(), pace, { width, height });
     return shifted(place.x, place.y, pixel);
@@ -25,8 +25,13 @@ export default function Scrolling({ sheet, layout, y, pace }) {
   const columns = Math.ceil((halfWidth * 2) / width) + 1;
   const rows = isBand ? 1 : Math.ceil((bottom - top) / height) + 1;
   const corner = placedAt(-halfWidth - width, y ?? top - height, pixel);
+  // Without a size, a browser gives each row a layer.
+  const size = {
+    width: columns * width * pixel,
+    height: rows * height * pixel,
+  };
   return (
-    <Animated.View style={[styles.layer, corner, moving]}>
+    <Moving style={[corner, size, moving]}>
       {Array.from({ length: columns * rows }, (_, index) => (
         <PixelImage
           key={index}
@@ -36,8 +41,6 @@ export default function Scrolling({ sheet, layout, y, pace }) {
           y={Math.floor(index / columns) * height}
         />
       ))}
-    </Animated.View>
+    </Moving>
   );
 }
-
-const styles = StyleSheet.create({ layer: MOVING });

@@ -25,6 +25,7 @@ function ShootingStar({ layout: { pixel, halfWidth, top } }) {
   return (
     <Looping
       path={FALL}
+      isQuick
       ms={45_000}
       lead={0.8}
       pixel={pixel}

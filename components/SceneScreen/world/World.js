@@ -14,7 +14,7 @@ import Beat from "../../shared/pictures/Beat";
 import { CLIPPED } from "../../shared/pictures/pixelStyles";
 import Clouds from "./Clouds";
 import Distance from "./Distance";
-import Meadow from "./Meadow";
+import LivingMeadow from "./LivingMeadow";
 import { appearing, easing } from "./motion";
 import Sky from "./Sky";
 import SunAndMoon from "./SunAndMoon";
@@ -96,7 +96,7 @@ export default function World({
                 <Visitor {...scene} visitor={visitor} place="lake" />
               </View>
             </View>
-            <Meadow
+            <LivingMeadow
               {...scene}
               {...camp}
               fireLevel={isInCamp ? fireLevel : soloLevel}

@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import {
@@ -10,6 +11,7 @@ import {
   showOnPhone,
   worstPictureMemory,
 } from "../../../test/support/phoneScene";
+import Campers from "./Campers";
 
 const { stylePropsBuilder } = jest.requireActual(
   "react-native-reanimated/lib/module/common",
@@ -36,9 +38,14 @@ test.each([
     expect(commits).toHaveLength(32);
 
     // A style left for a second would be handed back to React on a phone.
-    const views = new Set(writes.map(({ view }) => view));
-    expect(views.size).toBeGreaterThan(12);
-    expect(writes).toHaveLength(views.size * 32);
+    const counts = new Map();
+    for (const { view } of writes)
+      counts.set(view, (counts.get(view) ?? 0) + 1);
+    expect(counts.size).toBeGreaterThan(12);
+    expect(new Set(counts.values())).toEqual(new Set([16, 32]));
+    // The fire, with the birds, or its halo and the shooting star.
+    const quick = [...counts.values()].filter((count) => count === 32);
+    expect(quick.length).toBeLessThanOrEqual(3);
     for (const { style } of writes)
       expect(stylePropsBuilder.build(style).transform).toEqual([
         { translateX: expect.any(Number) },
@@ -56,6 +63,17 @@ test("a walk keeps to the beat, and a log's bearer doubles it on the way", async
   show({ newLogs: [{ ...sampleMember(1), id: "log", comment: "Done" }] });
   pass(50);
   expect(watch(250).commits).toHaveLength(4);
+});
+
+test("someone leaving out of sight doesn't draw the meadow again", async () => {
+  const camp = { ...sampleCamp(200), ...NIGHT };
+  const { show } = await showOnPhone(camp);
+  const drawn = () => screen.UNSAFE_getByType(Campers).props;
+  const before = drawn();
+  show({ others: camp.others.slice(0, -1), traces: camp.others.slice(-1) });
+  expect(drawn() === before).toBe(true);
+  show({ others: camp.others.slice(1, -1) });
+  expect(drawn() === before).toBe(false);
 });
 
 test("nothing changes while paused, and it then goes on", async () => {

@@ -1,13 +1,13 @@
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useAnimatedStyle } from "react-native-reanimated";
 
 import { frameAt } from "../../../utils/world/movement";
 import { frameGrid } from "../../../utils/world/sheetCuts";
 import { shifted } from "../../../utils/world/shifted";
 import { useBeat } from "./Beat";
+import Moving from "./Moving";
 import PixelImage from "./PixelImage";
-import { MOVING } from "./pixelStyles";
 
 /**
  * Plays frames of a sheet, by default a whole row, by sliding it behind a window.
@@ -31,9 +31,10 @@ function Sprite({
 }) {
   const { frameWidth, frameHeight } = sheet;
   const { columns, across, down } = frameGrid(sheet);
-  const { beat, readBeat } = useBeat();
+  const { beat, evenBeat, readBeat } = useBeat();
   const [firstBeat] = useState(playsOnce ? readBeat : 0);
-  const followed = isHeld ? null : beat;
+  const ownBeat = beatsPerFrame === 1 || playsOnce ? beat : evenBeat;
+  const followed = isHeld ? null : ownBeat;
 
   const sliding = useAnimatedStyle(() => {
     const play = { frames, beatsPerFrame, lead, isBlink, playsOnce };
@@ -49,10 +50,10 @@ function Sprite({
   const size = { width: frameWidth * pixel, height: frameHeight * pixel };
   return (
     <View style={[styles.window, size, style]}>
-      <Animated.View style={[!isHeld && styles.sheet, sliding]}>
+      <Moving isHeld={isHeld} style={sliding}>
         {behind}
         <PixelImage sheet={sheet} pixel={pixel} fadeMs={fadeMs} />
-      </Animated.View>
+      </Moving>
     </View>
   );
 }
@@ -61,5 +62,4 @@ export default memo(Sprite);
 
 const styles = StyleSheet.create({
   window: { overflow: "hidden", pointerEvents: "none" },
-  sheet: MOVING,
 });

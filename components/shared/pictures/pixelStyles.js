@@ -2,5 +2,3 @@
 export const CRISP = {};
 
 export const CLIPPED = { overflow: "hidden" };
-
-export const MOVING = {};
