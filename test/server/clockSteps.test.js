@@ -37,6 +37,7 @@ for (const isRestarted of [false, true]) {
     const before = await readCamp();
     server.clock.advance(DAY);
     await waitUntil(() => hasRow("select 1 from camps where fire_ends_at = 0"));
+    await sleep(4 * REVIEW_EVERY);
     if (isRestarted) await server.stop();
     server.clock.advance(-DAY);
     if (isRestarted) await server.start();
