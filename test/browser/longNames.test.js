@@ -67,6 +67,7 @@ test("long unbroken names stay inside sheets, dialogs and lists", async () => {
   await phone.tap("Save preset");
   await phone.field("Preset name").fill(unbroken(40));
   await phone.tap("Save preset");
+  await phone.tap("Edit presets");
   await check(`Delete ${unbroken(40)}`);
   await check("Cancel");
   await phone.tap("Close");
