@@ -62,7 +62,7 @@ async function register({ body, address, limits, passwords, write, now }) {
 
 async function logIn(call) {
   const { id, passwordHash } = await verifyCredentials(call, call.body);
-  return call.write(async (trx) => {
+  const signedIn = await call.write(async (trx) => {
     const user = await lockUser(trx, id, "wrong_credentials");
     // The password may have been changed while it was being checked.
     if (user.passwordHash !== passwordHash)
@@ -74,6 +74,9 @@ async function logIn(call) {
       pastGoals: pastGoalsOf(user),
     };
   });
+  // One device too many signs the oldest out.
+  await call.live.announce({ kind: "account", userId: id });
+  return signedIn;
 }
 
 async function logOut({ user, write, live }) {

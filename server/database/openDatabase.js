@@ -15,6 +15,7 @@ import { addProfileEditTimes } from "./migrations/profileEditTimes.js";
 import { addScarves } from "./migrations/scarves.js";
 import { addSessionLedger } from "./migrations/sessionLedger.js";
 import { addSparks } from "./migrations/sparks.js";
+import { indexSparksByTime } from "./migrations/sparksByTime.js";
 import { addSubjectList } from "./migrations/subjectList.js";
 import { createTables } from "./migrations/tables.js";
 import { addTraces } from "./migrations/traces.js";
@@ -39,6 +40,7 @@ const MIGRATIONS = {
   "014-session-ledger": addSessionLedger,
   "015-deletion-marks": addDeletionMarks,
   "016-fire-ends-in-search": addFireEndsToSearch,
+  "017-sparks-by-time": indexSparksByTime,
 };
 
 /** Whether an error means that the database is locked, full or away, and may be back soon. */

@@ -5,18 +5,19 @@ import { findCampIdsToRecount, recountCampById } from "../camps/recount.js";
 import { chunksOf } from "../database/chunks.js";
 import { isOurs } from "./people.js";
 import { announceFire, refreshCamps } from "./refreshCamps.js";
-import { refreshPeople, refreshTraces } from "./refreshPeople.js";
+import { isNew, refreshPeople, refreshTraces } from "./refreshPeople.js";
 
-// Another server's people are read again in one review of so many, in case its word was lost.
+// Those for whom a change is unlikely are read again in one review of so many, in case word of it was lost.
 const REVIEWS_PER_SECOND_LOOK = 8;
 
 /** Whether a review reads a person again. The server that they lately checked in on does that for all. */
-function isDueForReview(person, round, at) {
-  const { id, room, checkIn } = person;
-  if (isOurs(person)) return true;
+function isDueForReview(person, { round, at, mayHaveChanged }) {
+  const { id, room, checkIn, account, sockets } = person;
+  const hasTurn = (id.charCodeAt(0) + round) % REVIEWS_PER_SECOND_LOOK === 0;
+  if (isOurs(person))
+    return mayHaveChanged || hasTurn || !account || [...sockets].some(isNew);
   if (!room) return false;
-  if (!checkIn || checkIn.checkedInAt + FRESH_FOR <= at) return true;
-  return (id.charCodeAt(0) + round) % REVIEWS_PER_SECOND_LOOK === 0;
+  return hasTurn || !checkIn || checkIn.checkedInAt + FRESH_FOR <= at;
 }
 
 /** Lets old check-ins run out, and puts a fire out at its camp's midnight. */
@@ -38,10 +39,11 @@ export async function closeGap(live, signal) {
 }
 
 /** Catches what no one announced: a moderator's SQL, or a message lost between servers. */
-export function review(live, signal, round) {
+export async function review(live, signal, round) {
+  const mayHaveChanged = await live.mayHaveOutsideWrites();
   const at = live.now();
   return reviewWhere(live, signal, (person) =>
-    isDueForReview(person, round, at),
+    isDueForReview(person, { round, at, mayHaveChanged }),
   );
 }
 

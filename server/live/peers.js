@@ -2,13 +2,15 @@
 // changed in the database.
 import { createAdapter } from "@socket.io/postgres-adapter";
 
-import { onlyRenews } from "../../rules/presence/presence.js";
-import { SECOND } from "../../rules/time/units.js";
 import { chunksOf } from "../database/chunks.js";
 import { logError } from "../http/toRefusal.js";
+import {
+  createUnsharedCheckIns,
+  SHARE_RENEWALS_EVERY,
+} from "./unsharedCheckIns.js";
 
-// Each sending is a query, and most check-ins only renew one that is still fresh.
-const GATHER_FOR = { news: 50, renewals: 5 * SECOND };
+// Each sending is a query, and wakes every server.
+const GATHER_FOR = 250;
 // The adapter starts listening just after it connects, and doesn't say when.
 const SETTLE_FOR = 500;
 
@@ -21,13 +23,12 @@ export const NO_PEERS = {
 
 /** `onCheckIns` and `onChange` hear the peers. `onGap` follows a time of not hearing them. */
 export function joinPeers(
-  { io, pool },
+  { io, pool, now },
   { listCheckIns, onCheckIns, onChange, onGap },
 ) {
-  const unsent = new Map();
+  const unshared = createUnsharedCheckIns();
   const queries = new Set();
-  let listener, settleTimer;
-  let gatherTimers = {};
+  let listener, settleTimer, gatherTimer;
   let isClosed = false;
 
   function sendCheckIns(checkIns) {
@@ -35,11 +36,9 @@ export function joinPeers(
       io.serverSideEmit("checkIns", chunk);
   }
 
-  function sendUnsent() {
-    Object.values(gatherTimers).forEach(clearTimeout);
-    gatherTimers = {};
-    sendCheckIns([...unsent]);
-    unsent.clear();
+  function sendNews() {
+    gatherTimer = null;
+    sendCheckIns(unshared.takeNews());
   }
 
   function catchUp() {
@@ -81,21 +80,21 @@ export function joinPeers(
   io.on("hello", () => sendCheckIns(listCheckIns()));
   io.on("checkIns", onCheckIns);
   io.on("change", onChange);
+  const renewalTimer = setInterval(
+    () => sendCheckIns(unshared.takeDue(now())),
+    SHARE_RENEWALS_EVERY,
+  );
 
   return {
-    shareCheckIn(userId, checkIn, before) {
-      const canWait =
-        onlyRenews(checkIn, before) &&
-        before.expiresAt - checkIn.checkedInAt > 2 * GATHER_FOR.renewals;
-      const kind = canWait ? "renewals" : "news";
-      unsent.set(userId, checkIn);
-      gatherTimers[kind] ??= setTimeout(sendUnsent, GATHER_FOR[kind]);
+    shareCheckIn(...checkIn) {
+      if (unshared.add(...checkIn))
+        gatherTimer ??= setTimeout(sendNews, GATHER_FOR);
     },
     shareChange: (change) => io.serverSideEmit("change", change),
     async close() {
       isClosed = true;
-      clearTimeout(settleTimer);
-      sendUnsent();
+      [settleTimer, gatherTimer, renewalTimer].forEach(clearTimeout);
+      sendCheckIns(unshared.takeDue(Infinity));
       listener?.removeAllListeners("end");
       io.sockets.adapter.close();
       while (queries.size > 0) await Promise.all(queries);

@@ -4,8 +4,10 @@ import {
   isSeenWorking,
 } from "../../rules/presence/presence.js";
 import { NEVER_SEEN } from "../../rules/presence/traces.js";
+import { SECOND } from "../../rules/time/units.js";
 
-const NO_ONE = new Set();
+export const NO_ONE = new Set();
+const LOOK_AHEAD = 20 * SECOND;
 
 /** Whether a person has a socket here or checked in here. Only for them does this server open a room. */
 export function isOurs({ sockets, checkIn, isFromPeer }) {
@@ -21,6 +23,9 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
   const byId = new Map();
   // Unlike the rooms, this has the camps whose people are all on other servers.
   const byCampId = new Map();
+  // Those whom the clock alone may change before `horizon`, so that a tick can pass over the rest.
+  let watched = new Set();
+  let horizon = 0;
 
   function meet(id) {
     if (!byId.has(id)) {
@@ -35,8 +40,14 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
         room: null,
         seenDate: NEVER_SEEN,
       });
+      watched.add(byId.get(id));
     }
     return byId.get(id);
+  }
+
+  function mayChangeSoon({ checkIn }) {
+    if (!checkIn || checkIn.turns) return true;
+    return checkIn.expiresAt <= horizon || checkIn.focusEndsAt <= horizon;
   }
 
   function setCheckIn(person, checkIn, isFromPeer = person.isFromPeer) {
@@ -47,6 +58,7 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
       onHoldChanged(person.id);
     person.checkIn = checkIn;
     person.isFromPeer = isFromPeer;
+    if (mayChangeSoon(person)) watched.add(person);
     roster.update(person);
   }
 
@@ -81,11 +93,17 @@ export function createPeople({ rooms, roster, now, onHoldChanged }) {
     rooms.leave(person);
     takeOutOfCamp(person);
     byId.delete(person.id);
+    watched.delete(person);
   }
 
   function expireCheckIns() {
     const at = now();
-    for (const person of byId.values()) {
+    // The second case is a clock that was set back.
+    if (at > horizon || at < horizon - LOOK_AHEAD) {
+      horizon = at + LOOK_AHEAD;
+      watched = new Set([...byId.values()].filter(mayChangeSoon));
+    }
+    for (const person of watched) {
       const { checkIn, sockets } = person;
       if (checkIn?.expiresAt > at) {
         if (checkIn.turns || checkIn.focusEndsAt <= at) roster.update(person);

@@ -13,7 +13,7 @@ import { publicCard } from "../accounts/users.js";
 import { describeFire, findCamp, findCamps } from "../camps/camps.js";
 import { findStatus } from "../camps/memberships.js";
 import { findValidTokens, loadAccounts } from "./loadAccounts.js";
-import { isOurs } from "./people.js";
+import { isOurs, NO_ONE } from "./people.js";
 import { send } from "./rooms.js";
 import { loadSeenAccounts } from "./seenDates.js";
 
@@ -24,7 +24,7 @@ const CARD_COLUMNS = [
 ];
 const RIGHT_FIELDS = ["expiresAt", "isRefunded"];
 
-const isNew = ({ data }) => !data.isAdmitted;
+export const isNew = ({ data }) => !data.isAdmitted;
 const awaitsMarks = (socket) => isNew(socket) && socket.data.wantsMarks;
 
 export function differ(before, after, fields) {
@@ -76,7 +76,8 @@ function applyAccount(
     if (differ(before, account, CARD_COLUMNS))
       person.card = publicCard(account);
     people.setAccount(person, account);
-    person.blockedIds = new Set(account.blockedIds);
+    person.blockedIds =
+      account.blockedIds.length > 0 ? new Set(account.blockedIds) : NO_ONE;
   }
   if (hasMoved) {
     roster.hide(person);

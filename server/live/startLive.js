@@ -1,6 +1,7 @@
 import { LEAVING } from "../../rules/presence/presence.js";
 import { SECOND } from "../../rules/time/units.js";
 import { removeLeftovers } from "../database/leftovers.js";
+import { watchOutsideWrites } from "../database/outsideWrites.js";
 import { logError } from "../http/toRefusal.js";
 import { acceptSockets } from "./acceptSockets.js";
 import { applyChange, applyPeerChange } from "./changes.js";
@@ -35,7 +36,6 @@ export async function startLive(services, { reviewEvery }) {
   });
   const inTurn = createTurns();
   const shareChange = (change) => peers.shareChange(change);
-  const loadMarks = createMarks(services);
   const live = {
     ...services,
     io,
@@ -44,7 +44,8 @@ export async function startLive(services, { reviewEvery }) {
     people,
     inTurn,
     shareChange,
-    loadMarks,
+    loadMarks: createMarks(services),
+    mayHaveOutsideWrites: await watchOutsideWrites(services),
   };
   const stopping = new AbortController();
   const { signal } = stopping;

@@ -115,10 +115,12 @@ test("a noisy socket is cut off, and others in its camp carry on", async () => {
 
 test("one sign-in too many signs the oldest phone out", async () => {
   const phones = [await server.api.register()];
+  const oldest = await phones[0].connect();
   while (phones.length <= MOST_TOKENS_PER_ACCOUNT) {
     server.clock.advance(1);
     phones.push(await server.api.logIn(phones[0]));
   }
   await assertRefused(phones[0].send("GET /me"), 401, "signed_out");
+  await oldest.hearsReason("signed_out");
   await phones[1].ask("GET /me");
 });
