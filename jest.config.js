@@ -11,6 +11,7 @@ const UNTRANSPILED = [
   "@notifee",
   "@shopify/flash-list",
   "@gorhom",
+  "@exodus/bytes",
   "shlex",
 ];
 

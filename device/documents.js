@@ -43,20 +43,42 @@ function turnToStandbys(documents, decoded) {
   return true;
 }
 
+/** A draft's document has changed since it was read, or can't be drafted. */
+export class StaleDraftError extends Error {}
+
+/** Reads a document's `value`, for a change that takes a while. Give the draft its `nextText`, unless it is to stay. */
+export async function beginDraft(document) {
+  const key = keyOf(document);
+  const text = (await readTexts([key]))[key];
+  const { value, isDamaged, isNewer } = decodeDocument(document, text);
+  if (isDamaged || isNewer) throw new StaleDraftError();
+  return { key, text, value };
+}
+
+function draftedWrites(drafts, texts) {
+  const writes = {};
+  for (const { key, text, nextText = text } of drafts) {
+    if (texts[key] !== text) throw new StaleDraftError();
+    if (nextText !== text) writes[key] = nextText;
+  }
+  return writes;
+}
+
 /**
  * Changes documents together, all or none. `change(values)` returns the new
  * values in the same order, undefined for one that stays. Damaged text is
- * copied aside before anything replaces it. Resolves with the values as stored.
+ * copied aside before anything replaces it. Any `drafts` are stored in the same
+ * step. Resolves with the values as stored.
  */
-export async function updateDocuments(documents, change) {
+export async function updateDocuments(documents, change, drafts = []) {
   const keys = documents.map(keyOf);
   let stored = null;
   let foundDamage = false;
-  await updateTexts(keys, (texts) => {
+  await updateTexts([...keys, ...drafts.map(({ key }) => key)], (texts) => {
     const decoded = decodeAll(documents, keys, texts);
     if (turnToStandbys(documents, decoded)) return {};
+    const writes = draftedWrites(drafts, texts);
     const changed = change(decoded.map(({ value }) => value));
-    const writes = {};
     stored = documents.map((document, index) => {
       const { value, isDamaged } = decoded[index];
       const [key, next] = [keys[index], changed[index] ?? value];
@@ -73,7 +95,7 @@ export async function updateDocuments(documents, change) {
     return writes;
   });
   if (foundDamage) damageListeners.forEach((listener) => listener());
-  return stored ?? updateDocuments(documents, change);
+  return stored ?? updateDocuments(documents, change, drafts);
 }
 
 /** The value of each document, in order. */

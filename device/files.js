@@ -1,3 +1,4 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -45,7 +46,8 @@ export async function pickFile() {
   const copy = new File(assets[0].uri);
   return {
     size: copy.size,
-    readText: () => copy.text(),
+    // Unlike copy.text(), this follows a byte order mark, so it reads UTF-16 too.
+    readText: async () => legacyHookDecode(await copy.bytes()),
     release: () => copy.exists && copy.delete(),
   };
 }

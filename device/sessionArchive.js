@@ -9,9 +9,7 @@ import {
   SHELF_PREFIX,
   shelfDocument,
 } from "../rules/storage/storedData";
-import { encodeDocument } from "../rules/storage/storedText";
 import { listDocuments, readDocuments, updateDocuments } from "./documents";
-import { mostTextLength } from "./storage";
 
 function byName(names, values) {
   return Object.fromEntries(
@@ -19,7 +17,8 @@ function byName(names, values) {
   );
 }
 
-function outboxAfter({ months, uncounted }, changed) {
+/** The outbox after some shelves have `changed`. */
+export function outboxAfter({ months, uncounted }, changed) {
   const waiting = new Set(months);
   for (const [name, sessions] of Object.entries(changed)) {
     const hasUnsynced =
@@ -39,17 +38,6 @@ export function shelvesAmong(documentNames) {
   return documentNames
     .filter((name) => name.startsWith(SHELF_PREFIX))
     .map((name) => name.slice(SHELF_PREFIX.length));
-}
-
-/** The name of a shelf that this phone could write but not read back, if there is one. */
-export function findOverfullShelf(shelves) {
-  const most = mostTextLength();
-  if (most === Infinity) return undefined;
-  return Object.keys(shelves).find(
-    (name) =>
-      encodeDocument(shelfDocument(name), { sessions: shelves[name] }).length >
-      most,
-  );
 }
 
 /** Every month that has a shelf, oldest first. */

@@ -75,6 +75,8 @@ export function noteLines(summary) {
       `${formatCount(shortenedCount, "session")} will be shortened, so as not to overlap others.`,
     cutLabelCount > 0 &&
       `${formatCount(cutLabelCount, "label")} will be cut to ${SUBJECT_LIMITS.max} characters.`,
+    summary.doubtfulLabelCount > 0 &&
+      `In ${formatCount(summary.doubtfulLabelCount, "row")}, the label may be cut short at a comma. Goodtime’s JSON export keeps labels whole.`,
     subjectCount > MOST_OFFERED_SUBJECTS &&
       `Every session keeps its subject, and the latest ${MOST_OFFERED_SUBJECTS} join your list.`,
     summary.lacksLabels && "The file has no column of projects or subjects.",

@@ -56,7 +56,11 @@ const TASKS = {
   undoImport: {
     doing: "Undoing",
     failure: ["Couldn’t undo", FREE_SOME_SPACE],
-    done: ({ count }) => ["Import undone", `Removed ${sessions(count)}.`],
+    done: ({ count, keptCount }) => [
+      "Import undone",
+      `Removed ${sessions(count)}.`,
+      keptCount > 0 && `Kept ${sessions(keptCount)} that you have edited.`,
+    ],
   },
   erase: {
     doing: "Erasing",

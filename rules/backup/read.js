@@ -100,7 +100,7 @@ function parseJson(text) {
     throw new BackupError(
       isCutShort(json)
         ? "The file is cut short. Copy or download it again."
-        : "The file is not JSON in UTF-8. Choose one made with Back up.",
+        : "The file is not JSON in UTF-8. Choose one made with Back up, or open a CSV with Import.",
     );
   }
 }

@@ -8,6 +8,11 @@ const WHOLE_NUMBER = /^(\d{1,9})([.,]00?)?$/;
 const THOUSANDS_MARK = /[., '’](?=\d{3}\b)/g;
 const FORMULA_GUARD = /^'(?=[=+\-@\t\r])/;
 
+/** How many cells a row has, up to the last that isn't blank. */
+export function filledWidth(cells) {
+  return cells.findLastIndex((cell) => cell.trim() !== "") + 1;
+}
+
 /** True or false, or null for anything else. */
 export function readFlag(text) {
   if (YES.test(text)) return true;

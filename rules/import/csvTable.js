@@ -1,6 +1,8 @@
 import Papa from "papaparse";
 
 import { BackupError } from "../backup/format.js";
+import { hasSwallowedRows, withBareCellsMended } from "./bareCells.js";
+import { filledWidth } from "./cells.js";
 import { findHeader } from "./header.js";
 import { MOST_IMPORT_ROWS, TOO_LARGE } from "./limits.js";
 
@@ -8,11 +10,6 @@ const DELIMITERS = [",", ";", "\t", "|"];
 // Room for a title, and for Excel's "sep=" line.
 const HEAD = { rows: 30, length: 20_000 };
 const CHUNK_LENGTH = 250_000;
-const LINE_WITH_A_STAMP = /\n\d{4}-\d\d-\d\dT/;
-const GOODTIME_FLAG = /^\s*(true|false)\s*$/i;
-
-const isFilled = (cell) => cell.trim() !== "";
-const filledWidth = (cells) => cells.findLastIndex(isFilled) + 1;
 
 function headerOf(text) {
   const head = text.slice(0, HEAD.length);
@@ -35,7 +32,7 @@ function parseRows(text, header, { fastMode, onProgress }) {
     const error = errors.find(({ row }) => row < data.length);
     if (error) badQuoteRow ??= count + error.row + 1;
     for (const cells of data) {
-      if (++count > header.number && cells.some(isFilled))
+      if (++count > header.number && filledWidth(cells) > 0)
         rows.push({ number: count, cells });
     }
     if (rows.length > MOST_IMPORT_ROWS) throw new BackupError(TOO_LARGE);
@@ -61,36 +58,6 @@ function parseRows(text, header, { fastMode, onProgress }) {
   });
 }
 
-const beginsWithStamp = ({ cells }) => LINE_WITH_A_STAMP.test(`\n${cells[0]}`);
-
-function stopsInNote(row, place) {
-  return (
-    beginsWithStamp(row) &&
-    row.cells.length > place &&
-    row.cells.every((cell) => !GOODTIME_FLAG.test(cell))
-  );
-}
-
-// A bare line break in a note cuts its row in two, and a bare comma adds a cell.
-function withNotesMended(rows, { places, cells: headings }) {
-  const [place, width] = [places.unquotedNotes, filledWidth(headings)];
-  if (places.isBreak !== place + 1) return rows;
-  const whole = [];
-  for (const row of rows) {
-    const last = whole.at(-1);
-    const continues = last && stopsInNote(last, place) && !beginsWithStamp(row);
-    if (continues)
-      last.cells = last.cells.slice(0, place + 1).concat(row.cells.slice(1));
-    else whole.push(row);
-  }
-  for (const { cells } of whole)
-    cells.splice(place, filledWidth(cells) - width);
-  return whole;
-}
-
-const hasSwallowedRows = ({ cells }) =>
-  cells.some((cell) => LINE_WITH_A_STAMP.test(cell));
-
 async function readRows(text, header, onProgress) {
   const { rows, badQuoteRow } = await parseRows(text, header, { onProgress });
   const notesPlace = header.places.unquotedNotes;
@@ -105,7 +72,7 @@ async function readRows(text, header, onProgress) {
   const unquoted =
     hasBareQuotes &&
     (await parseRows(text, header, { fastMode: true, onProgress }));
-  return withNotesMended(unquoted ? unquoted.rows : rows, header);
+  return withBareCellsMended(unquoted ? unquoted.rows : rows, header);
 }
 
 /** CSV as a table of readFile.js. Throws a BackupError. */

@@ -74,6 +74,11 @@ function readTimeEntry(row) {
   };
 }
 
+function readClockify(row) {
+  const isBreak = row.text("kind").toLowerCase() === "break";
+  return isBreak ? { reason: "break" } : readTimeEntry(row);
+}
+
 const TIME_ENTRY_COLUMNS = {
   start: ["Start date"],
   startTime: ["Start time"],
@@ -148,8 +153,8 @@ export const FORMATS = [
       ...TIME_ENTRY_COLUMNS,
       duration: ["Duration (h)", "Duration (decimal)"],
     },
-    optional: { label: ["Project"] },
-    read: readTimeEntry,
+    optional: { label: ["Project"], kind: ["Type"] },
+    read: readClockify,
   },
   {
     name: "Toggl Track",

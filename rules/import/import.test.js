@@ -17,7 +17,13 @@ import {
 } from "../../test/support/properties.js";
 import { sessionOf } from "../../test/support/sessions.js";
 import { findOverlaps } from "../sessions/overlaps.js";
-import { endOf, focusTime, startOf } from "../sessions/session.js";
+import {
+  asDeleted,
+  endOf,
+  focusTime,
+  startOf,
+  withEnd,
+} from "../sessions/session.js";
 import {
   ExchangedSessionSchema,
   toExchangedSession,
@@ -207,6 +213,34 @@ test.each([
   expect([time, leftOut]).toEqual([30 * MINUTE, {}]);
 });
 
+test.each([
+  ["Maths, algebra,", "Maths, algebra", 0],
+  ["Art,craft,", "Art,craft", 0],
+  ["Maths, algebra,read, then summarise", "Maths, algebra", 0],
+  ["Maths, algebra,one\ntwo, three", "Maths, algebra", 0],
+  ["Piano,scales, slowly", "Piano", 0],
+  ["Piano,scales,\nslowly", "Piano", 0],
+  ["Maths,pages 1,2", "Maths", 0],
+  [",one,two", undefined, 0],
+  ["Art,craft,glue", "Art", 1],
+])("Goodtime's label and note %j give %j", async (cells, subject, doubts) => {
+  const { sessions, doubtfulLabelCount } = await importing(
+    `${GOODTIME}\n2026-05-11T09:00,20,0,${cells},false,false\n2026-05-11T10:00,20,0,Maths,,false,false`,
+  );
+  expect([sessions[0].subject, doubtfulLabelCount]).toEqual([subject, doubts]);
+});
+
+test("Clockify's breaks aren't focus", async () => {
+  const { count, leftOut } = await importing(
+    [
+      "Start Date,Start Time,End Date,End Time,Duration (h),Type",
+      "2026-05-11,09:00,2026-05-11,10:00,1:00,Regular",
+      "2026-05-11,10:00,2026-05-11,10:30,0:30,Break",
+    ].join("\n"),
+  );
+  expect([count, leftOut]).toEqual([1, { break: { count: 1, row: 3 } }]);
+});
+
 test("labels take the member's spelling and renamings, and a long one is cut", async () => {
   const labels = [" MATHS ", "Sums", "🦊".repeat(61), "piano", "Piano"];
   const text = togglCsv(
@@ -376,7 +410,7 @@ test("our own CSV gives back each session's focus and subject, and gives way to 
         subjectEditedAt: startOf(session),
       };
       const text = sessionsAsCsv([original], now);
-      const [copy] = (await importing(text)).sessions;
+      const [copy] = (await importing(text, { dayEndHour: 4 })).sessions;
       expect(copy).toMatchObject({
         id: original.id,
         subject,
@@ -409,4 +443,28 @@ test("a countdown that ran out keeps its real breaks beside its copy", async () 
   });
   const [copy] = (await importing(sessionsAsCsv([original], now))).sessions;
   expect(mergeVersions(copy, original).events).toBe(original.events);
+});
+
+test("imports of one row, their edits and their deletions merge to the same in any order", async () => {
+  const [first] = (await importing(fixture("toggl.csv"))).sessions;
+  const anyVersion = fc
+    .tuple(fc.nat(2), fc.nat(2), fc.nat(2))
+    .map(([made, edit, deletion]) => {
+      let version = {
+        ...first,
+        importedAt: made ? now + made : undefined,
+        events: first.events.map((one) => ({ ...one, id: made + one.id })),
+      };
+      if (edit)
+        version = withEnd(version, endOf(first) + edit, { now: now + edit });
+      return deletion ? asDeleted(version, now + deletion) : version;
+    });
+  await holds(
+    fc.property(anyVersion, anyVersion, anyVersion, (a, b, c) => {
+      expect(mergeVersions(mergeVersions(a, b), c)).toEqual(
+        mergeVersions(mergeVersions(c, b), a),
+      );
+    }),
+    500,
+  );
 });

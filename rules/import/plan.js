@@ -1,6 +1,4 @@
 // What importing a file would do, given the sessions that a phone holds.
-import MurmurHash3 from "imurmurhash";
-
 import { latestMomentOf } from "../records/records.js";
 import { countsFor } from "../storage/sessionShelves.js";
 import { dateAt } from "../time/calendar.js";
@@ -20,15 +18,10 @@ function idOf({ start, end, length }, { key }, order) {
   return `${key}-${wholeMinutes(from)}-${minutes || `0-${second}`}`;
 }
 
-// A file says how long the breaks were, but not when. Our own sessions may have
-// ended on one, unless they ran out. Then it comes as early as it can, since of
-// two such versions the merge believes the later Resume.
-function pauseOf({ id, paused, plannedMinutes }, { from, to }) {
+// A file says how long the breaks were, but not when.
+function pauseOf({ paused }, { from, to }) {
   if (!paused) return null;
-  const focus = to - from - paused;
-  const hasRunOut = focus === plannedMinutes * MINUTE;
-  const ownLead = hasRunOut ? 0 : focus;
-  const at = from + (id ? ownLead : Math.floor(focus / 2));
+  const at = from + Math.floor((to - from - paused) / 2);
   return { from: at, to: at + paused };
 }
 
@@ -97,13 +90,6 @@ function focusOf({ start, end, breaks }) {
   return breaks.reduce((rest, { from, to }) => rest - (to - from), end - start);
 }
 
-// The same on each device that imports these, so that any of them can undo it.
-function importIdOf(entries, format) {
-  const hash = new MurmurHash3(format.name);
-  for (const { id } of entries) hash.hash(id);
-  return `i${hash.result().toString(36)}`;
-}
-
 function datesOf(entries) {
   if (entries.length === 0) return [];
   return [entries[0], entries.at(-1)].map(({ start, timeZone }) =>
@@ -112,7 +98,7 @@ function datesOf(entries) {
 }
 
 /**
- * Gives the `entries` and `importId` for importedSessions.js, the `subjects` with
+ * Gives the `entries` for importedSessions.js, the `subjects` with
  * the last used last, and a `summary`, in which every other row is `leftOut` under a
  * reason. `file` is from readFile.js, with its `order` settled. `phone` is
  * { held, subjectList, accountId, timeZone, now }, deleted sessions included.
@@ -137,12 +123,14 @@ export async function planImport(file, phone, onProgress) {
   const place = placer(phone);
   const subjectOf = labelReader(subjectList);
   const [entries, lastUses, cutLabels] = [[], new Map(), new Set()];
+  let doubtfulLabelCount = 0;
   await inSteps(rows, progressBetween(0.6, 1, onProgress), (row) => {
     const entry = place(row);
     if (entry.reason) return leaveOut(entry.reason, row.record);
     const { name, isCut } = subjectOf(row.record.label);
     entries.push(Object.assign(entry, { subject: name }));
     if (name) lastUses.set(name, entry.start);
+    if (row.record.hasDoubtfulLabel) doubtfulLabelCount++;
     if (isCut) cutLabels.add(row.record.label);
   });
 
@@ -152,7 +140,6 @@ export async function planImport(file, phone, onProgress) {
   const isLocal = ({ record }) =>
     !record.timeZone && record.end.offset === null;
   return {
-    importId: importIdOf(entries, format),
     entries,
     subjects,
     summary: {
@@ -164,6 +151,7 @@ export async function planImport(file, phone, onProgress) {
       shortenedCount: entries.filter(({ isShortened }) => isShortened).length,
       subjectCount: subjects.length,
       cutLabelCount: cutLabels.size,
+      doubtfulLabelCount,
       lacksLabels,
       lacksSeconds,
       leftOut,

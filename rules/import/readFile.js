@@ -1,5 +1,6 @@
 // A file's text as records: what its format reads in each row. It comes by way of
-// a table, { format, places, rows }, whose rows are { number, cells, isTooWide }.
+// a table, { format, places, rows }, whose rows are
+// { number, cells, isTooWide, hasDoubtfulLabel }.
 import { BackupError, UNDECODABLE } from "../backup/format.js";
 import { readCsvTable } from "./csvTable.js";
 import { settleDateOrder } from "./dateOrder.js";
@@ -7,11 +8,13 @@ import { readJsonTable } from "./jsonTable.js";
 import { stampReader } from "./stamps.js";
 import { inSteps, progressBetween } from "./steps.js";
 
-const SAVE_AS_UTF8 = "Save it as “CSV UTF-8”, or export it again as CSV.";
-export const NOT_TEXT = `The file isn’t text in UTF-8. ${SAVE_AS_UTF8}`;
+const SAVE_AS_UTF8 =
+  "Save it as “CSV UTF-8” in your spreadsheet, or export it again as CSV.";
+const NOT_TEXT = `The file isn’t text in UTF-8. ${SAVE_AS_UTF8}`;
 const JSON_OPENING = /^\s*(\{|\[\s*[{\]])/;
 
-function readRow({ number, cells, isTooWide }, { format, places }, readStamp) {
+function readRow(row, { format, places }, readStamp) {
+  const { number, cells, isTooWide, hasDoubtfulLabel } = row;
   if (isTooWide) return { number, reason: "tooWide" };
   let fault = null;
   const text = (name) => cells[places[name]]?.trim() ?? "";
@@ -34,12 +37,12 @@ function readRow({ number, cells, isTooWide }, { format, places }, readStamp) {
       `Some letters in row ${number} can’t be read, as the file isn’t in UTF-8. ${SAVE_AS_UTF8}`,
     );
   }
-  return { number, ...(fault ?? record) };
+  return { number, hasDoubtfulLabel, ...(fault ?? record) };
 }
 
 function readTable(text, onProgress) {
   if (!/\S/.test(text)) throw new BackupError("The file is empty.");
-  // As in a workbook, a database, or UTF-16 that was taken for UTF-8.
+  // As in a workbook, a database, or UTF-16 with no byte order mark.
   if (text.includes("\0")) throw new BackupError(NOT_TEXT);
   return JSON_OPENING.test(text)
     ? readJsonTable(text)

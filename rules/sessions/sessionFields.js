@@ -130,6 +130,8 @@ export const SESSION_FIELDS = {
     isMark: true,
     heading: null,
   },
+  // When an import made this version, or the one that it was edited from.
+  importedAt: optionalTimeMark,
   updatedAt: timeMark(v.string()),
   deletedAt: timeMark(textOrNull),
   restoredAt: timeMark(textOrNull),

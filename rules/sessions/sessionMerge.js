@@ -40,7 +40,19 @@ function tapCount(session) {
   return session.events.length - (isFinished(session) ? 1 : 0);
 }
 
+// A version that no import made came before all that one did.
+const madeAt = ({ importedAt }) => importedAt ?? 0;
+
+// A device may import what the account already has, and then undo that.
+function madeFirst(first, second) {
+  const lead = madeAt(second) - madeAt(first);
+  return [lead < 0 ? second : first, lead > 0 ? first : second];
+}
+
 function outranks(challenger, holder) {
+  const seniority = madeAt(holder) - madeAt(challenger);
+  if (seniority && Math.max(rankOf(challenger), rankOf(holder)) < RANKS.edit)
+    return seniority > 0;
   const isByHand = isEndedByHand(challenger);
   if (isByHand !== isEndedByHand(holder)) return isByHand;
   const lead =
@@ -72,14 +84,15 @@ function clockMarks(first, second) {
 }
 
 // A copy imported from our own CSV has a presumed end, and mustn't mark its original.
-function lastingOrigin(session) {
-  return session.origin && rankOf(session) !== RANKS.presumed && session.origin;
+function unlessCopy(session) {
+  return session.origin && rankOf(session) === RANKS.presumed ? {} : session;
 }
 
 // They never change, but an older app's edit comes without them.
 function lastingMarks(first, second) {
-  const dayEndHour = latest(first.dayEndHour, second.dayEndHour);
-  const origin = least(lastingOrigin(first), lastingOrigin(second));
+  const [one, other] = [unlessCopy(first), unlessCopy(second)];
+  const dayEndHour = latest(one.dayEndHour, other.dayEndHour);
+  const origin = least(one.origin, other.origin);
   const firstStartedAt = least(first.firstStartedAt, second.firstStartedAt);
   return {
     ...(dayEndHour && { dayEndHour }),
@@ -94,6 +107,7 @@ export function isSameVersion(first, second) {
     first.updatedAt === second.updatedAt &&
     first.deletedAt === second.deletedAt &&
     first.restoredAt === second.restoredAt &&
+    first.importedAt === second.importedAt &&
     hasSameSubject(first, second) &&
     hasSameRest(first, second) &&
     fingerprint(first) === fingerprint(second)
@@ -105,14 +119,16 @@ export function isSameVersion(first, second) {
  * an edit, a later restore beats the deletion, an edit beats a finish, which
  * beats running, the earlier of two finishes stands, and otherwise the later
  * change wins. But a zero or a presumed end gives way to a later Break or Resume.
- * Minutes added in either stay.
+ * Minutes added in either stay. A later import of a session neither replaces it,
+ * unless edited, nor deletes it.
  * `syncedAt` survives only on a version that the server is known
  * to hold. `held` may be missing.
  */
 export function mergeVersions(held, incoming) {
   if (!held) return incoming;
   const restoredAt = latest(held.restoredAt, incoming.restoredAt);
-  const deletedAt = latest(held.deletedAt, incoming.deletedAt);
+  const [one, other] = madeFirst(held, incoming);
+  const deletedAt = latest(one.deletedAt, other.deletedAt);
   const holder = withMinutesAddedIn(incoming, held);
   const challenger = withMinutesAddedIn(held, incoming);
   const merged = {
@@ -121,6 +137,7 @@ export function mergeVersions(held, incoming) {
     ...lastingMarks(held, incoming),
     ...laterSubject(held, incoming),
     ...laterRest(held, incoming),
+    ...(madeAt(held) !== madeAt(incoming) && { importedAt: one.importedAt }),
     userId: held.userId ?? incoming.userId,
     restoredAt,
     deletedAt: deletedAt > restoredAt ? deletedAt : null,

@@ -1,5 +1,5 @@
 import { newId } from "../../device/ids";
-import { updateShelves } from "../../device/sessionArchive";
+import { updateShelvesInParts } from "../../device/largeChanges";
 import { addSetAside } from "../../device/setAside";
 import { mostTextLength } from "../../device/storage";
 import { BackupError, MOST_BACKUP_BYTES } from "../../rules/backup/format";
@@ -14,7 +14,13 @@ import {
   preferencesReport,
   profileReport,
 } from "../../rules/backup/restoreReport";
-import { countsFor, monthsHolding } from "../../rules/storage/sessionShelves";
+import { progressBetween } from "../../rules/import/steps";
+import {
+  countsFor,
+  monthsHolding,
+  OPEN_SHELF,
+  shelve,
+} from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { reviewOtherRecords } from "../account/otherRecords";
 import { recoverSoloLogs } from "../nights/recoverSoloLogs";
@@ -27,7 +33,7 @@ import { readClock } from "../timer/clockStore";
 import { drawProgress } from "./backupStore";
 import { recoverSetAside } from "./recoverSetAside";
 import { reloadEverything } from "./reloadEverything";
-import { runTaskOnFile, shelvesTaking } from "./takeInFile";
+import { runTaskOnFile, sliceSessions } from "./takeInFile";
 
 // Checking the file is about this much of a restore; storing it is the rest.
 const SHARE_OF_CHECKING = 0.8;
@@ -56,12 +62,17 @@ async function merge(backup, isSignedIn) {
   const lived = isSignedIn ? null : await findLivedDays(clock);
   const merged = { logCount: 0 };
 
-  function mergeSessions(shelves) {
-    const held = Object.values(shelves).flat();
-    merged.sessions = restoredSessions(held, backup, { now, newId });
-    const { added, updated } = merged.sessions;
-    return shelvesTaking(shelves, [...added, ...updated]);
-  }
+  const merging = (sessions) => (shelves) => {
+    const names = [OPEN_SHELF, ...monthsHolding(sessions)];
+    const held = names.flatMap((name) => shelves[name]);
+    const found = restoredSessions(
+      held,
+      { ...backup, sessions },
+      { now, newId },
+    );
+    const { changed } = shelve(shelves, [...found.added, ...found.updated]);
+    return { changed, ...found };
+  };
 
   function mergeProfile(held) {
     const place = { ...clock, isSignedIn, lived };
@@ -76,19 +87,24 @@ async function merge(backup, isSignedIn) {
     return preferences;
   }
 
-  await updateShelves(monthsHolding(backup.sessions), mergeSessions, [
+  const { slices, months } = await sliceSessions(backup.sessions);
+  const alongside = [
     [profileDocument, mergeProfile],
     [preferencesDocument, mergePreferences],
     ...soloLogEdits(backup.soloLogs, (count) => (merged.logCount += count)),
-  ]);
-  return merged;
+  ];
+  const results = await updateShelvesInParts(
+    { months, parts: slices.map(merging), alongside },
+    progressBetween(SHARE_OF_CHECKING, 1, drawProgress),
+  );
+  return { ...merged, results };
 }
 
 async function storeBackup(backup) {
   await finishEarlierWrites();
   const { accountId } = useAccountStore.getState();
   const isSignedIn = Boolean(accountId);
-  const { sessions, ...reports } = await merge(backup, isSignedIn);
+  const { results, ...reports } = await merge(backup, isSignedIn);
   await reloadEverything();
   const setAside = backup.setAside.filter(
     ({ text }) => text.length <= mostTextLength(),
@@ -98,7 +114,9 @@ async function storeBackup(backup) {
     await recoverSetAside();
     await recoverSoloLogs();
   }
-  const { added, updated, future } = sessions;
+  const [added, updated, future] = ["added", "updated", "future"].map((kind) =>
+    results.flatMap((result) => result[kind]),
+  );
   const foreign = added.filter((session) => !countsFor(session, accountId));
   if (foreign.length > 0) await reviewOtherRecords();
   return {

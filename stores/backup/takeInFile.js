@@ -1,9 +1,11 @@
 // What restoring and importing share.
 import { pickFile } from "../../device/files";
-import { findOverfullShelf } from "../../device/sessionArchive";
-import { BackupError } from "../../rules/backup/format";
-import { shelve } from "../../rules/storage/sessionShelves";
+import { pause } from "../../device/pause";
+import { startOf } from "../../rules/sessions/session";
+import { monthsHolding } from "../../rules/storage/sessionShelves";
 import { runTask } from "./backupStore";
+
+const SESSIONS_PER_SLICE = 1000;
 
 /** Asks for a file, and runs `job(file)` as a task. */
 export async function runTaskOnFile(task, job) {
@@ -20,13 +22,14 @@ export async function runTaskOnFile(task, job) {
   });
 }
 
-/** The shelves that change by taking sessions. Throws a BackupError if one couldn't be read back. */
-export function shelvesTaking(shelves, sessions) {
-  const { changed } = shelve(shelves, sessions);
-  const month = findOverfullShelf(changed);
-  if (month)
-    throw new BackupError(
-      `${month} has more sessions than Android can store for one month.`,
-    );
-  return changed;
+/** Sessions as `slices` that each touch few shelves, and the `months` that may hold them. */
+export async function sliceSessions(sessions) {
+  const sorted = [...sessions].sort((a, b) => startOf(a) - startOf(b));
+  const [slices, months] = [[], new Set()];
+  for (let from = 0; from < sorted.length; from += SESSIONS_PER_SLICE) {
+    if (from > 0) await pause(0);
+    slices.push(sorted.slice(from, from + SESSIONS_PER_SLICE));
+    for (const month of monthsHolding(slices.at(-1))) months.add(month);
+  }
+  return { slices, months: [...months] };
 }

@@ -1,12 +1,11 @@
 // Importing, as three tasks of the backup store: "preview", "import" and "undoImport".
-import {
-  listMonths,
-  readShelves,
-  updateShelves,
-} from "../../device/sessionArchive";
+import { newId } from "../../device/ids";
+import { updateShelvesInParts } from "../../device/largeChanges";
+import { listMonths, readShelves } from "../../device/sessionArchive";
 import { BackupError } from "../../rules/backup/format";
 import {
   importedSessions,
+  timeOfImport,
   withoutImport,
 } from "../../rules/import/importedSessions";
 import {
@@ -15,13 +14,13 @@ import {
 } from "../../rules/import/importNotes";
 import { MOST_IMPORT_BYTES, TOO_LARGE } from "../../rules/import/limits";
 import { planImport } from "../../rules/import/plan";
-import { NOT_TEXT, readImportFile } from "../../rules/import/readFile";
+import { readImportFile } from "../../rules/import/readFile";
 import { progressBetween } from "../../rules/import/steps";
-import { monthsHolding, OPEN_SHELF } from "../../rules/storage/sessionShelves";
+import { OPEN_SHELF, shelve } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { drawProgress, runTask } from "../backup/backupStore";
 import { reloadEverything } from "../backup/reloadEverything";
-import { runTaskOnFile, shelvesTaking } from "../backup/takeInFile";
+import { runTaskOnFile, sliceSessions } from "../backup/takeInFile";
 import { useProfileStore } from "../settings/profileStore";
 import { finishEarlierWrites } from "../storage/storageStore";
 import { readClock } from "../timer/clockStore";
@@ -55,10 +54,7 @@ async function previewOf(file) {
 export function previewImport() {
   return runTaskOnFile("preview", async ({ size, readText }) => {
     if (size > MOST_IMPORT_BYTES) throw new BackupError(TOO_LARGE);
-    // iOS rejects what it can't decode.
-    const text = await readText().catch(() => {
-      throw new BackupError(NOT_TEXT);
-    });
+    const text = await readText();
     return previewOf(await readImportFile(text, progress(0, 0.6)));
   });
 }
@@ -68,33 +64,39 @@ export function chooseDateOrder(file, order) {
   return runTask("preview", () => previewOf({ ...file, order }));
 }
 
+async function store({ months, parts, note }, onProgress) {
+  const alongside = [[storedImports.document, note]];
+  const results = await updateShelvesInParts(
+    { months, parts, alongside },
+    onProgress,
+  );
+  await reloadEverything();
+  return results;
+}
+
 /** Stores a previewed file's sessions, all or none. It plans afresh, as sync and the timer have run on. */
 export function confirmImport(file) {
   return runTask("import", async () => {
-    const { importId, entries, subjects, summary, accountId } = await plan(
+    const { entries, subjects, summary, accountId } = await plan(
       file,
       progress(0, 0.4),
     );
     if (entries.length === 0) return summary;
     const { now, dayEndHour } = readClock();
+    // Short, since every event carries it.
+    const importId = `i${newId().slice(-8)}`;
     const sessions = await importedSessions(
       entries,
       { importId, accountId, dayEndHour, now },
-      progress(0.4, 0.8),
+      progress(0.4, 0.6),
     );
     const { count, source } = summary;
-    const latest = { importId, userId: accountId, at: now, count, source };
-    await updateShelves(
-      monthsHolding(sessions),
-      (shelves) => shelvesTaking(shelves, sessions),
-      [
-        [
-          storedImports.document,
-          (notes) => withImportNoted(notes, latest, subjects),
-        ],
-      ],
-    );
-    await reloadEverything();
+    const at = timeOfImport(sessions, now);
+    const latest = { importId, userId: accountId, at, count, source };
+    const { slices, months } = await sliceSessions(sessions);
+    const parts = slices.map((slice) => (shelves) => shelve(shelves, slice));
+    const note = (notes) => withImportNoted(notes, latest, subjects);
+    await store({ months, parts, note }, progress(0.6, 1));
     return summary;
   });
 }
@@ -103,24 +105,16 @@ export function confirmImport(file) {
 export function undoImport() {
   return runTask("undoImport", async () => {
     await finishEarlierWrites();
-    const { importId } = useImportsStore.getState().latest;
+    const { importId, at } = useImportsStore.getState().latest;
     const { accountId } = useAccountStore.getState();
-    const { now } = readClock();
-    let undone;
-    await updateShelves(
-      await listMonths(),
-      (shelves) => {
-        undone = withoutImport(shelves, { importId, accountId, now });
-        return undone.changed;
-      },
-      [
-        [
-          storedImports.document,
-          (notes) => withImportForgotten(notes, importId),
-        ],
-      ],
+    const undoing = { importId, at, accountId, now: readClock().now };
+    const months = await listMonths();
+    const parts = months.map(
+      (name) => (shelves) => withoutImport(shelves, name, undoing),
     );
-    await reloadEverything();
-    return { count: undone.count };
+    const note = (notes) => withImportForgotten(notes, importId);
+    const results = await store({ months, parts, note }, drawProgress);
+    const total = (name) => results.reduce((sum, one) => sum + one[name], 0);
+    return { count: total("count"), keptCount: total("keptCount") };
   });
 }

@@ -15,6 +15,15 @@ jest.mock("expo-crypto", () => ({
 // It comes with no mock. Tests that play sounds use nativeAudio.js.
 jest.mock("expo-audio", () => ({}));
 
+// Seeing Node's Buffer, which phones lack, it would trust Expo's TextDecoder with UTF-16.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual("@exodus/bytes/encoding-lite.js");
+  globalThis.Buffer = Buffer;
+  return library;
+});
+
 // Dates follow the locale, so the pretend phone is British on every machine.
 Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
   construct: (Format, [locale = "en-GB", options]) =>

@@ -27,7 +27,7 @@ function mockFiles(phone) {
       if (!folders.has(this.folder)) throw new Error("No such directory");
       files.set(this.uri, text);
     }
-    text = async () => files.get(this.uri).toString();
+    bytes = async () => new Uint8Array(Buffer.from(files.get(this.uri)));
     delete() {
       if (!this.exists) throw new Error("It does not exist");
       folders.delete(this.uri);
@@ -86,7 +86,9 @@ export function createRecordsPhone(options) {
     async function outcomeOf(task) {
       task();
       await settle();
-      for (let step = 0; step < 40 && jest.getTimerCount() > 1; step++)
+      const mostSteps = () =>
+        backups.useBackupStore.getState().progress === null ? 40 : 100;
+      for (let step = 0; step < mostSteps() && jest.getTimerCount() > 1; step++)
         await jest.advanceTimersByTimeAsync(1);
       return backups.useBackupStore.getState();
     }
