@@ -93,6 +93,6 @@ test("in a window too small for it, the Scene scrolls", async () => {
     await phone.tap("Start");
     await phone.tap("Finish");
     await phone.page.getByTestId("fire").click();
-    await phone.sees("min until night");
+    await phone.sees("1 h until night");
   }
 });
