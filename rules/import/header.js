@@ -4,7 +4,7 @@ import { fieldsWhere, mapFields } from "../input/fieldTables.js";
 import { FORMATS } from "./formats.js";
 
 const NOT_KNOWN =
-  "This isn’t an export that Focus Camp knows. It reads those of Forest, Goodtime, Toggl Track, Clockify and Simple Time Tracker, and its own CSV, with their headings in English.";
+  "This isn’t an export that Focus Camp knows. It reads those of Forest, Goodtime, Toggl Track, Clockify and Simple Time Tracker, and its own CSV, with their headings in English. From Toggl Track or Clockify, export the detailed report.";
 
 function keyOf(heading) {
   return heading
