@@ -4,7 +4,7 @@ import { randomBytes } from "node:crypto";
 import * as v from "valibot";
 
 import { EmailSchema } from "../rules/account/account.js";
-import { toIsoTime } from "../rules/time/units.js";
+import { MINUTE, toIsoTime } from "../rules/time/units.js";
 import { createPasswords } from "./accounts/passwords.js";
 import { replacePassword } from "./accounts/tokens.js";
 import { findUserByEmail, lockUser } from "./accounts/users.js";
@@ -13,6 +13,9 @@ import { isUnavailable, openDatabase } from "./database/openDatabase.js";
 import { requireSqliteFile } from "./database/sqlite.js";
 import { OperatorError } from "./OperatorError.js";
 import { grantRight } from "./rights/rights.js";
+
+// A server that is rewriting SQLite's file gives way only to its own writes.
+const PATIENTLY = { patience: MINUTE };
 
 async function withDatabase(settings, work) {
   if (!settings.databaseUrl) requireSqliteFile(settings.dataDir);
@@ -36,7 +39,7 @@ function changeAccount(settings, email, change) {
       if (!user) throw new OperatorError(`No account has the email ${email}`);
       await lockUser(trx, user.id);
       return change(trx, user.id);
-    }),
+    }, PATIENTLY),
   );
 }
 

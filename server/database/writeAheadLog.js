@@ -65,7 +65,9 @@ export function keepWriteAheadLog(database) {
     /** Holds writes back during `task(isAwaited)`. That promise resolves once one is waiting. */
     withoutWrites(task) {
       const isAwaited = new Promise((resolve) => (onWriteWaiting = resolve));
-      return amongChores(() => amongWrites(() => task(isAwaited)));
+      return amongChores(() =>
+        amongWrites(() => database.open && task(isAwaited)),
+      );
     },
 
     /** Closes the connection, after the work in hand. */

@@ -10,9 +10,9 @@ const RETRY_PAUSE = 40;
 // A full disk may still have room for a row or two.
 const ROOM_TO_RECOVER = 256 * 1024;
 
-async function transact({ db, wal }, work) {
+async function transact({ db, wal }, work, patience) {
   const attempt = () => db.transaction().execute(work);
-  const giveUpAt = performance.now() + WRITE_PATIENCE;
+  const giveUpAt = performance.now() + patience;
   for (;;) {
     try {
       return await (wal ? wal.append(attempt) : attempt());
@@ -31,13 +31,16 @@ async function tryRoom(trx) {
   await sql`drop table room_check`.execute(trx);
 }
 
-/** Gives `write(work)`, and `checkDatabase()`, which throws unless reads and writes both work. */
+/**
+ * Gives `write(work, { patience })`, which waits that long for a lock, and
+ * `checkDatabase()`, which throws unless reads and writes both work.
+ */
 export function createWrites(db, { isPostgres, wal }) {
   let hasWriteFailed = false;
 
-  async function write(work) {
+  async function write(work, { patience = WRITE_PATIENCE } = {}) {
     try {
-      return await transact({ db, wal }, work);
+      return await transact({ db, wal }, work, patience);
     } catch (error) {
       if ([FAULTS.full, FAULTS.readOnly].includes(faultOf(error)))
         hasWriteFailed = true;

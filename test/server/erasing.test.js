@@ -6,6 +6,8 @@ import { join } from "node:path";
 import { test } from "node:test";
 
 import { openDatabase } from "../../server/database/openDatabase.js";
+import { grantOwnerRight } from "../../server/operatorCommands.js";
+import { assertRefused } from "./support/api.js";
 import { createStorage } from "./support/storage.js";
 import { startTestServer } from "./support/testServer.js";
 import { waitUntil } from "./support/waitUntil.js";
@@ -108,6 +110,29 @@ test("a rewrite that takes long lets reads through, gives way to a write, and is
   await member.ask("PATCH /me", { bio: "Saved" });
   assert.equal(rewriter.signalCode, "SIGKILL");
   await waitUntil(() => readable(server.storage, ["a secret"]).length === 0);
+});
+
+test("an operator's command outwaits a lock, such as a rewrite's, on which a request gives up", async (t) => {
+  const server = await onSqlite(t);
+  const member = await server.api.register();
+  const holder = await server.storage.openConsole();
+  await holder.run("begin immediate");
+  const settings = { dataDir: server.storage.env.DATA_DIR };
+  const granting = grantOwnerRight(settings, member.email, "owner_1y");
+  const outcome = granting.catch(String);
+  for (const bio of ["One", "Two"])
+    await assertRefused(member.send("PATCH /me", { bio }), 503, "busy");
+  await holder.close();
+  assert.match(await outcome, /can own camps/);
+});
+
+test("a rewrite that falls due as the server stops isn't begun", async (t) => {
+  const { storage } = await onSqlite(t);
+  const { db, wal } = await openDatabase({ dataDir: storage.env.DATA_DIR });
+  await db.destroy();
+  const rewrite = t.mock.fn();
+  await wal.withoutWrites(rewrite);
+  assert.equal(rewrite.mock.callCount(), 0);
 });
 
 test("any copies still there go at the next start, and not at a command beside the server", async (t) => {
