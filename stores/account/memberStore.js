@@ -40,6 +40,13 @@ function datedProfileIn(reply) {
   return { ...accountProfileIn(reply), editedAt: reply.editedAt };
 }
 
+function differsFromHeld({ profile }) {
+  const held = useProfileStore.getState();
+  return PROFILE_FIELD_NAMES.filter(
+    (name) => profile[name] !== undefined && !held.unsentFields.includes(name),
+  ).some((name) => profile[name] !== held[name]);
+}
+
 /** Takes the camp that the server has just put the member in, or null. */
 export function setCamp(camp) {
   changeAccount(() => ({ camp }));
@@ -53,7 +60,7 @@ export function setBlocked(blocked) {
 /** Sends the profile fields that changed here. A refused one doesn't hold up the others. */
 export const sendProfile = oneAtATime(async function send() {
   const profile = useProfileStore.getState();
-  const { refusedFields } = useMemberStore.getState();
+  const { refusedFields, editedAt: lastHeard } = useMemberStore.getState();
   const names = profile.unsentFields.filter(
     (name) => refusedFields[name]?.value !== profile[name],
   );
@@ -62,6 +69,9 @@ export const sendProfile = oneAtATime(async function send() {
   try {
     const editedAt = isoEditTimes(profile, names);
     const reply = await callApi("PATCH /me", { body: { ...body, editedAt } });
+    // What has been fetched meanwhile may be newer than this answer.
+    const hasHeard = lastHeard !== useMemberStore.getState().editedAt;
+    if (hasHeard && differsFromHeld(reply)) return send();
     takeServerProfile(datedProfileIn(reply), {
       ...profile,
       unsentFields: names,
@@ -112,9 +122,11 @@ export const refreshMember = oneAtATime(async function refresh() {
   const { profile, pastGoals, email, camp, ...rest } = me;
   useMemberStore.setState({ ...rest, isKnown: true });
   changeAccount(() => ({ email, camp, blocked: blocks }));
-  if (profileBefore === useProfileStore.getState())
-    takeServerProfile(datedProfileIn(me));
+  const hasProfileChanged = profileBefore !== useProfileStore.getState();
+  if (!hasProfileChanged) takeServerProfile(datedProfileIn(me));
   if (before.camp && !camp) await explainLostCamp(before.camp);
+  // Only asking again tells an outdated answer from another device's edit.
+  if (hasProfileChanged && differsFromHeld(me)) await refresh();
 });
 
 /** Tells the server which zone the member's days are in now. */

@@ -1,4 +1,5 @@
 import { goalOn } from "../../rules/goals/goals";
+import { devicesOfOneAccount } from "../../test/support/devices";
 import {
   letSync,
   openCamp,
@@ -94,4 +95,34 @@ test("an edit outranks what this phone has seen, even if its clock is behind", a
   phone.jumpTo(tokyo("12:01"));
   await letSync();
   expect(phone.server.accountOf("fern@example.com").bio).toBe("Second");
+});
+
+describe("on a slow link, another device's edit arrives", () => {
+  const bioAndGoal = ({ app }) => {
+    const { bio, goalMinutes } = app.useProfileStore.getState();
+    return [bio, goalMinutes];
+  };
+
+  test("though an older answer to an edit made here comes after it", async () => {
+    const [slow, other] = await devicesOfOneAccount();
+    const release = slow.phone.network.holdReply("PATCH /me");
+    slow.app.editProfile({ bio: "On the train" });
+    await letSync();
+    other.app.editProfile({ goalMinutes: 90 });
+    await letSync();
+    release();
+    await letSync();
+    expect(bioAndGoal(slow)).toEqual(["On the train", 90]);
+  });
+
+  test("though a renaming ends here while it is on its way", async () => {
+    const [slow, other] = await devicesOfOneAccount();
+    const release = slow.phone.network.holdReply("GET /me");
+    other.app.editProfile({ goalMinutes: 90 });
+    await letSync();
+    slow.app.changeStoredProfile(() => ({ appliedRenamings: "done" }));
+    release();
+    await letSync();
+    expect(bioAndGoal(slow)).toEqual(["", 90]);
+  });
 });

@@ -2,8 +2,7 @@
 import { createPhone, settle } from "./phone";
 
 function mockFiles(phone) {
-  const files = (phone.files = new Map());
-  const folders = new Set();
+  const { files, folders } = phone;
   let isPicking = false;
   // As in expo-file-system, a folder must be made once before use, and only what exists can be deleted.
   class File {
@@ -70,9 +69,11 @@ function mockFiles(phone) {
 export function createRecordsPhone(options) {
   const phone = createPhone(options);
   const { open } = phone;
-  mockFiles(phone);
+  phone.files = new Map();
+  phone.folders = new Set();
 
   phone.open = async function openWithRecords() {
+    mockFiles(phone);
     const app = await open();
     const backups = {
       ...require("../../stores/backup/backupStore"),
