@@ -24,8 +24,8 @@ function reportTargets(targetUserId, footprint) {
 export default function BlockAndReport({ member, footprint, onBlocked }) {
   const [asking, setAsking] = useState(null);
   const { userId, displayName } = member;
-  const ownCampId = useAccountStore(
-    ({ camp, accountId }) => camp?.ownerId === accountId && camp.id,
+  const ownCamp = useAccountStore(
+    ({ camp, accountId }) => camp?.ownerId === accountId && camp,
   );
   const hasRight = useMemberStore(selectHasActiveRight);
 
@@ -35,7 +35,7 @@ export default function BlockAndReport({ member, footprint, onBlocked }) {
   }
 
   async function ban() {
-    await banMember(ownCampId, userId);
+    await banMember(ownCamp.id, userId);
     onBlocked?.();
   }
 
@@ -49,15 +49,16 @@ export default function BlockAndReport({ member, footprint, onBlocked }) {
           onPress={() => setAsking("report")}
         />
       </ButtonRow>
-      {ownCampId && hasRight && (
+      {ownCamp && hasRight && (
         <Button
           label="Ban from camp"
           look="danger"
           onPress={() => setAsking("ban")}
         />
       )}
-      {asking === "ban" && (
+      {ownCamp && asking === "ban" && (
         <BanDialog
+          camp={ownCamp}
           member={member}
           onConfirm={ban}
           onClose={() => setAsking(null)}

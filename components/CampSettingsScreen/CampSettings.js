@@ -115,6 +115,7 @@ function OwnedCamp({ camp }) {
       />
       {banning && (
         <BanDialog
+          camp={camp}
           member={banning}
           onConfirm={() => changeStanding(banMember, banning)}
           onClose={() => setBanning(null)}

@@ -17,6 +17,7 @@ const TEXT_FIELDS = {
 /** Reads a report. `targetId` comes out as the id of the profile, footprint or camp. */
 export const ReportSchema = v.pipe(
   v.object({
+    id: v.nullish(IdSchema),
     targetUserId: v.nullish(IdSchema),
     targetType: v.picklist(
       Object.keys(TEXT_FIELDS),

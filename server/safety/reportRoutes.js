@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import { Refusal } from "../../rules/api/refusals.js";
 import { reportedText, requireMayReport } from "../../rules/safety/reports.js";
 import { requireSomeoneElse } from "../../rules/safety/targets.js";
@@ -64,10 +66,24 @@ async function withEarlierNames(trx, user) {
   return { ...user, earlierNames: names.join("\n") };
 }
 
+// The sender's own id for a report can't name anybody else's.
+function reportId(reporterId, sentId) {
+  if (!sentId) return newId();
+  const hash = createHash("sha256").update(`${reporterId} ${sentId}`);
+  return hash.digest("hex").slice(0, 20);
+}
+
 function sendReport({ user, body, write, now }) {
   const { table, stands, author, missing } = TARGETS[body.targetType];
   return write(async (trx) => {
     const reporter = await lockUser(trx, user.id);
+    const id = reportId(user.id, body.id);
+    const earlier = await trx
+      .selectFrom("reports")
+      .select(["id", "createdAt"])
+      .where("id", "=", id)
+      .executeTakeFirst();
+    if (earlier) return { report: earlier };
     requireMayReport(await countReportsToday(trx, reporter, now()));
     const target = await trx
       .selectFrom(table)
@@ -79,7 +95,7 @@ function sendReport({ user, body, write, now }) {
     requireSomeoneElse(user.id, targetUserId);
     const report = {
       ...body,
-      id: newId(),
+      id,
       reporterId: user.id,
       targetUserId,
       reportedText: reportedText(

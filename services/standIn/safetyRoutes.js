@@ -54,12 +54,18 @@ function findReportedMember(tables, { targetType, targetId }) {
 }
 
 function report({ tables, account, body, now }) {
+  const { sentReports = [] } = account;
+  const earlier = sentReports.find(({ sentId }) => sentId === body.id);
+  if (earlier) return { report: earlier };
   const today = dateAt(now, account.timeZone);
   const sentToday = account.reportDates.filter((date) => date === today);
   requireMayReport(sentToday.length);
   requireSomeoneElse(account.id, findReportedMember(tables, body));
   account.reportDates = [...sentToday, today];
-  return { report: { id: nextId(tables), createdAt: toIsoTime(now) } };
+  const filed = { id: nextId(tables), createdAt: toIsoTime(now) };
+  if (body.id)
+    account.sentReports = [...sentReports, { ...filed, sentId: body.id }];
+  return { report: filed };
 }
 
 /** Blocks and reports. With no moderator to read them, reports are only counted. */

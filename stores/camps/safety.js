@@ -1,3 +1,6 @@
+import isEqual from "fast-deep-equal";
+
+import { newId } from "../../device/ids";
 import { setBlocked } from "../account/memberStore";
 import { callApi } from "../api/callApi";
 import { pruneSparks } from "../firewood/receivedSparks";
@@ -15,6 +18,11 @@ export async function unblockMember(userId) {
   setBlocked(blocks);
 }
 
-export function sendReport(body) {
-  return callApi("POST /reports", { body });
+/** Gives a function that files a report once, however often it is retried unchanged. */
+export function reportSender() {
+  let last = null;
+  return (report) => {
+    if (!isEqual(report, last?.report)) last = { report, id: newId() };
+    return callApi("POST /reports", { body: { ...report, id: last.id } });
+  };
 }

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { assertAccessible } from "./support/access.js";
-import { tapAndConfirm } from "./support/camps.js";
+import { loseNextReply, tapAndConfirm } from "./support/camps.js";
 import { withServerAndPhones } from "./support/member.js";
 
 const { server, openAs } = withServerAndPhones({
@@ -89,6 +89,26 @@ test("a profile, a footprint and a camp are each reported with their text", asyn
     ["firewood", "Cheap pills here", "spam", ""],
     ["camp", "Spam Valley", "spam", ""],
   ]);
+});
+
+test("a report that is sent again after a lost reply is filed once", async () => {
+  const { phone, member, pest } = await meetPest();
+  await phone.page.getByTestId(`animal-${pest.id}`).click();
+  await loseNextReply(phone, "POST", "/reports");
+  await tapAndConfirm(phone, "Report");
+  await phone.sees("can’t be reached");
+  await phone.tap("Report");
+  await phone.sees("Report sent");
+  assert.equal((await reportsBy(member)).length, 1);
+});
+
+test("banning from a private camp says that its code still lets a new account in", async () => {
+  const { owner, members } = await server.api.campOf(2, { isPublic: false });
+  const phone = await openAs(owner);
+  await phone.tap("Camps");
+  await phone.tap("Manage Pine Hollow");
+  await phone.tap(`Ban ${members[0].profile.displayName}`);
+  await phone.sees("Replace the invite code too");
 });
 
 test("the day's 21st report is turned down kindly, and keeps its note", async () => {

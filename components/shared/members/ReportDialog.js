@@ -6,7 +6,7 @@ import {
   REPORT_REASONS,
   ReportSchema,
 } from "../../../rules/safety/reports";
-import { sendReport } from "../../../stores/camps/safety";
+import { reportSender } from "../../../stores/camps/safety";
 import Button from "../../../ui/Button";
 import Choice from "../../../ui/Choice";
 import Dialog from "../../../ui/Dialog";
@@ -26,6 +26,7 @@ export default function ReportDialog({ label, title, targets, onClose }) {
     targets.find(({ targetType }) => targetType === chosenType) ?? targets[0];
   const form = useForm({ ...target, reason: REASONS[0].value, note: "" });
   const [isSent, setIsSent] = useState(false);
+  const [sendReport] = useState(reportSender);
 
   async function send(report) {
     await sendReport(report);

@@ -36,8 +36,13 @@ export const CASES = {
       reason: "spam",
     };
     await member.isRefused("yourself", "POST /reports", report);
-    for (let count = 0; count < 20; count++)
+    const retried = { ...report, id: "one-tap" };
+    const first = await owner.ask("POST /reports", retried);
+    assert.deepEqual(await owner.ask("POST /reports", retried), first);
+    for (let count = 1; count < 20; count++)
       await owner.ask("POST /reports", report);
+    assert.deepEqual(await owner.ask("POST /reports", retried), first);
+    await member.isRefused("yourself", "POST /reports", retried);
     await owner.isRefused("too_many_reports", "POST /reports", report);
     clock.advance(DAY);
     await owner.ask("POST /reports", report);
