@@ -6,6 +6,8 @@ import { useCampSearch } from "../../hooks/CampsScreen/useCampSearch";
 import { useJoining } from "../../hooks/CampsScreen/useJoining";
 import { useFreshMember } from "../../hooks/shared/useFreshMember";
 import { useWhenSignedIn } from "../../hooks/shared/useWhenSignedIn";
+import { looksLikeCode } from "../../rules/camps/camp";
+import { serverNamedIn } from "../../rules/camps/invitation";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { useMemberStore } from "../../stores/account/memberStore";
 import EmptyState from "../../ui/EmptyState";
@@ -19,6 +21,7 @@ import QueryState from "../shared/notices/QueryState";
 import PageList from "../shared/PageList";
 import CampCard from "./CampCard";
 import LeaveDialog from "./LeaveDialog";
+import OpenInvitation from "./OpenInvitation";
 import SwitchCampDialog from "./SwitchCampDialog";
 import WaysIn from "./WaysIn";
 
@@ -43,7 +46,9 @@ export default function Camps() {
   const [typed, setTyped] = useState("");
   const [leaving, setLeaving] = useState(null);
   const [reported, setReported] = useState(null);
-  const search = useCampSearch(typed);
+  // A pasted invitation holds a code, which has no place in a search's address.
+  const isLink = serverNamedIn(typed) !== null;
+  const search = useCampSearch(isLink ? "" : typed);
   const joining = useJoining();
   const whenSignedIn = useWhenSignedIn();
   const currentCamp = useAccountStore(({ camp }) => camp);
@@ -98,6 +103,9 @@ export default function Camps() {
           onChangeText={type}
         />
         <Problem>{search.typingProblem}</Problem>
+        {(isLink || (looksLikeCode(typed) && rows.length === 0)) && (
+          <OpenInvitation text={typed} />
+        )}
         {!isJoinedCampListed && <Problem>{joining.problem}</Problem>}
       </Stack>
       <PageList

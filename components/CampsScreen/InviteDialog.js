@@ -1,11 +1,9 @@
+import { useCampToLeave } from "../../hooks/shared/useCampToLeave";
 import { useForm } from "../../hooks/shared/useForm";
 import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
 import { formatInviteCode, InviteSchema } from "../../rules/camps/camp";
 import { serverNamedIn } from "../../rules/camps/invitation";
-import {
-  currentAccountId,
-  useAccountStore,
-} from "../../stores/account/accountStore";
+import { currentAccountId } from "../../stores/account/accountStore";
 import { joinByInvite } from "../../stores/camps/camps";
 import {
   describeOtherServer,
@@ -27,7 +25,7 @@ function requireOwnServer(typed, inviteCode) {
 
 export default function InviteDialog({ onClose }) {
   const returnToScene = useReturnToScene();
-  const currentName = useAccountStore(({ camp }) => camp?.name);
+  const currentName = useCampToLeave();
   const form = useForm({ inviteCode: "" });
 
   async function join(invite) {

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
+import { useCampToLeave } from "../../hooks/shared/useCampToLeave";
 import { useReturnToScene } from "../../hooks/shared/useReturnToScene";
 import { CAMP_DEFAULTS } from "../../rules/camps/camp";
-import { useAccountStore } from "../../stores/account/accountStore";
 import { campCreator } from "../../stores/camps/camps";
 import Stack from "../../ui/Stack";
 import Words from "../../ui/Words";
@@ -12,7 +12,7 @@ const BLANK_CAMP = { ...CAMP_DEFAULTS, name: "" };
 
 export default function NewCamp() {
   const returnToScene = useReturnToScene();
-  const currentName = useAccountStore(({ camp }) => camp?.name);
+  const currentName = useCampToLeave();
   const [createCamp] = useState(campCreator);
 
   async function create(fields) {

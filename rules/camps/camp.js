@@ -57,6 +57,13 @@ const CODES_IN_TEXT = [
   `\\b(${HALF_CODE}${DASH}${HALF_CODE})\\b`,
 ].map((pattern) => new RegExp(pattern, "g"));
 
+const LONE_CODE = new RegExp(`^${HALF_CODE}${DASH}?${HALF_CODE}$`, "i");
+
+/** Whether typed text has the shape of a code. Some words have it too. */
+export function looksLikeCode(typed) {
+  return LONE_CODE.test(withPlainDigits(typed).trim());
+}
+
 /** The code in typed or pasted text, as it is stored. */
 export function readCode(typed) {
   const text = withPlainDigits(typed).toUpperCase();

@@ -189,3 +189,42 @@ test("a pasted invitation shows its camp before any account, and another server'
     [`${server.address}/invites/${camp.inviteCode}`],
   );
 });
+
+test("an invitation in the search field opens its camp, and its link isn't searched for", async () => {
+  const { camp } = await privateCamp(1);
+  const phone = await open(server.address);
+  const asked = [];
+  phone.page.on("request", (request) => asked.push(request.url()));
+  await phone.tap("Camps");
+  for (const typed of [
+    linkTo(camp),
+    invitationTo({ ...camp, server: server.address }),
+    camp.inviteCode.toLowerCase(),
+  ]) {
+    await phone.field("Search camps").fill(typed);
+    await phone.tap("Open as an invitation");
+    await phone.sees("Bar exam");
+    await phone.tap("Go back");
+  }
+  assert.deepEqual(
+    asked.filter((url) => /q=.*join/i.test(url)),
+    [],
+  );
+});
+
+test("after a lost reply, Use a code doesn't warn of leaving the camp that it joined", async () => {
+  const { camp } = await privateCamp(1);
+  const phone = await open(server.address, {
+    prepare: signedInAs(server.address, await server.api.register()),
+  });
+  await phone.tap("Camps");
+  await phone.tap("Use a code");
+  await phone.field("Invite code").fill(camp.inviteCode);
+  await loseNextReply(phone, "POST", "/camps/join");
+  await phone.tap("Use a code");
+  await phone.sees("can’t be reached");
+  await phone.counts("working-count", 1);
+  assert.equal(await phone.page.getByText("You will leave").count(), 0);
+  await phone.tap("Use a code");
+  await seesScene(phone, "Glen");
+});
