@@ -5,6 +5,7 @@ import { createRequire } from "node:module";
 import { Argument, program } from "commander";
 
 import { PRODUCT_IDS } from "../rules/account/ownerRight.js";
+import { describeAddresses } from "./addresses.js";
 import { moveToPostgres } from "./database/moveToPostgres.js";
 import { sqliteFile } from "./database/sqlite.js";
 import { describeFirstSteps, hasAccounts } from "./firstSteps.js";
@@ -35,7 +36,7 @@ async function serve(settings) {
       "Warning: with OWNER_RIGHTS=local, anyone who can reach this server can own camps for free",
     );
   }
-  const running = `Focus Camp is running at ${server.address}`;
+  const running = describeAddresses(settings, server.address);
   if (await hasAccounts(server.db)) return running;
   return `${running}\n\n${describeFirstSteps(settings, server.address)}`;
 }

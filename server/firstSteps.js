@@ -2,11 +2,10 @@
 import { quote } from "shlex";
 
 import { grantCommand } from "../rules/account/grantCommand.js";
+import { ownAddress } from "./addresses.js";
 import { IS_CHECKOUT, OPERATOR_PROGRAM } from "./operatorProgram.js";
 import { isLoopback } from "./rights/freeRights.js";
 import { CHECKOUT_DATA_DIR, HOME_DATA_DIR } from "./settings.js";
-
-const EVERY_ADDRESS = /\/\/(0\.0\.0\.0|\[::\])/;
 
 export async function hasAccounts(db) {
   const some = db.selectFrom("users").select("id").limit(1);
@@ -31,17 +30,17 @@ function stepsToRight({ ownerRights, dataDir, databaseUrl }) {
 }
 
 function stepToFriends({ host, trustedProxies }) {
-  const share =
-    "Sign in at the address that your friends will use, and tap Share camp.";
-  if (!isLoopback(host) || trustedProxies.length > 0) return share;
-  return `So far only this machine can reach the server. Start it with HOST=0.0.0.0
-   for your own network, or behind a TLS proxy for the internet.
-   ${share}`;
+  if (trustedProxies.length > 0)
+    return "Sign in at the address that your friends will use, and tap Share camp.";
+  if (!isLoopback(host)) return "Tap Share camp.";
+  return `To let in friends on your Wi-Fi, stop the server and start it again with
+   HOST=0.0.0.0 before the command. Then tap Share camp.
+   Friends elsewhere need a TLS proxy in front of the server.`;
 }
 
 export function describeFirstSteps(settings, address) {
   const steps = [
-    `Open ${address.replace(EVERY_ADDRESS, "//localhost")}, and tap Camps (the tent), then Create camp.`,
+    `Open ${ownAddress(settings, address)}, and tap Camps (the tent), then Create camp.`,
     ...stepsToRight(settings),
     "Tap Create camp, and give it a name.",
     stepToFriends(settings),

@@ -1,9 +1,9 @@
-import { hostOf, isLoopback } from "../../rules/camps/invitation";
+import { isLoopback } from "../../rules/camps/invitation";
 import { useConnectionStore } from "../../stores/api/connectionStore";
 import Strip from "../../ui/Strip";
 
-/** Says so when friends couldn't use the link. */
-export default function ReachNotice({ link }) {
+/** Says so when some friends couldn't use the link. */
+export default function ReachNotice({ link, networkAddress }) {
   const isDemo = useConnectionStore((connection) => connection.isDemo);
   if (isDemo) {
     return (
@@ -12,11 +12,13 @@ export default function ReachNotice({ link }) {
       </Strip>
     );
   }
+  if (networkAddress)
+    return <Strip icon="wifi">For friends on the same Wi-Fi.</Strip>;
   if (!isLoopback(link)) return null;
   return (
     <Strip icon="warning">
-      This link works only on this device: friends can’t reach {hostOf(link)}.
-      Open Focus Camp at the server’s network address, and share from there.
+      This link works only on this device. For friends on your Wi-Fi, start the
+      server with HOST=0.0.0.0.
     </Strip>
   );
 }

@@ -1,5 +1,6 @@
 import { useKnownCamp } from "../../hooks/shared/useKnownCamp";
 import { useServerData } from "../../hooks/shared/useServerData";
+import { SECOND } from "../../rules/time/units";
 import { fetchInvitation } from "../../stores/camps/invitations";
 import { useClockStore } from "../../stores/timer/clockStore";
 import EmptyState from "../../ui/EmptyState";
@@ -7,6 +8,7 @@ import QueryState from "../shared/notices/QueryState";
 import WaysToShare from "./WaysToShare";
 
 const FINAL_REFUSALS = ["not_owner", "camp_hidden"];
+const RECHECK_EVERY = 5 * SECOND;
 
 function Unshareable({ reason }) {
   return (
@@ -21,11 +23,11 @@ function Unshareable({ reason }) {
 export default function ShareCamp({ campId }) {
   const camp = useKnownCamp(campId);
   const isInForeground = useClockStore((clock) => clock.isInForeground);
-  // The code may have been replaced while the app was away, or with a change of settings.
+  // The code may have been replaced on another device, or with a change of settings.
   const query = useServerData(
     ["invitation", campId, camp?.isPublic, camp?.isHidden, camp?.inviteCode],
     () => fetchInvitation(campId),
-    { isWanted: Boolean(camp) && isInForeground },
+    { isWanted: Boolean(camp) && isInForeground, every: RECHECK_EVERY },
   );
   if (!camp)
     return <Unshareable reason="It has closed, or you are no longer in it." />;

@@ -17,7 +17,12 @@ import Confirmation from "../shared/notices/Confirmation";
 import ShownCode from "../shared/ShownCode";
 import ReachNotice from "./ReachNotice";
 
-export default function WaysToShare({ camp, inviteCode, link }) {
+export default function WaysToShare({
+  camp,
+  inviteCode,
+  networkAddress,
+  link,
+}) {
   const [copiedLink, setCopiedLink] = useState(null);
   const copying = useRequest(async () => {
     setCopiedLink(null);
@@ -25,7 +30,7 @@ export default function WaysToShare({ camp, inviteCode, link }) {
     setCopiedLink(link);
   });
   const sending = useRequest(() =>
-    sendInvitation({ name: camp.name, inviteCode }),
+    sendInvitation({ name: camp.name, inviteCode, networkAddress }),
   );
 
   return (
@@ -40,7 +45,7 @@ export default function WaysToShare({ camp, inviteCode, link }) {
             : "It is private, but anyone with this invitation can join."}
         </Words>
       </Stack>
-      <ReachNotice link={link} />
+      <ReachNotice link={link} networkAddress={networkAddress} />
       {link && (
         <>
           <Card>

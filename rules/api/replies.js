@@ -130,7 +130,7 @@ export const REPLIES = {
   ownerRight: v.object({ ownerRight: OwnerRight }),
   camp: v.object({ camp: v.nullable(Camp) }),
   camps: v.object({ camps: v.array(Camp), nextCursor: textOrNull }),
-  inviteCode: v.object({ inviteCode: text }),
+  inviteCode: v.object({ inviteCode: text, networkAddress: v.optional(text) }),
   invite: v.object({
     camp: v.object({ name: text, purpose: text, memberCount: number }),
     campId: text,

@@ -2,6 +2,8 @@ import {
   describeInvite,
   requireMayShare,
 } from "../../rules/camps/invitation.js";
+import { findNetworkAddress } from "../addresses.js";
+import { isFromThisMachine } from "../rights/freeRights.js";
 import { findCampByCode } from "./camps.js";
 import { weighGuess } from "./codeGuesses.js";
 import { findStanding } from "./memberRoutes.js";
@@ -9,7 +11,14 @@ import { findStanding } from "./memberRoutes.js";
 async function readInviteCode(call) {
   const standing = await findStanding(call);
   requireMayShare(standing);
-  return { inviteCode: standing.camp.inviteCode };
+  const { raw } = call.request;
+  return {
+    inviteCode: standing.camp.inviteCode,
+    // Everyone else already has an address that works away from this machine.
+    networkAddress: isFromThisMachine(raw)
+      ? findNetworkAddress(call.settings, raw.socket.localPort)
+      : undefined,
+  };
 }
 
 async function readInvite(call) {

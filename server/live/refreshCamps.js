@@ -10,6 +10,7 @@ const SETTINGS = [
   "description",
   "isPublic",
   "memberCap",
+  "inviteCode",
   "ownerId",
   "isHidden",
 ];

@@ -12,8 +12,8 @@ function namesThisMachine(url) {
   return URL.canParse(url) && isLoopback(new URL(url).hostname);
 }
 
-// A proxy on this machine connects from loopback too, so every sign of one counts.
-function isFromThisMachine({ socket, headers, httpVersion }) {
+/** Whether a raw request was made on this machine. A proxy connects from loopback too, so every sign of one counts. */
+export function isFromThisMachine({ socket, headers, httpVersion }) {
   const urls = [`http://${headers.host}`, headers.origin, headers.referer];
   return (
     isLoopback(socket.remoteAddress) &&

@@ -41,7 +41,7 @@ export function lookAround({ tables, account, now }) {
       profile_edited: PROFILE_FIELD_NAMES.map((name) => account[name]),
       owner_right_changed: account.right,
       blocks_changed: [...account.blocks],
-      camp_edited: camp && { ...camp, bans: null, inviteCode: null },
+      camp_edited: camp && { ...camp, bans: null },
     },
   };
 }

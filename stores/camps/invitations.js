@@ -16,12 +16,17 @@ export { HAS_SHARE_SHEET } from "../../device/shareText";
 
 const server = SERVER_ADDRESS;
 
-/** A camp's present `inviteCode` and its `link`, which a phone's demo lacks. */
+/** A camp's present `inviteCode` and its `link`, which a phone's demo lacks. On the server's machine, the link uses its `networkAddress`. */
 export async function fetchInvitation(id) {
-  const { inviteCode } = await callApi("GET /camps/:id/invite-code", {
-    params: { id },
-  });
-  return { inviteCode, link: server && inviteLink({ server, inviteCode }) };
+  const { inviteCode, networkAddress } = await callApi(
+    "GET /camps/:id/invite-code",
+    {
+      params: { id },
+    },
+  );
+  const link =
+    server && inviteLink({ server: networkAddress ?? server, inviteCode });
+  return { inviteCode, networkAddress, link };
 }
 
 /** The camp that a code invites to. */
@@ -37,8 +42,13 @@ export function describeOtherServer(named) {
 }
 
 /** Opens the share sheet with an invitation, or throws words fit to show. */
-export async function sendInvitation({ name, inviteCode }) {
-  await shareText(invitationTo({ name, inviteCode, server })).catch(() => {
+export async function sendInvitation({ name, inviteCode, networkAddress }) {
+  const text = invitationTo({
+    name,
+    inviteCode,
+    server: networkAddress ?? server,
+  });
+  await shareText(text).catch(() => {
     throw new Error("The share sheet didn’t open. Copy the link instead.");
   });
 }

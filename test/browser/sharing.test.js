@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import os from "node:os";
 import { test } from "node:test";
 
 import jsQR from "jsqr";
@@ -143,4 +144,31 @@ test("an owner shares the new link after replacing the code", async () => {
   await phone.tap("Go back");
   await phone.page.getByRole("switch", { name: "Public" }).click();
   await phone.sees("links shared so far stop working");
+});
+
+test("a member's open page follows a code that the owner replaces", async () => {
+  const { camp, owner, members } = await server.api.campOf(2);
+  const phone = await openAs(members[0]);
+  await share(phone);
+  await phone.shows("invite-link", linkTo(camp));
+  const renewed = await owner.ask(`POST /camps/${camp.id}/invite-code`);
+  await phone.shows("invite-link", linkTo(renewed.camp));
+});
+
+test("on the server's machine, the link turns to its network address once it lets the network in", async (t) => {
+  const { camp, owner } = await server.api.campOf(1);
+  const phone = await openAs(owner);
+  await share(phone);
+  await phone.sees("HOST=0.0.0.0");
+
+  t.mock.method(os, "networkInterfaces", () => ({
+    en0: [{ address: "192.168.1.20" }],
+  }));
+  server.settings.host = "0.0.0.0";
+  t.after(() => (server.settings.host = "127.0.0.1"));
+  const link = linkTo(camp).replace("127.0.0.1", "192.168.1.20");
+  await phone.shows("invite-link", link);
+  await phone.sees("same Wi-Fi");
+  await phone.stopsSeeing("HOST=0.0.0.0");
+  assert.equal((await scan(phone)).text, link);
 });

@@ -42,7 +42,7 @@ test("the steps fit the settings, and hold no password", () => {
   );
   assert.match(
     onNetwork,
-    /localhost:8080[^]* node server\/cli\.js grant-right/,
+    /127\.0\.0\.1:8080[^]* node server\/cli\.js grant-right/,
   );
   assert.doesNotMatch(onNetwork, /DATA_DIR|HOST/);
 

@@ -45,6 +45,16 @@ export const CASES = {
     await owner.isRefused("camp_not_found", SHARE, { id });
   },
 
+  async "tells an owner's other devices that the code was replaced"({
+    campOf,
+  }) {
+    const { id, owner } = await campOf(1);
+    const laptop = owner.listen();
+    await laptop.hears(({ isFull }) => isFull);
+    await owner.ask("POST /camps/:id/invite-code", { id });
+    await laptop.hears(({ reason }) => reason === "camp_edited");
+  },
+
   async "lets any member share a public camp, until they are banned"({
     register,
     campOf,

@@ -62,6 +62,7 @@ export async function startTestServer({
     address: running.address,
     api,
     clock,
+    settings,
     storage,
     sql: storage.sql,
     start,
