@@ -13,8 +13,6 @@ export const SOCKET_PATIENCE = {
 export const QUIET_FOR = 12 * SECOND;
 /** It drops the socket unless the answer comes this soon. */
 export const ANSWER_WITHIN = 6 * SECOND;
-/** A dropped socket has this long to come back, before the app catches up without it. */
-export const SOCKET_GRACE = 30 * SECOND;
 
 /** The wait before a catch-up is tried again, after so many earlier failures. `chance` is from 0 to 1. */
 export function retryWait(failureCount, chance) {

@@ -1,6 +1,5 @@
 // Every way back online ends here: connecting, returning to the app, the
 // network coming up, and a retry.
-import { SOCKET_GRACE } from "../../rules/api/connection";
 import { MISSED_ALL } from "../../rules/api/marks";
 import { ApiError } from "../../services/api";
 import { currentAccountId } from "../account/accountStore";
@@ -9,6 +8,7 @@ import {
   sendProfile,
   sendTimeZone,
 } from "../account/memberStore";
+import { createPerAccountStore } from "../account/perAccountStores";
 import { callApi } from "../api/callApi";
 import { useConnectionStore } from "../api/connectionStore";
 import { refreshFootprints, useFireStore } from "../firewood/fireStore";
@@ -51,25 +51,14 @@ async function catchUp(missed = MISSED_ALL) {
   }
 }
 
-let grace = null;
+const pastSockets = createPerAccountStore(() => ({ hasHadOne: false }));
 
-function endGrace() {
-  clearTimeout(grace);
-  grace = null;
-}
-
-// Sessions can sync without a socket. But one that has dropped is given time
-// to come back with its marks, or a restarted server would be asked everything by everyone.
-function followSocketLoss({ socket, hasSocketFailed }, last) {
-  if (socket) endGrace();
-  else if (last.socket) {
-    grace = setTimeout(() => {
-      endGrace();
-      catchUp();
-    }, SOCKET_GRACE);
-  }
-  if (hasSocketFailed && !last.hasSocketFailed && !grace)
-    retryLater(new ApiError());
+// Sessions can sync where no socket opens. But one that has dropped is left to
+// come back with its marks, or a restarted server would be asked everything by everyone.
+function followSocketFailures({ socket, missed, hasSocketFailed }, last) {
+  if (socket && missed) pastSockets.setState({ hasHadOne: true });
+  if (pastSockets.getState().hasHadOne) return;
+  if (hasSocketFailed && !last.hasSocketFailed) retryLater(new ApiError());
 }
 
 function followConnection(
@@ -86,8 +75,7 @@ function followConnection(
 export function followCatchUp() {
   return [
     retryWith(catchUp),
-    endGrace,
-    useConnectionStore.subscribe(followSocketLoss),
+    useConnectionStore.subscribe(followSocketFailures),
     useConnectionStore.subscribe(followConnection),
     useClockStore.subscribe(({ isInForeground }, last) => {
       if (isInForeground && !last.isInForeground) catchUp();

@@ -1,4 +1,3 @@
-import { SOCKET_GRACE } from "../../rules/api/connection";
 import { MINUTE, SECOND } from "../../rules/time/units";
 import {
   letSync,
@@ -52,7 +51,7 @@ async function requestsAfterOutage(phone, meanwhile = () => wait(10 * SECOND)) {
   phone.network.setReachable(false);
   await meanwhile();
   phone.network.setReachable(true);
-  return requestsDuring(phone, () => wait(2 * SOCKET_GRACE));
+  return requestsDuring(phone, () => wait(MINUTE));
 }
 
 test("a phone that missed nothing asks for nothing on reconnecting, and is seen again", async () => {
@@ -121,15 +120,19 @@ test("it asks an older server, which sends no marks, for everything", async () =
   );
 });
 
-test("it waits for a dropped socket, and then catches up without one", async () => {
+test("while a dropped socket stays away, it leaves the server alone", async () => {
   const { phone } = await phoneInCamp();
   phone.server.openSocket = () => ({ send() {}, close() {} });
+  expect(await requestsAfterOutage(phone)).toEqual([]);
+});
+
+test("an app that is opened where no socket gets through catches up without one", async () => {
+  const { phone } = await phoneInCamp();
+  phone.kill();
+  phone.server.openSocket = () => ({ send() {}, close() {} });
   phone.network.setReachable(false);
-  await wait(1.5 * SECOND);
-  phone.network.setReachable(true);
-  const requestsIn = (time) => requestsDuring(phone, () => wait(time));
-  expect(await requestsIn(SOCKET_GRACE / 2)).toEqual([]);
-  expect(await requestsIn(2 * SOCKET_GRACE)).toEqual(ALL_BUT_FOOTPRINTS);
+  await phone.open();
+  expect(await requestsAfterOutage(phone)).toEqual(ALL_BUT_FOOTPRINTS);
 });
 
 test("footprints whose reply is lost are asked for again", async () => {

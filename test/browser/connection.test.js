@@ -106,3 +106,28 @@ test("dead Wi-Fi shows within half a minute, and a quiet camp doesn't", async ()
     2 * SECOND,
   );
 });
+
+test("after the server restarts, a phone asks only for what it missed", async () => {
+  const { phone, member, animal } = await phoneOnBadNetwork(() => {});
+  await phone.counts(animal, 1);
+  await member.addLog();
+  await sleep(2 * SECOND);
+  const asked = [];
+  phone.page.on("request", (request) => {
+    if (request.headers().authorization)
+      asked.push(request.url().match(/(\w+)(\?|$)/)[1]);
+  });
+  async function restartAround(change) {
+    await server.stop();
+    await phone.sees(OFFLINE);
+    await change?.();
+    await server.start();
+    await member.ask("PUT /presence", { state: "focus", todayMinutes: 5 });
+    await phone.counts(animal, 1);
+    await sleep(SECOND);
+    return asked.splice(0);
+  }
+  assert.deepEqual(await restartAround(), []);
+  const hideLogs = () => server.sql("update firewood set is_hidden = 1");
+  assert.deepEqual(await restartAround(hideLogs), ["footprints"]);
+});
