@@ -134,4 +134,5 @@ export async function sendTimeZone() {
   const { timeZone } = readClock();
   if (timeZone === useMemberStore.getState().timeZone) return;
   await callApi("PATCH /me", { body: { timeZone } });
+  useMemberStore.setState({ timeZone });
 }
