@@ -99,7 +99,30 @@ export function subjectsOfBoth(held, saved) {
   return mergedSubjectList(listOf(saved), listOf(held));
 }
 
-/** The profile to store. While signed in it is the account's, and takes only past goals. */
+// A backup names no account, so its latest session that has one speaks for it.
+function accountOf({ sessions }) {
+  const owned = sessions.filter(({ userId }) => userId);
+  const later = (one, other) => (startOf(other) > startOf(one) ? other : one);
+  return owned.length > 0 ? owned.reduce(later).userId : null;
+}
+
+// Another account's subjects would be uploaded to this one, and would rename its sessions.
+function subjectsForAccount(held, backup, { accountId, now }) {
+  if (!accountId || (accountOf(backup) ?? accountId) !== accountId) return {};
+  const subjectList = subjectsOfBoth(held, backup.profile);
+  if (subjectList === held.subjectList) return {};
+  const editedAt = Math.max(now, editTimeOf(held, "subjectList") + 1);
+  return {
+    subjectList,
+    editedAt: { ...held.editedAt, subjectList: editedAt },
+    unsentFields: [...new Set([...held.unsentFields, "subjectList"])],
+  };
+}
+
+/**
+ * The profile to store. While signed in it is the account's, and takes only
+ * past goals and, if `place` has the `accountId`, subjects.
+ */
 export function restoredProfile(held, backup, place) {
   const { isSignedIn, lived } = place;
   const saved = backup.profile;
@@ -109,7 +132,9 @@ export function restoredProfile(held, backup, place) {
   const takesGoal = !isSignedIn && isTaken("goalMinutes", held, saved);
   return {
     ...withNewerFields(held, saved, names),
-    ...(!isSignedIn && { subjectList: subjectsOfBoth(held, saved) }),
+    ...(isSignedIn
+      ? subjectsForAccount(held, backup, place)
+      : { subjectList: subjectsOfBoth(held, saved) }),
     id,
     createdAt,
     pastGoals: takesGoal

@@ -56,7 +56,8 @@ async function findLivedDays(clock) {
   return livedDays(months.flat(), clock);
 }
 
-async function merge(backup, isSignedIn) {
+async function merge(backup, accountId) {
+  const isSignedIn = Boolean(accountId);
   const clock = readClock();
   const { now, today } = clock;
   const lived = isSignedIn ? null : await findLivedDays(clock);
@@ -75,7 +76,7 @@ async function merge(backup, isSignedIn) {
   };
 
   function mergeProfile(held) {
-    const place = { ...clock, isSignedIn, lived };
+    const place = { ...clock, isSignedIn, accountId, lived };
     const profile = restoredProfile(held, backup, place);
     merged.profile = profileReport(held, profile, backup, today);
     return profile;
@@ -103,8 +104,7 @@ async function merge(backup, isSignedIn) {
 async function storeBackup(backup) {
   await finishEarlierWrites();
   const { accountId } = useAccountStore.getState();
-  const isSignedIn = Boolean(accountId);
-  const { results, ...reports } = await merge(backup, isSignedIn);
+  const { results, ...reports } = await merge(backup, accountId);
   await reloadEverything();
   const setAside = backup.setAside.filter(
     ({ text }) => text.length <= mostTextLength(),
@@ -121,7 +121,7 @@ async function storeBackup(backup) {
   if (foreign.length > 0) await reviewOtherRecords();
   return {
     ...reports,
-    isSignedIn,
+    isSignedIn: Boolean(accountId),
     count: added.length,
     updatedCount: updated.length,
     futureCount: future.length,

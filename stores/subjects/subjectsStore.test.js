@@ -26,7 +26,10 @@ async function open(phone) {
 }
 
 async function signedUp() {
-  const { phone, app } = await signedUpPhone(EMAIL, { at });
+  const { phone, app } = await signedUpPhone(EMAIL, {
+    at,
+    createBase: createRecordsPhone,
+  });
   return { phone, app: withSubjects(app) };
 }
 
@@ -210,6 +213,43 @@ test("a restore joins the backup's subjects with the phone's", async () => {
     { name: "Art" },
   ]);
   expect(result.profile.kept).not.toContain("subjectList");
+});
+
+test("a restore while signed in joins them on every device, once", async () => {
+  const { phone, app } = await signedUp();
+  app.addSubjects(["Art"]);
+  await letSync();
+  const other = await open(phone.anotherPhone());
+  other.addSubjects(["Latin"]);
+  const backup = await other.backUp();
+  await other.erase();
+  await other.signInAs(EMAIL);
+  const { result } = await other.restore(backup);
+  await letSync();
+  expect(result.profile.taken).toEqual(["subjectList"]);
+  for (const device of [app, other])
+    expect(device.listedSubjects()).toEqual([
+      { name: "Art" },
+      { name: "Latin" },
+    ]);
+  expect((await other.restore(backup)).result.profile.taken).toEqual([]);
+});
+
+test("a restore keeps another account's subjects out of the one that is signed in", async () => {
+  const { phone, app } = await signedUp();
+  const other = await open(phone.anotherPhone());
+  await other.signUpAs("moss@example.com");
+  other.addSubjects(["Divorce papers"]);
+  other.start();
+  await letSync();
+  const backup = await other.backUp();
+  await other.erase();
+  await other.signInAs(EMAIL);
+  const { result } = await other.restore(backup);
+  await letSync();
+  expect(result.profile.kept).toContain("subjectList");
+  for (const device of [app, other])
+    expect(device.listedSubjects()).toEqual([]);
 });
 
 test("signing in keeps the subjects made on this phone, but not an earlier account's", async () => {
