@@ -60,10 +60,6 @@ function mockFiles(phone) {
       return { canceled: false, assets: [{ uri: "cache/picked" }] };
     },
   }));
-  jest.doMock("expo-secure-store", () => ({
-    getItemAsync: async () => null,
-    deleteItemAsync: async () => {},
-  }));
 }
 
 export function createRecordsPhone(options) {
@@ -71,6 +67,10 @@ export function createRecordsPhone(options) {
   const { open } = phone;
   phone.files = new Map();
   phone.folders = new Set();
+  jest.doMock("expo-secure-store", () => ({
+    getItemAsync: async () => null,
+    deleteItemAsync: async () => {},
+  }));
 
   phone.open = async function openWithRecords() {
     mockFiles(phone);
