@@ -1,9 +1,8 @@
 import { useMemo } from "react";
 
+import { MEADOW } from "../../rules/growth/growth";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { useGrowthStore } from "../../stores/growth/growthStore";
-
-const MEADOW = "meadow";
 
 /**
  * What the `place` on show has earned: a camp's lit `nights` and `logs`, or the

@@ -1,5 +1,8 @@
 // What a camp's lit nights build. A meadow builds the same by the days on which its goal was met.
 
+/** The solo meadow's name among places, beside the ids of camps. */
+export const MEADOW = "meadow";
+
 /** The steps in order, each with the `nights` that it takes. */
 export const STEPS = [
   { id: "lanterns", nights: 1 },

@@ -26,11 +26,6 @@ export function withImportForgotten(notes, importId) {
   return { ...notes, latest: null, subjects };
 }
 
-/** The meadow after an import is undone. It never shrinks by itself, so it is put back and counted afresh. */
-export function growthWithout({ growthBefore }, growth) {
-  return { ...growth, ...growthBefore, countedUnder: "" };
-}
-
 /** The import that can still be undone, or null. */
 export function undoableImport({ latest }, { accountId, now }) {
   const isRecent = latest && now - latest.at < TIME_TO_UNDO;

@@ -1,7 +1,6 @@
 import * as v from "valibot";
 
 import { fieldsDocument } from "./fieldsDocument.js";
-import { GROWTH_FIELDS } from "./growthDocument.js";
 
 const origin = { importId: v.string(), userId: v.nullable(v.string()) };
 
@@ -18,7 +17,6 @@ export const IMPORTS = fieldsDocument(
         at: v.number(),
         count: v.number(),
         source: v.string(),
-        growthBefore: v.optional(v.object(GROWTH_FIELDS)),
       }),
     ),
     subjects: v.array(v.object({ ...origin, subject: v.string() })),

@@ -33,6 +33,11 @@ function startIdOf(id) {
   return `${id}.start`;
 }
 
+/** Whether a session followed another with no tap on Start. */
+export function beganByItself({ id }) {
+  return placeInRun(id).count > 0;
+}
+
 /** Whether a session's id is that of one which followed another by itself, directly or not. */
 export function comesLaterInRun(id, earlierId) {
   const [later, earlier] = [id, earlierId].map(placeInRun);
@@ -51,6 +56,8 @@ function planAfter(session, place) {
     addedMinutes: undefined,
     trimmedBreaks: undefined,
     rest: undefined,
+    firstStartedAt: undefined,
+    correctedAt: undefined,
     events: undefined,
   };
 }

@@ -3,17 +3,18 @@ import isEqual from "fast-deep-equal";
 
 import { readDocuments, updateDocuments } from "../../device/documents";
 import { listMonths } from "../../device/sessionArchive";
+import { MEADOW } from "../../rules/growth/growth";
 import {
   meadowCounts,
-  withDates,
-  withoutDaysLeft,
+  withNight,
+  withoutUnearnedDays,
   withSessionsCounted,
 } from "../../rules/growth/meadowDays";
 import { GROWTH } from "../../rules/storage/growthDocument";
 import {
   countsFor,
-  monthOf,
   monthsBetween,
+  OPEN_SHELF,
 } from "../../rules/storage/sessionShelves";
 import { OUTBOX, shelfDocument } from "../../rules/storage/storedData";
 import { DAY } from "../../rules/time/units";
@@ -45,43 +46,32 @@ async function markAllUncounted(countedUnder) {
   return true;
 }
 
-function countMonths(months, { accountId, ...ledger }) {
-  const shelves = withNeighbours(months).map(shelfDocument);
+function countMonths(months, { accountId, now, ...ledger }) {
+  const shelves = [OPEN_SHELF, ...withNeighbours(months)].map(shelfDocument);
   return updateDocuments(
     [OUTBOX, GROWTH, ...shelves],
     ([outbox, growth, ...held]) => {
-      const sessions = held
-        .flatMap((shelf) => shelf.sessions)
-        .filter((session) => countsFor(session, accountId));
+      const stored = held.flatMap((shelf) => shelf.sessions);
+      const own = stored.filter((session) => countsFor(session, accountId));
       const uncounted = outbox.uncounted?.filter(
         (month) => !months.includes(month),
       );
-      const days = withoutDaysLeft(
-        growth,
-        sessions.filter((session) => months.includes(monthOf(session))),
-      );
-      return [
-        { ...outbox, uncounted },
-        { ...growth, ...withSessionsCounted(days, sessions, ledger) },
-      ];
+      const days = withoutUnearnedDays(growth, stored, { months, now });
+      return [{ ...outbox, uncounted }, withSessionsCounted(days, own, ledger)];
     },
   );
 }
 
 // Night falls while the session still runs, and so before it is on any month's shelf.
 function withTotals(growth, today) {
-  const dates = useTodayStore.getState().isNight ? [today] : [];
-  const days = {
-    goalDays: withDates(growth.goalDays, dates),
-    focusDays: withDates(growth.focusDays, dates),
-  };
-  const { nights, mossDays } = meadowCounts(days);
-  return {
-    ...growth,
-    ...days,
-    nights: Math.max(nights, growth.nights),
-    mossDays: Math.max(mossDays, growth.mossDays),
-  };
+  const days = useTodayStore.getState().isNight
+    ? withNight(growth, today, useProfileStore.getState().goalMinutes)
+    : growth;
+  const counts = meadowCounts(days);
+  // What was built by mistake arrives again when it is earned.
+  const seenNights = { ...growth.seenNights };
+  if (seenNights[MEADOW] > counts.nights) seenNights[MEADOW] = counts.nights;
+  return { ...days, ...counts, seenNights };
 }
 
 /**
@@ -92,7 +82,7 @@ export function countMeadowFurther() {
   return persist(async () => {
     const [{ uncounted }, growth] = await readDocuments([OUTBOX, GROWTH]);
     const { accountId } = useAccountStore.getState();
-    const { today } = useClockStore.getState();
+    const { today, now } = useClockStore.getState();
     const profile = useProfileStore.getState();
     const basis = JSON.stringify([
       accountId,
@@ -106,6 +96,7 @@ export function countMeadowFurther() {
         accountId,
         profile,
         today,
+        now,
       });
       return true;
     }

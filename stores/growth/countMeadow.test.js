@@ -1,5 +1,6 @@
 import { timesOf } from "../../rules/sessions/sessionTimes";
 import { DAY, MINUTE } from "../../rules/time/units";
+import { togglCsv } from "../../test/support/imports";
 import { createOnlinePhone } from "../../test/support/onlinePhone";
 import { createRecordsPhone } from "../../test/support/recordsPhone";
 import { longHistory, sessionOf, tokyo } from "../../test/support/sessions";
@@ -52,6 +53,61 @@ test("a session moved to another day earns one night, not two", async () => {
   expect(await app.counts()).toEqual([1, 1]);
   await app.addSession(timesOf(worked(2, 60)), null);
   expect(await app.counts()).toEqual([2, 2]);
+});
+
+test("a session moved from day to day, and back by Undo, has one night throughout", async () => {
+  const app = await open(createRecordsPhone({ at: NOON }));
+  const session = worked(10, 60);
+  await app.saveSessions([session]);
+  for (const daysAgo of [11, 14, 16]) {
+    await app.changeTimes(session, timesOf(worked(daysAgo, 60)));
+    expect(await app.counts()).toEqual([1, 1]);
+  }
+  for (let left = 3; left > 0; left--) {
+    await app.undoChange();
+    expect(await app.counts()).toEqual([1, 1]);
+  }
+});
+
+test("Undo takes back the night of an added or a lengthened session, and its lanterns can arrive again", async () => {
+  const app = await open(createRecordsPhone({ at: NOON }));
+  const short = worked(2, 30);
+  await app.saveSessions([short]);
+  await app.addSession(timesOf(worked(0, 60)), null);
+  await app.changeTimes(short, timesOf(worked(2, 60)));
+  expect(await app.counts()).toEqual([2, 2]);
+  await require("./growthStore").noteSeen("meadow", 1);
+  await app.undoChange();
+  expect(await app.counts()).toEqual([1, 2]);
+  await app.undoChange();
+  expect(await app.counts()).toEqual([0, 1]);
+  expect(app.useGrowthStore.getState().seenNights).toEqual({ meadow: 0 });
+});
+
+test("an undone import leaves only the nights that were earned, under whatever goal", async () => {
+  const app = await open(createRecordsPhone({ at: NOON }));
+  await app.saveSessions([worked(0, 60)]);
+  await letCount();
+  app.editProfile({ goalMinutes: 300 });
+  const entries = [1, 40, 400]
+    .map((daysAgo) => timesOf(worked(daysAgo, 300)))
+    .map(({ start, end }) => ({ from: start, to: end, label: "Piano" }));
+  await app.importFile(togglCsv(entries));
+  expect(await app.counts()).toEqual([4, 3]);
+  await app.undoImport();
+  expect(await app.counts()).toEqual([1, 1]);
+});
+
+test.each([
+  ["trimmed", (app, start) => app.finishAt(start + 20 * MINUTE), [0, 1]],
+  ["discarded", (app) => app.discardSession(app.currentSession()), [0, 0]],
+])("a forgotten timer that is %s earns no night", async (_, answer, counts) => {
+  const app = await open(createRecordsPhone({ at: NOON }));
+  const start = tokyo("2027-01-11T22:00");
+  await app.saveNewSession(sessionOf({ start }));
+  await letCount();
+  await answer(app, start);
+  expect(await app.counts()).toEqual(counts);
 });
 
 test("a day counts as night falls, while the session still runs", async () => {

@@ -1,5 +1,4 @@
 // Importing, as three tasks of the backup store: "preview", "import" and "undoImport".
-import { readDocuments } from "../../device/documents";
 import { newId } from "../../device/ids";
 import { updateShelvesInParts } from "../../device/largeChanges";
 import { listMonths, readShelves } from "../../device/sessionArchive";
@@ -10,7 +9,6 @@ import {
   withoutImport,
 } from "../../rules/import/importedSessions";
 import {
-  growthWithout,
   withImportForgotten,
   withImportNoted,
 } from "../../rules/import/importNotes";
@@ -18,18 +16,15 @@ import { MOST_IMPORT_BYTES, TOO_LARGE } from "../../rules/import/limits";
 import { planImport } from "../../rules/import/plan";
 import { readImportFile } from "../../rules/import/readFile";
 import { progressBetween } from "../../rules/import/steps";
-import { GROWTH } from "../../rules/storage/growthDocument";
-import { IMPORTS } from "../../rules/storage/importsDocument";
 import { OPEN_SHELF, shelve } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { drawProgress, runTask } from "../backup/backupStore";
 import { reloadEverything } from "../backup/reloadEverything";
 import { runTaskOnFile, sliceSessions } from "../backup/takeInFile";
-import { loadGrowth } from "../growth/growthStore";
 import { useProfileStore } from "../settings/profileStore";
 import { finishEarlierWrites } from "../storage/storageStore";
 import { readClock } from "../timer/clockStore";
-import { useImportsStore } from "./importsStore";
+import { storedImports, useImportsStore } from "./importsStore";
 
 const progress = (from, to) => progressBetween(from, to, drawProgress);
 
@@ -69,6 +64,16 @@ export function chooseDateOrder(file, order) {
   return runTask("preview", () => previewOf({ ...file, order }));
 }
 
+async function store({ months, parts, note }, onProgress) {
+  const alongside = [[storedImports.document, note]];
+  const results = await updateShelvesInParts(
+    { months, parts, alongside },
+    onProgress,
+  );
+  await reloadEverything();
+  return results;
+}
+
 /** Stores a previewed file's sessions, all or none. It plans afresh, as sync and the timer have run on. */
 export function confirmImport(file) {
   return runTask("import", async () => {
@@ -87,23 +92,11 @@ export function confirmImport(file) {
     );
     const { count, source } = summary;
     const at = timeOfImport(sessions, now);
-    const [growthBefore] = await readDocuments([GROWTH]);
-    const latest = {
-      importId,
-      userId: accountId,
-      at,
-      count,
-      source,
-      growthBefore,
-    };
+    const latest = { importId, userId: accountId, at, count, source };
     const { slices, months } = await sliceSessions(sessions);
     const parts = slices.map((slice) => (shelves) => shelve(shelves, slice));
     const note = (notes) => withImportNoted(notes, latest, subjects);
-    await updateShelvesInParts(
-      { months, parts, alongside: [[IMPORTS, note]] },
-      progress(0.6, 1),
-    );
-    await reloadEverything();
+    await store({ months, parts, note }, progress(0.6, 1));
     return summary;
   });
 }
@@ -112,23 +105,15 @@ export function confirmImport(file) {
 export function undoImport() {
   return runTask("undoImport", async () => {
     await finishEarlierWrites();
-    const { latest } = useImportsStore.getState();
+    const { importId, at } = useImportsStore.getState().latest;
     const { accountId } = useAccountStore.getState();
-    const undoing = { ...latest, accountId, now: readClock().now };
+    const undoing = { importId, at, accountId, now: readClock().now };
     const months = await listMonths();
     const parts = months.map(
       (name) => (shelves) => withoutImport(shelves, name, undoing),
     );
-    const alongside = [
-      [IMPORTS, (notes) => withImportForgotten(notes, latest.importId)],
-      [GROWTH, (growth) => growthWithout(latest, growth)],
-    ];
-    const results = await updateShelvesInParts(
-      { months, parts, alongside },
-      drawProgress,
-    );
-    await reloadEverything();
-    await loadGrowth();
+    const note = (notes) => withImportForgotten(notes, importId);
+    const results = await store({ months, parts, note }, drawProgress);
     const total = (name) => results.reduce((sum, one) => sum + one[name], 0);
     return { count: total("count"), keptCount: total("keptCount") };
   });
