@@ -32,12 +32,13 @@ export default function EditSessionDialog({ session: opened, onClose }) {
     firstSubject ?? "",
   );
 
+  const isLeftOpen = !isFinished(session) && !draft.mayRunOn;
+
   function save() {
     const subject = subjectField.read();
     const hasNewSubject = subject !== firstSubject;
-    // Giving a running session a subject leaves it running.
-    const areTimesMeant =
-      draft.isTouched || !(hasNewSubject || isFinished(session));
+    // Saving is how a session that another device left open gets its end.
+    const areTimesMeant = draft.isTouched || (isLeftOpen && !hasNewSubject);
     const times = areTimesMeant && draft.check();
     if (subject === undefined || times === null) return;
     if (hasNewSubject)
@@ -57,7 +58,8 @@ export default function EditSessionDialog({ session: opened, onClose }) {
       icon="pencil"
       title="Edit session"
       message={
-        isFinished(session) ? undefined : "Saving its times finishes it."
+        (draft.mayRunOn && "It keeps going unless you give it an end.") ||
+        (isLeftOpen && "Saving its times finishes it.")
       }
       label="Save"
       onConfirm={save}

@@ -63,7 +63,9 @@ function TimePair({ fields, onSubmit, children }) {
 export default function TimeFields({ draft, onSubmit }) {
   return (
     <View style={styles.fields}>
-      <DateField label="Date" testID="start-date" {...draft.day} />
+      {draft.day && (
+        <DateField label="Date" testID="start-date" {...draft.day} />
+      )}
       <TimePair
         fields={[
           { label: "Start time", ...draft.start },

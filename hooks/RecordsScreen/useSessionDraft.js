@@ -11,6 +11,10 @@ import {
 import { addDays } from "../../rules/time/calendar";
 import { dayAt } from "../../rules/time/memberDay";
 import { readTypedTime } from "../../rules/time/typedTime";
+import {
+  selectCurrentSession,
+  useHistoryStore,
+} from "../../stores/sessions/historyStore";
 import { useClockStore } from "../../stores/timer/clockStore";
 import { formatSessionLength } from "../../utils/format";
 import { explainProblem } from "../../utils/records/draftProblems";
@@ -18,7 +22,10 @@ import { useSessionTimes } from "./useSessionTimes";
 import { useStoredMonths } from "./useStoredMonths";
 
 const MOST_BREAKS = MOST_EVENTS / 2 - 2;
+const PAST_ZERO = "That passes its zero, so saving finishes it.";
 const UNREAD = "Couldn’t read the sessions around that day. Try again.";
+
+const notYet = (text) => ({ value: text ?? "", placeholder: "Not yet" });
 
 /**
  * A session's times while they are being typed: the props of each field, and a `preview`.
@@ -37,6 +44,10 @@ export function useSessionDraft(session, blank) {
     setIsChecked(false);
   }
 
+  const mayRunOn = useHistoryStore(
+    (history) => selectCurrentSession(history)?.id === session.id,
+  );
+  const hasNoEnd = mayRunOn && !typed.end?.trim();
   const present = timesOnDate(session, typed.date, now);
   const presentDate = dayAt(present.start, session);
   const around = useStoredMonths(
@@ -48,6 +59,7 @@ export function useSessionDraft(session, blank) {
     typed.breaks?.filter(
       ({ place }) => place === undefined || present.breaks[place],
     ) ?? shownBreakPlaces(present).map((place) => ({ place }));
+  const isUnderWay = (place) => hasNoEnd && present.breaks[place]?.to === null;
   const timesIn = (text) =>
     text === undefined ? null : readTypedTime(text, { uses24Hours });
   const read = readDraft(
@@ -55,17 +67,18 @@ export function useSessionDraft(session, blank) {
     {
       ...typed,
       start: timesIn(typed.start),
-      end: timesIn(typed.end),
+      end: hasNoEnd ? null : timesIn(typed.end),
       breaks: rows.map(({ place, from, to }) => ({
         place,
         from: timesIn(from),
-        to: timesIn(to),
+        to: isUnderWay(place) && !to?.trim() ? null : timesIn(to),
       })),
     },
     {
       others: around.sessions.filter(({ id }) => id !== session.id),
       now,
       isNew: Boolean(blank),
+      mayRunOn,
     },
   );
   const problem = explainProblem(read, { clock, now });
@@ -95,7 +108,8 @@ export function useSessionDraft(session, blank) {
         }),
     });
     const remove = () => change({ breaks: rows.filter((one) => one !== row) });
-    return { from: edge("from"), to: edge("to"), remove };
+    const to = { ...edge("to"), ...(isUnderWay(row.place) && notYet(row.to)) };
+    return { from: edge("from"), to, remove };
   }
 
   function check() {
@@ -109,7 +123,8 @@ export function useSessionDraft(session, blank) {
     if (!around.isInMemory)
       return around.hasFailed ? UNREAD : "Reading that day’s sessions…";
     if (problem) return !isChecked && problem;
-    return `${range(read.start, read.end)}: ${formatSessionLength(read.focus)} of focus`;
+    const outcome = `${range(read.start, read.end)}: ${formatSessionLength(read.focus)} of focus`;
+    return hasNoEnd && read.end ? `${outcome}. ${PAST_ZERO}` : outcome;
   }
 
   const stepDate = (days) => () =>
@@ -125,22 +140,24 @@ export function useSessionDraft(session, blank) {
     (Boolean(read.end) && endDate !== date) ||
     dayAt(present.end, session) !== presentDate;
   return {
-    day: {
+    day: !mayRunOn && {
       date,
       onEarlier: stepDate(-1),
       onLater: date < today ? stepDate(1) : undefined,
     },
-    endDay: mayEndLater && {
-      date: endDate,
-      onEarlier: endDate > date ? stepEndDate(-1) : undefined,
-      onLater: endDate < today ? stepEndDate(1) : undefined,
-    },
+    endDay: mayEndLater &&
+      !hasNoEnd && {
+        date: endDate,
+        onEarlier: endDate > date ? stepEndDate(-1) : undefined,
+        onLater: endDate < today ? stepEndDate(1) : undefined,
+      },
     start: timeField("start"),
-    end: timeField("end"),
+    end: { ...timeField("end"), ...(mayRunOn && notYet(typed.end)) },
     breaks: rows.map(breakFields),
     addBreak:
       rows.length < MOST_BREAKS &&
       (() => change({ breaks: [...rows, { from: "", to: "" }] })),
+    mayRunOn,
     isTouched: Object.keys(typed).length > 0,
     preview: preview(),
     check,

@@ -18,7 +18,7 @@ function chooseEdge(times, near, { start, end }, session) {
   return at && Math.max(start, Math.min(at + (near % MINUTE), end));
 }
 
-function readBreak({ was, ...typed }, { start, end }, session) {
+function readBreak({ was, ...typed }, { start, end, isOpen }, session) {
   if (!typed.from && !typed.to) return was;
   if (typed.from?.length === 0 || typed.to?.length === 0)
     return { problem: "notATime" };
@@ -29,6 +29,7 @@ function readBreak({ was, ...typed }, { start, end }, session) {
     ? chooseEdge(typed.to, was?.to ?? from ?? start, { start, end }, session)
     : (was.to ?? end);
   if (!from || !to) return { problem: "outsideSession" };
+  if (isOpen && !typed.to && was.to === null) return { from, to: null };
   return to > from ? { from, to } : { problem: "emptyBreak" };
 }
 

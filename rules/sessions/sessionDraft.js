@@ -12,6 +12,7 @@ import {
   firstStartOf,
   focusTime,
   LONGEST_MOVE,
+  LONGEST_OPEN,
   LONGEST_SESSION,
   sessionTime,
   startOf,
@@ -146,7 +147,8 @@ function findProblem(session, span, limits) {
 /**
  * The { start, end, breaks } that a draft comes to and its `focus`, or as much of that as
  * there is with a `problem` in a `field`: "start", "end" or a break's index.
- * `limits` are { others, now, isNew }.
+ * `limits` are { others, now, isNew, mayRunOn }. A session that may run on, and is given
+ * no end, has a null one, unless it is a countdown that would be past its zero.
  */
 export function readDraft(session, draft, limits) {
   if (draft.start?.length === 0) return { field: "start", problem: "notATime" };
@@ -154,12 +156,17 @@ export function readDraft(session, draft, limits) {
   const start = chooseStart(session, draft, present.start, limits);
   if (draft.end?.length === 0)
     return { start, field: "end", problem: "notATime" };
+  const isOpen = limits.mayRunOn && !draft.end;
   const span = {
     start,
-    end: chooseEndAfter(start, session, draft, present, limits),
+    end: isOpen
+      ? Math.max(present.end, sessionTime(session, limits.now))
+      : chooseEndAfter(start, session, draft, present, limits),
   };
   const trouble = findProblem(session, span, limits);
   if (trouble) return { ...span, ...trouble };
+  if (isOpen && span.end - start > LONGEST_OPEN)
+    return { ...span, field: "end", problem: "needsEnd" };
 
   const { problem, index, ...read } = readBreaks(
     draft.breaks.map(({ place, from, to }) => ({
@@ -167,7 +174,10 @@ export function readDraft(session, draft, limits) {
       from,
       to,
     })),
-    { span, cutOff: present.breaks.filter(({ from }) => from > present.end) },
+    {
+      span: { ...span, isOpen },
+      cutOff: present.breaks.filter(({ from }) => from > present.end),
+    },
     session,
   );
   if (problem) return { ...span, field: index, problem };
@@ -176,8 +186,8 @@ export function readDraft(session, draft, limits) {
     ({ from, to }) => to !== null || from >= start,
   );
   const times = { ...span, breaks };
-  return {
-    ...times,
-    focus: focusTime(withTimes(session, times, TRIAL), limits.now),
-  };
+  const focus = focusTime(withTimes(session, times, TRIAL), limits.now);
+  const runsOn =
+    isOpen && focus < (session.plannedMinutes ?? Infinity) * MINUTE;
+  return { ...times, focus, ...(runsOn && { end: null }) };
 }

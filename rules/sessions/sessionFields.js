@@ -132,6 +132,8 @@ export const SESSION_FIELDS = {
   },
   // When an import made this version, or the one that it was edited from.
   importedAt: optionalTimeMark,
+  // When its start or breaks were last edited while it ran.
+  correctedAt: { ...optionalTimeMark, isMark: false },
   updatedAt: timeMark(v.string()),
   deletedAt: timeMark(textOrNull),
   restoredAt: timeMark(textOrNull),

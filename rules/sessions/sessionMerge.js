@@ -36,6 +36,11 @@ function isEndedByHand(session) {
   return rankOf(session) >= RANKS.finish && !hasRunOut(session);
 }
 
+/** When its member last tapped it, or corrected it as it ran. */
+export function lastHandledAt(session) {
+  return Math.max(lastTap(session).at, session.correctedAt ?? 0);
+}
+
 function tapCount(session) {
   return session.events.length - (isFinished(session) ? 1 : 0);
 }
@@ -56,7 +61,7 @@ function outranks(challenger, holder) {
   const isByHand = isEndedByHand(challenger);
   if (isByHand !== isEndedByHand(holder)) return isByHand;
   const lead =
-    lastTap(challenger).at - lastTap(holder).at ||
+    lastHandledAt(challenger) - lastHandledAt(holder) ||
     tapCount(challenger) - tapCount(holder);
   if (!isByHand && lead !== 0) return lead > 0;
   const rank = rankOf(challenger);
@@ -118,7 +123,7 @@ export function isSameVersion(first, second) {
  * Two versions of one session as one, the same in any order: a deletion beats
  * an edit, a later restore beats the deletion, an edit beats a finish, which
  * beats running, the earlier of two finishes stands, and otherwise the later
- * change wins. But a zero or a presumed end gives way to a later Break or Resume.
+ * change wins. But a zero or a presumed end gives way to a later Break, Resume or correction.
  * Minutes added in either stay. A later import of a session neither replaces it,
  * unless edited, nor deletes it.
  * `syncedAt` survives only on a version that the server is known

@@ -5,7 +5,11 @@ import { newId } from "../../device/ids";
 import { listMonths } from "../../device/sessionArchive";
 import { latestMomentOf } from "../../rules/records/records";
 import { asDeleted, asRestored } from "../../rules/sessions/session";
-import { timesOf, withTimes } from "../../rules/sessions/sessionTimes";
+import {
+  timesOf,
+  timesWithoutCorrection,
+  withTimes,
+} from "../../rules/sessions/sessionTimes";
 import { untimedSession } from "../../rules/sessions/untimedSession";
 import {
   countsFor,
@@ -14,18 +18,26 @@ import {
 } from "../../rules/storage/sessionShelves";
 import { useAccountStore } from "../account/accountStore";
 import { readClock } from "../timer/clockStore";
-import { currentSession, finishAt, finishByEdit } from "../timer/timerStore";
+import {
+  currentSession,
+  editRunningSession,
+  finishAt,
+} from "../timer/timerStore";
 import { loadShelves, saveSessions, useHistoryStore } from "./historyStore";
 
-/** `changes` holds what Undo can take back, the latest last: { kind, before, at }. */
+/** `changes` holds what Undo can take back, the latest last: { kind, before, at, ranOn }. */
 export const useRecordsStore = create(() => ({ changes: [] }));
 
-// What takes back each kind of change. A session that was running comes back finished.
+// What takes back each kind of change. A session that the change finished stays so.
 const UNDOINGS = {
   addition: (session, change, now) => asDeleted(session, now),
   deletion: (session, change, now) => asRestored(session, now),
-  edit: (session, { before, at }, now) =>
-    withTimes(session, timesOf(before, at), { now, newId }),
+  edit(session, { before, at, ranOn }, now) {
+    const times = ranOn
+      ? timesWithoutCorrection(session, before, at)
+      : timesOf(before, at);
+    return withTimes(session, times, { now, newId });
+  },
 };
 
 /** The sessions on some months' shelves, and the running one, that are among an account's records. */
@@ -54,8 +66,8 @@ export async function loadRecords(months) {
   return stored;
 }
 
-function rememberForUndo(kind, session, at) {
-  const change = { kind, before: latestVersion(session), at };
+function rememberForUndo(kind, session, at, ranOn) {
+  const change = { kind, before: latestVersion(session), at, ranOn };
   useRecordsStore.setState(({ changes }) => ({
     changes: [...changes, change],
   }));
@@ -77,13 +89,13 @@ export function addSession(times, subject) {
   return saveSessions([session]);
 }
 
-/** Changes some of a session's `times`, as rules/sessions/sessionDraft allows. A running one finishes. */
+/** Changes some of a session's `times`, as rules/sessions/sessionDraft allows. A running one finishes, unless its `end` is null. */
 export function changeTimes(session, times) {
   const { now } = readClock();
   const edit = (held) =>
     withTimes(held, { ...timesOf(held, now), ...times }, { now, newId });
-  rememberForUndo("edit", session, now);
-  if (session.id === currentSession()?.id) return finishByEdit(edit);
+  rememberForUndo("edit", session, now, times.end === null);
+  if (session.id === currentSession()?.id) return editRunningSession(edit);
   return saveSessions([edit(latestVersion(session))]);
 }
 

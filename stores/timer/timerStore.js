@@ -132,8 +132,8 @@ export function finishAt(endAt) {
   editCurrentSession((session) => withFinish(session, endAt, newId));
 }
 
-/** Finishes the running session by `edit(session, moment)`, which outranks another device's finish. */
-export function finishByEdit(edit) {
+/** Replaces the running session with `edit(session, moment)`, which may finish it. */
+export function editRunningSession(edit) {
   editCurrentSession(edit);
 }
 

@@ -129,3 +129,24 @@ for (const [locale, week, times] of [
     await phone.shows("period", week);
     await phone.sees(times);
   });
+
+test("a running session's start and break are corrected, and it runs on", async () => {
+  const phone = await open({ time: tokyo("12:00") });
+  await phone.tap("Start");
+  await phone.page.clock.fastForward("05:00");
+  await phone.tap("Break");
+  await phone.page.clock.fastForward("06:00");
+  await phone.tap("Records");
+  await phone.page.getByTestId("session-row").click();
+  await fill(phone, { "Start time": "11:30" });
+  await phone.shows("session-preview", /35 min of focus.*saving finishes it/);
+  await fill(phone, { "Start time": "11:50" });
+  await phone.tap("Save");
+  await phone.shows("session-row", /Since 11:50.*15 minOn break/);
+  await phone.page.getByTestId("session-row").click();
+  await fill(phone, { "Break 1 until": "12:08" });
+  await phone.tap("Save");
+  await phone.shows("session-row", /18 minRunning/);
+  await phone.tap("Undo");
+  await phone.shows("session-row", /15 minOn break/);
+});

@@ -24,6 +24,7 @@ export const SAMPLE_SESSION_FIELDS = {
   origin: "imported",
   firstStartedAt: tokyo("09:05"),
   rest: { at: tokyo("10:00"), minutes: 7 },
+  correctedAt: tokyo("09:10"),
   importedAt: tokyo("10:00"),
   updatedAt: tokyo("10:01"),
   deletedAt: tokyo("10:03"),

@@ -9,6 +9,7 @@ export function explainProblem(
     notATime: () => `Type a time such as ${clock(now)}`,
     inFuture: () => `The ${field} can’t be in the future`,
     beforeStart: () => `The end must be after the start, at ${clock(start)}`,
+    needsEnd: () => "A session of over 12 hours needs an end",
     tooLong: () => "A session can last 7 days at most",
     tooFar: () =>
       "A session can move by 7 days at most. Delete it and add another.",
