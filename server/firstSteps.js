@@ -2,7 +2,7 @@
 import { quote } from "shlex";
 
 import { grantCommand } from "../rules/account/grantCommand.js";
-import { ownAddress } from "./addresses.js";
+import { findNetworkAddress, ownAddress } from "./addresses.js";
 import { IS_CHECKOUT, OPERATOR_PROGRAM } from "./operatorProgram.js";
 import { isLoopback } from "./rights/freeRights.js";
 import { CHECKOUT_DATA_DIR, HOME_DATA_DIR } from "./settings.js";
@@ -29,10 +29,11 @@ function stepsToRight({ ownerRights, dataDir, databaseUrl }) {
   ];
 }
 
-function stepToFriends({ host, trustedProxies }) {
-  if (trustedProxies.length > 0)
+function stepToFriends(settings) {
+  const { host, port, trustedProxies } = settings;
+  if (findNetworkAddress(settings, port)) return "Tap Share camp.";
+  if (!isLoopback(host) || trustedProxies.length > 0)
     return "Sign in at the address that your friends will use, and tap Share camp.";
-  if (!isLoopback(host)) return "Tap Share camp.";
   return `To let in friends on your Wi-Fi, stop the server and start it again with
    HOST=0.0.0.0 before the command. Then tap Share camp.
    Friends elsewhere need a TLS proxy in front of the server.`;

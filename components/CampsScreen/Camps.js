@@ -36,7 +36,7 @@ function NoCamps({ isSearching }) {
     <EmptyState
       icon="bonfire"
       tone="fire"
-      title="No camps yet"
+      title="No public camps yet"
       message="Create the first one, or join a private one by its invite code."
     />
   );
@@ -64,6 +64,7 @@ export default function Camps() {
   const rows = isSearching
     ? search.camps
     : browsingRows({ currentCamp, ownedCamps, foundCamps: search.camps });
+  const isInvitation = isLink || (looksLikeCode(typed) && rows.length === 0);
   // A camp that has closed, or has banned the member, takes its card away.
   const isJoinedCampListed = rows.some(({ id }) => id === joining.campId);
 
@@ -90,7 +91,7 @@ export default function Camps() {
 
   return (
     <>
-      <Stack gap="tight" style={styles.search}>
+      <Stack gap="small" style={styles.search}>
         <Input
           label="Search camps"
           placeholder="Search camps"
@@ -103,9 +104,7 @@ export default function Camps() {
           onChangeText={type}
         />
         <Problem>{search.typingProblem}</Problem>
-        {(isLink || (looksLikeCode(typed) && rows.length === 0)) && (
-          <OpenInvitation text={typed} />
-        )}
+        {isInvitation && <OpenInvitation text={typed} />}
         {!isJoinedCampListed && <Problem>{joining.problem}</Problem>}
       </Stack>
       <PageList
@@ -119,7 +118,9 @@ export default function Camps() {
         ListHeaderComponentStyle={isSearching && styles.aboveResults}
         ListFooterComponent={
           <QueryState what="Camps" query={search.query}>
-            {rows.length === 0 && <NoCamps isSearching={isSearching} />}
+            {rows.length === 0 && !isLink && (
+              <NoCamps isSearching={isSearching} />
+            )}
           </QueryState>
         }
         ListFooterComponentStyle={styles.belowResults}

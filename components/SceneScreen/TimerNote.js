@@ -21,7 +21,11 @@ import {
   useTodayStore,
 } from "../../stores/sessions/todayStore";
 import { usePreferencesStore } from "../../stores/settings/preferencesStore";
-import { askForAlerts, useAlertsStore } from "../../stores/timer/alertsStore";
+import {
+  askForAlerts,
+  useAlertsStore,
+  whyNoNotifications,
+} from "../../stores/timer/alertsStore";
 import {
   addMinutes,
   currentSession,
@@ -58,7 +62,8 @@ function AlertOffer({ isTight }) {
   const wantsAlert = usePreferencesStore(
     ({ notifications }) => notifications.sessionEnd,
   );
-  if (hasAsked || !lacksPermission || !wantsAlert) return null;
+  if (hasAsked || !lacksPermission || !wantsAlert || whyNoNotifications)
+    return null;
   return (
     <Touchable
       label="Alert me at zero"

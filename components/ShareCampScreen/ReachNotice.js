@@ -17,8 +17,8 @@ export default function ReachNotice({ link, networkAddress }) {
   if (!isLoopback(link)) return null;
   return (
     <Strip icon="warning">
-      This link works only on this device. For friends on your Wi-Fi, start the
-      server with HOST=0.0.0.0.
+      This link works only on this device. Share from the server’s public
+      address, or start it with HOST=0.0.0.0 for your Wi-Fi.
     </Strip>
   );
 }

@@ -129,3 +129,5 @@ export function hasAlertComeDue(since, now) {
       !isSilent && at > since && at <= now && now - at < STILL_NEWS,
   );
 }
+
+export { whyNoNotifications } from "../../device/notifier";

@@ -26,7 +26,7 @@ async function campNameOf(member) {
 test("search works signed out, as people type, with the brightest fire first", async () => {
   const phone = await open();
   await phone.tap("Camps");
-  await phone.sees("No camps yet");
+  await phone.sees("No public camps yet");
   await server.api.campOf(3, { name: "Café Crowd" });
   await server.api.campOf(1, { name: "<b>100%</b>", purpose: "朝の勉強会" });
   const { owner } = await server.api.campOf(1, {

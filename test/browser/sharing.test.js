@@ -66,7 +66,7 @@ test("a new camp offers its link, which can be copied and scanned", async () => 
   assert.equal(await pasteInCamps(phone), linkTo(camp));
 });
 
-test("on a plain-http address, where browsers hide their clipboard, a member can still copy", async (t) => {
+test("on a plain-http address, a member can still copy, and is offered no alert that the browser forbids", async (t) => {
   const browser = await launchChromium({
     args: [
       "--host-resolver-rules=MAP camp.test 127.0.0.1",
@@ -89,6 +89,10 @@ test("on a plain-http address, where browsers hide their clipboard, a member can
   await phone.stopsSeeing("only on this device");
   assert.equal((await scan(phone)).text, linkTo(camp, address));
   assert.equal(await pasteInCamps(phone), linkTo(camp, address));
+  await phone.tap("Go back");
+  await phone.tap("Start");
+  await phone.button("Add 5 minutes").waitFor();
+  assert.equal(await phone.button("Alert me at zero").count(), 0);
   assert.deepEqual(phone.errors, []);
 });
 

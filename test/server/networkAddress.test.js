@@ -6,6 +6,7 @@ import {
   describeAddresses,
   findNetworkAddress,
 } from "../../server/addresses.js";
+import { describeFirstSteps } from "../../server/firstSteps.js";
 import { readSettings } from "../../server/settings.js";
 import { startTestServer } from "./support/testServer.js";
 
@@ -43,6 +44,10 @@ test("there is no network address on loopback or behind a proxy", (t) => {
 test("a public address, where passwords would cross the internet unencrypted, is never offered", (t) => {
   useInterfaces(t, { eth0: [{ address: "203.0.113.5" }] });
   assert.equal(findNetworkAddress(readSettings(OPEN), 8080), undefined);
+  assert.match(
+    describeFirstSteps(readSettings(OPEN), "http://0.0.0.0:8080"),
+    /Sign in at the address that your friends will use/,
+  );
 });
 
 test("only a request made on the machine learns its network address", async (t) => {
