@@ -28,11 +28,14 @@
       #root [role="dialog"] > div > div {
         overflow: clip !important;
       }
+      /* Pale on dark, so that it shows on snow as it does by night. */
       :focus-visible {
+        box-shadow: 0 0 0 5px #06242a;
         outline: 2px solid #fffaf0;
         outline-offset: 1px;
       }
       [tabindex="-1"]:focus-visible {
+        box-shadow: none;
         outline: none;
       }
       * {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../constants/spacing";
 
-/** Buttons side by side, or one above another when their words need the room. */
+/** Two buttons side by side, or one above another when their words need the room. */
 export default function ButtonRow({ children }) {
   return (
     <View style={styles.row}>
@@ -18,5 +18,5 @@ export default function ButtonRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.small },
-  place: { flexGrow: 1, maxWidth: "100%" },
+  place: { flexGrow: 1, maxWidth: "100%", minWidth: "47%" },
 });

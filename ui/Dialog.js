@@ -4,6 +4,7 @@ import {
   Modal,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -12,12 +13,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS } from "../constants/colors";
 import { CORNERS } from "../constants/corners";
 import { SPACING } from "../constants/spacing";
+import ButtonRow from "./ButtonRow";
 import { useEscapeWhileComposing } from "./composing";
+import { useReturnsToOpener } from "./focus";
 import Headline from "./Headline";
 import { IsInSheet } from "./IsInSheet";
 import TapShield, { useShieldOnArrival } from "./TapShield";
 import { useDialogTurn } from "./useDialogTurn";
 import { useDismissedKeyboard } from "./useDismissedKeyboard";
+
+// In less height, the icon would push the buttons out of view.
+const ROOM_FOR_ICON = 600;
 
 function ShownDialog({
   icon,
@@ -30,7 +36,9 @@ function ShownDialog({
 }) {
   const isBusy = buttons.some((button) => button?.props?.isBusy);
   const { top, bottom } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
   useShieldOnArrival();
+  useReturnsToOpener();
   useDismissedKeyboard();
   useEscapeWhileComposing();
   return (
@@ -54,25 +62,24 @@ function ShownDialog({
             keyboardShouldPersistTaps="handled"
           >
             <View style={[styles.panel, isBusy && styles.held]}>
-              <View style={styles.question}>
+              {/* A browser's focus begins here. On a field it would raise the keyboard, and on a button scroll past the question. */}
+              <View tabIndex={-1} style={styles.question}>
                 <Headline
                   kind="heading"
-                  icon={icon}
+                  icon={height / fontScale >= ROOM_FOR_ICON && icon}
                   tone={tone}
                   title={title}
                   message={message}
                 />
               </View>
               <IsInSheet value={false}>{children}</IsInSheet>
-              <View style={styles.buttons}>
-                {buttons.map((button, index) => (
-                  <View key={index} style={styles.button}>
-                    {isBusy && button
-                      ? cloneElement(button, { isDisabled: true })
-                      : button}
-                  </View>
-                ))}
-              </View>
+              <ButtonRow>
+                {buttons.map((button) =>
+                  isBusy && button
+                    ? cloneElement(button, { isDisabled: true })
+                    : button,
+                )}
+              </ButtonRow>
             </View>
           </ScrollView>
         </KeyboardAvoidingView>
@@ -83,7 +90,7 @@ function ShownDialog({
 }
 
 /**
- * A centred question, shown while it is mounted. `buttons` share a row equally.
+ * A centred question, shown while it is mounted. Each of its `buttons` has a key.
  * While one is busy the dialog can't be left or changed, as a request that has
  * gone can't be called back.
  */
@@ -113,6 +120,4 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingTop: SPACING.small,
   },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.small },
-  button: { flexBasis: 120, flexGrow: 1, justifyContent: "center" },
 });

@@ -5,7 +5,7 @@ import Words from "./Words";
 export default function Headline({ icon, tone, kind, title, message }) {
   return (
     <>
-      <IconTile icon={icon} tone={tone} />
+      {icon && <IconTile icon={icon} tone={tone} />}
       <Words kind={kind} isCentered>
         {title}
       </Words>

@@ -1,22 +1,12 @@
-import { StyleSheet } from "react-native";
-
 import { COLORS } from "../constants/colors";
-import { SPACING } from "../constants/spacing";
+import ActionRow from "./ActionRow";
 import Icon from "./Icon";
-import Touchable from "./Touchable";
-import Words from "./Words";
 
 /** A row that leads to another page. */
-export default function LinkRow({ label, onPress }) {
+export default function LinkRow(props) {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
-      <Words style={styles.text}>{label}</Words>
+    <ActionRow {...props}>
       <Icon name="chevron-forward" size={18} color={COLORS.quietText} />
-    </Touchable>
+    </ActionRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: "center", flexDirection: "row", gap: SPACING.medium },
-  text: { flex: 1 },
-});

@@ -51,15 +51,10 @@ export default function Page({
       >
         <View style={styles.header}>
           <GlyphButton label="Go back" icon="arrow-back" onPress={onBack} />
-          <Words
-            kind="title"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
-            style={styles.title}
-          >
+          <Words kind="title" maxFontSizeMultiplier={1.5} style={styles.title}>
             {title}
           </Words>
-          {link && <View style={styles.link}>{link}</View>}
+          {link}
         </View>
         <View style={styles.notices}>{notices}</View>
         {hasOwnList ? (
@@ -88,7 +83,6 @@ const styles = StyleSheet.create({
     padding: SPACING.tight,
   },
   title: { flex: 1 },
-  link: { maxWidth: "50%" },
   notices: { gap: SPACING.tight, paddingHorizontal: SPACING.large },
   content: { gap: SPACING.section },
 });

@@ -53,12 +53,7 @@ function Heading() {
   return (
     <View style={styles.column}>
       <View style={styles.header}>
-        <Words
-          kind="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
+        <Words kind="heading" style={styles.title}>
           {title}
         </Words>
         {action}

@@ -3,17 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { CORNERS } from "../constants/corners";
 import { SPACING } from "../constants/spacing";
-import Touchable from "./Touchable";
-import Words from "./Words";
+import ActionRow from "./ActionRow";
 
 /** A label on the left and a switch on the right. The whole row is the switch. */
-export default function SwitchRow({
-  label,
-  detail,
-  value,
-  isDisabled,
-  onChange,
-}) {
+export default function SwitchRow({ value, onChange, ...props }) {
   // In a browser, only buttons take Space by themselves.
   function toggleOnSpace(event) {
     if (event.key !== " ") return;
@@ -22,31 +15,22 @@ export default function SwitchRow({
   }
 
   return (
-    <Touchable
+    <ActionRow
       role="switch"
       secondTap="counts"
-      label={label}
-      accessibilityHint={detail}
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       onKeyDown={toggleOnSpace}
-      style={styles.row}
+      {...props}
     >
-      <View style={styles.words}>
-        <Words>{label}</Words>
-        {Boolean(detail) && <Words kind="small">{detail}</Words>}
-      </View>
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
-    </Touchable>
+    </ActionRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "center", flexDirection: "row", gap: SPACING.medium },
-  words: { flex: 1 },
   track: {
     backgroundColor: COLORS.card,
     borderRadius: CORNERS.round,

@@ -4,6 +4,8 @@ import { COLORS } from "../constants/colors";
 import { PIXEL_FONT, PIXEL_SIZES, TEXT_SIZES } from "../constants/typography";
 
 const HEADING_LEVELS = { title: 1, heading: 2 };
+// Headings begin large, so large text grows them less.
+const MOST_HEADING_SCALE = 1.75;
 
 /** All text. `kind` is title, heading, tag, body, strong, small or caption. */
 export default function Words({
@@ -18,6 +20,7 @@ export default function Words({
     <Text
       role={level && "heading"}
       aria-level={level}
+      maxFontSizeMultiplier={level && MOST_HEADING_SCALE}
       style={[
         styles.bounded,
         styles[kind],

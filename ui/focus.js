@@ -3,3 +3,5 @@
 export function useTakesFocus() {}
 
 export function useGivesFocusBack() {}
+
+export function useReturnsToOpener() {}

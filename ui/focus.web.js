@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 
 /** Props for a view that takes the keyboard's focus when it comes to the front. */
 export function useTakesFocus(isInFront) {
@@ -18,4 +18,16 @@ export function useGivesFocusBack(isInUse) {
     // By then the layer is no longer inert.
     return () => queueMicrotask(() => focused.focus({ preventScroll: true }));
   }, [isInUse]);
+}
+
+/** Puts the focus back on what opened a dialog. Modal notes that only after a field has taken it. */
+export function useReturnsToOpener() {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      if (document.activeElement === document.body)
+        opener.focus({ preventScroll: true });
+    },
+    [opener],
+  );
 }

@@ -1,13 +1,9 @@
-import { StyleSheet } from "react-native";
-
-import { SPACING } from "../../constants/spacing";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
 import { useFireView } from "../../hooks/shared/useFireView";
 import { useAccountStore } from "../../stores/account/accountStore";
-import { openPage } from "../../stores/navigation/navigationStore";
-import Button from "../../ui/Button";
 import Footprint from "../shared/footprints/Footprint";
 import AppSheet from "../shared/navigation/AppSheet";
+import NightsLink from "../shared/NightsLink";
 import CampFootprints from "./CampFootprints";
 import OwnLog from "./OwnLog";
 
@@ -32,14 +28,7 @@ export default function Firewood({ date }) {
     <AppSheet
       key={campId}
       title="Firewood"
-      action={
-        <Button
-          label="Your nights"
-          look="link"
-          onPress={() => openPage("Nights")}
-          style={styles.link}
-        />
-      }
+      action={<NightsLink />}
       low={view && { height: view.sheetHeight, position: view.sheetTop }}
       hasOwnList={Boolean(campId)}
       tellsOfOffline={state === "offline"}
@@ -48,11 +37,3 @@ export default function Firewood({ date }) {
     </AppSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    maxWidth: "50%",
-    paddingHorizontal: SPACING.small,
-    paddingVertical: 0,
-  },
-});

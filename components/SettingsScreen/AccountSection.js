@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { useAccountStore } from "../../stores/account/accountStore";
 import { useNoticeStore } from "../../stores/account/noticeStore";
 import { signOut } from "../../stores/account/signIn";
-import Button from "../../ui/Button";
-import ButtonRow from "../../ui/ButtonRow";
+import ActionRow from "../../ui/ActionRow";
 import HeadedSection from "../../ui/HeadedSection";
 import LinkRow from "../../ui/LinkRow";
+import RowGroup from "../../ui/RowGroup";
 import Words from "../../ui/Words";
 import RequestDialog from "../shared/forms/RequestDialog";
 import Confirmation from "../shared/notices/Confirmation";
@@ -31,9 +30,17 @@ export default function AccountSection() {
     navigation.navigate("SignIn", { isNew });
   }
 
+  const ownerRights = (
+    <LinkRow
+      key="rights"
+      label="Owner rights"
+      icon="ribbon-outline"
+      onPress={() => navigation.navigate("OwnerRights")}
+    />
+  );
+
   return (
     <>
-      {isSignedIn && <BlockedSection />}
       <HeadedSection title="Account">
         <Confirmation>{farewell}</Confirmation>
         <Words kind="small">
@@ -43,37 +50,43 @@ export default function AccountSection() {
         </Words>
         {isSuspended && <OperatorContact lead="This account is suspended." />}
         {isSignedIn && <OtherRecords />}
-        <View>
-          <LinkRow
-            label="Owner rights"
-            onPress={() => navigation.navigate("OwnerRights")}
-          />
-          {isSignedIn && (
+        {isSignedIn ? (
+          <RowGroup>
+            {ownerRights}
             <LinkRow
               label="Change password"
+              icon="key-outline"
               onPress={() => navigation.navigate("ChangePassword")}
             />
-          )}
-        </View>
-        {isSignedIn ? (
-          <ButtonRow>
-            <Button label="Sign out" onPress={() => setAsking("signOut")} />
-            <Button
+            <ActionRow
+              label="Sign out"
+              icon="log-out-outline"
+              onPress={() => setAsking("signOut")}
+            />
+            <ActionRow
               label="Delete account"
-              look="danger"
+              icon="trash-outline"
+              isDangerous
               onPress={() => setAsking("delete")}
             />
-          </ButtonRow>
+          </RowGroup>
         ) : (
-          <ButtonRow>
-            <Button
+          <RowGroup>
+            <LinkRow
               label="Create account"
+              icon="person-add-outline"
               onPress={() => askForAccount(true)}
             />
-            <Button label="Sign in" onPress={() => askForAccount(false)} />
-          </ButtonRow>
+            <LinkRow
+              label="Sign in"
+              icon="log-in-outline"
+              onPress={() => askForAccount(false)}
+            />
+            {ownerRights}
+          </RowGroup>
         )}
       </HeadedSection>
+      {isSignedIn && <BlockedSection />}
       {asking === "signOut" && (
         <RequestDialog
           icon="log-out"

@@ -17,8 +17,8 @@ export default function BackupAdvice() {
   return (
     <Card tone="focus" testID="storage-advice">
       <Words kind="small">
-        Your records are only in this browser, which may clear them when it is
-        short of space or you stay away. Back up or sign in to keep them safe.
+        Your records are only in this browser, which may clear them. Back up or
+        sign in to keep them safe.
       </Words>
     </Card>
   );

@@ -5,9 +5,8 @@ import { backUp, exportCsv } from "../../stores/backup/shareRecords";
 import { previewImport } from "../../stores/import/importFile";
 import { readSoloLogs } from "../../stores/nights/soloLogs";
 import { countUnsyncedSessions } from "../../stores/sessions/wholeHistory";
-import ButtonRow from "../../ui/ButtonRow";
 import HeadedSection from "../../ui/HeadedSection";
-import Words from "../../ui/Words";
+import RowGroup from "../../ui/RowGroup";
 import BackupAdvice from "./BackupAdvice";
 import EraseDialog from "./EraseDialog";
 import ImportDialog from "./ImportDialog";
@@ -25,45 +24,43 @@ export default function BackupSection() {
 
   return (
     <HeadedSection title="Your data">
-      <Words kind="small">
-        A backup is one file with your sessions, meadow logs, profile, presets
-        and settings. Restoring adds to what is here, and removes nothing.
-      </Words>
       <BackupAdvice />
-      <ButtonRow>
+      <RowGroup>
         <TaskButton
           task="backUp"
           label="Back up"
+          detail="Records and settings, in one file"
           icon="share-outline"
-          look="main"
           onPress={backUp}
         />
         <TaskButton
           task="restore"
           label="Restore"
+          detail="Adds a backup, and removes nothing"
           icon="folder-open-outline"
           onPress={restore}
         />
-      </ButtonRow>
-      <ButtonRow>
-        <TaskButton task="export" label="Export as CSV" onPress={exportCsv} />
+        <TaskButton
+          task="preview"
+          label="Import"
+          detail="From Forest, Goodtime, Toggl Track, Clockify, Simple Time Tracker or a Focus Camp CSV"
+          icon="download-outline"
+          onPress={previewImport}
+        />
+        <TaskButton
+          task="export"
+          label="Export as CSV"
+          icon="grid-outline"
+          onPress={exportCsv}
+        />
         <TaskButton
           task="erase"
           label="Erase local data"
-          look="danger"
+          icon="trash-outline"
+          isDangerous
           onPress={askToErase}
         />
-      </ButtonRow>
-      <Words kind="small">
-        Bring your history from Forest, Goodtime, Toggl Track, Clockify or
-        Simple Time Tracker, or from a Focus Camp CSV.
-      </Words>
-      <TaskButton
-        task="preview"
-        label="Import"
-        icon="download-outline"
-        onPress={previewImport}
-      />
+      </RowGroup>
       <LatestImport />
       <ImportDialog />
       {question && (

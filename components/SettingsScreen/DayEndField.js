@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useTimeOfDay } from "../../hooks/shared/useTimeOfDay";
 import { formatDate } from "../../rules/time/dateWords";
@@ -11,7 +10,7 @@ import {
   useProfileStore,
 } from "../../stores/settings/profileStore";
 import { useClockStore } from "../../stores/timer/clockStore";
-import GlyphButton from "../../ui/GlyphButton";
+import Stepper from "../../ui/Stepper";
 import Words from "../../ui/Words";
 
 export default function DayEndField() {
@@ -25,36 +24,23 @@ export default function DayEndField() {
 
   return (
     <View role="group" aria-label="My day ends at" style={styles.field}>
-      <View style={styles.line}>
-        <Words style={styles.label}>My day ends at</Words>
-        <View style={styles.stepper}>
-          <GlyphButton
-            label="End my day earlier"
-            icon="remove"
-            secondTap="counts"
-            isDisabled={chosenHour === DAY_END_LIMITS.min}
-            style={styles.step}
-            onPress={stepBy(-1)}
-          />
-          <Words
-            kind="strong"
-            isCentered
-            aria-live="polite"
-            testID="day-end"
-            style={styles.hour}
-          >
-            {nameOf(chosenHour)}
-          </Words>
-          <GlyphButton
-            label="End my day later"
-            icon="add"
-            secondTap="counts"
-            isDisabled={chosenHour === DAY_END_LIMITS.max}
-            style={styles.step}
-            onPress={stepBy(1)}
-          />
-        </View>
-      </View>
+      <Stepper
+        caption={<Words>My day ends at</Words>}
+        less={{
+          label: "End my day earlier",
+          isDisabled: chosenHour === DAY_END_LIMITS.min,
+          onPress: stepBy(-1),
+        }}
+        more={{
+          label: "End my day later",
+          isDisabled: chosenHour === DAY_END_LIMITS.max,
+          onPress: stepBy(1),
+        }}
+      >
+        <Words kind="strong" isCentered aria-live="polite" testID="day-end">
+          {nameOf(chosenHour)}
+        </Words>
+      </Stepper>
       <Words kind="small">
         {hourInForce === chosenHour
           ? `Focus counts for ${formatDate(today, "longWeekday")} until then. Past sessions keep their days.`
@@ -65,16 +51,5 @@ export default function DayEndField() {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.tight },
-  line: {
-    alignItems: "center",
-    columnGap: SPACING.small,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    rowGap: SPACING.tight,
-  },
-  label: { flexBasis: 96, flexGrow: 1 },
-  stepper: { alignItems: "center", flexDirection: "row" },
-  step: { backgroundColor: COLORS.veil },
-  hour: { minWidth: 80 },
+  field: { gap: SPACING.small, paddingVertical: SPACING.small },
 });

@@ -17,7 +17,7 @@ function describeLogLoss(count) {
 
 function describeLoss(count) {
   if (count === null) return "Sessions that no account has will be lost.";
-  if (count === 0) return "No session exists only on this phone.";
+  if (count === 0) return "No session will be lost.";
   return existNowhereElse(count, "session");
 }
 

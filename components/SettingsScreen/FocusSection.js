@@ -3,6 +3,7 @@ import {
   usePreferencesStore,
 } from "../../stores/settings/preferencesStore";
 import HeadedSection from "../../ui/HeadedSection";
+import RowGroup from "../../ui/RowGroup";
 import SwitchRow from "../../ui/SwitchRow";
 import GoalField from "../shared/forms/GoalField";
 import DayEndField from "./DayEndField";
@@ -13,14 +14,16 @@ export default function FocusSection() {
   );
   return (
     <HeadedSection title="Focus">
-      <GoalField />
-      <DayEndField />
-      <SwitchRow
-        label="Keep the screen awake"
-        detail="While a session runs"
-        value={isAwake}
-        onChange={keepScreenAwake}
-      />
+      <RowGroup>
+        <GoalField />
+        <DayEndField />
+        <SwitchRow
+          label="Keep the screen awake"
+          detail="While a session runs"
+          value={isAwake}
+          onChange={keepScreenAwake}
+        />
+      </RowGroup>
     </HeadedSection>
   );
 }

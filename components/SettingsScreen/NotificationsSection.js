@@ -7,6 +7,7 @@ import {
 import Button from "../../ui/Button";
 import Card from "../../ui/Card";
 import HeadedSection from "../../ui/HeadedSection";
+import RowGroup from "../../ui/RowGroup";
 import SwitchRow from "../../ui/SwitchRow";
 import Words from "../../ui/Words";
 
@@ -18,13 +19,11 @@ const KINDS = {
   goalReached: { label: "Goal reached", detail: "When night falls" },
   logReminder: {
     label: "Log reminder",
-    detail:
-      "Silently, before your day ends, if night has come and you have added no log",
+    detail: "A silent nudge if your night is ending with no log",
   },
   fireLit: {
     label: "Fire lit",
-    detail:
-      "When someone else lights your camp’s fire. It can’t reach a closed app.",
+    detail: "When a campmate lights it. It can’t reach a closed app.",
   },
 };
 
@@ -42,20 +41,22 @@ export default function NotificationsSection() {
           )}
         </Card>
       )}
-      {Object.entries(KINDS).map(([kind, words]) => (
+      <RowGroup>
+        {Object.entries(KINDS).map(([kind, words]) => (
+          <SwitchRow
+            key={kind}
+            {...words}
+            value={allowed[kind]}
+            onChange={(isAllowed) => allowNotification(kind, isAllowed)}
+          />
+        ))}
         <SwitchRow
-          key={kind}
-          {...words}
-          value={allowed[kind]}
-          onChange={(isAllowed) => allowNotification(kind, isAllowed)}
+          label="Chime"
+          detail="At zero, while the app is open"
+          value={playsChime}
+          onChange={allowChime}
         />
-      ))}
-      <SwitchRow
-        label="Chime"
-        detail="A soft sound when time is up, while the app is open"
-        value={playsChime}
-        onChange={allowChime}
-      />
+      </RowGroup>
     </HeadedSection>
   );
 }

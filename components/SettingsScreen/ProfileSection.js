@@ -28,7 +28,7 @@ const APPEARANCES = [
     value: "always",
     label: "Always",
     detail:
-      "Your camp sees you while the app is open or a session runs. Once you have worked and gone, your pitch and name stay until the camp’s day ends, with no minutes or times.",
+      "Your camp sees you while the app is open or a session runs. After work, only your name and pitch stay, until the camp’s day ends.",
   },
   {
     value: "focus",

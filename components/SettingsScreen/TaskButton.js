@@ -1,7 +1,7 @@
 import { Keyboard } from "react-native";
 
 import { useBackupStore } from "../../stores/backup/backupStore";
-import Button from "../../ui/Button";
+import ActionRow from "../../ui/ActionRow";
 
 /** Starts a `task` of the backup store, and waits while any is running. */
 export default function TaskButton({ task, onPress, ...props }) {
@@ -9,7 +9,7 @@ export default function TaskButton({ task, onPress, ...props }) {
     backup.progress === null ? null : backup.task,
   );
   return (
-    <Button
+    <ActionRow
       isBusy={running === task}
       isDisabled={running !== null}
       onPress={() => {

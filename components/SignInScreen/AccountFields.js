@@ -21,7 +21,6 @@ export default function AccountFields({ form }) {
             options={ANIMALS}
             nameOf={animalName}
             look={form.look}
-            isCompact
             onChange={({ animal }) => form.change("animal", animal)}
           />
           <TextField

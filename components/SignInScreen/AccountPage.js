@@ -1,8 +1,6 @@
-import { StyleSheet } from "react-native";
-
-import { SPACING } from "../../constants/spacing";
 import { useAccountForm } from "../../hooks/SignInScreen/useAccountForm";
 import Button from "../../ui/Button";
+import HeaderLink from "../../ui/HeaderLink";
 import Problem from "../../ui/Problem";
 import Stack from "../../ui/Stack";
 import Words from "../../ui/Words";
@@ -24,12 +22,10 @@ export default function AccountPage({
     <AppPage
       title={nameOfWay(form.isNew)}
       link={
-        <Button
+        <HeaderLink
           label={nameOfWay(!form.isNew)}
-          look="link"
           isDisabled={form.isBusy}
           onPress={form.switchWay}
-          style={styles.otherWay}
         />
       }
       notices={<OfflineNotice />}
@@ -65,7 +61,3 @@ export default function AccountPage({
     </AppPage>
   );
 }
-
-const styles = StyleSheet.create({
-  otherWay: { paddingHorizontal: SPACING.small },
-});

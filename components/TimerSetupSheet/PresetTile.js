@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.medium,
     paddingVertical: SPACING.small,
   },
-  inUse: { backgroundColor: COLORS.goal },
+  inUse: { backgroundColor: COLORS.focus },
 });

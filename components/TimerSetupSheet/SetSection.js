@@ -33,12 +33,15 @@ export default function SetSection() {
       <MinutesField
         label="Set"
         unit="sessions"
+        isOneLine
         value={setup.setSize}
         limits={SET_LIMITS}
         onChange={(setSize) => changeSetup({ setSize })}
       />
       <MinutesField
         label="Long rest"
+        unit="minutes"
+        isOneLine
         value={setup.longRestMinutes}
         limits={BREAK_LIMITS}
         onChange={(longRestMinutes) => changeSetup({ longRestMinutes })}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 
 import LinkRow from "../../ui/LinkRow";
+import RowGroup from "../../ui/RowGroup";
 
 const PAGES = {
   Terms: "Terms of use",
@@ -12,7 +12,7 @@ const PAGES = {
 export default function AboutLinks() {
   const navigation = useNavigation();
   return (
-    <View>
+    <RowGroup>
       {Object.entries(PAGES).map(([page, label]) => (
         <LinkRow
           key={page}
@@ -20,6 +20,6 @@ export default function AboutLinks() {
           onPress={() => navigation.navigate(page)}
         />
       ))}
-    </View>
+    </RowGroup>
   );
 }

@@ -2,22 +2,21 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import * as v from "valibot";
 
-import { COLORS } from "../../../constants/colors";
 import { SPACING } from "../../../constants/spacing";
 import {
   readTypedNumber,
   wholeNumberSchema,
 } from "../../../rules/input/fields";
 import { useClockStore } from "../../../stores/timer/clockStore";
-import GlyphButton from "../../../ui/GlyphButton";
 import Input from "../../../ui/Input";
 import Problem from "../../../ui/Problem";
 import Slider from "../../../ui/Slider";
+import Stepper from "../../../ui/Stepper";
 import Words from "../../../ui/Words";
 
 /**
  * Minutes, or another `unit`, to type, slide or step. `onChange` hears only values within `limits`;
- * what was typed counts as it is typed, unless that `waitsForBlur`.
+ * what was typed counts as it is typed, unless that `waitsForBlur`. One that `isOneLine` has no slider.
  */
 export default function MinutesField({
   label,
@@ -25,6 +24,7 @@ export default function MinutesField({
   limits,
   step = 1,
   unit,
+  isOneLine,
   waitsForBlur,
   onChange,
   onProblemChange,
@@ -70,51 +70,70 @@ export default function MinutesField({
   const isInForeground = useClockStore((clock) => clock.isInForeground);
   useEffect(() => () => void leave(), [isInForeground]);
 
+  const box = (
+    <Input
+      label={`${label} ${unit ?? "minutes"}`}
+      value={text}
+      isInvalid={Boolean(problem)}
+      inputMode="numeric"
+      selectTextOnFocus
+      onChangeText={type}
+      onBlur={stopTyping}
+      style={styles.number}
+    />
+  );
+  const unitWords = (
+    <Words kind="small" aria-hidden>
+      {unit ?? "min"}
+    </Words>
+  );
+  const steps = {
+    less: {
+      label: `Shorten ${label.toLowerCase()}`,
+      onPress: () => choose(shownValue - step),
+    },
+    more: {
+      label: `Lengthen ${label.toLowerCase()}`,
+      onPress: () => choose(shownValue + step),
+    },
+  };
+
   return (
     <View style={styles.field}>
-      <View style={styles.line}>
-        <Words aria-hidden style={styles.grow}>
-          {label}
-        </Words>
-        <Input
-          label={`${label} ${unit ?? "minutes"}`}
-          value={text}
-          isInvalid={Boolean(problem)}
-          inputMode="numeric"
-          selectTextOnFocus
-          onChangeText={type}
-          onBlur={stopTyping}
-          style={styles.number}
-        />
-        <Words kind="small" aria-hidden>
-          {unit ?? "min"}
-        </Words>
-      </View>
-      <View style={styles.line}>
-        <GlyphButton
-          label={`Shorten ${label.toLowerCase()}`}
-          icon="remove"
-          secondTap="counts"
-          style={styles.stepper}
-          onPress={() => choose(shownValue - step)}
-        />
-        {/* The box and the two buttons serve screen readers and keyboards. */}
-        <View aria-hidden style={styles.grow}>
-          <Slider
-            value={draft?.isSliding ? shownValue : value}
-            limits={limits}
-            onPreview={preview}
-            onChoose={choose}
-          />
-        </View>
-        <GlyphButton
-          label={`Lengthen ${label.toLowerCase()}`}
-          icon="add"
-          secondTap="counts"
-          style={styles.stepper}
-          onPress={() => choose(shownValue + step)}
-        />
-      </View>
+      {isOneLine ? (
+        <Stepper
+          {...steps}
+          caption={
+            <>
+              <Words aria-hidden>{label}</Words>
+              {unitWords}
+            </>
+          }
+        >
+          {box}
+        </Stepper>
+      ) : (
+        <>
+          <View style={styles.line}>
+            <Words aria-hidden style={styles.grow}>
+              {label}
+            </Words>
+            {box}
+            {unitWords}
+          </View>
+          <Stepper {...steps}>
+            {/* The box and the two buttons serve screen readers and keyboards. */}
+            <View aria-hidden>
+              <Slider
+                value={draft?.isSliding ? shownValue : value}
+                limits={limits}
+                onPreview={preview}
+                onChoose={choose}
+              />
+            </View>
+          </Stepper>
+        </>
+      )}
       <Problem>{problem}</Problem>
     </View>
   );
@@ -125,10 +144,11 @@ const styles = StyleSheet.create({
   line: { alignItems: "center", flexDirection: "row", gap: SPACING.small },
   grow: { flex: 1 },
   number: {
+    alignSelf: "center",
     fontWeight: "600",
+    paddingHorizontal: 0,
     paddingVertical: SPACING.small,
     textAlign: "center",
     width: 84,
   },
-  stepper: { backgroundColor: COLORS.veil },
 });

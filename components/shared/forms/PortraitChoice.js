@@ -8,8 +8,8 @@ import Words from "../../../ui/Words";
 import AnimalPortrait from "../pictures/AnimalPortrait";
 
 /**
- * A grid of your portrait with each of the `options` for one `field` of your
- * `look`, which is `{ animal, scarf }`. It is four across, or six if it `isCompact`.
+ * Two rows of your portrait with each of the `options` for one `field` of your
+ * `look`, which is `{ animal, scarf }`.
  */
 export default function PortraitChoice({
   label,
@@ -17,20 +17,16 @@ export default function PortraitChoice({
   options,
   nameOf,
   look,
-  isCompact,
   onChange,
 }) {
+  const flexBasis = `${Math.floor(200 / options.length)}%`;
   return (
     <View style={styles.picker}>
       <Words
         kind="small"
         aria-hidden
       >{`${label}: ${nameOf(look[field])}`}</Words>
-      <View
-        role="group"
-        aria-label={label}
-        style={[styles.grid, isCompact && styles.compactGrid]}
-      >
+      <View role="group" aria-label={label} style={styles.grid}>
         {options.map((option) => (
           <Touchable
             key={option}
@@ -39,9 +35,8 @@ export default function PortraitChoice({
             onPress={() => onChange({ [field]: option })}
             style={[
               styles.option,
-              isCompact && styles.compactOption,
-              option === look[field] &&
-                (isCompact ? styles.filled : styles.chosen),
+              { flexBasis },
+              option === look[field] && styles.chosen,
             ]}
           >
             <AnimalPortrait {...look} {...{ [field]: option }} size={48} />
@@ -54,28 +49,17 @@ export default function PortraitChoice({
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.tight },
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.small },
-  option: {
-    alignItems: "center",
-    backgroundColor: COLORS.veil,
-    borderColor: COLORS.clear,
-    borderRadius: CORNERS.control,
-    borderWidth: 2,
-    flexBasis: "21%",
-    flexGrow: 1,
-    padding: SPACING.tight,
-  },
-  compactGrid: {
+  grid: {
     backgroundColor: COLORS.card,
     borderRadius: CORNERS.control,
-    gap: 0,
+    flexDirection: "row",
+    flexWrap: "wrap",
   },
-  compactOption: {
-    backgroundColor: COLORS.clear,
-    flexBasis: "16%",
-    padding: 0,
+  option: {
+    alignItems: "center",
+    borderRadius: CORNERS.control,
+    flexGrow: 1,
+    paddingVertical: SPACING.hair,
   },
-  // On a small phone the portrait would cover an edge alone.
-  filled: { backgroundColor: COLORS.focus },
-  chosen: { backgroundColor: COLORS.line, borderColor: COLORS.focus },
+  chosen: { backgroundColor: COLORS.focus },
 });
