@@ -1,4 +1,4 @@
-// Owner rights are bought through `Billing`. docs/camps.md says how a store's takes the local one's place.
+// Owner rights are bought through `Billing`. docs/phones.md says how a store's takes the local one's place.
 import { newId } from "../device/ids";
 import { PRODUCT_DAYS, PRODUCT_IDS } from "../rules/account/ownerRight";
 

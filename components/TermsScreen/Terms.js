@@ -14,7 +14,7 @@ const SECTIONS = {
     "You can block any member, and report a member, a comment or a camp. A camp’s owner can ban members from it. The operator can hide what breaks these terms, and suspend its author’s account.",
   ],
   "Owner rights": [
-    "An owner right lasts 30 or 365 days, and doesn’t renew by itself. When it ends or is refunded, your camps run on, and their settings are read-only.",
+    "Creating a camp needs an owner right, which lasts 30 or 365 days and doesn’t renew by itself. When it ends or is refunded, your camps run on, and their settings are read-only.",
   ],
   "No guarantee": [
     "The app and its server are offered as they are, and camps may at times be out of reach. Back up the records that matter to you. Nothing here limits your rights under the law.",
