@@ -217,6 +217,7 @@ export const SOCKET_MESSAGES = {
     isListStale: v.optional(flag),
   }),
   "spark:new": v.object({ spark: Spark }),
+  "spark:own": v.object({ footprintId: text, isSparked: flag }),
   "sparks:changed": v.object({}),
   "sessions:changed": v.object({ cursor: text }),
   "account:changed": v.object({

@@ -62,11 +62,15 @@ async function storeSpark(trx, call, footprint) {
   return { kind: "spark", userId: authorId, spark };
 }
 
-async function changeSpark(call, store) {
+async function changeSpark(call, { isSparked }) {
+  const store = isSparked ? storeSpark : takeSparkBack;
   const change = await writeInTurn(call, async (trx) =>
     store(trx, call, await getSparkable(trx, call)),
   );
-  if (change) await call.live.announce(change);
+  const { live, user, params } = call;
+  const own = { userId: user.id, footprintId: params.id, isSparked };
+  await live.announce({ kind: "ownSpark", ...own });
+  if (change) await live.announce(change);
   return {};
 }
 
@@ -96,8 +100,9 @@ async function markTold(call) {
 }
 
 export const sparkRoutes = {
-  "PUT /firewood/:id/spark": (call) => changeSpark(call, storeSpark),
-  "DELETE /firewood/:id/spark": (call) => changeSpark(call, takeSparkBack),
+  "PUT /firewood/:id/spark": (call) => changeSpark(call, { isSparked: true }),
+  "DELETE /firewood/:id/spark": (call) =>
+    changeSpark(call, { isSparked: false }),
   "GET /me/sparks": readUntold,
   "POST /me/sparks/told": markTold,
 };

@@ -33,6 +33,10 @@ const CHANGE_HANDLERS = {
   spark: (live, { userId, spark }) =>
     sendToAccount(live, userId, "spark:new", { spark }),
 
+  /** A member sent a spark, or took one back. */
+  ownSpark: (live, { userId, footprintId, isSparked }) =>
+    sendToAccount(live, userId, "spark:own", { footprintId, isSparked }),
+
   /** One of a member's untold sparks was told, taken back or sent again. */
   untoldSparks: (live, { userId }) =>
     sendToAccount(live, userId, "sparks:changed", {}),

@@ -5,7 +5,7 @@ import { accountChange } from "../../rules/account/account.js";
 import { PROFILE_FIELD_NAMES } from "../../rules/account/profile.js";
 import { cursorAt } from "../../rules/sessions/sessionSync.js";
 import { memberCard } from "./activityRoutes.js";
-import { sparksSentTo, untoldSparks } from "./sparkRoutes.js";
+import { sparksSentTo, untoldSparks, withOwnSpark } from "./sparkRoutes.js";
 import {
   findCamp,
   fireOf,
@@ -34,6 +34,9 @@ export function lookAround({ tables, account, now }) {
     footprints: camp ? visibleFootprints({ tables, account }, camp) : [],
     sparkIds: sparksSentTo({ tables, account }).map(({ id }) => id),
     untoldSparks: untoldSparks({ tables, account }),
+    sparkedIds: tables.footprints
+      .filter((footprint) => withOwnSpark(footprint, account).isSparked)
+      .map(({ id }) => id),
     lastId: tables.lastId,
     sessionVersion: account.sessionVersion,
     // By the reason that a change in each is announced with.
@@ -114,6 +117,15 @@ function sparkMessages(last, view) {
   ];
 }
 
+function ownSparkChanges(last, view) {
+  if (!last) return [];
+  const onlyIn = (one, other, isSparked) =>
+    one.sparkedIds
+      .filter((id) => !other.sparkedIds.includes(id))
+      .map((footprintId) => ({ footprintId, isSparked }));
+  return [...onlyIn(view, last, true), ...onlyIn(last, view, false)];
+}
+
 /** Each [event, message] that takes a socket from its `last` view, if any, to the present `view`. */
 export function messagesBetween(viewer, last, view) {
   const as = (event, messages) => messages.map((message) => [event, message]);
@@ -125,6 +137,7 @@ export function messagesBetween(viewer, last, view) {
     ...as("account:changed", changes),
     ...as("sessions:changed", sessionChanges(viewer, last, view)),
     ...sparkMessages(last, view),
+    ...as("spark:own", ownSparkChanges(last, view)),
     ...(startsAfresh
       ? as("presence:list", [{ ...view, isFull: true }])
       : [

@@ -47,7 +47,7 @@ function confirm(entries) {
   }));
 }
 
-/** Call before fetching footprints. Gives a function that takes their `isSparked`, unless a tap has landed since. */
+/** Call before a request about footprints. Gives a function that takes their `isSparked`, unless a tap has landed since. */
 export function expectFootprints() {
   const before = useSparkStore.getState().confirmed;
   return function takeSparked(footprints) {
@@ -60,11 +60,17 @@ export function expectFootprints() {
   };
 }
 
+/** Takes a `spark:own` message, which may tell of a tap on another device. */
+export function takeOwnSpark({ footprintId, isSparked }) {
+  confirm([[footprintId, { isSparked }]]);
+}
+
 async function send(id, isSparked) {
   const method = isSparked ? "PUT" : "DELETE";
+  const takeSparked = expectFootprints();
   try {
     await callApi(`${method} /firewood/:id/spark`, { params: { id } });
-    confirm([[id, { isSparked }]]);
+    takeSparked([{ id, isSparked }]);
   } catch (error) {
     if (!FINAL_REFUSALS.includes(error.code)) throw error;
     const problem = { footprintId: id, message: error.message };

@@ -7,6 +7,7 @@ import { useConnectionStore } from "../api/connectionStore";
 import { enterFire, takeFireLevel } from "../firewood/fireStore";
 import { noteOwnLog } from "../firewood/firewoodStore";
 import { refreshSparks, takeSpark } from "../firewood/receivedSparks";
+import { takeOwnSpark } from "../firewood/sparkStore";
 import { takePresenceList } from "../presence/presenceStore";
 import { syncUpTo } from "../sessions/syncStore";
 import { ownMarks } from "./ownMarks";
@@ -40,6 +41,7 @@ export const LIVE_EVENTS = {
       noteOwnLog(message.footprint);
   },
   "spark:new": takeSpark,
+  "spark:own": takeOwnSpark,
   "sparks:changed": rereadSparks,
   "sessions:changed"({ cursor }) {
     syncUpTo(cursor).catch(retryLater);

@@ -95,6 +95,20 @@ export const CASES = {
     );
   },
 
+  async "tells a sender's devices of each tap, and nobody else's"({ campOf }) {
+    const { owner, author, log } = await campWithLog(campOf, 2);
+    const listeners = [await listening(owner), await listening(author)];
+    for (const route of [SEND, TAKE_BACK]) await owner.ask(route, log);
+    await listeners[0].hears(({ event }) => event === "spark:own");
+    await afterAllIsHeard(listeners, owner);
+    const tapsHeardBy = (listener) =>
+      listener.all("spark:own").map((tap) => [tap.footprintId, tap.isSparked]);
+    assert.deepEqual(listeners.map(tapsHeardBy), [
+      [true, false].map((isSparked) => [log.id, isSparked]),
+      [],
+    ]);
+  },
+
   async "takes sparks from campmates only"({ campOf, register }) {
     const {
       id,
