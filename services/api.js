@@ -4,6 +4,8 @@ import { ROUTES } from "../rules/api/routes";
 import { backend } from "./backend";
 
 export const OFFLINE_MESSAGE = "Offline – camp features paused";
+const OLDER_SERVER =
+  "This server is too old for that. Ask whoever runs it to update it.";
 
 const RefusalSchema = v.looseObject({ error: v.string(), message: v.string() });
 
@@ -33,6 +35,8 @@ export async function request(route, options = {}) {
     body,
   );
   if (!success) throw new ApiError();
-  if (status !== 200) throw new ApiError(output);
-  return output;
+  if (status === 200) return output;
+  // The app asks only for routes that a server of its own version has.
+  const message = output.error === "not_found" ? OLDER_SERVER : output.message;
+  throw new ApiError({ ...output, message });
 }

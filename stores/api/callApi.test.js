@@ -1,3 +1,4 @@
+import { Refusal } from "../../rules/api/refusals";
 import { signedUpPhone } from "../../test/support/onlinePhone";
 import { settle } from "../../test/support/phone";
 import { tokyo } from "../../test/support/sessions";
@@ -29,4 +30,11 @@ test("a refusal meant for the last account doesn't sign out the next", async () 
   release();
   expect(await outcome).toMatchObject({ code: "signed_out" });
   expect(app.useAccountStore.getState().email).toBe("moss@example.com");
+});
+
+test("a route that the server lacks is put down to its age", async () => {
+  const { phone, app } = await fernsPhone();
+  const { status, body } = new Refusal("not_found");
+  phone.server.send = async () => ({ status, body });
+  await expect(app.checkRight()).rejects.toThrow(/server is too old/);
 });
