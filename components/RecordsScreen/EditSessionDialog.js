@@ -10,6 +10,7 @@ import { useHistoryStore } from "../../stores/sessions/historyStore";
 import {
   changeTimes,
   deleteSession,
+  restoreSession,
   selectLatestVersion,
 } from "../../stores/sessions/recordsStore";
 import {
@@ -52,6 +53,19 @@ export default function EditSessionDialog({ session: opened, onClose }) {
     deleteSession(session);
     onClose();
   }
+
+  // An edit would be lost with it. What was typed waits here meanwhile.
+  if (session.deletedAt)
+    return (
+      <ConfirmDialog
+        icon="trash-outline"
+        title="Deleted on another device"
+        message="To change this session, bring it back first."
+        label="Bring back"
+        onConfirm={() => restoreSession(session)}
+        onClose={onClose}
+      />
+    );
 
   return (
     <ConfirmDialog

@@ -112,6 +112,11 @@ export function deleteSession(session) {
   return discardSession(session);
 }
 
+/** Brings back a session that another device has deleted. */
+export function restoreSession(session) {
+  return saveSessions([asRestored(latestVersion(session), readClock().now)]);
+}
+
 export function undoChange() {
   const { changes } = useRecordsStore.getState();
   const change = changes.at(-1);

@@ -74,3 +74,20 @@ test("firewood asks about a countdown that only a silent device could vouch for"
   await tablet.tap("Count all");
   await tablet.shows("log-bubble", /A good day/);
 });
+
+test("an edit of a session that the other device deletes meanwhile isn't lost", async () => {
+  const { laptop, tablet, pass } = await twoDevices();
+  await laptop.tap("Start");
+  await pass(30);
+  for (const device of [laptop, tablet]) {
+    await offers(device, "Start again");
+    await device.tap("Records");
+    await device.page.getByTestId("session-row").click();
+  }
+  await laptop.field("Subject").fill("Latin");
+  await tablet.tap("Delete session");
+  await laptop.sees("Deleted on another device");
+  await laptop.button("Bring back").dblclick();
+  await laptop.tap("Save");
+  await tablet.shows("session-row", /Latin.*25 min/);
+});
