@@ -2,6 +2,7 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,6 +23,21 @@ export function usePagePadding() {
   };
 }
 
+/** The props of what scrolls in a page. It reaches past the column, so a wheel or a finger works beside it too. */
+export function usePageScrolling(contentStyle) {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const aside = Math.max(0, (width - left - right - READING_WIDTH) / 2);
+  return {
+    style: { marginHorizontal: -aside },
+    contentContainerStyle: {
+      ...usePagePadding(),
+      ...contentStyle,
+      paddingHorizontal: aside + SPACING.large,
+    },
+  };
+}
+
 /** A page under its header. It scrolls, unless it `hasOwnList`. `notices` stay under the header, and a `link` ends it. */
 export default function Page({
   title,
@@ -33,7 +49,7 @@ export default function Page({
   children,
 }) {
   const { top, left, right } = useSafeAreaInsets();
-  const padding = usePagePadding();
+  const scrolling = usePageScrolling(styles.content);
   return (
     <KeyboardAvoidingView
       role="main"
@@ -63,7 +79,7 @@ export default function Page({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
-            contentContainerStyle={[padding, styles.content]}
+            {...scrolling}
           >
             {children}
           </ScrollView>

@@ -2,6 +2,7 @@ import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { ListCell } from "./ListCell";
 import ListGap from "./ListGap";
 import { usePagePadding } from "./Page";
 import { READING_COLUMN } from "./readingColumn";
@@ -15,6 +16,7 @@ export default function SheetList(props) {
       <FlashList
         renderScrollComponent={useBottomSheetScrollableCreator()}
         contentContainerStyle={usePagePadding()}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={ListGap}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

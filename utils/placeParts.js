@@ -1,5 +1,10 @@
 import { CLEARING } from "../constants/meadow";
-import { CHIP_HEIGHT, SPACING, TOUCH_TARGET } from "../constants/spacing";
+import {
+  CHIP_HEIGHT,
+  READING_WIDTH,
+  SPACING,
+  TOUCH_TARGET,
+} from "../constants/spacing";
 import { rowWidth } from "./stage";
 
 // A chip's target is taller than the chip.
@@ -67,6 +72,8 @@ export function placeParts({ size, insets, stage, layout, noticesHeight = 0 }) {
       ? dial.left - SPACING.small
       : size.width - header.right - 3 * TOUCH_TARGET - SPACING.small;
   const foot = { left, right, bottom: insets.bottom + SPACING.tight };
+  const aside = (size.width - READING_WIDTH) / 2;
+  const column = { left: Math.max(left, aside), right: Math.max(right, aside) };
 
   function hintPlace() {
     if (isTall) {
@@ -88,7 +95,7 @@ export function placeParts({ size, insets, stage, layout, noticesHeight = 0 }) {
     dial,
     controls,
     sound: { right, top: isTall ? noticesEnd : top },
-    notices: isTall ? { left, right, top: top + height } : foot,
+    notices: isTall ? { ...column, top: top + height } : foot,
     hint: hintPlace(),
     subject:
       shape === "small"

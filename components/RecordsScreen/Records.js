@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -8,10 +7,10 @@ import { useRecords } from "../../hooks/RecordsScreen/useRecords";
 import { useSubjectTotals } from "../../hooks/RecordsScreen/useSubjectTotals";
 import { overlappingIds } from "../../rules/sessions/overlaps";
 import Button from "../../ui/Button";
-import ListGap from "../../ui/ListGap";
 import { usePagePadding } from "../../ui/Page";
 import Words from "../../ui/Words";
 import { nameOfDay } from "../../utils/dayNames";
+import PageList from "../shared/PageList";
 import AddSessionDialog from "./AddSessionDialog";
 import { LongCharts, PeriodCharts } from "./Charts";
 import EditSessionDialog from "./EditSessionDialog";
@@ -75,7 +74,7 @@ export default function Records() {
   const longCharts = isLoaded && !only && <LongCharts {...charts} />;
   return (
     <>
-      <FlashList
+      <PageList
         ref={list}
         data={listed}
         keyExtractor={({ session }) => session.id}
@@ -117,9 +116,6 @@ export default function Records() {
             {isDay && longCharts}
           </View>
         }
-        ItemSeparatorComponent={ListGap}
-        contentContainerStyle={padding}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {hasBar && (
         <View
