@@ -1,12 +1,12 @@
-import { describeRight } from "../../rules/account/ownerRight.js";
 import { accountAfterChange } from "../../rules/account/profileChange.js";
 import { requireKindWords } from "../../rules/input/wordFilter.js";
 import { leavesTraces } from "../../rules/presence/traces.js";
-import { describeCamp, findCampOf, findOwnedCamps } from "../camps/camps.js";
+import { findCampOf, findOwnedCamps } from "../camps/camps.js";
 import { clearSeenDate } from "../camps/memberships.js";
 import { findOwnFootprint } from "../firewood/footprints.js";
 import { findRight } from "../rights/rights.js";
 import { deleteAccount } from "./deleteAccount.js";
+import { describeAccount } from "./describeAccount.js";
 import {
   accountExists,
   editTimesOf,
@@ -14,27 +14,6 @@ import {
   pastGoalsOf,
   updateUser,
 } from "./users.js";
-
-/** The reply to `GET /me`, from an account's rows. */
-export function describeAccount(
-  user,
-  { camp, right, ownedCamps, lastFootprint },
-  now,
-) {
-  const { id, email, timeZone, lastLogDate } = user;
-  return {
-    profile: user,
-    pastGoals: pastGoalsOf(user),
-    editedAt: editTimesOf(user),
-    email,
-    timeZone,
-    camp: describeCamp(camp, id, now),
-    ownerRight: describeRight(right, now),
-    ownedCamps: ownedCamps.map((owned) => describeCamp(owned, id, now)),
-    lastLogDate,
-    lastFootprint,
-  };
-}
 
 async function readAccount({ db, user, now }) {
   const { id, lastLogDate } = user;

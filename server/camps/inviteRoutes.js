@@ -6,7 +6,7 @@ import { findNetworkAddress } from "../addresses.js";
 import { isFromThisMachine } from "../rights/freeRights.js";
 import { findCampByCode } from "./camps.js";
 import { weighGuess } from "./codeGuesses.js";
-import { findStanding } from "./memberRoutes.js";
+import { findStanding } from "./standing.js";
 
 async function readInviteCode(call) {
   const standing = await findStanding(call);

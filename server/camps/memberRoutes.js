@@ -9,15 +9,7 @@ import { enterCamp } from "./enterCamp.js";
 import { clearStatus, findStatus } from "./memberships.js";
 import { recountCamp } from "./recount.js";
 import { searchCamps } from "./searchCamps.js";
-
-/** The camp that a request names, with the caller's `status` in it. */
-export async function findStanding({ db, user, params }) {
-  return {
-    camp: await findCamp(db, params.id),
-    status: await findStatus(db, params.id, user.id),
-    userId: user.id,
-  };
-}
+import { findStanding } from "./standing.js";
 
 function withWorkingCount(live, described) {
   return Object.assign(described, {

@@ -11,7 +11,7 @@ import { selectMemberships } from "./memberships.js";
 
 const MOST_RECOUNTS_AT_ONCE = 500;
 
-export function countMembersWithLog(trx, campId, date) {
+function countMembersWithLog(trx, campId, date) {
   const logged = trx
     .selectFrom("firewood")
     .innerJoin("users", "users.id", "firewood.userId")

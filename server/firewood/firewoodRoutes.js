@@ -15,9 +15,9 @@ import {
   lockCamp,
   updateCamp,
 } from "../camps/camps.js";
-import { findStanding } from "../camps/memberRoutes.js";
 import { findStatus } from "../camps/memberships.js";
 import { recountCamp } from "../camps/recount.js";
+import { findStanding } from "../camps/standing.js";
 import { countRows } from "../database/queries.js";
 import { newId } from "../newId.js";
 import { findSessionsTouching } from "../sessions/sessions.js";

@@ -7,7 +7,7 @@ import { footprintsIn, MARK_OF } from "../../rules/api/marks.js";
 import { cursorAt } from "../../rules/sessions/sessionSync.js";
 import { addDays, dateAt } from "../../rules/time/calendar.js";
 import { DAY, SECOND, toIsoTime } from "../../rules/time/units.js";
-import { describeAccount } from "../accounts/profileRoutes.js";
+import { describeAccount } from "../accounts/describeAccount.js";
 import { findOwnedCamps } from "../camps/camps.js";
 import {
   findNeighbouringDate,
@@ -15,7 +15,7 @@ import {
 } from "../firewood/footprints.js";
 import { listUntoldSparks } from "../firewood/sparks.js";
 import { findRight } from "../rights/rights.js";
-import { listBlocked } from "../safety/blockRoutes.js";
+import { listBlocked } from "../safety/blocks.js";
 
 // A camp's counts tell of every change to its footprints, except an author's new scarf.
 const KEEP_NIGHTS_FOR = 5 * SECOND;

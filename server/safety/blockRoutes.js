@@ -1,30 +1,9 @@
 import { requireMayBlock } from "../../rules/safety/blocks.js";
 import { requireSomeoneElse } from "../../rules/safety/targets.js";
 import { toIsoTime } from "../../rules/time/units.js";
-import { getMember, lockUser, publicName } from "../accounts/users.js";
-import { compileOnce } from "../database/compileOnce.js";
+import { getMember, lockUser } from "../accounts/users.js";
 import { countRows } from "../database/queries.js";
-import { isBlocking, selectBlocks } from "./blocks.js";
-
-const readBlocked = compileOnce((db, userId) =>
-  selectBlocks(db, userId)
-    .innerJoin("users", "users.id", "blockedId")
-    .selectAll("blocks")
-    .select([
-      "users.id as userId",
-      "displayName",
-      "animal",
-      "scarf",
-      "isNameHidden",
-    ])
-    .orderBy("blocks.createdAt", "desc"),
-);
-
-/** Those whom a member has blocked, newest first. */
-export async function listBlocked(db, userId) {
-  const rows = await readBlocked(db, userId);
-  return rows.map((row) => ({ ...row, displayName: publicName(row) }));
-}
+import { isBlocking, listBlocked, selectBlocks } from "./blocks.js";
 
 async function listBlocks({ db, user }) {
   return { blocks: await listBlocked(db, user.id) };
