@@ -9,7 +9,7 @@ export function shoreAt(x) {
   return Math.round(-47 + noise(x, 0, { wide: 24, seed: 3 }) * 5);
 }
 
-export function isGrass(cell) {
+function isGrass(cell) {
   return cell && cell.foot === undefined && GRASS.includes(cell.ink);
 }
 

@@ -17,7 +17,7 @@ export const EmailSchema = v.pipe(
   ),
 );
 
-export const PasswordSchema = v.pipe(
+const PasswordSchema = v.pipe(
   v.string("Password must be text"),
   v.normalize("NFC"),
   v.nonEmpty("Enter your password"),
@@ -27,7 +27,7 @@ export const PasswordSchema = v.pipe(
   ),
 );
 
-export const NewPasswordSchema = v.pipe(
+const NewPasswordSchema = v.pipe(
   PasswordSchema,
   v.minLength(
     PASSWORD_LIMITS.min,

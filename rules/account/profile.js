@@ -30,7 +30,7 @@ export const SCARVES = [
   "pink",
   "white",
 ];
-export const APPEAR_MODES = ["always", "focus", "never"];
+const APPEAR_MODES = ["always", "focus", "never"];
 export const NAME_LIMITS = { min: 1, max: 20 };
 export const BIO_LIMITS = { max: 60 };
 export const GOAL_LIMITS = { min: 10, max: 960 };

@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { cleanText, textSchema } from "../input/text.js";
 
 export const CAMPS_PER_PAGE = 20;
-export const QUERY_LIMITS = { max: 100 };
+const QUERY_LIMITS = { max: 100 };
 
 const ACCENTS = /[\u0300-\u036f]|\ufe0e|\ufe0f/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;

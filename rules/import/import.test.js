@@ -16,7 +16,7 @@ import {
   holds,
 } from "../../test/support/properties.js";
 import { sessionOf } from "../../test/support/sessions.js";
-import { findOverlaps } from "../sessions/overlaps.js";
+import { overlappingIds } from "../sessions/overlaps.js";
 import {
   asDeleted,
   endOf,
@@ -367,7 +367,8 @@ test("nothing overlaps afterwards, every row is accounted for, and a second impo
           .map(({ from, to }) => sessionOf({ start: from, end: to }));
         const text = togglCsv(rows.map(span), { timeZone });
         const { sessions, leftOut } = await importing(text, { held, timeZone });
-        expect(findOverlaps(sessions, held, now).size).toBe(0);
+        const overlapping = overlappingIds([...sessions, ...held], now);
+        expect(sessions.filter(({ id }) => overlapping.has(id))).toEqual([]);
         expect(
           Object.values(leftOut).reduce(
             (sum, { count }) => sum + count,

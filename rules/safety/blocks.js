@@ -1,6 +1,6 @@
 import { Refusal } from "../api/refusals.js";
 
-export const MOST_BLOCKS = 1000;
+const MOST_BLOCKS = 1000;
 
 /** Refuses once the blocked list is full. */
 export function requireMayBlock(blockCount) {

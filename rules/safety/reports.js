@@ -6,7 +6,7 @@ import { textSchema } from "../input/text.js";
 
 export const REPORT_REASONS = ["spam", "abuse", "other"];
 export const NOTE_LIMITS = { max: 200, isMultiline: true };
-export const MOST_REPORTS_A_DAY = 20;
+const MOST_REPORTS_A_DAY = 20;
 
 const TEXT_FIELDS = {
   profile: ["displayName", "bio", "earlierNames"],

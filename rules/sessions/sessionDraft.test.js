@@ -6,7 +6,7 @@ import { addDays } from "../time/calendar.js";
 import { dayAt } from "../time/memberDay.js";
 import { readTypedTime } from "../time/typedTime.js";
 import { DAY, HOUR, MINUTE } from "../time/units.js";
-import { findOverlaps } from "./overlaps.js";
+import { overlappingIds } from "./overlaps.js";
 import { endOf, findEventProblem, focusTime, startOf } from "./session.js";
 import { blankSession, readDraft, shownBreakPlaces } from "./sessionDraft.js";
 import { timesOf, withTimes } from "./sessionTimes.js";
@@ -178,7 +178,9 @@ test("an untouched draft changes nothing, and any that is allowed makes a sound 
       expect(findEventProblem(edited.events)).toBeNull();
       expect(focusTime(edited)).toBe(times.focus);
       expect(endOf(edited)).toBeLessThanOrEqual(moment.now);
-      expect(findOverlaps([edited], limits.others, moment.now).size).toBe(0);
+      expect(
+        overlappingIds([edited, ...limits.others], moment.now),
+      ).not.toContain(edited.id);
       expect(timesOf(withTimes(edited, was, moment))).toEqual(was);
     }),
     600,

@@ -27,7 +27,7 @@ function roomUntil(session, { nextStart, now }) {
 }
 
 /** "beforeStart", "inFuture", "intoNext" or "tooLong"; null for an end that may be set. */
-export function findEndProblem(session, endAt, { nextStart, now }) {
+function findEndProblem(session, endAt, { nextStart, now }) {
   if (endAt <= startOf(session)) return "beforeStart";
   if (endAt > sessionTime(session, now)) return "inFuture";
   if (endAt > roomUntil(session, { nextStart, now })) return "intoNext";

@@ -13,7 +13,7 @@ import { ExchangedSessionSchema } from "./sessionExchange.js";
 /** The most that one request may upload. */
 export const SYNC_LIMITS = { sessions: 1000, bytes: 4 * 1024 * 1024 };
 /** The most sessions that one reply downloads, beside what was uploaded. */
-export const SYNC_PAGE = 500;
+const SYNC_PAGE = 500;
 /** How many sessions a phone asks one request to carry each way. `first` suits a slow link. */
 export const BATCH_SIZES = { least: 5, first: 50, most: SYNC_PAGE };
 const EVENTS_PER_SESSION = 10;

@@ -26,8 +26,8 @@ export const SUPPLIED_PRESETS = [
   ...lengths,
 }));
 
-export const FocusMinutesSchema = wholeNumberSchema("Focus", FOCUS_LIMITS);
-export const BreakMinutesSchema = wholeNumberSchema("Break", BREAK_LIMITS);
+const FocusMinutesSchema = wholeNumberSchema("Focus", FOCUS_LIMITS);
+const BreakMinutesSchema = wholeNumberSchema("Break", BREAK_LIMITS);
 export const PresetLabelSchema = textSchema("Preset name", { min: 1, max: 40 });
 
 const fold = (label) => label.normalize("NFKC").toLowerCase();

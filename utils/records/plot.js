@@ -7,7 +7,7 @@ const WIDEST_BAR = 28;
 const LETTER_WIDTH = 6.4;
 
 /** Round numbers of minutes from zero to at least `most`. */
-export function ticksUpTo(most) {
+function ticksUpTo(most) {
   const step =
     TICK_STEPS.find((minutes) => minutes * MOST_STEPS >= most) ?? most;
   const count = Math.max(1, Math.ceil(most / step));

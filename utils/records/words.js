@@ -20,7 +20,7 @@ export function titleByTime(session) {
 }
 
 /** 6 Jan – 12 Jan, with the years where they aren't this one. */
-export function formatSpan({ firstDate, lastDate }, today) {
+function formatSpan({ firstDate, lastDate }, today) {
   const isOneYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
   const first = withYear("date", firstDate, isOneYear ? firstDate : today);
   return `${first} – ${withYear("date", lastDate, isOneYear ? today : firstDate)}`;

@@ -5,7 +5,7 @@ export const MOST_MOUNTED = 32;
 
 /** An animal, from the point between its feet. */
 export const ANIMAL_BOX = { x: -12, y: -23, width: 24, height: 24 };
-export const TAG_WIDTH = 28;
+const TAG_WIDTH = 28;
 export const TAG_HEIGHT = 7;
 const WIDEST_TAG = 38;
 

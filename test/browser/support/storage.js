@@ -36,7 +36,7 @@ export function exchangeTexts(page, texts = {}) {
 }
 
 /** The stored texts that hold `sessions`, and any other `documents` by name. */
-export function textsFor({ sessions = [], documents = {} }) {
+function textsFor({ sessions = [], documents = {} }) {
   const all = { ...documents };
   const unsynced = new Set();
   for (const session of sessions) {
