@@ -26,7 +26,7 @@ function withoutNewFields(reply, released) {
   );
 }
 
-const NAMES = ["v1", "v1.1"].flatMap((release) =>
+const NAMES = ["v1", "v1.1", "v1.2"].flatMap((release) =>
   ["sqlite", "postgres"].map((engine) => `database-${release}.${engine}`),
 );
 
@@ -70,7 +70,7 @@ for (const name of NAMES) {
         assert.deepEqual(
           (
             await server.sql(
-              "select last_lit_date from camps where lit_nights > 0",
+              `select last_lit_date from camps where id = '${released.campId}'`,
             )
           ).flatMap(Object.values),
           ["2027-01-12"],
