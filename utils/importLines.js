@@ -1,7 +1,7 @@
 // An import's summary, from rules/import/plan.js, in words. A line that doesn't apply is false.
 import { MOST_OFFERED_SUBJECTS } from "../rules/import/importNotes";
 import { SUBJECT_LIMITS } from "../rules/subjects/subject";
-import { formatDate } from "../rules/time/dateWords";
+import { formatDate, joinDates } from "../rules/time/dateWords";
 import { formatHoursAndMinutes } from "../rules/time/durations";
 import { wholeMinutes } from "../rules/time/units";
 import { nameOfZone } from "../rules/time/zones";
@@ -61,9 +61,9 @@ export function foundLines({ count, focusTime, dates, subjectCount }) {
     subjectCount > 0
       ? `${focus}, ${formatCount(subjectCount, "subject")}`
       : focus,
-    [...new Set(dates)]
-      .map((date) => formatDate(date, "dateWithYear"))
-      .join(" – "),
+    joinDates(
+      [...new Set(dates)].map((date) => formatDate(date, "dateWithYear")),
+    ),
   ];
 }
 

@@ -74,6 +74,8 @@ function wordsOf(log) {
       log.comment,
       log.campName ?? "meadow",
       nameOfMonth(monthOfLog(log)),
+      // The locale may write the year in other digits.
+      log.date.slice(0, 4),
       ...(log.sparks ?? []).map(({ displayName }) => displayName),
     ];
     wordsByLog.set(log, searchWords(text.join(" ")).join(" "));

@@ -41,7 +41,8 @@ export function placeLabels(plot, labels) {
   let freeFrom = -Infinity;
   return labels.flatMap((label, index) => {
     if (!label) return [];
-    const half = (label.length * plot.letterWidth) / 2;
+    const letters = label.replace(/\p{Cf}/gu, "").length;
+    const half = (letters * plot.letterWidth) / 2;
     const center = Math.min(plot.x(index), plot.right - half);
     if (center - half < freeFrom) return [];
     freeFrom = center + half + plot.letterWidth / 2;

@@ -1,7 +1,7 @@
 import { WEEK_DAYS } from "../../rules/records/periods";
 import { startOf } from "../../rules/sessions/session";
 import { wallClockAt } from "../../rules/time/calendar";
-import { formatDate } from "../../rules/time/dateWords";
+import { formatDate, joinDates } from "../../rules/time/dateWords";
 import { nameOfDay, withYear } from "../dayNames";
 import { formatCount, formatHoursAndMinutes } from "../format";
 
@@ -23,7 +23,10 @@ export function titleByTime(session) {
 function formatSpan({ firstDate, lastDate }, today) {
   const isOneYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
   const first = withYear("date", firstDate, isOneYear ? firstDate : today);
-  return `${first} – ${withYear("date", lastDate, isOneYear ? today : firstDate)}`;
+  return joinDates([
+    first,
+    withYear("date", lastDate, isOneYear ? today : firstDate),
+  ]);
 }
 
 export function formatPeriod(period, today) {
