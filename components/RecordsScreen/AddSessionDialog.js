@@ -31,7 +31,6 @@ export default function AddSessionDialog({ date, subject, onAdded, onClose }) {
 
   return (
     <ConfirmDialog
-      icon="add"
       title="Add session"
       label="Add session"
       text="Add"

@@ -69,10 +69,9 @@ export default function EditSessionDialog({ session: opened, onClose }) {
 
   return (
     <ConfirmDialog
-      icon="pencil"
       title="Edit session"
       message={
-        (draft.mayRunOn && "It keeps going unless you give it an end.") ||
+        (draft.mayRunOn && "It runs on unless you type an end.") ||
         (isLeftOpen && "Saving its times finishes it.")
       }
       label="Save"
@@ -80,13 +79,14 @@ export default function EditSessionDialog({ session: opened, onClose }) {
       onClose={onClose}
     >
       <SubjectField {...subjectField.props} onSubmitEditing={save} />
-      <TimeFields draft={draft} onSubmit={save} />
-      <Button
-        label="Delete session"
-        icon="trash-outline"
-        look="danger"
-        onPress={remove}
-      />
+      <TimeFields draft={draft} onSubmit={save}>
+        <Button
+          label="Delete session"
+          text="Delete"
+          look="danger"
+          onPress={remove}
+        />
+      </TimeFields>
     </ConfirmDialog>
   );
 }

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACING } from "../../constants/spacing";
@@ -31,10 +32,16 @@ function DateField({ label, date, testID, ...steps }) {
 /** Two times side by side, with their error beneath both. */
 function TimePair({ fields, onSubmit, children }) {
   const { fontScale } = useWindowDimensions();
+  const second = useRef(null);
+  const leadingOn = fields[1].isMissing && {
+    enterKeyHint: "next",
+    submitBehavior: "submit",
+    onSubmitEditing: () => second.current.focus(),
+  };
   return (
     <View style={styles.pair}>
       <View style={styles.line}>
-        {fields.map(({ error, ...field }) => (
+        {fields.map(({ error, isMissing, ...field }, place) => (
           <View
             key={field.label}
             style={[styles.time, { flexBasis: FIELD_WIDTH * fontScale }]}
@@ -46,9 +53,10 @@ function TimePair({ fields, onSubmit, children }) {
               autoCorrect={false}
               keyboardType="numbers-and-punctuation"
               maxLength={24}
-              style={styles.input}
+              style={styles.narrow}
               selectTextOnFocus
               onSubmitEditing={onSubmit}
+              {...(place === 0 ? leadingOn : { ref: second })}
             />
           </View>
         ))}
@@ -59,8 +67,8 @@ function TimePair({ fields, onSubmit, children }) {
   );
 }
 
-/** A session's dates, times and breaks, and what they come to. `draft` is what useSessionDraft gives. */
-export default function TimeFields({ draft, onSubmit }) {
+/** A session's dates, times and breaks, and what they come to. `draft` is what useSessionDraft gives, and a child is one more button. */
+export default function TimeFields({ draft, onSubmit, children }) {
   return (
     <View style={styles.fields}>
       {draft.day && (
@@ -92,14 +100,18 @@ export default function TimeFields({ draft, onSubmit }) {
           />
         </TimePair>
       ))}
-      {draft.addBreak && (
-        <Button
-          label="Add a break"
-          icon="add"
-          look="link"
-          onPress={draft.addBreak}
-        />
-      )}
+      <View style={[styles.line, styles.buttons]}>
+        {draft.addBreak && (
+          <Button
+            label="Add a break"
+            icon="add"
+            look="link"
+            onPress={draft.addBreak}
+            style={styles.narrow}
+          />
+        )}
+        {children}
+      </View>
       {draft.preview && (
         <Words
           kind="small"
@@ -123,6 +135,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     gap: SPACING.small,
   },
-  input: { paddingHorizontal: SPACING.small },
+  buttons: { justifyContent: "space-between" },
+  narrow: { paddingHorizontal: SPACING.small },
   time: { flexGrow: 1, minWidth: 0 },
 });

@@ -25,7 +25,11 @@ const MOST_BREAKS = MOST_EVENTS / 2 - 2;
 const PAST_ZERO = "That passes its zero, so saving finishes it.";
 const UNREAD = "Couldn’t read the sessions around that day. Try again.";
 
-const notYet = (text) => ({ value: text ?? "", placeholder: "Not yet" });
+const notYet = (text) => ({
+  value: text ?? "",
+  isMissing: false,
+  placeholder: "Not yet",
+});
 
 /**
  * A session's times while they are being typed: the props of each field, and a `preview`.
@@ -62,17 +66,18 @@ export function useSessionDraft(session, blank) {
   const isUnderWay = (place) => hasNoEnd && present.breaks[place]?.to === null;
   const timesIn = (text) =>
     text === undefined ? null : readTypedTime(text, { uses24Hours });
+  function readRow({ place, from, to }) {
+    if (place === undefined && !(from + to).trim()) return {};
+    const isOpen = isUnderWay(place) && !to?.trim();
+    return { place, from: timesIn(from), to: isOpen ? null : timesIn(to) };
+  }
   const read = readDraft(
     session,
     {
       ...typed,
       start: timesIn(typed.start),
       end: hasNoEnd ? null : timesIn(typed.end),
-      breaks: rows.map(({ place, from, to }) => ({
-        place,
-        from: timesIn(from),
-        to: isUnderWay(place) && !to?.trim() ? null : timesIn(to),
-      })),
+      breaks: rows.map(readRow),
     },
     {
       others: around.sessions.filter(({ id }) => id !== session.id),
@@ -90,6 +95,7 @@ export function useSessionDraft(session, blank) {
   function timeField(name) {
     return {
       value: typed[name] ?? clock(present[name]),
+      isMissing: typed[name] === "",
       error: errorIn(name),
       onChangeText: (text) => change({ [name]: text }),
     };
@@ -99,6 +105,7 @@ export function useSessionDraft(session, blank) {
     const was = present.breaks[row.place];
     const edge = (name) => ({
       value: row[name] ?? clock(Math.min(was?.[name] ?? Infinity, present.end)),
+      isMissing: row[name] === "",
       error: errorIn(index),
       onChangeText: (text) =>
         change({
@@ -109,7 +116,8 @@ export function useSessionDraft(session, blank) {
     });
     const remove = () => change({ breaks: rows.filter((one) => one !== row) });
     const to = { ...edge("to"), ...(isUnderWay(row.place) && notYet(row.to)) };
-    return { from: edge("from"), to, remove };
+    const from = { ...edge("from"), autoFocus: row.place === undefined };
+    return { from, to, remove };
   }
 
   function check() {

@@ -46,6 +46,7 @@ function overlap(first, second) {
 export function readBreaks(drafts, { span, cutOff }, session) {
   const breaks = [];
   for (const [index, draft] of drafts.entries()) {
+    if (!draft.was && !draft.from && !draft.to) continue;
     const { problem, ...read } = readBreak(draft, span, session);
     if (problem) return { problem, index };
     if (breaks.some((other) => overlap(read, other)))

@@ -9,6 +9,7 @@ import { DAY, HOUR, MINUTE } from "../time/units.js";
 import { overlappingIds } from "./overlaps.js";
 import { endOf, findEventProblem, focusTime, startOf } from "./session.js";
 import { blankSession, readDraft, shownBreakPlaces } from "./sessionDraft.js";
+import { mergeVersions } from "./sessionMerge.js";
 import { timesOf, withTimes } from "./sessionTimes.js";
 
 const yesterday = (time) => tokyo(`2027-01-11T${time}`);
@@ -184,6 +185,46 @@ test("an untouched draft changes nothing, and any that is allowed makes a sound 
       expect(timesOf(withTimes(edited, was, moment))).toEqual(was);
     }),
     600,
+  );
+  expect(allowed).toBeGreaterThan(100);
+});
+
+test("any correction that leaves a session running makes a sound one, which outranks the old", () => {
+  const moment = { now: tokyo("10:00"), newId: () => "new" };
+  const anyTime = fc.option(
+    fc.integer({ min: 510, max: 605 }).map((minutes) => [minutes]),
+    { freq: 2 },
+  );
+  const breaks = [[tokyo("09:10"), tokyo("09:20")], [tokyo("09:40")]];
+  let allowed = 0;
+  holds(
+    fc.property(
+      fc.subarray(breaks),
+      anyTime,
+      anyTime,
+      anyTime,
+      (taken, start, from, to) => {
+        const session = sessionOf({ start: tokyo("09:00"), breaks: taken });
+        const rows = taken.map((_, place) =>
+          place === taken.length - 1 ? { place, from, to } : { place },
+        );
+        const times = readDraft(
+          session,
+          { start, breaks: rows },
+          { ...moment, others: [], mayRunOn: true },
+        );
+        if (times.problem) return;
+        allowed++;
+        const edited = withTimes(session, times, moment);
+        expect([findEventProblem(edited.events), endOf(edited)]).toEqual([
+          null,
+          null,
+        ]);
+        expect(focusTime(edited, moment.now)).toBe(times.focus);
+        expect(mergeVersions(edited, session).events).toEqual(edited.events);
+      },
+    ),
+    300,
   );
   expect(allowed).toBeGreaterThan(100);
 });

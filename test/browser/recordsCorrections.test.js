@@ -150,3 +150,43 @@ test("a running session's start and break are corrected, and it runs on", async 
   await phone.tap("Undo");
   await phone.shows("session-row", /15 minOn break/);
 });
+
+test("Return leads through a new session's times, a break left blank is dropped, and Save is in view on a small phone", async () => {
+  const viewport = { width: 320, height: 568 };
+  const phone = await recordsOf([], { viewport });
+  async function typePair(first, second) {
+    await phone.page.locator(":focus").fill(first);
+    await phone.page.keyboard.press("Enter");
+    await phone.page.locator(":focus").fill(second);
+  }
+  await phone.tap("Add session");
+  await phone.field("Subject").fill("Maths");
+  await phone.tap("Add a break");
+  await typePair("10", "1015");
+  await phone.tap("Add a break");
+  await phone.field("Start time").focus();
+  await typePair("9", "1130");
+  await phone.page.keyboard.press("Enter");
+  await phone.shows("period-total", "2 h 15 min");
+
+  await phone.page.getByTestId("session-row").click();
+  await phone.tap("Remove break 1");
+  const { y, height } = await phone.button("Save").boundingBox();
+  assert.ok(y + height <= viewport.height);
+});
+
+for (const locale of ["ar-EG", "fa-IR", "th-TH"])
+  test(`in ${locale} every weekday has its label, and a date leaves its line's words in order`, async () => {
+    const viewport = { width: 320, height: 568 };
+    const phone = await recordsOf([hourFrom("09:00")], { locale, viewport });
+    const chart = phone.page.getByTestId("bar-chart").locator("..");
+    const labels = chart.locator("svg").getByText(/^\D+$/);
+    await labels.first().waitFor();
+    assert.equal(await labels.count(), 7);
+    await phone.tap("Year");
+    await phone.shows("bar-chart-reading", /: 1 h$/);
+    const direction = await phone.page
+      .getByTestId("bar-chart-reading")
+      .evaluate((line) => getComputedStyle(line).direction);
+    assert.equal(direction, "ltr");
+  });
