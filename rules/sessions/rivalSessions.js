@@ -4,6 +4,7 @@ import { comesLaterInRun } from "../timer/turns.js";
 import { hasRunOut } from "./addedMinutes.js";
 import {
   isFinished,
+  lastTap,
   originOfEnd,
   sessionTime,
   startOf,
@@ -38,6 +39,24 @@ export function isStaleGuess(held, due) {
   if (held.deletedAt || !isFinished(held) || startOf(held) >= startOf(due))
     return false;
   return hasRunOut(held) || originOfEnd(held) === "presumed";
+}
+
+// A rest that is skipped deletes the next session before it begins.
+function stopsItsRun(session) {
+  if (session.deletedAt && session.deletedAt <= startOf(session)) return true;
+  if (!isFinished(session) || session.rest?.minutes > 0) return false;
+  return originOfEnd(session) === "finish" && !hasRunOut(session);
+}
+
+/** Whether a session that nobody touched began by itself in a run which one of the `heard` had stopped. */
+export function followsAStop(session, heard) {
+  const isUntouched =
+    lastTap(session).kind === "start" &&
+    (!isFinished(session) || hasRunOut(session));
+  return (
+    isUntouched &&
+    heard.some((one) => comesLaterInRun(session.id, one.id) && stopsItsRun(one))
+  );
 }
 
 function endedRival(session, rivals, { now, newId }) {

@@ -9,7 +9,11 @@ import { hasSameRest } from "../../rules/sessions/sessionRest";
 import { CLOCK_TOLERANCE } from "../../rules/sessions/sessionSync";
 import { asWatched, isWatched } from "../../rules/sessions/watching";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
-import { NO_REST, sessionAfterRest } from "../../rules/timer/turns";
+import {
+  comesLaterInRun,
+  NO_REST,
+  sessionAfterRest,
+} from "../../rules/timer/turns";
 import {
   saveSessions,
   saveSyncedSessions,
@@ -17,7 +21,7 @@ import {
 } from "../sessions/historyStore";
 import { sessionsNearToday } from "../sessions/todayStore";
 import { readClock } from "./clockStore";
-import { noteEnded, showRest } from "./setStore";
+import { noteEnded, reviewUnattended, showRest } from "./setStore";
 import { changeTimer, useTimerStore } from "./storedTimer";
 import { currentSession, lookAtClock } from "./timerStore";
 
@@ -77,6 +81,23 @@ function moveTimerOn(heard, before) {
   followRest(ended);
 }
 
+function endedElsewhere(heard, before) {
+  return heard.filter((session) => {
+    const known = before.find(({ id }) => id === session.id);
+    return known && (session.deletedAt || isNewEnd(session, known));
+  });
+}
+
+// When the end of an automatic run is deleted, its rest and its pips go too.
+function takeRunBack(changed) {
+  const endedId = useTimerStore.getState().lastEnded?.sessionId;
+  if (!changed.some(({ id, deletedAt }) => deletedAt && id === endedId)) return;
+  const kept = !currentSession() && lastToEnd(sessionsNearToday());
+  if (!kept || !comesLaterInRun(endedId, kept.id)) return;
+  noteEnded(kept);
+  changeTimer(() => NO_REST);
+}
+
 /** Stores sessions that the account has sent, and brings the dial, the rest and the set in line with them. */
 export async function takeHeardSessions(sessions) {
   if (sessions.length === 0) return;
@@ -87,6 +108,8 @@ export async function takeHeardSessions(sessions) {
     areHeard: true,
     ownTapId: ownNext && lastTap(ownNext).id,
   });
+  const dropped = reviewUnattended(endedElsewhere(sessions, before));
+  takeRunBack([...sessions, ...dropped]);
   moveTimerOn(sessions, before);
   lookAtClock();
 }

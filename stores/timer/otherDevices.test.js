@@ -225,6 +225,57 @@ test("an automatic session that followed a stale zero gives way, and begins agai
   expectEach((app) => app.today().minutes, 26);
 });
 
+describe("a set stopped while its device sleeps offline", () => {
+  const standing = (app) => [
+    app.dial().phase,
+    app.today().minutes,
+    timerOf(app).setSoFar.done,
+  ];
+  const unattendedPlaces = (app) =>
+    timerOf(app).unattended.map(({ place }) => place);
+
+  async function sleepUntil(wakesAt, meanwhile) {
+    await startAutomaticSet();
+    await at("09:05", setUp(laptop, false));
+    await meanwhile();
+    await at(wakesAt, setUp(laptop, true));
+    await letSync();
+  }
+
+  test.each([
+    ["finish", "09:40", "10:40", 35],
+    ["finish", "09:40", "11:00", 35],
+    ["stopRest", "09:27", "10:40", 25],
+    ["stopRest", "09:27", "11:00", 25],
+  ])(
+    "by %s at %s has gained nothing on waking at %s",
+    async (stop, stopsAt, wakesAt, minutes) => {
+      await sleepUntil(wakesAt, () => at(stopsAt, tablet.app[stop]));
+      expectEach(standing, ["ready", minutes, 1]);
+      expectEach(unattendedPlaces, stop === "finish" ? [2] : []);
+    },
+  );
+
+  test("by nobody keeps its sessions, until Discard takes them and their rest off both", async () => {
+    await sleepUntil("11:00", () => at("09:40"));
+    expectEach(standing, ["rest", 100, 4]);
+    // The tablet's, as it was opened last.
+    await at("11:01", require("./setStore").discardUnattended);
+    expectEach(standing, ["ready", 25, 1]);
+    expectEach(unattendedPlaces, []);
+  });
+});
+
+test("signing in keeps the sessions that followed a Finish and a rest by themselves", async () => {
+  await laptop.app.signOut();
+  await startAutomaticSet();
+  await at("09:20", laptop.app.finish);
+  await at("09:20:01", laptop.app.startRest);
+  await at("11:00", () => laptop.app.signInAs(EMAIL));
+  await letSync();
+  expect(laptop.app.today().minutes).toBe(95);
+});
+
 test("campmates see each turn of a locked phone's set, which a watcher leaves alone", async () => {
   await openCamp(laptop.app);
   await startAutomaticSet();

@@ -1,6 +1,6 @@
 // The time between sessions: rests, the set so far, and sessions that begin by themselves.
 // Each turn's two writes are ordered so that a kill between them only repeats the turn.
-import { isStaleGuess } from "../../rules/sessions/rivalSessions";
+import { followsAStop, isStaleGuess } from "../../rules/sessions/rivalSessions";
 import {
   asDeleted,
   isFinished,
@@ -132,6 +132,27 @@ export function endRun() {
 /** Stops naming the sessions that began unattended. */
 export function forgetUnattended() {
   changeTimer(() => ({ unattended: [] }));
+}
+
+/** Deletes what began unattended after another device had stopped the run, and stops naming what is deleted. Gives the former. */
+export function reviewUnattended(heard) {
+  const { unattended } = useTimerStore.getState();
+  if (unattended.length === 0) return [];
+  const gone = heldSessions(unattended.map(({ id }) => id)).filter(
+    (session) => session.deletedAt || followsAStop(session, heard),
+  );
+  if (gone.length === 0) return [];
+  const { now } = updateClock();
+  const dropped = gone
+    .filter(({ deletedAt }) => !deletedAt)
+    .map((session) => asDeleted(session, now));
+  if (dropped.length > 0) saveSessions(dropped);
+  changeTimer((timer) => ({
+    unattended: timer.unattended.filter(
+      (entry) => !gone.some(({ id }) => id === entry.id),
+    ),
+  }));
+  return dropped;
 }
 
 /** Deletes the sessions that began unattended. Unless another has followed them, that ends the run and takes the set back. */
