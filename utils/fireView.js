@@ -1,8 +1,13 @@
 // How the Firewood sheet and the fire above it share a window.
+import { CLEARING } from "../constants/meadow";
+
 const SHARE_OF_WINDOW = 0.31;
 // The heading, the line and its button.
 const SHORTEST_SHEET = 232;
+// With a footprint or two under those.
+const ROOMY_SHEET = 400;
 const SHORTEST_VIEW = 56;
+const ROOM_FOR_BUBBLE = 60;
 // In art pixels: the hearth, and the names of those who sit beside it.
 const GROUND_BELOW_FIRE = 21;
 
@@ -12,9 +17,13 @@ const GROUND_BELOW_FIRE = 21;
  */
 export function fireViewIn({ size, insets, layout }) {
   const free = size.height - insets.top;
-  const view = Math.min(
-    free * SHARE_OF_WINDOW,
-    free - insets.bottom - SHORTEST_SHEET,
+  const shared = free - insets.bottom;
+  // Where the art is large, the usual share would cut off the log's bubble.
+  const withBubble =
+    (GROUND_BELOW_FIRE - CLEARING.top) * layout.pixel + ROOM_FOR_BUBBLE;
+  const view = Math.max(
+    Math.min(free * SHARE_OF_WINDOW, shared - SHORTEST_SHEET),
+    Math.min(withBubble, shared - ROOMY_SHEET),
   );
   if (view < SHORTEST_VIEW) return null;
   return {

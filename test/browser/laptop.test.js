@@ -13,6 +13,7 @@ async function laptopInCamp() {
   const { owner, members } = await server.api.campOf(3);
   return {
     laptop: await phoneOf(owner, 60, { viewport, reducedMotion: "reduce" }),
+    owner,
     members,
   };
 }
@@ -49,6 +50,15 @@ test("Tab follows a list from the top down, after a row has come in above", asyn
     const rows = await laptop.page.getByTestId("footprint").allTextContents();
     assert.match(rows.join(), /Second.*First/);
   });
+});
+
+test("a log's bubble is whole above the Firewood sheet", async () => {
+  const { laptop, owner } = await laptopInCamp();
+  await openFire(laptop);
+  await laptop.button("Close").click({ trial: true });
+  await owner.addLog();
+  const bubble = laptop.page.getByTestId("log-bubble");
+  assert.ok((await bubble.boundingBox()).y >= 0);
 });
 
 test("a notice on the Scene keeps to a readable width", async () => {
