@@ -21,7 +21,7 @@ export const ACTIVITIES = {
 /** What it takes to raise the fire. */
 export function describeNextStep(fire) {
   const step = nextFireStep(fire);
-  if (!step) return "It is as high as it goes.";
+  if (!step) return "The fire is at its highest.";
   if (fire.logCount === 0) return "The first log lights it.";
   const logs = formatCount(step.logs, "more log");
   return `${logs} ${step.logs === 1 ? "raises" : "raise"} it to level ${step.level}.`;

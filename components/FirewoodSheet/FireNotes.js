@@ -23,5 +23,5 @@ export default function FireNotes() {
       "Members who have left keep their footprints, but their logs no longer count.",
   ].filter(Boolean);
   if (notes.length === 0) return null;
-  return <Words kind="small">{notes.join(" ")}</Words>;
+  return <Words kind="caption">{notes.join(" ")}</Words>;
 }

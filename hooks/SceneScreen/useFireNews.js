@@ -9,6 +9,7 @@ import {
   markSparksTold,
   useReceivedSparks,
 } from "../../stores/firewood/receivedSparks";
+import { useHintStore } from "../../stores/navigation/hintStore";
 
 /** The World's next `news`, and what it calls once that, or a live log, has been seen. */
 export function useFireNews(todays, lastNight) {
@@ -16,6 +17,8 @@ export function useFireNews(todays, lastNight) {
   const accountId = useAccountStore((account) => account.accountId);
   const heard = useAccountStore(({ heardLines }) => heardLines);
   const sparks = useReceivedSparks((received) => received.sparks);
+  // On a small phone a hint would cover the bubble.
+  const isHinting = useHintStore((hints) => hints.isHinting);
   const [risen, setRisen] = useState(0);
 
   const footprints = useMemo(
@@ -27,8 +30,9 @@ export function useFireNews(todays, lastNight) {
     [footprints, heard, accountId],
   );
   const news = useMemo(
-    () => nextNews({ sparks, lines, risen, lastNightDate }),
-    [sparks, lines, risen, lastNightDate],
+    () =>
+      isHinting ? null : nextNews({ sparks, lines, risen, lastNightDate }),
+    [isHinting, sparks, lines, risen, lastNightDate],
   );
 
   const onNewsTold = useLatestCallback(({ kind, ids }) => {

@@ -4,6 +4,7 @@ import { HINT_OF_SCREEN, hintDue } from "../../rules/hints/hints";
 import { SECOND } from "../../rules/time/units";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { useMemberStore } from "../../stores/account/memberStore";
+import { useHintStore } from "../../stores/navigation/hintStore";
 import {
   selectIsSceneCovered,
   useNavigationStore,
@@ -81,6 +82,12 @@ export function useHint() {
     const timeout = setTimeout(() => setShown(null), STAY);
     return () => clearTimeout(timeout);
   }, [shown]);
+
+  const isHinting = Boolean(next ?? shown);
+  useEffect(() => {
+    useHintStore.setState({ isHinting });
+    return () => useHintStore.setState({ isHinting: false });
+  }, [isHinting]);
 
   return shown;
 }

@@ -179,3 +179,18 @@ test("a log in the solo meadow has its ceremony and its track, and leaves embers
   await phone.page.getByRole("button", { name: /, from last night$/ }).click();
   await phone.shows("night", new RegExp(LINE));
 });
+
+test("a line waits for a newcomer's hint, which would cover it", async () => {
+  const [wren, moss] = await campOfNamed(["Wren", "Moss"]);
+  await wren.addLog(LINE);
+  const sessions = [sessionOf({ start: tokyo("09:00"), end: tokyo("10:30") })];
+  const phone = await open({
+    time: server.clock.now(),
+    viewport: { width: 320, height: 568 },
+    prepare: signedInAs(server.address, moss, { sessions }),
+  });
+  await phone.shows("hint", /add your log/);
+  assert.equal(await phone.page.getByTestId("news-line").count(), 0);
+  await phone.page.clock.fastForward("00:09");
+  await phone.shows("news-line", `Wrenearlier${LINE}`);
+});
