@@ -43,6 +43,20 @@ function openFromGrowth(id) {
   else openSheet("Signpost");
 }
 
+/** People change far more often than the rest, so they are followed apart from it. */
+function PeopledWorld({ isCovered, ...world }) {
+  const me = useDeferredValue(useMe());
+  return (
+    <SettledWorld
+      {...world}
+      me={me}
+      others={useDeferredValue(useOthers())}
+      traces={useDeferredValue(useTraces())}
+      isHushed={isCovered || me.state === "focus"}
+    />
+  );
+}
+
 /** Gives the World what the stores know. */
 function LiveWorld({ stage }) {
   const { dayProgress, isNight } = useSky();
@@ -53,9 +67,6 @@ function LiveWorld({ stage }) {
   const campId = useAccountStore(({ camp }) => camp?.id);
   const campName = useAccountStore(({ camp }) => camp?.name);
   const growth = useSceneGrowth();
-  const me = useDeferredValue(useMe());
-  const others = useDeferredValue(useOthers());
-  const traces = useDeferredValue(useTraces());
   const isInForeground = useClockStore((clock) => clock.isInForeground);
   const isPageOpen = useNavigationStore((navigation) => navigation.isPageOpen);
   const isCovered = useDeferredValue(useNavigationStore(selectIsSceneCovered));
@@ -79,7 +90,7 @@ function LiveWorld({ stage }) {
   });
 
   return (
-    <SettledWorld
+    <PeopledWorld
       stage={stage}
       dayProgress={dayProgress}
       isNight={isNight}
@@ -87,9 +98,6 @@ function LiveWorld({ stage }) {
       campSeed={campSeedOf(campId)}
       campName={campName}
       growth={growth}
-      me={me}
-      others={others}
-      traces={traces}
       isInCamp={fire !== null}
       fireLevel={fire?.fireLevel ?? 0}
       isFireInviting={useFirewoodState() === "open"}
@@ -98,7 +106,7 @@ function LiveWorld({ stage }) {
       wasLit={lastNight.wasLit}
       newLogs={newLogs}
       {...fireNews}
-      isHushed={isCovered || me.state === "focus"}
+      isCovered={isCovered}
       isOffline={useIsOffline()}
       isPaused={!isInForeground || isPageOpen}
       onPressAnimal={openAnimal}

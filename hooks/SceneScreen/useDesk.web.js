@@ -43,11 +43,26 @@ function showTime() {
 
 // The ticker's own timers slow to one a minute in a hidden tab.
 async function tickWhileHidden(signal) {
-  const isHidden = () => !useClockStore.getState().isInForeground;
   while (!signal.aborted) {
     await pause(currentDial().changesIn);
-    if (isHidden() && currentDial().phase in PHASE_WORDS) lookAtClock();
+    if (!signal.aborted && currentDial().phase in PHASE_WORDS) lookAtClock();
   }
+}
+
+function followHiding() {
+  let hiding;
+  function follow({ isInForeground }, last) {
+    if (isInForeground === last?.isInForeground) return;
+    hiding?.abort();
+    hiding = new AbortController();
+    if (!isInForeground) tickWhileHidden(hiding.signal);
+  }
+  follow(useClockStore.getState());
+  const stop = useClockStore.subscribe(follow);
+  return () => {
+    stop();
+    hiding.abort();
+  };
 }
 
 function isSceneCovered() {
@@ -89,7 +104,8 @@ export function useDesk() {
     for (const type of ["keydown", "keyup"])
       addEventListener(type, guardButtons, { signal, capture: true });
     showTime();
-    tickWhileHidden(signal);
     return () => watching.abort();
   }, []);
+
+  useEffect(() => followHiding(), []);
 }

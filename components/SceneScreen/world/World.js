@@ -6,20 +6,12 @@ import Animated from "react-native-reanimated";
 import { GROUND_COLORS } from "../../../assets/stills/sheets";
 import { lightAt } from "../../../constants/sky";
 import useWantsStillness from "../../../hooks/SceneScreen/world/useWantsStillness";
-import { hasBirds, isWet } from "../../../rules/outdoors/wildlife";
 import { fitWorld } from "../../../utils/world/layout";
-import { describeSky } from "../../../utils/world/lights";
-import { withOutdoors } from "../../../utils/world/outdoorWords";
 import Beat from "../../shared/pictures/Beat";
 import { CLIPPED } from "../../shared/pictures/pixelStyles";
-import Clouds from "./Clouds";
-import Distance from "./Distance";
+import Backdrop from "./Backdrop";
 import LivingMeadow from "./LivingMeadow";
 import { appearing, easing } from "./motion";
-import Sky from "./Sky";
-import SunAndMoon from "./SunAndMoon";
-import Visitor from "./Visitor";
-import { FarMist, Overcast } from "./Weather";
 
 /**
  * The pixel scene, filling its parent. The fire and the animals keep clear of
@@ -50,10 +42,6 @@ export default function World({
   const scene = { layout, light, season, weather, campSeed, isStill };
   // Alone, night kindles the fire, and your log raises it.
   const soloLevel = Number(isNight) + Number(camp.footprints.length > 0);
-  const atOrigin = layout && [
-    styles.origin,
-    { left: layout.origin.x, top: layout.origin.y },
-  ];
 
   function measure({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
@@ -74,28 +62,12 @@ export default function World({
               appearing(300, wantsStillness),
             ]}
           >
-            <View
-              accessible
-              testID="sky"
-              role="img"
-              aria-label={withOutdoors(describeSky(light, dayProgress), {
-                weather,
-                visitor,
-              })}
-              style={{ height: stage.top }}
-            >
-              <View style={atOrigin}>
-                <Sky {...scene} />
-                {!isWet(weather) && <Clouds {...scene} />}
-                <Overcast {...scene} />
-                <Visitor {...scene} visitor={visitor} place="sky" />
-                {/* The sun tells the day's progress, so nothing hides it. */}
-                <SunAndMoon {...scene} dayProgress={dayProgress} />
-                <Distance {...scene} hasBirds={hasBirds(weather)} />
-                {weather === "mist" && <FarMist {...scene} />}
-                <Visitor {...scene} visitor={visitor} place="lake" />
-              </View>
-            </View>
+            <Backdrop
+              {...scene}
+              height={stage.top}
+              dayProgress={dayProgress}
+              visitor={visitor}
+            />
             <LivingMeadow
               {...scene}
               {...camp}
@@ -111,5 +83,4 @@ export default function World({
 
 const styles = StyleSheet.create({
   world: { ...StyleSheet.absoluteFill, ...CLIPPED },
-  origin: { position: "absolute", pointerEvents: "none" },
 });
