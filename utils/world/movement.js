@@ -3,11 +3,6 @@ import { clamp } from "./layout";
 
 const FRAMES_TO_A_BLINK = 12;
 
-/** Whether something would jump more than one art pixel, if it moved only on every other beat. */
-export function isQuickAt(pixelsPerBeat) {
-  return Math.abs(pixelsPerBeat) * 2 > 1;
-}
-
 /** Which of its frames a sprite shows. */
 export function frameAt(
   beat,

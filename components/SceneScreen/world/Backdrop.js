@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { hasBirds, isWet } from "../../../rules/outdoors/wildlife";
 import { describeSky } from "../../../utils/world/lights";
 import { withOutdoors } from "../../../utils/world/outdoorWords";
+import { OWN_LAYER } from "../../shared/pictures/pixelStyles";
 import Clouds from "./Clouds";
 import Distance from "./Distance";
 import Sky from "./Sky";
@@ -47,5 +48,6 @@ function Backdrop({ height, dayProgress, visitor, ...scene }) {
 export default memo(Backdrop);
 
 const styles = StyleSheet.create({
-  origin: { position: "absolute", pointerEvents: "none" },
+  // The page under it is then one flat colour, which a browser fills quickly.
+  origin: { position: "absolute", pointerEvents: "none", ...OWN_LAYER },
 });

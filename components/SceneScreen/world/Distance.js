@@ -51,6 +51,7 @@ function Distance({ layout, season, light, hasBirds, isStill }) {
               gap={400}
               msPerPixel={150}
               lead={0.9}
+              isQuick
             >
               <Sprite sheet={SHEETS.birds} pixel={pixel} beatsPerFrame={2} />
             </Drifter>

@@ -1,6 +1,4 @@
-import { BEAT_MS } from "../../../utils/metronome";
 import { placedAt } from "../../../utils/world/layout";
-import { isQuickAt } from "../../../utils/world/movement";
 import Looping from "./Looping";
 
 /** Carries something `width` art pixels wide across the screen at `y`, and `gap` further, again and again. */
@@ -11,6 +9,7 @@ export default function Drifter({
   gap = 0,
   msPerPixel,
   lead,
+  isQuick,
   children,
 }) {
   const journey = halfWidth * 2 + width + gap;
@@ -19,7 +18,7 @@ export default function Drifter({
       path={[{ x: 0 }, { x: journey }]}
       ms={journey * msPerPixel}
       lead={lead}
-      isQuick={isQuickAt(BEAT_MS / msPerPixel)}
+      isQuick={isQuick}
       pixel={pixel}
       style={placedAt(-halfWidth - width, y, pixel)}
     >

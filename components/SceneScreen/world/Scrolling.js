@@ -1,7 +1,6 @@
 import { useAnimatedStyle } from "react-native-reanimated";
 
 import { placedAt } from "../../../utils/world/layout";
-import { isQuickAt } from "../../../utils/world/movement";
 import { scrollAt } from "../../../utils/world/scrolling";
 import { shifted } from "../../../utils/world/shifted";
 import { useBeat } from "../../shared/pictures/Beat";
@@ -10,12 +9,13 @@ import PixelImage from "../../shared/pictures/PixelImage";
 
 /**
  * A sheet repeated across the screen at `y`, or all over it without one, and
- * moved as one view by its `pace`, which `scrollAt` explains.
+ * moved as one view by its `pace`, which `scrollAt` explains. It moves on every
+ * other beat, unless it `isQuick`.
  */
-export default function Scrolling({ sheet, layout, y, pace }) {
+export default function Scrolling({ sheet, layout, y, pace, isQuick }) {
   const { pixel, halfWidth, top, bottom } = layout;
   const { width, height } = sheet;
-  const beat = useBeat()[isQuickAt(pace.y ?? pace.x) ? "beat" : "evenBeat"];
+  const beat = useBeat()[isQuick ? "beat" : "evenBeat"];
   const moving = useAnimatedStyle(() => {
     const place = scrollAt(beat.get(), pace, { width, height });
     return shifted(place.x, place.y, pixel);

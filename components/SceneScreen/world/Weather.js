@@ -95,6 +95,7 @@ function Rain({ layout, light }) {
         sheet={sheetIn("rain", light)}
         layout={layout}
         pace={PACES.rain}
+        isQuick
       />
     </>
   );

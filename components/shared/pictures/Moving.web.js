@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from "react";
 import Animated from "react-native-reanimated";
 
-const OWN_LAYER = { willChange: "transform, opacity" };
+import { OWN_LAYER } from "./pixelStyles";
 
 // Chromium sorts the whole page into layers again whenever one is shifted, unless an
 // animation has already told it that the layer could be anywhere. This one never plays.

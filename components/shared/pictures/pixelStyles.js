@@ -2,3 +2,5 @@
 export const CRISP = {};
 
 export const CLIPPED = { overflow: "hidden" };
+
+export const OWN_LAYER = {};

@@ -7,3 +7,6 @@ export const CRISP = {
 
 /** A browser scrolls a "hidden" box to show whatever takes the focus, but not a clipped one. */
 export const CLIPPED = { overflow: "clip" };
+
+/** Painted once, and then only laid over the rest. */
+export const OWN_LAYER = { willChange: "transform, opacity" };
