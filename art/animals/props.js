@@ -86,11 +86,12 @@ export const STEAM = [
 ];
 
 // prettier-ignore
-export const SNORE = layer(10, 0, [
-  "wwwww.",
-  ".sswss",
-  "..wss.",
-  ".wss..",
-  "wwwwws",
-  ".sssss",
+export const SNORE = layer(9, -1, [
+  ".KKKKK.",
+  "KyyyyyK",
+  ".KKKyK.",
+  "..KyK..",
+  ".KyKKK.",
+  "KyyyyyK",
+  ".KKKKK.",
 ]);
