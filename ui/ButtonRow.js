@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../constants/spacing";
 
-/** Two buttons side by side, or one above another when their words need the room. */
-export default function ButtonRow({ children }) {
+/** Buttons side by side, or one above another when their words need the room. If it `isEven`, a pair shares the width equally. */
+export default function ButtonRow({ isEven, children }) {
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((button) => (
-        <View key={button.key} style={styles.place}>
+        <View key={button.key} style={[styles.place, isEven && styles.even]}>
           {button}
         </View>
       ))}
@@ -18,5 +18,6 @@ export default function ButtonRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.small },
-  place: { flexGrow: 1, maxWidth: "100%", minWidth: "47%" },
+  place: { flexGrow: 1, maxWidth: "100%" },
+  even: { minWidth: "47%" },
 });

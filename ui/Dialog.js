@@ -73,7 +73,7 @@ function ShownDialog({
                 />
               </View>
               <IsInSheet value={false}>{children}</IsInSheet>
-              <ButtonRow>
+              <ButtonRow isEven>
                 {buttons.map((button) =>
                   isBusy && button
                     ? cloneElement(button, { isDisabled: true })
