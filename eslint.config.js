@@ -63,7 +63,10 @@ const MISSING_ON_HERMES = [
   { property: "toSorted" },
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
-  { object: "Intl", property: "Segmenter" },
+  { object: "Array", property: "fromAsync" },
+  { property: "formatRange" },
+  { property: "formatRangeToParts" },
+  ...["DisplayNames", "DurationFormat", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter", "supportedValuesOf"].map((property) => ({ object: "Intl", property })),
   { object: "StyleSheet", property: "absoluteFillObject" },
 ];
 

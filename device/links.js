@@ -5,13 +5,13 @@ import { isOldAppLink } from "../rules/camps/invitation";
 /** Whether a link can be handed on to the phone app. This is that app. */
 export const CAN_OPEN_PHONE_APP = false;
 
-let lastOpeningLink = null;
+let lastLink = null;
 
-// Android keeps the link that began an activity, and gives it again whenever the
+// Android keeps an activity's latest link, and gives it again whenever the
 // activity is made anew: after a change of font size, or days later from Recents.
 function isRepeat(link) {
-  const wasHeard = link === lastOpeningLink;
-  lastOpeningLink = link;
+  const wasHeard = link === lastLink;
+  lastLink = link;
   return wasHeard || isOldAppLink(link, Date.now());
 }
 
@@ -21,9 +21,10 @@ export function onLink(listener) {
     (link) => link && !isRepeat(link) && listener(link),
     console.warn,
   );
-  const subscription = Linking.addEventListener("url", ({ url }) =>
-    listener(url),
-  );
+  const subscription = Linking.addEventListener("url", ({ url }) => {
+    lastLink = url;
+    listener(url);
+  });
   return () => subscription.remove();
 }
 

@@ -1,4 +1,5 @@
-export { setStringAsync as copyText } from "expo-clipboard";
+// expo-clipboard answers true even when a browser has refused.
+export { default as copyText } from "copy-to-clipboard";
 
 /** Whether there is a share sheet. It needs https, and some desktop browsers have none. */
 export const HAS_SHARE_SHEET = Boolean(navigator.share);

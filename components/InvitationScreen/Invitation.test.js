@@ -91,6 +91,16 @@ test("a recreated activity doesn't open its old link again, and a new tap does",
   expect(button("Join Glen")).toBeOnTheScreen();
 });
 
+test("nor does it open a link that came while the app ran", async () => {
+  await mountWith(null);
+  const link = linkTo(DELL);
+  await arrive(link);
+  await tap("Go back");
+  screen.unmount();
+  await mountWith(link);
+  expect(button("Join Dell")).toBeNull();
+});
+
 test("another server's link is explained, and nothing is sent", async () => {
   await mountWith(null);
   await arrive(linkTo(GLEN, { server: "https://other.example" }));
@@ -131,4 +141,17 @@ test("a phone copies and sends the link, and says when it couldn't", async () =>
   await tap("Copy");
   expect(screen.queryByText("Link copied")).toBeNull();
   expect(screen.getByText(/couldn’t be copied/)).toBeOnTheScreen();
+});
+
+test("Send works again after iOS has left a cancelled share unanswered", async () => {
+  const link = `https://camp.example/join/${GLEN}`;
+  jest
+    .spyOn(Share, "share")
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockRejectedValueOnce(new Error("Failed to open share dialog"));
+  render(<WaysToShare camp={{ name: "Glen" }} inviteCode={GLEN} link={link} />);
+  await tap("Send");
+  expect(screen.queryByText(/didn’t open/)).toBeNull();
+  await tap("Send");
+  expect(screen.getByText(/didn’t open/)).toBeOnTheScreen();
 });

@@ -101,7 +101,8 @@ export default function AccountSection() {
       )}
       {asking === "delete" && (
         <DeleteAccountDialog
-          onDeleted={setFarewell}
+          onDone={setFarewell}
+ onSignIn={() => askForAccount(false)}
           onClose={() => setAsking(null)}
         />
       )}

@@ -1,31 +1,46 @@
 import { useState } from "react";
 
-import { currentAccountId } from "../../stores/account/accountStore";
-import { deleteAccount } from "../../stores/account/credentials";
+import { useRequest } from "../../hooks/shared/useRequest";
+import { currentAccountId, useAccountStore } from "../../stores/account/accountStore";
+import { deleteAccount, leavesDeletionInDoubt } from "../../stores/account/credentials";
+import ConfirmDialog from "../../ui/ConfirmDialog";
+import Problem from "../../ui/Problem";
 import SwitchRow from "../../ui/SwitchRow";
-import RequestDialog from "../shared/forms/RequestDialog";
+import UnconfirmedDeletionDialog from "./UnconfirmedDeletionDialog";
 
-export default function DeleteAccountDialog({ onDeleted, onClose }) {
+export default function DeleteAccountDialog({ onDone, onSignIn, onClose }) {
   const [accountId] = useState(currentAccountId);
+  const isSignedOut = useAccountStore((account) => account.accountId === null);
   const [erasesLocalData, setErasesLocalData] = useState(false);
-
-  async function confirm() {
+  const deletion = useRequest(async () => {
     await deleteAccount({ accountId, erasesLocalData });
-    onDeleted(
+    onDone(
       erasesLocalData
         ? "Account deleted. Local data erased"
         : "Account deleted. Your records are still on this phone.",
     );
-  }
+    onClose();
+  });
 
+  if (isSignedOut && leavesDeletionInDoubt(deletion.error)) {
+    return (
+      <UnconfirmedDeletionDialog
+        offersErase={erasesLocalData}
+        onErased={onDone}
+        onSignIn={onSignIn}
+        onClose={onClose}
+      />
+    );
+  }
   return (
-    <RequestDialog
+    <ConfirmDialog
       icon="trash"
       label="Delete account"
       title="Delete your account?"
       message="Your profile, membership, firewood, synced sessions and owner right leave the server for good. Camps that you own run on without an owner."
       isDangerous
-      onConfirm={confirm}
+      isBusy={deletion.isBusy}
+      onConfirm={deletion.run}
       onClose={onClose}
     >
       <SwitchRow
@@ -38,6 +53,7 @@ export default function DeleteAccountDialog({ onDeleted, onClose }) {
         value={erasesLocalData}
         onChange={setErasesLocalData}
       />
-    </RequestDialog>
+      <Problem isCentered>{deletion.problem}</Problem>
+    </ConfirmDialog>
   );
 }

@@ -34,7 +34,7 @@ export default function WaysToShare({
   );
 
   return (
-    <Stack gap="large">
+    <Stack gap="medium">
       <Stack gap="tight">
         <Words kind="heading" isCentered>
           {camp.name}
@@ -48,6 +48,7 @@ export default function WaysToShare({
       <ReachNotice link={link} networkAddress={networkAddress} />
       {link && (
         <>
+          <QrCode link={link} label="QR code of the link" />
           <Card>
             <Words testID="invite-link" kind="small" selectable isCentered>
               {link}
@@ -72,7 +73,6 @@ export default function WaysToShare({
             </Confirmation>
             <Problem isCentered>{copying.problem ?? sending.problem}</Problem>
           </Card>
-          <QrCode link={link} label="QR code of the link" />
         </>
       )}
       <Card>

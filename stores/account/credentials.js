@@ -1,18 +1,16 @@
 // Changing the password, and ending the account.
+import { ApiError } from "../../services/api";
 import { callApi } from "../api/callApi";
 import { eraseLocalData } from "../backup/eraseLocalData";
 import { markAllUnsynced } from "../sessions/syncStore";
 import { forgetAccount } from "./accountAccess";
 import {
   changeAccount,
-  currentAccountId,
   useAccountStore,
 } from "./accountStore";
 import { dismissNotice } from "./noticeStore";
 import { createPerAccountStore } from "./perAccountStores";
 
-const MAY_BE_DELETED =
-  "You are signed out, so the account may be deleted already. Try signing in to check. Your records are still on this phone.";
 const MAY_BE_CHANGED =
   "That isn’t your current password. An earlier change got no answer, so try the new password that you chose then.";
 
@@ -73,17 +71,16 @@ async function finishUnanswered(changes, { currentPassword, newPassword }) {
  * stay on this phone, and go to another account only if the member says so.
  */
 export async function deleteAccount({ accountId, erasesLocalData }) {
-  try {
-    await callApi("DELETE /me");
-  } catch (error) {
-    if (currentAccountId()) throw error;
-    // A deletion whose reply was lost looks just like a sign-out.
-    throw new Error(MAY_BE_DELETED);
-  }
+  await callApi("DELETE /me");
   await forgetAccount();
   changeAccount(() => ({ wasSignedIn: false }));
   // The socket may have heard first, and taken it for an unasked sign-out.
   dismissNotice();
   if (erasesLocalData) await eraseLocalData();
   else await markAllUnsynced(accountId);
+}
+
+/** For a member who is signed out by now: a deletion whose reply was lost looks just like a sign-out. */
+export function leavesDeletionInDoubt(error) {
+  return error instanceof ApiError;
 }

@@ -209,13 +209,28 @@ async function signInAsAnother(phone) {
   await adopt(phone, next, 3);
 }
 
+test("after a deletion whose reply is lost, the erase that was chosen is one tap away", async () => {
+  const phone = await openWithHistory(await server.api.register());
+  await loseNextReply(phone, "DELETE", "/me");
+  await phone.tap("Delete account");
+  await phone.page
+    .getByRole("switch", { name: "Also erase local data" })
+    .click();
+  await phone.tap("Delete account");
+  await phone.sees("may be deleted already");
+  assert.equal((await storedSessions(phone.page)).length, 3);
+  await phone.tap("Erase local data");
+  await phone.sees("Local data erased");
+  assert.deepEqual(await storedSessions(phone.page), []);
+});
+
 test("a deletion whose reply is lost still frees the sessions", async () => {
   const phone = await openWithHistory(await server.api.register());
   await loseNextReply(phone, "DELETE", "/me");
   await tapAndConfirm(phone, "Delete account");
-  await phone.sees(/can’t be reached|may be deleted already/);
-  await phone.tap("Delete account");
   await phone.sees("may be deleted already");
+  await phone.tap("Sign in");
+  await phone.field("Email").waitFor();
   await phone.page.reload();
   await signInAsAnother(phone);
 });

@@ -16,6 +16,8 @@ const { server, openAs } = withServerAndPhones();
 const linkTo = ({ inviteCode }, address = server.address) =>
   `${address}/join/${inviteCode}`;
 
+const qrCodeOn = (page) => page.getByRole("img", { name: "QR code of the link" });
+
 async function share(phone) {
   await phone.tap("Camps");
   await phone.tap("Share camp");
@@ -23,8 +25,7 @@ async function share(phone) {
 
 /** The text of the drawn QR code, and how many blank modules lie on its narrowest side. */
 async function scan({ page }) {
-  const picture = page.getByRole("img", { name: "QR code of the link" });
-  const { data, width, height } = PNG.sync.read(await picture.screenshot());
+  const { data, width, height } = PNG.sync.read(await qrCodeOn(page).screenshot());
   const {
     data: text,
     version,
@@ -55,6 +56,10 @@ test("a new camp offers its link, which can be copied and scanned", async () => 
   const { camp } = await owner.ask("GET /me");
   await phone.shows("invite-link", linkTo(camp));
   await phone.sees("This link works only on this device");
+  for (const part of [qrCodeOn(phone.page), phone.button("Copy")]) {
+    const { y, height } = await part.boundingBox();
+    assert.ok(y + height <= 568, `${part} ends at ${y + height}`);
+  }
   const { text, quietZone } = await scan(phone);
   assert.equal(text, linkTo(camp));
   assert.ok(quietZone >= 4, `${quietZone} modules`);
@@ -94,6 +99,20 @@ test("on a plain-http address, a member can still copy, and is offered no alert 
   await phone.button("Add 5 minutes").waitFor();
   assert.equal(await phone.button("Alert me at zero").count(), 0);
   assert.deepEqual(phone.errors, []);
+});
+
+test("a copy that the browser refuses isn't called done", async () => {
+  const { owner } = await server.api.campOf(1);
+  const phone = await openAs(owner);
+  await share(phone);
+  await phone.page.evaluate(() => {
+    navigator.clipboard.writeText = () =>
+      Promise.reject(new DOMException("", "NotAllowedError"));
+    document.execCommand = () => false;
+  });
+  await phone.tap("Copy");
+  await phone.sees("The link couldn’t be copied");
+  await phone.stopsSeeing("Link copied");
 });
 
 test("Send gives the share sheet an invitation, and minds a failure but not a cancel", async () => {

@@ -87,6 +87,16 @@ test("an app link opens the one running app, and reaches React Native's Linking"
   );
 });
 
+test("Android keeps a link that comes before JavaScript listens", () => {
+  const folder = JSON.parse(read("app.json")).expo.android.package.replaceAll(".", "/");
+  const activity = read(`android/app/src/main/java/${folder}/MainActivity.kt`);
+  assert.equal(activity.match(/fun onNewIntent/g)?.length, 1);
+  assert.match(
+    activity,
+    /class MainActivity[^}]*fun onNewIntent[^}]*setIntent\(intent\)\s*super\.onNewIntent/,
+  );
+});
+
 test("phones stay upright, and tablets may turn", () => {
   const turns = (key) =>
     read("ios/FocusCamp/Info.plist")
