@@ -66,7 +66,16 @@ const MISSING_ON_HERMES = [
   { object: "Array", property: "fromAsync" },
   { property: "formatRange" },
   { property: "formatRangeToParts" },
-  ...["DisplayNames", "DurationFormat", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter", "supportedValuesOf"].map((property) => ({ object: "Intl", property })),
+  ...[
+    "DisplayNames",
+    "DurationFormat",
+    "ListFormat",
+    "Locale",
+    "PluralRules",
+    "RelativeTimeFormat",
+    "Segmenter",
+    "supportedValuesOf",
+  ].map((property) => ({ object: "Intl", property })),
   { object: "StyleSheet", property: "absoluteFillObject" },
 ];
 

@@ -1,5 +1,6 @@
 import { LIGHTS } from "../constants/sky.js";
 import { ANIMALS } from "../rules/account/profile.js";
+import { clamp } from "../rules/input/clamp.js";
 import { trackSheet } from "./animals/pawPrints.js";
 import { animalSheet, portraitPicture } from "./animalSheets.js";
 import { embersSheet, fireBadges, fireSheet } from "./fire.js";
@@ -89,8 +90,7 @@ export function pictureSheets() {
 function square(rows, size) {
   const art = enlarged(pictureOf(rows), Math.floor(size / rows.length));
   const margin = (size - art.width) >> 1;
-  const within = (position) =>
-    Math.max(0, Math.min(art.width - 1, position - margin));
+  const within = (position) => clamp(position - margin, 0, art.width - 1);
   return createPicture(size, size, (x, y) => {
     const start = (within(y) * art.width + within(x)) * 4;
     return art.data.subarray(start, start + 4);

@@ -1,3 +1,5 @@
+import { clamp } from "../rules/input/clamp.js";
+
 const BAYER = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5];
 
 export function wrap(value, period) {
@@ -41,7 +43,5 @@ export function ditherStep(value, x, y, softness = 0.5) {
 
 /** The letter of `ramp` at a position from 0 to 1, held at its ends. */
 export function toneOf(ramp, position) {
-  return ramp[
-    Math.max(0, Math.min(ramp.length - 1, Math.floor(position * ramp.length)))
-  ];
+  return ramp[clamp(Math.floor(position * ramp.length), 0, ramp.length - 1)];
 }

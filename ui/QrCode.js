@@ -15,7 +15,12 @@ export default function QrCode({ link, label }) {
   const size = height < ROOM_FOR_LARGE ? SIZES.small : SIZES.large;
   const padding = Math.ceil(size * QUIET_ZONE);
   return (
-    <View accessible role="img" aria-label={label} style={[styles.paper, { padding }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.paper, { padding }]}
+    >
       <QRCode
         value={link}
         size={size}

@@ -1,8 +1,6 @@
 import { formatHoursAndMinutes } from "../rules/time/durations";
 import { MINUTE, SECOND, wholeMinutes } from "../rules/time/units";
 
-export { formatHoursAndMinutes };
-
 const ORDINAL_ENDINGS = { 1: "st", 2: "nd", 3: "rd" };
 
 function twoDigits(number) {

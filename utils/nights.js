@@ -1,5 +1,5 @@
 import { calendarDay } from "../rules/time/calendar";
-import { formatHoursAndMinutes } from "./format";
+import { formatHoursAndMinutes } from "../rules/time/durations";
 
 /** 1 h 5 min · Pine Hollow, or 25 min · Your meadow. */
 export function describeNight({ minutesThatDay, campName }) {

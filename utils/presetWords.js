@@ -1,5 +1,5 @@
+import { formatHoursAndMinutes } from "../rules/time/durations";
 import { presetLengths } from "../rules/timer/timerSetup";
-import { formatHoursAndMinutes } from "./format";
 
 export function lengthsOf({ focusMinutes, breakMinutes }) {
   return `${formatHoursAndMinutes(focusMinutes)}, ${formatHoursAndMinutes(breakMinutes)} break`;

@@ -1,4 +1,5 @@
-import { formatCount, formatHoursAndMinutes } from "./format";
+import { formatHoursAndMinutes } from "../rules/time/durations";
+import { formatCount } from "./format";
 
 const FIELD_WORDS = {
   displayName: "name",

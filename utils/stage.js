@@ -1,5 +1,5 @@
 import { CHIP_HEIGHT, SPACING, TOUCH_TARGET } from "../constants/spacing";
-import { clamp } from "./world/layout";
+import { clamp } from "../rules/input/clamp";
 
 /** In less room than this, as in a much zoomed browser, the Scene scrolls. */
 export const SMALLEST_STAGE = { width: 300, height: 320 };

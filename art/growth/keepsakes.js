@@ -1,4 +1,5 @@
 // The two things that grow little by little: the woodpile and the moss.
+import { clamp } from "../../rules/input/clamp.js";
 import { createCanvas, grid } from "../canvas.js";
 import { hash, noise } from "../noise.js";
 
@@ -89,7 +90,7 @@ export function mossRock(stage, season) {
     if (canvas.at(x, y).ink === "K") return "N";
     if (depthAt(x, y + 1) < 0) return "g";
     const shade = (x * 0.5 + y) / 4.5 + hash(x, y, 2) * 1.2 - 1.1;
-    return "HhGg"[Math.min(3, Math.max(0, Math.floor(shade)))];
+    return "HhGg"[clamp(Math.floor(shade), 0, 3)];
   });
   if (season === "winter") return canvas.toGrid();
   if (stage >= 4) canvas.stamp([".w.", "wyw", ".G."], 5, 0);

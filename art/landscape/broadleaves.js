@@ -1,4 +1,5 @@
 // Trees that lose their leaves: the same boughs all year, dressed by the season.
+import { clamp } from "../../rules/input/clamp.js";
 import { createCanvas } from "../canvas.js";
 import { hash, randomStream } from "../noise.js";
 import { FOLIAGE, paintClump } from "./trees.js";
@@ -46,10 +47,7 @@ function paintTrunk(canvas, { bark, fork, isFlecked }, seed) {
 function paintBoughs(canvas, { bark, fork, crown, isFlecked }, random) {
   const twig = isFlecked ? "K" : "B";
   for (const [x, y, radius] of crown) {
-    const start = [
-      0,
-      Math.max(fork, Math.min(FOOT - 10, y + 5 + Math.abs(x) * 0.5)) | 0,
-    ];
+    const start = [0, clamp(y + 5 + Math.abs(x) * 0.5, fork, FOOT - 10) | 0];
     const elbow = [Math.round(x * 0.7), Math.round(y + (start[1] - y) * 0.45)];
     const tip = [x, y - radius + 2];
     canvas.line(start, elbow, isFlecked ? twig : bark[2]);

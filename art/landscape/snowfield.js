@@ -1,5 +1,6 @@
 // The ground in winter.
 import { TILE } from "../../constants/meadow.js";
+import { clamp } from "../../rules/input/clamp.js";
 import { grid } from "../canvas.js";
 import { ditherStep, hash, noise, randomStream, wrap } from "../noise.js";
 import { SNOW } from "../palette.js";
@@ -16,7 +17,7 @@ const BOOT_PRINT = grid(`jj ii`);
 const HARE_PRINT = grid(`j.... ..j.j j....`);
 
 function snowTone(tone) {
-  return SNOW[Math.max(0, Math.min(SNOW.indexOf("Q"), tone))];
+  return SNOW[clamp(tone, 0, SNOW.indexOf("Q"))];
 }
 
 // The wind leaves ridges, each with a bright crest and a blue lee that tapers away.
@@ -47,7 +48,7 @@ export function paintSnow(canvas) {
     if (belowShore < 0) return shoreIce(x, y, -belowShore);
     if (belowShore < 2) return "W";
     const swell = noise(x, y, { wide: 32, tall: 10, seed: 1 }) - 0.5;
-    const foreground = Math.min(3, Math.max(0, y - 58 + swell * 22) / 15);
+    const foreground = clamp((y - 58 + swell * 22) / 15, 0, 3);
     const rise = y < 56 && ditherStep(swell * 4 - 0.15, x, y, 0.5) > 0 ? 1 : 0;
     const shade = driftShade(x, y) || -rise;
     const glint = hash(wrap(x, TILE.width), y, 22) > 0.994 ? -1 : 0;

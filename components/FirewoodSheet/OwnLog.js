@@ -4,6 +4,7 @@ import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useFire, useFirewoodState } from "../../hooks/shared/useFire";
 import { addDays } from "../../rules/time/calendar";
+import { formatHoursAndMinutes } from "../../rules/time/durations";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { useMemberStore } from "../../stores/account/memberStore";
 import { OFFLINE_MESSAGE } from "../../stores/api/connectionStore";
@@ -14,7 +15,6 @@ import { useClockStore } from "../../stores/timer/clockStore";
 import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
 import { nameOfDay } from "../../utils/dayNames";
-import { formatHoursAndMinutes } from "../../utils/format";
 import GoalBar from "../shared/members/GoalBar";
 import CommentForm from "./CommentForm";
 

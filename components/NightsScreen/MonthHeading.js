@@ -4,8 +4,9 @@ import { COLORS } from "../../constants/colors";
 import { CORNERS } from "../../constants/corners";
 import { SPACING } from "../../constants/spacing";
 import { formatDate } from "../../rules/time/dateWords";
+import { formatHoursAndMinutes } from "../../rules/time/durations";
 import Words from "../../ui/Words";
-import { formatCount, formatHoursAndMinutes } from "../../utils/format";
+import { formatCount } from "../../utils/format";
 import MonthSky from "./MonthSky";
 
 /** The top of a month's page. Over search results it `isPlain`, as they aren't the whole month. */

@@ -1,8 +1,8 @@
 import { useLifetime } from "../../hooks/RecordsScreen/useLifetime";
 import { formatDate } from "../../rules/time/dateWords";
+import { formatHoursAndMinutes } from "../../rules/time/durations";
 import Card from "../../ui/Card";
 import Problem from "../../ui/Problem";
-import { formatHoursAndMinutes } from "../../utils/format";
 import Figures, { Figure } from "./Figures";
 
 export default function Lifetime({ now }) {

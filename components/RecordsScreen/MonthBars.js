@@ -5,7 +5,7 @@ import { useChosenIndex } from "../../hooks/RecordsScreen/useChosenIndex";
 import { usePlot } from "../../hooks/RecordsScreen/usePlot";
 import { lastLivedIndex } from "../../rules/records/records";
 import { formatDate } from "../../rules/time/dateWords";
-import { formatHoursAndMinutes } from "../../utils/format";
+import { formatHoursAndMinutes } from "../../rules/time/durations";
 import { barPath } from "../../utils/records/plot";
 import ChartCard from "./ChartCard";
 import Plot from "./Plot";

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { CORNERS } from "../../constants/corners";
 import { SPACING } from "../../constants/spacing";
+import { formatHoursAndMinutes } from "../../rules/time/durations";
 import Button from "../../ui/Button";
 import Card from "../../ui/Card";
 import Touchable from "../../ui/Touchable";
 import Words from "../../ui/Words";
-import { formatHoursAndMinutes } from "../../utils/format";
 
 const ROWS_AT_FIRST = 6;
 

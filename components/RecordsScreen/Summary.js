@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { daysSince, summaryOf } from "../../rules/records/records";
+import { formatHoursAndMinutes } from "../../rules/time/durations";
 import Card from "../../ui/Card";
 import GlyphButton from "../../ui/GlyphButton";
 import Icon from "../../ui/Icon";
 import Words from "../../ui/Words";
-import { formatHoursAndMinutes } from "../../utils/format";
 import { verdictOn } from "../../utils/records/verdict";
 import Figures, { Figure } from "./Figures";
 

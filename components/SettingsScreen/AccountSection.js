@@ -102,7 +102,7 @@ export default function AccountSection() {
       {asking === "delete" && (
         <DeleteAccountDialog
           onDone={setFarewell}
- onSignIn={() => askForAccount(false)}
+          onSignIn={() => askForAccount(false)}
           onClose={() => setAsking(null)}
         />
       )}

@@ -1,8 +1,14 @@
 import { useState } from "react";
 
 import { useRequest } from "../../hooks/shared/useRequest";
-import { currentAccountId, useAccountStore } from "../../stores/account/accountStore";
-import { deleteAccount, leavesDeletionInDoubt } from "../../stores/account/credentials";
+import {
+  currentAccountId,
+  useAccountStore,
+} from "../../stores/account/accountStore";
+import {
+  deleteAccount,
+  leavesDeletionInDoubt,
+} from "../../stores/account/credentials";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import Problem from "../../ui/Problem";
 import SwitchRow from "../../ui/SwitchRow";

@@ -2,13 +2,21 @@ import { eraseLocalData } from "../../stores/backup/eraseLocalData";
 import RequestDialog from "../shared/forms/RequestDialog";
 
 const TITLE = "You are signed out";
-const DOUBT = "Your account may be deleted already, but the server didn’t confirm it.";
+const DOUBT =
+  "Your account may be deleted already, but the server didn’t confirm it.";
 
 /** The next step for a member who was signed out while deleting the account. */
-export default function UnconfirmedDeletionDialog({ offersErase, onErased, onSignIn, onClose }) {
+export default function UnconfirmedDeletionDialog({
+  offersErase,
+  onErased,
+  onSignIn,
+  onClose,
+}) {
   async function erase() {
     await eraseLocalData();
-    onErased("Local data erased. If you can’t sign in, the account is deleted too.");
+    onErased(
+      "Local data erased. If you can’t sign in, the account is deleted too.",
+    );
   }
 
   return offersErase ? (

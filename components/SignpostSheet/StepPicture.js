@@ -4,8 +4,9 @@ import { PIECES, SHEETS } from "../../assets/growth/sheets";
 import { LIGHTS } from "../../constants/sky";
 import { SPACING } from "../../constants/spacing";
 import { useSeason } from "../../hooks/SceneScreen/useSeason";
+import { clamp } from "../../rules/input/clamp";
 import { WHEEL_CORNER } from "../../utils/world/growth";
-import { clamp, placedAt } from "../../utils/world/layout";
+import { placedAt } from "../../utils/world/layout";
 import GrowthPiece from "../shared/pictures/GrowthPiece";
 import SheetFrames from "../shared/pictures/SheetFrames";
 

@@ -2,6 +2,7 @@
 // removed, newer edits stay, and a second merge changes nothing.
 import { PROFILE_FIELD_NAMES } from "../account/profile.js";
 import { ALL_DAYS, goalsJoinedAt } from "../goals/goals.js";
+import { clamp } from "../input/clamp.js";
 import {
   asRestored,
   isFinished,
@@ -26,7 +27,7 @@ import { joinedPresets } from "./restorePresets.js";
 export function endedBy(session, instant, newId) {
   if (isFinished(session)) return session;
   const limit = zeroOf(session) ?? startOf(session) + LONGEST_OPEN;
-  const end = Math.max(lastEvent(session).at, Math.min(instant, limit));
+  const end = clamp(instant, lastEvent(session).at, limit);
   return withPresumedEnd(session, end, newId);
 }
 

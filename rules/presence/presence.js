@@ -2,6 +2,7 @@
 // It may have the `device` that made it, `focusEndsAt`, and the `turns` of comingTurns.js.
 import * as v from "valibot";
 
+import { clamp } from "../input/clamp.js";
 import { InstantSchema } from "../input/fields.js";
 import { hasRunOut } from "../sessions/addedMinutes.js";
 import { lastEvent, stateOf } from "../sessions/session.js";
@@ -62,7 +63,7 @@ export function toCheckIn(
   device,
 ) {
   const asked = until && state !== "idle" ? until - (sentAt ?? now) : 0;
-  const hold = Math.max(0, Math.min(asked, LONGEST_HOLD));
+  const hold = clamp(asked, 0, LONGEST_HOLD);
   const expiresAt = isLeaving ? 0 : now + Math.max(FRESH_FOR, hold);
   const checkIn = { state, todayMinutes, checkedInAt: now, expiresAt, device };
   if (hold > 0 && coming?.length > 0 && !isLeaving) {

@@ -1,4 +1,5 @@
 // The breaks of a draft, as sessionDraft.js describes it.
+import { clamp } from "../input/clamp.js";
 import { datesIn } from "../records/periods.js";
 import { dayAt } from "../time/memberDay.js";
 import { MINUTE, wholeMinutes } from "../time/units.js";
@@ -15,7 +16,7 @@ function chooseEdge(times, near, { start, end }, session) {
     )
     .filter((one) => wholeMinutes(one) >= wholeMinutes(start) && one <= end)
     .sort((a, b) => Math.abs(a - near) - Math.abs(b - near));
-  return at && Math.max(start, Math.min(at + (near % MINUTE), end));
+  return at && clamp(at + (near % MINUTE), start, end);
 }
 
 function readBreak({ was, ...typed }, { start, end, isOpen }, session) {

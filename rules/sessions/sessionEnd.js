@@ -1,4 +1,5 @@
 // Which ends a member may give a session.
+import { clamp } from "../input/clamp.js";
 import { latestMomentOf } from "../records/records.js";
 import { addDays, withRepeat } from "../time/calendar.js";
 import { dayAt, instantOnDay } from "../time/memberDay.js";
@@ -65,7 +66,7 @@ function instantWithin(minuteAt, session, limits) {
     sessionTime(session, limits.now),
     roomUntil(session, limits),
   );
-  return Math.max(minuteAt, Math.min(whole, latest));
+  return clamp(whole, minuteAt, latest);
 }
 
 /**

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { clamp } from "../input/clamp.js";
 import {
   describeIssues,
   InstantSchema,
@@ -80,7 +81,7 @@ export function nextBatchSize(size, took) {
     Math.max(1 / BIGGEST_STEP, BATCH_TIME / Math.max(took, 1)),
   );
   const { least, most } = BATCH_SIZES;
-  return Math.min(most, Math.max(least, Math.ceil(size * step)));
+  return clamp(Math.ceil(size * step), least, most);
 }
 
 /** An entry of a reply's `rejected` list. Only `in_future` is worth sending again. */

@@ -28,8 +28,13 @@ const formats = {};
 // Hermes gives iOS a calendar name that it doesn't know, so a Persian or Saudi
 // iPhone keeps its own months. Such a month turns during January.
 function hasGregorianMonths() {
-  const months = new Intl.DateTimeFormat(undefined, { ...STYLES.month, ...CALENDAR });
-  return months.format(Date.UTC(2025, 0, 1)) === months.format(Date.UTC(2025, 0, 31));
+  const months = new Intl.DateTimeFormat(undefined, {
+    ...STYLES.month,
+    ...CALENDAR,
+  });
+  return (
+    months.format(Date.UTC(2025, 0, 1)) === months.format(Date.UTC(2025, 0, 31))
+  );
 }
 
 function createFormat(style) {

@@ -3,6 +3,7 @@ import { availableParallelism } from "node:os";
 import { Piscina } from "piscina";
 
 import { Refusal } from "../../rules/api/refusals.js";
+import { clamp } from "../../rules/input/clamp.js";
 
 const MOST_WAITING = 500;
 
@@ -11,7 +12,7 @@ export function createPasswords(cost = 10) {
   const workers = new Piscina({
     filename: new URL("passwordWorker.js", import.meta.url).href,
     minThreads: 0,
-    maxThreads: Math.max(1, Math.min(4, availableParallelism() - 1)),
+    maxThreads: clamp(availableParallelism() - 1, 1, 4),
     idleTimeout: 10000,
   });
 

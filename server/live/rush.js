@@ -1,3 +1,5 @@
+import { clamp } from "../../rules/input/clamp.js";
+
 /**
  * Gives `noteArrival()`, which says how long to gather arrivals for: no time
  * while they are few, and up to `longest` once they come faster than one in `each` ms.
@@ -6,7 +8,7 @@ export function watchRush({ each, longest }) {
   let calmAt = 0;
   return function noteArrival() {
     const at = performance.now();
-    const wait = Math.min(longest, Math.max(0, calmAt - at));
+    const wait = clamp(calmAt - at, 0, longest);
     calmAt = at + wait + each;
     return wait;
   };

@@ -4,10 +4,7 @@ import { callApi } from "../api/callApi";
 import { eraseLocalData } from "../backup/eraseLocalData";
 import { markAllUnsynced } from "../sessions/syncStore";
 import { forgetAccount } from "./accountAccess";
-import {
-  changeAccount,
-  useAccountStore,
-} from "./accountStore";
+import { changeAccount, useAccountStore } from "./accountStore";
 import { dismissNotice } from "./noticeStore";
 import { createPerAccountStore } from "./perAccountStores";
 

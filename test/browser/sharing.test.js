@@ -16,7 +16,8 @@ const { server, openAs } = withServerAndPhones();
 const linkTo = ({ inviteCode }, address = server.address) =>
   `${address}/join/${inviteCode}`;
 
-const qrCodeOn = (page) => page.getByRole("img", { name: "QR code of the link" });
+const qrCodeOn = (page) =>
+  page.getByRole("img", { name: "QR code of the link" });
 
 async function share(phone) {
   await phone.tap("Camps");
@@ -25,7 +26,9 @@ async function share(phone) {
 
 /** The text of the drawn QR code, and how many blank modules lie on its narrowest side. */
 async function scan({ page }) {
-  const { data, width, height } = PNG.sync.read(await qrCodeOn(page).screenshot());
+  const { data, width, height } = PNG.sync.read(
+    await qrCodeOn(page).screenshot(),
+  );
   const {
     data: text,
     version,

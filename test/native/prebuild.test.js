@@ -88,7 +88,10 @@ test("an app link opens the one running app, and reaches React Native's Linking"
 });
 
 test("Android keeps a link that comes before JavaScript listens", () => {
-  const folder = JSON.parse(read("app.json")).expo.android.package.replaceAll(".", "/");
+  const folder = JSON.parse(read("app.json")).expo.android.package.replaceAll(
+    ".",
+    "/",
+  );
   const activity = read(`android/app/src/main/java/${folder}/MainActivity.kt`);
   assert.equal(activity.match(/fun onNewIntent/g)?.length, 1);
   assert.match(

@@ -1,4 +1,5 @@
 // The geometry of the moss chart. Its year folds into two bands, so that a day is big enough to tap.
+import { clamp } from "../../rules/input/clamp";
 import { MOSS_WEEKS, WEEK_DAYS } from "../../rules/records/periods";
 
 const BAND_WEEKS = MOSS_WEEKS / 2;
@@ -8,7 +9,7 @@ const MONTH_ROW = 20;
 const GAP = 2;
 
 function within(value, count) {
-  return Math.min(count - 1, Math.max(0, Math.floor(value)));
+  return clamp(Math.floor(value), 0, count - 1);
 }
 
 /** Where each day goes in a chart of some width. Day 0 is a Monday. */

@@ -1,3 +1,5 @@
+import { clamp } from "../../rules/input/clamp";
+
 // The geometry of the bar and line charts: a column for each value, over minutes.
 export const PLOT_HEIGHT = 150;
 const MARGIN = { top: 8, bottom: 20, left: 30 };
@@ -31,8 +33,7 @@ export function plotFor({ width, count, most, labelScale = 1 }) {
     barWidth: Math.min(WIDEST_BAR, column * 0.68),
     x: (index) => left + (index + 0.5) * column,
     y: (minutes) => bottom - (minutes / ticks.at(-1)) * (bottom - top),
-    indexAt: (x) =>
-      Math.min(count - 1, Math.max(0, Math.floor((x - left) / column))),
+    indexAt: (x) => clamp(Math.floor((x - left) / column), 0, count - 1),
   };
 }
 

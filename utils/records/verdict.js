@@ -1,5 +1,5 @@
 import { summaryOf } from "../../rules/records/records";
-import { formatHoursAndMinutes } from "../format";
+import { formatHoursAndMinutes } from "../../rules/time/durations";
 
 /**
  * { reached, words, note } on the days of a day or a week, and null for a longer

@@ -2,8 +2,9 @@ import { WEEK_DAYS } from "../../rules/records/periods";
 import { startOf } from "../../rules/sessions/session";
 import { wallClockAt } from "../../rules/time/calendar";
 import { formatDate, joinDates } from "../../rules/time/dateWords";
+import { formatHoursAndMinutes } from "../../rules/time/durations";
 import { nameOfDay, withYear } from "../dayNames";
-import { formatCount, formatHoursAndMinutes } from "../format";
+import { formatCount } from "../format";
 
 const TITLES_FROM_HOUR = [
   [0, "Late-night focus"],

@@ -11,10 +11,6 @@ const SHORTEST_SCENE = CLEARING.bottom + 124;
 // Of any room to spare, the rest goes to the lake and the mountains.
 const SPARE_ROOM_BELOW = { share: 0.15, most: 4 };
 
-export function clamp(value, least, most) {
-  return Math.max(least, Math.min(most, value));
-}
-
 /** The most points, up to `points`, that make whole device pixels; one pixel at least. */
 export function wholePixels(points, deviceScale) {
   return Math.max(1, Math.floor(points * deviceScale + 1e-6)) / deviceScale;

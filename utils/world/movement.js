@@ -1,5 +1,6 @@
 // Where things are on a given beat. Worklets run on a phone's UI thread, and must be defined before their use.
-import { clamp } from "./layout";
+
+import { clamp } from "../../rules/input/clamp";
 
 const FRAMES_TO_A_BLINK = 12;
 

@@ -1,5 +1,5 @@
 import { LANES } from "../../constants/meadow";
-import { clamp } from "./layout";
+import { clamp } from "../../rules/input/clamp";
 import { OBSTACLES, SPOTS } from "./spots";
 
 // Short legs let an animal change its mind soon.

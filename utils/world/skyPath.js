@@ -1,4 +1,4 @@
-import { clamp } from "./layout";
+import { clamp } from "../../rules/input/clamp";
 
 const ORB_RADIUS = 8;
 const HORIZON = -101;
@@ -15,7 +15,7 @@ function spanOf({ halfWidth, dialX, dialRadius }) {
     return { middle: start + widest, widest, nearest: widest * 0.1 };
   }
   const widest = Math.min(edge, dialRadius * 2.4);
-  const nearest = Math.min(widest, Math.max(dialRadius + 6, widest * 0.5));
+  const nearest = clamp(dialRadius + 6, widest * 0.5, widest);
   return { middle: 0, widest, nearest };
 }
 

@@ -1,4 +1,4 @@
-import { clamp } from "./layout";
+import { clamp } from "../../rules/input/clamp";
 import { lanesBeside, nextWaypoint } from "./route";
 
 /** How far past the view's edge an animal and its tag are surely hidden. */

@@ -7,8 +7,9 @@ import { SHEETS } from "../../../assets/scene/sheets";
 import { COLORS } from "../../../constants/colors";
 import { SPACING } from "../../../constants/spacing";
 import { PIXEL_FONT, PIXEL_SIZES } from "../../../constants/typography";
+import { clamp } from "../../../rules/input/clamp";
 import { STEP_WORDS } from "../../../utils/describeGrowth";
-import { clamp, depthAt, placedAt } from "../../../utils/world/layout";
+import { depthAt, placedAt } from "../../../utils/world/layout";
 import Sprite from "../../shared/pictures/Sprite";
 import { appearing } from "./motion";
 

@@ -4,7 +4,8 @@ import { SHEETS } from "../../../assets/scene/sheets";
 import { COLORS } from "../../../constants/colors";
 import { SPACING } from "../../../constants/spacing";
 import { PIXEL_FONT } from "../../../constants/typography";
-import { clamp, placedAt } from "../../../utils/world/layout";
+import { clamp } from "../../../rules/input/clamp";
+import { placedAt } from "../../../utils/world/layout";
 import SheetFrames from "../../shared/pictures/SheetFrames";
 
 /** A name at most `width` wide. Yours is bright and starred, and a trace's is quiet. */

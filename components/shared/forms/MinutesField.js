@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import * as v from "valibot";
 
 import { SPACING } from "../../../constants/spacing";
+import { clamp } from "../../../rules/input/clamp";
 import {
   readTypedNumber,
   wholeNumberSchema,
@@ -41,7 +42,7 @@ export default function MinutesField({
   function choose(minutes) {
     setDraft(null);
     onProblemChange?.(false);
-    onChange(Math.min(limits.max, Math.max(limits.min, Math.round(minutes))));
+    onChange(clamp(Math.round(minutes), limits.min, limits.max));
   }
 
   function preview(minutes) {

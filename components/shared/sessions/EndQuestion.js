@@ -5,6 +5,7 @@ import { focusTimeWithEnd, startOf } from "../../../rules/sessions/session";
 import { endChoices } from "../../../rules/sessions/sessionClock";
 import { dateAt } from "../../../rules/time/calendar";
 import { formatDate } from "../../../rules/time/dateWords";
+import { formatHoursAndMinutes } from "../../../rules/time/durations";
 import { dayAt } from "../../../rules/time/memberDay";
 import { MINUTE, wholeMinutes } from "../../../rules/time/units";
 import { finishAnywhere } from "../../../stores/sessions/openElsewhere";
@@ -13,7 +14,6 @@ import { useClockStore } from "../../../stores/timer/clockStore";
 import Button from "../../../ui/Button";
 import Dialog from "../../../ui/Dialog";
 import Words from "../../../ui/Words";
-import { formatHoursAndMinutes } from "../../../utils/format";
 import MinutesField from "../forms/MinutesField";
 
 const WORDS = {

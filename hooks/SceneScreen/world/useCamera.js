@@ -11,7 +11,7 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { clamp } from "../../../utils/world/layout";
+import { clamp } from "../../../rules/input/clamp";
 import { CAMERA_STEP } from "../../../utils/world/view";
 
 const DRAG_SLOP = 8;
