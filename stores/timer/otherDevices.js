@@ -21,7 +21,12 @@ import {
 } from "../sessions/historyStore";
 import { sessionsNearToday } from "../sessions/todayStore";
 import { readClock } from "./clockStore";
-import { noteEnded, reviewUnattended, showRest } from "./setStore";
+import {
+  noteEnded,
+  outlivesItsRun,
+  reviewUnattended,
+  showRest,
+} from "./setStore";
 import { changeTimer, useTimerStore } from "./storedTimer";
 import { currentSession, lookAtClock } from "./timerStore";
 
@@ -70,7 +75,7 @@ function moveTimerOn(heard, before) {
     changeTimer(() => NO_REST);
   const ended = !currentSession() && lastToEnd(sessionsNearToday());
   const isSame = ({ id }) => id === ended.id;
-  if (!ended || !heard.some(isSame)) return;
+  if (!ended || !heard.some(isSame) || outlivesItsRun(ended)) return;
   const known = before.find(isSame);
   const isRestHeard = hasSameRest(ended, heard.find(isSame));
   // A rest that waited here for its session's true end can be sent now.

@@ -256,6 +256,33 @@ describe("a set stopped while its device sleeps offline", () => {
     },
   );
 
+  test.each(["10:40", "11:00"])(
+    "by a Start during the rest has gained only that session on waking at %s",
+    async (wakesAt) => {
+      await sleepUntil(wakesAt, async () => {
+        await at("09:27", tablet.app.start);
+        await at("09:47", tablet.app.finish);
+      });
+      expectEach(standing, ["ready", 45, 2]);
+      expectEach(unattendedPlaces, []);
+    },
+  );
+
+  test.each([
+    ["09:40", 38],
+    ["10:40", 98],
+    ["11:00", 118],
+  ])(
+    "by a Start during the rest leaves that session running on waking at %s",
+    async (wakesAt, minutes) => {
+      tablet.app.changeSetup({ mode: "countUp" });
+      await sleepUntil(wakesAt, () => at("09:27", tablet.app.start));
+      expectEach((app) => standing(app).slice(0, 2), ["focus", minutes]);
+      expectEach((app) => startOf(app.currentSession()), tokyo("09:27"));
+      expectEach(unattendedPlaces, []);
+    },
+  );
+
   test("by nobody keeps its sessions, until Discard takes them and their rest off both", async () => {
     await sleepUntil("11:00", () => at("09:40"));
     expectEach(standing, ["rest", 100, 4]);

@@ -129,6 +129,14 @@ export function endRun() {
   changeTimer(() => NO_REST);
 }
 
+/** Whether a session is an untouched one of a run that `endRun` had ended. The device that began it deletes it, unless it was seen. */
+export function outlivesItsRun(session) {
+  const deleted = Object.values(useHistoryStore.getState().shelves)
+    .flat()
+    .filter(({ deletedAt }) => deletedAt);
+  return followsAStop(session, deleted);
+}
+
 /** Stops naming the sessions that began unattended. */
 export function forgetUnattended() {
   changeTimer(() => ({ unattended: [] }));

@@ -17,10 +17,9 @@ import {
   endChoices,
   reasonToAskForEnd,
 } from "../../rules/sessions/sessionClock";
-import { settledIfDue } from "../../rules/sessions/watching";
+import { isWatched, settledIfDue } from "../../rules/sessions/watching";
 import { OPEN_SHELF } from "../../rules/storage/sessionShelves";
 import { setForStart } from "../../rules/timer/sets";
-import { NO_REST } from "../../rules/timer/turns";
 import { useAccountStore } from "../account/accountStore";
 import {
   saveNewSession,
@@ -36,8 +35,10 @@ import { updateClock, useClockStore } from "./clockStore";
 import {
   beginDueSession,
   endRun,
+  forgetUnattended,
   newestSessionId,
   noteEnded,
+  outlivesItsRun,
 } from "./setStore";
 import { changeTimer, useTimerStore } from "./storedTimer";
 
@@ -51,7 +52,9 @@ export function currentSession() {
 // Another device may have begun one too. So may this one, as Start works while storage can't be read.
 function endRivalSessions(moment) {
   const open = useHistoryStore.getState().shelves[OPEN_SHELF];
-  const ended = endedRivals(open, moment);
+  if (open.length < 2) return;
+  const rivals = open.filter((one) => !(isWatched(one) && outlivesItsRun(one)));
+  const ended = endedRivals(rivals, moment);
   if (ended.length > 0) saveSessions(ended);
 }
 
@@ -108,8 +111,8 @@ export function start() {
   );
   takeClockLag(session.id);
   saveNewSession(withPresentSubject(session));
-  if (restEndsAt || unattended.length > 0)
-    changeTimer(() => ({ ...NO_REST, unattended: [] }));
+  if (restEndsAt) endRun();
+  if (unattended.length > 0) forgetUnattended();
 }
 
 export function takeBreak() {
