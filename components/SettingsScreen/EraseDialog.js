@@ -1,3 +1,4 @@
+import { useUnsyncedCount } from "../../hooks/SettingsScreen/useUnsyncedCount";
 import { useAccountStore } from "../../stores/account/accountStore";
 import { erase } from "../../stores/backup/eraseLocalData";
 import ConfirmDialog from "../../ui/ConfirmDialog";
@@ -24,6 +25,7 @@ function describeLoss(count) {
 /** A count is null if storage couldn't tell. */
 export default function EraseDialog({ unsyncedCount, logCount, onClose }) {
   const isSignedIn = useAccountStore(({ accountId }) => accountId !== null);
+  const sessionCount = useUnsyncedCount(unsyncedCount);
   const aboutAccount = isSignedIn
     ? " You will be signed out. Your account keeps what it has, and signing in brings that back."
     : "";
@@ -41,7 +43,7 @@ export default function EraseDialog({ unsyncedCount, logCount, onClose }) {
       onClose={onClose}
     >
       <Words kind="strong" isCentered>
-        {describeLoss(unsyncedCount)}
+        {describeLoss(sessionCount)}
       </Words>
       {logCount !== 0 && (
         <Words kind="strong" isCentered>
