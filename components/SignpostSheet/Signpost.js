@@ -39,7 +39,7 @@ export default function Signpost() {
         <Words kind="small">
           {isInCamp
             ? "Each night that anyone lights the fire builds the camp. Nothing is ever taken down."
-            : "Each day that you reach your goal builds your meadow. Nothing is ever taken down."}
+            : "Each day that you reach your goal builds your meadow. Days away take nothing down."}
         </Words>
       </View>
       {next ? (
