@@ -19,10 +19,12 @@ export default function ActionRow({
   children,
   ...props
 }) {
-  const accent = isDangerous ? COLORS.danger : COLORS.focus;
+  // A row that can't be used is quieter, but its words still have to be read.
+  const color = isDisabled ? COLORS.quietText : isDangerous && COLORS.danger;
+  const accent = color || COLORS.focus;
   const detailId = useId();
   return (
-    <View style={[styles.row, isDisabled && styles.disabled]}>
+    <View style={styles.row}>
       {/* Inside a button, the detail would be lost to a browser's screen reader. */}
       <Touchable
         label={label}
@@ -41,7 +43,7 @@ export default function ActionRow({
           icon && <Icon name={icon} size={20} color={accent} />
         )}
         <View style={styles.words}>
-          <Words aria-hidden color={isDangerous && accent}>
+          <Words aria-hidden color={color}>
             {label}
           </Words>
           {Boolean(detail) && (
@@ -58,7 +60,6 @@ export default function ActionRow({
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -SPACING.small },
-  disabled: { opacity: 0.5 },
   button: { borderRadius: CORNERS.control },
   pressed: {
     backgroundColor: COLORS.veil,

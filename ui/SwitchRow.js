@@ -23,7 +23,13 @@ export default function SwitchRow({ value, onChange, ...props }) {
       onKeyDown={toggleOnSpace}
       {...props}
     >
-      <View style={[styles.track, value && styles.trackOn]}>
+      <View
+        style={[
+          styles.track,
+          value && styles.trackOn,
+          props.isDisabled && styles.disabled,
+        ]}
+      >
         <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </ActionRow>
@@ -38,6 +44,7 @@ const styles = StyleSheet.create({
     width: 50,
   },
   trackOn: { alignItems: "flex-end", backgroundColor: COLORS.focus },
+  disabled: { opacity: 0.5 },
   thumb: {
     backgroundColor: COLORS.quietText,
     borderRadius: CORNERS.round,
