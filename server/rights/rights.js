@@ -1,14 +1,15 @@
 import { extendRight } from "../../rules/account/ownerRight.js";
 import { toIsoTime } from "../../rules/time/units.js";
+import { compileOnce } from "../database/compileOnce.js";
 import { upsert } from "../database/queries.js";
+
+const readRight = compileOnce((db, userId) =>
+  db.selectFrom("ownerRights").selectAll().where("userId", "=", userId),
+);
 
 /** The account's owner right, or null. */
 export async function findRight(db, userId) {
-  const row = await db
-    .selectFrom("ownerRights")
-    .selectAll()
-    .where("userId", "=", userId)
-    .executeTakeFirst();
+  const [row] = await readRight(db, userId);
   // A moderator types the date by hand, and one that can't be read has passed.
   return row ? { ...row, expiresAt: Date.parse(row.expiresAt) || 0 } : null;
 }

@@ -1,8 +1,8 @@
 import { basename } from "node:path";
 import { fileURLToPath } from "node:url";
 
-import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
+import helmet from "helmet";
 
 const PAGES_DIR = fileURLToPath(new URL("pages", import.meta.url));
 const PAGES = {
@@ -23,7 +23,8 @@ function setCacheHeaders(response, path) {
 
 /** Serves the web app and the server's own pages, and puts security headers on every reply. */
 export async function serveWebApp(app, { webDir }) {
-  await app.register(helmet, {
+  // Fastify's plugin for Helmet would work these out anew for each request.
+  const setSecurityHeaders = helmet({
     // HTTPS is the proxy's business; the app must also work over plain HTTP.
     strictTransportSecurity: false,
     contentSecurityPolicy: {
@@ -41,6 +42,9 @@ export async function serveWebApp(app, { webDir }) {
       },
     },
   });
+  app.addHook("onRequest", (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   await app.register(fastifyStatic, {
     root: webDir,
     preCompressed: true,
