@@ -2,10 +2,14 @@ import { readdirSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import path from "node:path";
 
+import { MINUTE } from "../rules/time/units.js";
 import { ensureChromium } from "./support/chromium.js";
 import { ensureInstalled } from "./support/install.js";
 import { ROOT, runNode, script } from "./support/run.js";
 import { ensureWebBuild } from "./support/webBuild.js";
+
+// So that a test that hangs fails, and names its file.
+const LONGEST_FILE = 30 * MINUTE;
 
 function nodeTests(folder, concurrency) {
   const files = readdirSync(path.join(ROOT, "test", folder))
@@ -15,6 +19,7 @@ function nodeTests(folder, concurrency) {
     "--test",
     "--test-reporter=spec",
     `--test-concurrency=${concurrency}`,
+    `--test-timeout=${LONGEST_FILE}`,
     ...files,
   ]);
 }

@@ -58,13 +58,13 @@ export async function startServer(
   };
   const live = await startLive(services, { reviewEvery });
   const app = await buildApp({ ...services, live });
-  live.attach(app.server);
+  const dropSockets = live.attach(app.server);
   const stopping = new AbortController();
   if (database.wal) keepRewriting(services, rewriteEvery, stopping.signal);
 
   async function shutDown() {
     stopping.abort();
-    live.dropSockets();
+    dropSockets();
     await drain(app);
     await live.close();
     await services.passwords.close();

@@ -14,11 +14,25 @@ export function createSocketServer() {
   });
 }
 
-/** Closes the connections without a goodbye, so that clients come back by themselves. */
-export function dropSockets({ engine }) {
-  engine.use((request, response, next) => next(new Error("Closing")));
-  for (const client of Object.values(engine.clients)) {
-    if (client.transport.name === "polling") client.close(true);
-    else client.transport.socket.terminate();
-  }
+/**
+ * Serves `io` on an HTTP server. Gives `dropSockets()`, which closes the
+ * connections without a goodbye, so that clients come back by themselves.
+ */
+export function attachSockets(io, httpServer) {
+  const { engine } = io.attach(httpServer);
+  // A closing HTTP server waits for these, but can't close them.
+  const upgraded = new Set();
+  httpServer.on("upgrade", (request, connection) => {
+    upgraded.add(connection);
+    connection.on("close", () => upgraded.delete(connection));
+    // Socket.IO only half closes one at a wrong path, which a silent client would hold for ever.
+    connection.on("finish", () => connection.destroy());
+  });
+
+  return function dropSockets() {
+    engine.use((request, response, next) => next(new Error("Closing")));
+    for (const client of Object.values(engine.clients))
+      if (client.transport.name === "polling") client.close(true);
+    for (const connection of upgraded) connection.destroy();
+  };
 }

@@ -16,7 +16,7 @@ import { refreshInBatches } from "./refreshInBatches.js";
 import { createRooms } from "./rooms.js";
 import { createRoster } from "./roster.js";
 import { saveSeenDates } from "./seenDates.js";
-import { createSocketServer, dropSockets } from "./socketServer.js";
+import { attachSockets, createSocketServer } from "./socketServer.js";
 import { createTurns, repeat } from "./turns.js";
 
 const SAVE_SEEN_EVERY = 5 * SECOND;
@@ -85,7 +85,7 @@ export async function startLive(services, { reviewEvery }) {
   ];
 
   return {
-    attach: (httpServer) => io.attach(httpServer),
+    attach: (httpServer) => attachSockets(io, httpServer),
     update: checkIns.update,
     leaveRoster: (userId, tokenHash) =>
       checkIns.update(userId, LEAVING, tokenHash),
@@ -100,8 +100,6 @@ export async function startLive(services, { reviewEvery }) {
       peers.shareChange(change);
       return applyChange(live, change);
     },
-
-    dropSockets: () => dropSockets(io),
 
     async close() {
       stopping.abort();
