@@ -1,9 +1,10 @@
 import { existsSync } from "node:fs";
-import { open, rename, rm } from "node:fs/promises";
+import { rename, rm } from "node:fs/promises";
 
 import Sqlite from "better-sqlite3";
 
 import { OperatorError } from "../OperatorError.js";
+import { flush } from "./flush.js";
 import { requireSqliteFile, sqliteFile } from "./sqlite.js";
 
 function withSqlite(file, work) {
@@ -19,11 +20,6 @@ function check(copy) {
   const verdict = copy.pragma("integrity_check(1)", { simple: true });
   if (verdict !== "ok") throw new Error(`the copy is damaged (${verdict})`);
   copy.prepare("select count(*) from users").get();
-}
-
-async function flush(path) {
-  const handle = await open(path, "r+");
-  await handle.sync().finally(() => handle.close());
 }
 
 /** Copies the database as it is, unmigrated. `file` appears only once the copy is checked and on disk. */

@@ -7,7 +7,8 @@ export const FAULTS = {
   contended: { codes: /^(SQLITE_BUSY.*|40P01|23503)$/, cause: "is locked" },
   full: {
     // SQLite reports a quota or a limit on file size as a failed write.
-    codes: /^(53100|SQLITE_(FULL|IOERR_(WRITE|FSYNC|SHMSIZE)))$/,
+    codes:
+      /^(53100|ENOSPC|EDQUOT|EIO|SQLITE_(FULL|IOERR_(WRITE|FSYNC|SHMSIZE)))$/,
     cause: "can't be written, as its disk is full or failing",
     message: `The server's disk is full, so it ${CHANGES_WAIT}`,
   },

@@ -4,6 +4,7 @@ import { Piscina } from "piscina";
 
 import { MINUTE } from "../../rules/time/units.js";
 import { logError } from "../http/toRefusal.js";
+import { flush } from "./flush.js";
 
 const PAGES_A_CHECKPOINT = 1000;
 
@@ -20,6 +21,8 @@ function createQueue() {
 export function keepWriteAheadLog(database) {
   database.pragma("wal_autocheckpoint = 0");
   const measure = database.prepare("pragma wal_checkpoint(noop)");
+  // Unlike the database's name, this has its links resolved, as the log's has.
+  const [{ file }] = database.pragma("database_list");
   const worker = new Piscina({
     filename: new URL("checkpointWorker.js", import.meta.url).href,
     minThreads: 0,
@@ -33,7 +36,7 @@ export function keepWriteAheadLog(database) {
   async function checkpoint(lastMode) {
     // Closing the database empties its log too.
     if (!database.open) return true;
-    const run = (mode) => worker.run({ file: database.name, mode });
+    const run = (mode) => worker.run({ file, mode });
     await run("passive");
     // The log starts afresh only once all of it is copied, so writes wait for the last few pages.
     return amongWrites(() => run(lastMode));
@@ -49,14 +52,28 @@ export function keepWriteAheadLog(database) {
       .finally(() => (isCheckpointAsked = false));
   }
 
+  function append(write) {
+    onWriteWaiting?.();
+    return amongWrites(() => {
+      if (database.open) checkpointIfLong();
+      return write();
+    });
+  }
+
+  function withoutFlushing(write) {
+    database.pragma("synchronous = NORMAL");
+    return write().finally(() => database.pragma("synchronous = FULL"));
+  }
+
   return {
     /** Every write goes through this. */
-    append(write) {
-      onWriteWaiting?.();
-      return amongWrites(() => {
-        if (database.open) checkpointIfLong();
-        return write();
-      });
+    append,
+
+    /** The same, but only its caller waits for the disk. Others may read the write meanwhile. */
+    async appendAside(write) {
+      const result = await append(() => withoutFlushing(write));
+      await flush(`${file}-wal`);
+      return result;
     },
 
     /** Says whether the log could be emptied, which a reader such as a backup prevents. */

@@ -10,12 +10,14 @@ const RETRY_PAUSE = 40;
 // A full disk may still have room for a row or two.
 const ROOM_TO_RECOVER = 256 * 1024;
 
-async function transact({ db, wal }, work, patience) {
+async function transact({ db, wal }, work, options) {
+  const { patience = WRITE_PATIENCE, isAside } = options;
   const attempt = () => db.transaction().execute(work);
+  const append = isAside ? wal?.appendAside : wal?.append;
   const giveUpAt = performance.now() + patience;
   for (;;) {
     try {
-      return await (wal ? wal.append(attempt) : attempt());
+      return await (append ? append(attempt) : attempt());
     } catch (error) {
       if (faultOf(error) !== FAULTS.contended || performance.now() > giveUpAt)
         throw error;
@@ -32,15 +34,16 @@ async function tryRoom(trx) {
 }
 
 /**
- * Gives `write(work, { patience })`, which waits that long for a lock, and
- * `checkDatabase()`, which throws unless reads and writes both work.
+ * Gives `write(work, { patience, isAside })`, which waits that long for a lock, and
+ * `checkDatabase()`, which throws unless reads and writes both work. A write aside
+ * holds nobody else up, so it can be read a moment before it is safe from a power cut.
  */
 export function createWrites(db, { isPostgres, wal }) {
   let hasWriteFailed = false;
 
-  async function write(work, { patience = WRITE_PATIENCE } = {}) {
+  async function write(work, options = {}) {
     try {
-      return await transact({ db, wal }, work, patience);
+      return await transact({ db, wal }, work, options);
     } catch (error) {
       if ([FAULTS.full, FAULTS.readOnly].includes(faultOf(error)))
         hasWriteFailed = true;

@@ -12,7 +12,7 @@ const inTurn = createTurns();
 function writeInTurn({ write }, work) {
   // A turn would only log a refusal.
   return new Promise((resolve, reject) =>
-    inTurn(() => write(work).then(resolve, reject)),
+    inTurn(() => write(work, { isAside: true }).then(resolve, reject)),
   );
 }
 
