@@ -32,14 +32,12 @@ const ROUND = [
   [-1, 4, 0.9],
   [0, 0, 0],
 ];
-// A browser sorts its layers again each time that one turns opaque.
-const BRIGHTEST = 0.99;
 
 function roundOf({ direction, glows }) {
   return ROUND.map(([x, y, brightness]) => ({
     x: x * direction,
     y,
-    opacity: glows ? brightness * BRIGHTEST : 1,
+    opacity: glows ? brightness : 1,
   }));
 }
 

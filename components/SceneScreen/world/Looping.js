@@ -7,6 +7,9 @@ import { shifted } from "../../../utils/world/shifted";
 import { useBeat } from "../../shared/pictures/Beat";
 import Moving from "../../shared/pictures/Moving";
 
+// A browser sorts its layers again each time that one turns opaque.
+const NEARLY_OPAQUE = 0.99;
+
 /**
  * Takes its children along a `path` of stops, each `{ x, y, opacity }` in art
  * pixels, once in `ms` and for ever. It runs `lead` of a loop ahead.
@@ -27,7 +30,10 @@ export default function Looping({
     const share = ((beat.get() * BEAT_MS) / ms + lead) % 1;
     const { x, y, opacity } = alongPath(path, share);
     const crisp = (distance) => Math.round(distance * pixel * deviceScale);
-    return { ...shifted(crisp(x), crisp(y), 1 / deviceScale), opacity };
+    return {
+      ...shifted(crisp(x), crisp(y), 1 / deviceScale),
+      opacity: opacity * NEARLY_OPAQUE,
+    };
   });
   return <Moving style={[style, moving]}>{children}</Moving>;
 }

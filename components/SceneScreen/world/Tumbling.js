@@ -34,7 +34,6 @@ export default function Tumbling({ sheet, layout: { pixel, halfWidth } }) {
     <Looping
       key={index}
       path={FALL}
-      isQuick
       ms={10_000 + index * 700}
       lead={0.2 + index * 0.37}
       pixel={pixel}
