@@ -6,9 +6,7 @@ import { alongPath } from "../../../utils/world/movement";
 import { shifted } from "../../../utils/world/shifted";
 import { useBeat } from "../../shared/pictures/Beat";
 import Moving from "../../shared/pictures/Moving";
-
-// A browser sorts its layers again each time that one turns opaque.
-const NEARLY_OPAQUE = 0.99;
+import { FULL_OPACITY } from "../../shared/pictures/pixelStyles";
 
 /**
  * Takes its children along a `path` of stops, each `{ x, y, opacity }` in art
@@ -32,7 +30,7 @@ export default function Looping({
     const crisp = (distance) => Math.round(distance * pixel * deviceScale);
     return {
       ...shifted(crisp(x), crisp(y), 1 / deviceScale),
-      opacity: opacity * NEARLY_OPAQUE,
+      opacity: opacity * FULL_OPACITY,
     };
   });
   return <Moving style={[style, moving]}>{children}</Moving>;

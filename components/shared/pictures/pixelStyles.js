@@ -4,3 +4,5 @@ export const CRISP = {};
 export const CLIPPED = { overflow: "hidden" };
 
 export const OWN_LAYER = {};
+
+export const FULL_OPACITY = 1;

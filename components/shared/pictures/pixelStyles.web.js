@@ -10,3 +10,6 @@ export const CLIPPED = { overflow: "clip" };
 
 /** Painted once, and then only laid over the rest. */
 export const OWN_LAYER = { willChange: "transform, opacity" };
+
+/** The top of a pulse. A browser sorts its layers again each time that one turns opaque. */
+export const FULL_OPACITY = 0.99;
