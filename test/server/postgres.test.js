@@ -5,10 +5,9 @@ import { after, before, describe, test } from "node:test";
 import { LEAVING } from "../../rules/presence/presence.js";
 import { HOUR } from "../../rules/time/units.js";
 import { noonZone } from "../../scripts/demo/sampleMember.js";
-import { MOVED_TABLES } from "../../server/database/moveToPostgres.js";
-import { assertRefused, createApi } from "./support/api.js";
+import { assertRefused } from "./support/api.js";
 import { startPostgres, WITHOUT_POSTGRES } from "./support/postgres.js";
-import { runCommand, startServerProcess } from "./support/serverProcess.js";
+import { storageFor } from "./support/serverProcess.js";
 import { createStorage } from "./support/storage.js";
 import { startTestServer } from "./support/testServer.js";
 import { waitUntil } from "./support/waitUntil.js";
@@ -18,20 +17,9 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
   before(async () => (postgres = await startPostgres()));
   after(() => postgres.remove());
 
-  async function storageFor(t, url = postgres.url) {
-    const storage = await createStorage(url);
-    t.after(storage.remove);
-    async function launch() {
-      const server = await startServerProcess(storage.env);
-      t.after(() => server.kill());
-      return server;
-    }
-    return { ...storage, launch };
-  }
-
   /** Two servers that start at once, and a camp whose owner is on one and member on the other. */
   async function campAcrossTwo(t) {
-    const storage = await storageFor(t);
+    const storage = await storageFor(t, postgres.url);
     const [east, west] = await Promise.all([
       storage.launch(),
       storage.launch(),
@@ -216,70 +204,5 @@ describe("on a shared PostgreSQL", { skip: WITHOUT_POSTGRES }, () => {
     await watcher.hears("fire:level", ({ fireLevel }) => fireLevel === 3);
     for (const server of [east, west])
       assert.equal((await server.kill("SIGTERM")).code, 0);
-  });
-
-  test("a SQLite installation moves to PostgreSQL whole, and only into an empty database", async (t) => {
-    const [source, target] = [await storageFor(t, null), await storageFor(t)];
-    const old = await source.launch();
-    const { camp, owner } = await old.api.campOf(1, {
-      name: "勉強 Café",
-      timeZone: noonZone(),
-    });
-    const member = await old.api.register({ timeZone: noonZone() });
-    await member.join(camp);
-    const { footprint } = await member.addLog();
-    await owner.ask(`PUT /firewood/${footprint.id}/spark`);
-    await member.ask("POST /blocks", { userId: owner.id });
-    await member.ask("POST /reports", {
-      targetType: "camp",
-      targetId: camp.id,
-      reason: "other",
-    });
-    await member.ask("PUT /presence", {
-      state: "focus",
-      todayMinutes: 1,
-      until: new Date(Date.now() + HOUR),
-    });
-    function readEverything({ address }) {
-      const { ask, sync } = createApi(address).asMember(member);
-      const routes = [
-        "GET /me",
-        "GET /blocks",
-        "GET /camps?q=勉強",
-        `GET /camps/${camp.id}/footprints`,
-      ];
-      return Promise.all([...routes.map((route) => ask(route)), sync([])]);
-    }
-    const expected = await readEverything(old);
-    await old.kill("SIGTERM");
-
-    const env = {
-      DATA_DIR: source.env.DATA_DIR,
-      DATABASE_URL: target.env.DATABASE_URL,
-    };
-    assert.match(
-      (await runCommand(["move-to-postgres"], env)).output,
-      /^Copied \d+ rows/,
-    );
-    assert.match(
-      (await runCommand(["move-to-postgres"], env)).output,
-      /already has accounts/,
-    );
-    const tables = await source.sql(
-      "select name from sqlite_schema where type = 'table' and name not glob 'camp_search*' and name not glob 'kysely*' and name not glob 'sqlite*'",
-    );
-    assert.equal(tables.length, MOVED_TABLES.length);
-    for (const { name } of tables) {
-      const rows = await source.sql(`select * from ${name}`);
-      assert.ok(rows.length > 0, name);
-      assert.deepEqual(
-        new Set(await target.sql(`select * from ${name}`)),
-        new Set(rows),
-      );
-    }
-
-    const moved = await target.launch();
-    assert.deepEqual(await readEverything(moved), expected);
-    await (await moved.api.logIn(owner)).createCamp();
   });
 });

@@ -6,11 +6,6 @@ import { DAY } from "../../../rules/time/units.js";
 const SPARK = "PUT /firewood/:id/spark";
 const TAKE_BACK = "DELETE /firewood/:id/spark";
 
-async function addLog(member) {
-  await member.focusFor(61);
-  return (await member.ask("POST /firewood", { comment: "Done" })).footprint;
-}
-
 async function fetchAll(member) {
   const me = await member.ask("GET /me");
   const nights = { id: me.camp?.id, query: { include: "lastNight" } };
@@ -108,7 +103,7 @@ export const CASES = {
     await misses(["member", "footprints"], () =>
       member.ask("POST /camps/:id/join", { id }),
     );
-    await misses(["member", "sessions", "footprints"], () => addLog(member));
+    await misses(["member", "sessions", "footprints"], () => member.addLog());
     await misses(["member", "footprints"], () => manage("DELETE /camps/:id"));
     await misses([], () => {});
   },
@@ -121,8 +116,8 @@ export const CASES = {
     } = await client.campOf(3);
     const misses = awayPhoneOf(member, client);
     const userId = other.id;
-    const own = await addLog(member);
-    const log = await misses(["footprints"], () => addLog(other));
+    const own = await member.addLog();
+    const log = await misses(["footprints"], () => other.addLog());
     await misses([], () => owner.ask(SPARK, log));
     await misses(["footprints"], () => member.ask(SPARK, log));
     await misses(["sparks"], () => other.ask(SPARK, own));

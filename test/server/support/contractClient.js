@@ -100,6 +100,10 @@ export function createContractClient(backend, covered = nothingCovered()) {
         member.ask("POST /sessions/sync", {
           sessions: [finishedSession(backend.clock.now(), minutes)],
         }),
+      async addLog(comment = "Awful day but did it") {
+        await member.focusFor(61);
+        return (await member.ask("POST /firewood", { comment })).footprint;
+      },
     });
   }
 

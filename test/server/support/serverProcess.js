@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 
 import { createApi } from "./api.js";
+import { createStorage } from "./storage.js";
 
 const ROOT = new URL("../../..", import.meta.url);
 const CLI = fileURLToPath(new URL("../../../server/cli.js", import.meta.url));
@@ -50,4 +51,16 @@ export async function startServerProcess(env, options) {
     return run.ended;
   }
   return { address, greeting, api: createApi(address), child: run.child, kill };
+}
+
+/** Storage for one test, as createStorage gives, with a `launch()` of a server process on it. */
+export async function storageFor(t, url) {
+  const storage = await createStorage(url);
+  t.after(storage.remove);
+  async function launch() {
+    const server = await startServerProcess(storage.env);
+    t.after(() => server.kill());
+    return server;
+  }
+  return { ...storage, launch };
 }
